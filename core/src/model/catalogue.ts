@@ -1,0 +1,37 @@
+import { z } from 'zod';
+import { code, idSchema, MAX_CODE_LENGTH, text } from './fields';
+
+export const MAX_BARCODES = 50;
+
+const POSITION_RULE = 'Use a whole number from 0 to 999,999';
+export const positionPartSchema = z.int(POSITION_RULE).min(0, POSITION_RULE).max(999_999, POSITION_RULE);
+
+export const locationInputSchema = z.object({
+  code: code('Code'),
+  zoneOrder: positionPartSchema.nullable().default(null),
+  aisle: positionPartSchema.nullable().default(null),
+  bay: positionPartSchema.nullable().default(null),
+  level: positionPartSchema.nullable().default(null),
+  barcode: text('Barcode', MAX_CODE_LENGTH).default(''),
+});
+export type LocationInput = z.infer<typeof locationInputSchema>;
+
+export const locationSchema = locationInputSchema.extend({ id: idSchema, workspaceId: idSchema });
+export type Location = z.infer<typeof locationSchema>;
+
+/** All four are null for a location whose place in the warehouse is not known. */
+export type Position = Pick<Location, 'zoneOrder' | 'aisle' | 'bay' | 'level'>;
+
+export const itemInputSchema = z.object({
+  sku: code('SKU'),
+  description: text('Description').default(''),
+  barcodes: z
+    .array(code('Barcode'))
+    .max(MAX_BARCODES, `An item can have at most ${MAX_BARCODES} barcodes`)
+    .default([]),
+  serialTracked: z.boolean().default(false),
+});
+export type ItemInput = z.infer<typeof itemInputSchema>;
+
+export const itemSchema = itemInputSchema.extend({ id: idSchema, workspaceId: idSchema });
+export type Item = z.infer<typeof itemSchema>;

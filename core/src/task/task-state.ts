@@ -1,0 +1,76 @@
+import type { Actor } from '../model/member';
+import type { Task, TaskStatus } from '../model/task';
+import { invalid, Refusal } from '../wire/refusal';
+
+// Each change returns the task as it then stands, or throws a Refusal. Storing it and raising its
+// revision are the caller's part.
+
+export function isWorkable({ status }: Pick<Task, 'status'>): boolean {
+  return status === 'open' || status === 'in_progress';
+}
+
+const STATE: Record<TaskStatus, string> = {
+  draft: 'This task is still a draft',
+  open: 'This task has no confirmed line',
+  in_progress: 'This task is in progress',
+  completed: 'This task is completed',
+  cancelled: 'This task was cancelled',
+};
+
+function lockRefusal(task: Task, uid: string): Refusal | null {
+  if (task.assigneeUid === null || task.assigneeUid === uid) return null;
+  return new Refusal(409, `In progress by ${task.assigneeName ?? 'someone else'}`);
+}
+
+/** Why a member cannot work on a task's lines now, or null when they can. */
+export function workRefusal(task: Task, uid: string): Refusal | null {
+  return isWorkable(task) ? lockRefusal(task, uid) : new Refusal(409, STATE[task.status]);
+}
+
+export function claimTask<T extends Task>(task: T, actor: Actor): T {
+  const refusal = workRefusal(task, actor.uid);
+  if (refusal) throw refusal;
+  return { ...task, assigneeUid: actor.uid, assigneeName: actor.displayName };
+}
+
+/** A supervisor gives a task to anyone, or to nobody. An operator can only take it or release it. */
+export function assignTask<T extends Task>(task: T, assignee: Actor | null, actor: Actor): T {
+  if (actor.role !== 'supervisor') {
+    if (assignee && assignee.uid !== actor.uid) throw new Refusal(403, 'Only a supervisor can assign a task');
+    claimTask(task, actor);
+  } else if (!isWorkable(task) && task.status !== 'draft') {
+    throw new Refusal(409, STATE[task.status]);
+  }
+  return { ...task, assigneeUid: assignee?.uid ?? null, assigneeName: assignee?.displayName ?? null };
+}
+
+/** The changes that someone can ask for. Open becomes in progress by the first confirmed line alone. */
+const MOVES: Record<TaskStatus, { from: TaskStatus[]; words: string }> = {
+  draft: { from: [], words: 'made a draft again' },
+  open: { from: ['draft'], words: 'published' },
+  in_progress: { from: ['completed'], words: 'reopened' },
+  completed: { from: ['in_progress'], words: 'completed' },
+  cancelled: { from: ['draft', 'open', 'in_progress'], words: 'cancelled' },
+};
+
+export function canMove({ status }: Pick<Task, 'status'>, to: TaskStatus): boolean {
+  return MOVES[to].from.includes(status);
+}
+
+/** Publishes, completes, reopens or cancels. Asking for the state that a task is in changes nothing. */
+export function moveTask<T extends Task>(task: T, to: TaskStatus, actor: Actor, now: string): T {
+  const { words } = MOVES[to];
+  if (actor.role !== 'supervisor') {
+    if (to !== 'completed') throw new Refusal(403, `A task can be ${words} only by a supervisor`);
+    const refusal = lockRefusal(task, actor.uid);
+    if (refusal) throw refusal;
+  }
+  if (task.status === to) return task;
+  if (!canMove(task, to)) throw new Refusal(409, `${STATE[task.status]}, so it cannot be ${words}`);
+  if (to === 'open' && task.lineCount === 0) throw invalid('lines', 'Add a line before publishing');
+  const left = task.lineCount - task.finishedCount;
+  if (to === 'completed' && left > 0) {
+    throw new Refusal(409, `${left} ${left === 1 ? 'line is' : 'lines are'} not finished`);
+  }
+  return { ...task, status: to, completedAt: to === 'completed' ? now : null, exportedAt: null };
+}

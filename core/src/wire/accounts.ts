@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { code, timestampSchema } from '../model/fields';
+import { memberSchema } from '../model/member';
+
+const EMAIL_RULE = 'Enter an email address, such as name@example.com';
+const email = z.string(EMAIL_RULE).trim().toLowerCase().max(254, EMAIL_RULE).pipe(z.email(EMAIL_RULE));
+const password = z.string('Enter a password').max(200, 'A password can have at most 200 characters');
+export const newPasswordSchema = password.min(8, 'A password needs at least 8 characters');
+
+export const loginSchema = z.object({ email, password: password.min(1, 'Enter your password') });
+export type Login = z.infer<typeof loginSchema>;
+
+export const signupSchema = z
+  .object({
+    email,
+    password: newPasswordSchema,
+    displayName: code('Name').optional(),
+    workspaceName: code('Workspace name').optional(),
+    inviteCode: code('Invite code').optional(),
+  })
+  .refine((body) => (body.workspaceName === undefined) !== (body.inviteCode === undefined), {
+    path: ['workspaceName'],
+    error: 'Give either a workspace name or an invite code',
+  });
+export type Signup = z.infer<typeof signupSchema>;
+
+export const accountSchema = z.object({
+  member: memberSchema,
+  workspaceName: z.string(),
+  serverTime: timestampSchema,
+});
+export type Account = z.infer<typeof accountSchema>;
+
+export const signedInSchema = accountSchema.extend({ token: z.string() });
+export type SignedIn = z.infer<typeof signedInSchema>;
+
+export const profileSchema = z.object({ displayName: code('Name') });
+export type Profile = z.infer<typeof profileSchema>;
+
+export const passwordChangeSchema = z.object({
+  currentPassword: password.min(1, 'Enter your current password'),
+  newPassword: newPasswordSchema,
+});
+export type PasswordChange = z.infer<typeof passwordChangeSchema>;
+
+export const teamSchema = z.object({ inviteCode: z.string(), members: z.array(memberSchema) });
+export type Team = z.infer<typeof teamSchema>;
