@@ -1,0 +1,42 @@
+import { MAX_QUANTITY } from '../model/fields';
+import type { DecimalMark } from '../wire/files';
+
+const SPELLINGS: Record<DecimalMark, RegExp> = {
+  '.': /^([+-]?)(\d+|[1-9]\d{0,2}(?:[,'’\s]\d{3})+)(?:\.(\d+))?$/,
+  ',': /^([+-]?)(\d+|[1-9]\d{0,2}(?:[.'’\s]\d{3})+)(?:,(\d+))?$/,
+};
+
+function numberIn(cell: string, mark: DecimalMark): number | undefined {
+  const [, sign, whole, fraction = '0'] = SPELLINGS[mark].exec(cell) ?? [];
+  return whole === undefined ? undefined : Number(`${sign}${whole.replace(/\D/g, '')}.${fraction}`);
+}
+
+/** The decimal mark that a column proves, by holding numbers such as `20.0` that read one way only. */
+export function provenDecimalMark(cells: readonly string[]): DecimalMark | undefined {
+  const proven = new Set<DecimalMark>();
+  for (const cell of new Set(cells)) {
+    const withPoint = SPELLINGS['.'].test(cell);
+    if (withPoint !== SPELLINGS[','].test(cell)) proven.add(withPoint ? '.' : ',');
+  }
+  return proven.size === 1 ? [...proven][0] : undefined;
+}
+
+/** What a cell such as `5.000` means under each decimal mark, or null when it has one meaning. */
+export function twoMeanings(cell: string): Record<DecimalMark, number> | null {
+  const point = numberIn(cell, '.');
+  const comma = numberIn(cell, ',');
+  return point === undefined || comma === undefined || point === comma ? null : { '.': point, ',': comma };
+}
+
+/** The quantity in a cell, or the end of a sentence that says what is wrong with it. Nothing is rounded. */
+export function readQuantity(cell: string, mark: DecimalMark | undefined): number | string {
+  const meanings = twoMeanings(cell);
+  if (meanings && !mark) {
+    return `can mean ${meanings['.']} or ${meanings[',']}. Write it with no point or comma`;
+  }
+  const value = meanings && mark ? meanings[mark] : (numberIn(cell, '.') ?? numberIn(cell, ','));
+  if (value === undefined) return 'is not a number';
+  if (!Number.isInteger(value)) return 'is not a whole number';
+  if (value < 0 || value > MAX_QUANTITY) return 'must be from 0 to 99,999';
+  return Math.abs(value);
+}
