@@ -1,0 +1,8 @@
+import { useSyncExternalStore } from 'react';
+import { useSignedIn } from '@/context/session-context';
+import type { SyncStatus } from '@/services/work/work';
+
+export function useSyncStatus(): SyncStatus {
+  const { work } = useSignedIn();
+  return useSyncExternalStore(work.subscribe, work.getStatus);
+}
