@@ -1,6 +1,6 @@
 import type { ItemInput, LocationInput } from '../model/catalogue';
 import { codeKey } from '../model/fields';
-import type { TaskType } from '../model/task';
+import { TASK_TYPES, type TaskType } from '../model/task';
 import { hasPosition } from '../task/working-order';
 import type { DecimalMark, ImportError, ImportRow } from '../wire/files';
 import type { TaskInput } from '../wire/tasks';
@@ -75,16 +75,18 @@ export function planImport(rows: readonly ImportRow[], decimalMark?: DecimalMark
   rows.forEach((row, index) => {
     if (IMPORT_FIELDS.every((field) => !row[field]?.trim())) return;
     heading = headingOf(row, heading);
-    const task = heading.type && taskOf(heading.type, heading.reference);
     const read = readRow(row, heading, mark);
     if ('message' in read) {
       const error = { row: row.row ?? index + 1, ...read };
       errors.push(error);
-      task?.lostRows.push(error.row);
+      // With no type to go by, any task of this reference may have lost the row.
+      for (const type of heading.type ? [heading.type] : TASK_TYPES) {
+        taskOf(type, heading.reference).lostRows.push(error.row);
+      }
       return;
     }
     const { locationCode, destinationCode, expectedQty } = read.line;
-    task?.lines.push({
+    taskOf(read.type, heading.reference).lines.push({
       sku: addItem(read.item),
       locationCode: locationCode && addLocation(locationCode, row),
       destinationCode: destinationCode && addLocation(destinationCode, locationCode ? {} : row),

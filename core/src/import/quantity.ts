@@ -11,12 +11,14 @@ function numberIn(cell: string, mark: DecimalMark): number | undefined {
   return whole === undefined ? undefined : Number(`${sign}${whole.replace(/\D/g, '')}.${fraction}`);
 }
 
-/** The decimal mark that a column proves, by holding numbers such as `20.0` that read one way only. */
+/** The decimal mark that a column proves, by holding whole numbers such as `20.0` that read one way only. */
 export function provenDecimalMark(cells: readonly string[]): DecimalMark | undefined {
   const proven = new Set<DecimalMark>();
   for (const cell of new Set(cells)) {
-    const withPoint = SPELLINGS['.'].test(cell);
-    if (withPoint !== SPELLINGS[','].test(cell)) proven.add(withPoint ? '.' : ',');
+    const point = numberIn(cell, '.');
+    const comma = numberIn(cell, ',');
+    if (comma === undefined && Number.isInteger(point)) proven.add('.');
+    if (point === undefined && Number.isInteger(comma)) proven.add(',');
   }
   return proven.size === 1 ? [...proven][0] : undefined;
 }

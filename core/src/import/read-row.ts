@@ -22,9 +22,10 @@ const TEXT_RULES = {
 };
 
 /** A letter that was lost, a control character, or UTF-8 that a program saved again as Windows text. */
-const GARBLED = /[\ufffd\0-\x08\x0e-\x1c\x7f-\x9f]|[ÃÂ][¡-¿Ÿœ„]|â€/;
+const GARBLED = /[\ufffd\0-\x08\x0e-\x1c\x7f-\x9f]|[ÃÂ][¡-¿Ÿœ„]|â€|ï¿½/;
 /** A spreadsheet always writes the plus sign, so the code 8136E1 is not taken for this. */
 const CUT_NUMBER = /^\d(?:[.,]\d+)?E\+\d+$/i;
+const DIGITS_CUT = 'had its digits cut by a spreadsheet. Export it again with the column as text';
 
 function fault(field: ImportField, cell: string, problem: string): Fault {
   const shown = cell.length > 40 ? `${cell.slice(0, 40)}…` : cell;
@@ -38,8 +39,13 @@ function textFault(field: keyof typeof TEXT_RULES, cell: string): Fault | undefi
     return fault(field, cell, 'has garbled letters. Export the file again as CSV UTF-8');
   if (field === 'description') return undefined;
   if (/[\r\n]/.test(cell)) return fault(field, cell, 'runs over more than one line');
-  if (!CUT_NUMBER.test(cell)) return undefined;
-  return fault(field, cell, 'had its digits cut by a spreadsheet. Export it again with the column as text');
+  return CUT_NUMBER.test(cell) ? fault(field, cell, DIGITS_CUT) : undefined;
+}
+
+/** A product number that was formatted as a number, `4,006,381,333,931` or `4006381333931.0`, would never scan. */
+function plainBarcode(cell: string): string {
+  const [, digits] = /^(\d{8,14}|\d{1,3}(?:[.,\s]\d{3}){3,4})(?:[.,]00?)?$/.exec(cell) ?? [];
+  return digits?.replace(/\D/g, '') ?? cell;
 }
 
 function readItem(row: ImportRow): ItemInput | Fault {
@@ -47,7 +53,7 @@ function readItem(row: ImportRow): ItemInput | Fault {
   const description = row.description?.trim().replace(/[\r\n\t]+/g, ' ') ?? '';
   const barcodes = (row.barcode ?? '')
     .split('|')
-    .map((barcode) => barcode.trim())
+    .map((barcode) => plainBarcode(barcode.trim()))
     .filter(Boolean);
   const found =
     textFault('sku', sku) ??
@@ -65,7 +71,7 @@ export function readRow(
   row: ImportRow,
   { type, reference }: { type: TaskType | undefined; reference: string },
   mark: DecimalMark | undefined,
-): { line: LineInput; item: ItemInput } | Fault {
+): { type: TaskType; line: LineInput; item: ItemInput } | Fault {
   if (!type) return fault('type', row.type?.trim() ?? '', 'must be receiving, put away, count or picking');
   const locationCode = row.location?.trim() ?? '';
   const destination = type === 'putaway' ? (row.destination?.trim() ?? '') : '';
@@ -79,7 +85,12 @@ export function readRow(
 
   const qty = row.qty?.trim() ?? '';
   if (!qty && type !== 'count') return fault('qty', '', 'is required. Only a count can leave it blank');
+  if (CUT_NUMBER.test(qty)) return fault('qty', qty, DIGITS_CUT);
   const expectedQty = qty ? readQuantity(qty, mark) : null;
   if (typeof expectedQty === 'string') return fault('qty', qty, expectedQty);
-  return { item, line: { sku: item.sku, locationCode, destinationCode: destination || null, expectedQty } };
+  return {
+    type,
+    item,
+    line: { sku: item.sku, locationCode, destinationCode: destination || null, expectedQty },
+  };
 }

@@ -4,7 +4,7 @@ import { TASK_TYPES, type TaskType } from '../model/task';
 export function wordKey(text: string): string {
   return text
     .toLowerCase()
-    .normalize('NFD')
+    .normalize('NFKD')
     .replace(/[^a-z\d\u0370-\u1fff\u3040-\ud7ff]/g, '');
 }
 

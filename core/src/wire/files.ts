@@ -2,6 +2,9 @@ import { z } from 'zod';
 import { idSchema, MAX_ROWS, timestampSchema } from '../model/fields';
 import { TASK_TYPES, taskSchema } from '../model/task';
 
+export const TOO_MANY_ROWS =
+  'An import can have at most 5,000 rows. Split the file, keeping each order in one part';
+
 const cell = z.string().optional();
 
 /** A row of a file, as text. `planImport` judges the cells, so that one bad row does not refuse the rest. */
@@ -30,7 +33,7 @@ export const importRequestSchema = z.object({
   rows: z
     .array(importRowSchema, 'Send the rows as a list')
     .min(1, 'There are no rows to import')
-    .max(MAX_ROWS, 'An import can have at most 5,000 rows. Split the file between two orders'),
+    .max(MAX_ROWS, TOO_MANY_ROWS),
   /** What `5.000` means, where the other quantities do not settle it. */
   decimalMark: z.enum(['.', ',']).optional(),
 });

@@ -1,0 +1,158 @@
+import { describe, expect, test } from 'vitest';
+import { missingChoices } from './mapping';
+import { SAMPLE_CSV } from './sample';
+import { importFile } from './test/import-file';
+
+const csv = (...rows) => rows.join('\n');
+
+describe('files of real systems need only their type', () => {
+  test.each([
+    {
+      system: 'Odoo',
+      file: csv(
+        'Order Reference,Customer / Reference,Order Lines / Product,location_id,Order Lines / Quantity',
+        'S00021,C-7,[DESK-1] Corner desk,WH/Stock,20.0',
+        ',,[LAMP-2] Lamp,WH/Stock,3.0',
+      ),
+      lines: ['S00021 DESK-1 WH/Stock 20', 'S00021 LAMP-2 WH/Stock 3'],
+    },
+    {
+      system: 'ERPNext',
+      file: csv(
+        'Bulk Edit Item Locations',
+        'Item,Warehouse,Qty (Warehouse),Qty,Sales Order',
+        'item_code,warehouse,actual_qty,qty,sales_order',
+        'The CSV format is case sensitive',
+        '------',
+        'BOLT,Stores,900,4,SAL-1',
+      ),
+      lines: ['SAL-1 BOLT Stores 4'],
+    },
+    {
+      system: 'Business Central',
+      file: csv(
+        'Action Type,Source No.,Item No.,Location Code,Bin Code,Quantity,Qty. to Handle',
+        'Take,101005,LS-75,WHITE,W-01-0001,10,4',
+        'Place,101005,LS-75,WHITE,W-09-0001,10,4',
+      ),
+      lines: ['101005 LS-75 W-01-0001 4'],
+    },
+    {
+      system: 'NetSuite',
+      file: csv('Type,Item,Quantity,Quantity Remaining', 'Inventory Item,CABLE,10,6', 'Total - CABLE,,10,6'),
+      lines: ['monday CABLE 6'],
+    },
+    {
+      system: 'ShipHero',
+      file: csv('PO Number,Vendor Sku,Sku,Quantity', 'PO-4,V-9,MUG,12'),
+      lines: ['PO-4 MUG 12'],
+    },
+    {
+      system: 'Zoho',
+      file: csv('Reference#,SalesOrder Number,SKU,QuantityOrdered', 'web,SO-7,PEN,2.00'),
+      lines: ['SO-7 PEN 2'],
+    },
+    {
+      system: 'Cin7',
+      file: csv('Product Code,Location,Bin,Quantity On Hand', 'CAP,Main,B2,31'),
+      lines: ['monday CAP B2 31'],
+    },
+    {
+      system: 'a data frame',
+      file: csv(',ReferenceID,OrderNumber,SKU,PCS,Location', '0,55,9001,55,2,A0203101'),
+      lines: ['9001 55 A0203101 2'],
+    },
+    {
+      system: 'InvenTree',
+      file: csv('Quantity,Reference,Received,Destination,SKU', '7,,0,,R-10K', '40,rush,0,3,R-22K'),
+      lines: ['monday R-10K 7', 'monday R-22K 40'],
+    },
+  ])('$system', ({ file, lines }) => {
+    expect(Object.keys(missingChoices(importFile(file).mapping))).toEqual(['type']);
+    expect(importFile(file, { type: 'picking' })).toMatchObject({ lines, errors: [], unclearQuantity: null });
+  });
+});
+
+test('a SAP list asks what 5.000 means', () => {
+  const text =
+    '\ufeff\tDelivery  \tMATNR   \tSource Storage Bin\t   MENGE\r\n\r\n\t0080001\t000042\t01-02-03\t   5.000\r\n';
+  const file = Buffer.from(text, 'utf16le');
+  expect(importFile(file).unclearQuantity).toMatchObject({
+    row: { row: 3 },
+    meanings: { '.': 5, ',': 5000 },
+  });
+  expect(importFile(file, { type: 'picking', decimalMark: '.' }).lines).toEqual([
+    '0080001 000042 01-02-03 5',
+  ]);
+});
+
+test("Odoo's product gives the description too", () => {
+  const { plan } = importFile(csv('Product,Quantity', '[D-1] Desk [oak],1'), { type: 'count' });
+  expect(plan.items).toMatchObject([{ sku: 'D-1', description: 'Desk [oak]' }]);
+});
+
+test('alley and cell columns place a location', () => {
+  const { plan } = importFile(csv('SKU,PCS,Location,Alley_Number,Cellule', '5,1,A1103101,A11,3'), {
+    type: 'picking',
+  });
+  expect(plan.locations).toMatchObject([{ aisle: 11, bay: 3 }]);
+});
+
+describe('Take and Place rows', () => {
+  const file = csv(
+    'Action Type,Source No.,Item No.,Bin Code,Qty. to Handle',
+    'Take,P1,X,DOCK,10',
+    'Place,P1,X,B1,6',
+    'Place,P1,X,B2,4',
+    'Take,P1,Y,DOCK,1',
+    'Place,P1,Y,B3,1',
+  );
+
+  test('give a put away both its bins', () => {
+    const { lines } = importFile(file, { type: 'putaway' });
+    expect(lines).toEqual(['P1 X DOCK B1 6', 'P1 X DOCK B2 4', 'P1 Y DOCK B3 1']);
+  });
+
+  test('give receiving the bins that are filled', () => {
+    expect(importFile(file, { type: 'receiving' })).toMatchObject({
+      lines: ['P1 X B1 6', 'P1 X B2 4', 'P1 Y B3 1'],
+      passedOver: [2, 5],
+    });
+  });
+});
+
+test('a reference on a row of its own heads the lines under it', () => {
+  const { lines } = importFile(csv('Order,SKU,Qty', 'SO-1,,', ',X,1', 'Total,,1', 'SO-2,,', ',Y,2', ',Z,3'), {
+    type: 'picking',
+  });
+  expect(lines).toEqual(['SO-1 X 1', 'SO-2 Y 2', 'SO-2 Z 3']);
+});
+
+test('a product called Total is a line, and a line with no SKU is an error', () => {
+  const file = csv('Order,SKU,Qty,Customer', 'A,TOTAL 5W30,4,', 'A,,2,Total Tools');
+  expect(importFile(file, { type: 'picking' })).toMatchObject({
+    lines: ['A TOTAL 5W30 4'],
+    errors: [{ row: 3, field: 'sku' }],
+  });
+});
+
+test('two quantity columns that disagree are left to be chosen', () => {
+  const { mapping } = importFile(csv('sku,qty,qty', 'X,1,2'), { type: 'picking' });
+  expect(missingChoices(mapping)).toEqual({ qty: 'Choose the quantity column' });
+});
+
+test('a count needs no quantity column', () => {
+  expect(importFile(csv('sku,bin', 'X,B1'), { type: 'count' }).lines).toEqual(['monday X B1 null']);
+});
+
+test('the sample needs no choice, and has a task of each type', () => {
+  const { tasks, items, errors } = importFile(SAMPLE_CSV).plan;
+  expect(tasks.map(({ type, lines }) => `${type} ${lines.length}`)).toEqual([
+    'picking 10',
+    'receiving 2',
+    'putaway 2',
+    'count 2',
+  ]);
+  expect(items.filter((item) => item.serialTracked)).toHaveLength(1);
+  expect(errors).toEqual([]);
+});

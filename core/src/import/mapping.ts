@@ -1,0 +1,63 @@
+import { z } from 'zod';
+import { MAX_CODE_LENGTH } from '../model/fields';
+import { TASK_TYPES } from '../model/task';
+import type { ImportField } from '../wire/files';
+import { IMPORT_FIELDS } from './fields';
+import { headerMeaning } from './headers';
+import type { Table } from './read-table';
+import { taskTypeOf } from './words';
+
+/** The choices that hold for every file with the same headers. */
+export const layoutSchema = z.object({
+  /** Each field's column, counted from 0. */
+  columns: z.partialRecord(z.enum(IMPORT_FIELDS), z.int().min(0).optional()),
+  /** For the whole file, when no column gives the type. */
+  type: z.enum(TASK_TYPES).optional(),
+});
+export type Layout = z.infer<typeof layoutSchema>;
+
+export interface Mapping extends Layout {
+  /** For the whole file, when no column gives the reference. */
+  reference: string;
+}
+
+/** A `Type` column may hold "Item", and a `Reference` that starts blank is a note on lines, not their order. */
+function holds(field: ImportField, cells: readonly string[]): boolean {
+  if (field === 'type') return [...new Set(cells)].some(taskTypeOf);
+  if (field === 'reference') return Boolean(cells[0]) || cells.filter(Boolean).length > cells.length / 2;
+  return true;
+}
+
+function guessColumn({ headers, rows }: Table, field: ImportField): number | undefined {
+  const [best, next] = headers
+    .flatMap((header, column) => {
+      const meaning = headerMeaning(header);
+      if (meaning?.field !== field) return [];
+      return { column, rank: meaning.rank, cells: rows.map((row) => row.cells[column] ?? '') };
+    })
+    .filter(({ cells }) => holds(field, cells))
+    .sort((a, b) => a.rank - b.rank);
+  // Between two columns of one name that disagree, only the file's owner can choose.
+  const tied = best && next?.rank === best.rank && next.cells.some((cell, at) => cell !== best.cells[at]);
+  return tied ? undefined : best?.column;
+}
+
+/** The type is never guessed from the headers: the same order lines can be picked or received. */
+export function guessMapping(table: Table, fileName: string): Mapping {
+  return {
+    columns: Object.fromEntries(IMPORT_FIELDS.map((field) => [field, guessColumn(table, field)])),
+    reference: fileName.replace(/\.\w+$/, '').slice(0, MAX_CODE_LENGTH),
+  };
+}
+
+/** What must still be chosen before the rows can be read, by field. */
+export function missingChoices({ columns, type, reference }: Mapping): Partial<Record<ImportField, string>> {
+  const needsType = columns.type === undefined && !type;
+  const isCount = columns.type === undefined && type === 'count';
+  return {
+    ...(needsType && { type: 'Choose the type of task' }),
+    ...(columns.reference === undefined && !reference.trim() && { reference: 'Enter a reference' }),
+    ...(columns.sku === undefined && { sku: 'Choose the SKU column' }),
+    ...(columns.qty === undefined && !isCount && { qty: 'Choose the quantity column' }),
+  };
+}
