@@ -1,0 +1,48 @@
+import { parseArgs } from 'node:util';
+import { version } from '../../package.json';
+import { backup } from './commands/backup';
+import { resetPassword } from './commands/reset-password';
+import { serve } from './commands/serve';
+import { readSettings } from './settings';
+
+const HELP = `Usage: warehouse-picking-receiving [command]
+
+Commands:
+  serve                   Serve the API and the web app (the default)
+  backup <file>           Copy the database to a new file. Safe while the server runs
+  reset-password <email>  Give a member a new password, print it, and sign them out everywhere
+
+Options:
+  -h, --help              Show this help
+  -v, --version           Show the version
+
+Settings, from the environment:
+  PORT                    The port (8080)
+  HOST                    The address to listen on (127.0.0.1). 0.0.0.0 lets other devices in
+  DATA_DIR                The folder of the SQLite database (./data)
+  DATABASE_URL            A postgres:// address, to use PostgreSQL in place of SQLite
+  TLS_CERT, TLS_KEY       The PEM files of a certificate and its key, to serve HTTPS
+  TRUST_PROXY             The addresses or ranges of reverse proxies, joined by commas
+  WEB_DIR                 The folder of the web app (the one in this package)
+  LOG_LEVEL               debug, info, warn, error or silent (warn). info logs every request`;
+
+async function main(): Promise<void> {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: { help: { type: 'boolean', short: 'h' }, version: { type: 'boolean', short: 'v' } },
+  });
+  if (values.help) return console.log(HELP);
+  if (values.version) return console.log(version);
+
+  const settings = readSettings(process.env);
+  const [command = 'serve', argument, surplus] = positionals;
+  if (command === 'serve' && !argument) return serve(settings);
+  if (command === 'backup' && argument && !surplus) return backup(settings, argument);
+  if (command === 'reset-password' && argument && !surplus) return resetPassword(settings, argument);
+  throw new Error(`Cannot run "${positionals.join(' ')}".\n\n${HELP}`);
+}
+
+main().catch((error: NodeJS.ErrnoException) => {
+  console.error(error.message || error.code);
+  process.exit(1);
+});

@@ -1,0 +1,26 @@
+import { sql } from 'kysely';
+import { findNewest, holdsText, inScope, type TextQuery } from './engine';
+import type { Db } from './tables';
+
+/** A term that occurs this often fills a page of results after a short scan. */
+const COMMON = 1_000;
+
+/** A term under three characters is no trigram, but it starts one wherever it occurs. */
+async function findShort(db: Db, query: TextQuery): Promise<string[]> {
+  const { table, term } = query;
+  const places = sql`
+    select doc from ${sql.table(`${table}Trigrams`)}
+    where term >= ${term} and term <= ${`${term}\u{10ffff}`} limit ${COMMON}`;
+  const { rows } = await sql<{ count: number }>`select count(*) as count from (${places})`.execute(db);
+  return findNewest(db, query, rows[0]?.count === COMMON ? holdsText(term) : sql`seq in (${places})`);
+}
+
+export async function findSqliteText(db: Db, query: TextQuery): Promise<string[]> {
+  const { table, term, limit } = query;
+  if ([...term].length < 3) return findShort(db, query);
+  const { rows } = await sql<{ id: string }>`
+    select found.id from ${sql.table(`${table}Index`)}(${`"${term.replaceAll('"', '""')}"`}) as hit
+    cross join ${sql.table(table)} as found on found.seq = hit.rowid
+    where ${inScope(query)} order by hit.rowid desc limit ${limit}`.execute(db);
+  return rows.map(({ id }) => id);
+}

@@ -1,0 +1,55 @@
+import { Kysely, SqliteDialect, type SqliteDatabase, type SqliteStatement } from 'kysely';
+import type { Engine } from './engine';
+import { migrate } from './migrate';
+import { findSqliteText } from './sqlite-search';
+import type { Tables } from './tables';
+
+const MAX_CACHED_SQL = 300_000;
+
+/** Kysely prepares each statement anew, which costs more than running most of them. */
+function withStatementCache(database: SqliteDatabase): SqliteDatabase {
+  const statements = new Map<string, SqliteStatement>();
+  let cachedLength = 0;
+  return {
+    close: () => database.close(),
+    get inTransaction() {
+      return database.inTransaction;
+    },
+    prepare(text) {
+      const cached = statements.get(text);
+      if (cached) return cached;
+      cachedLength += text.length;
+      if (cachedLength > MAX_CACHED_SQL) {
+        statements.clear();
+        cachedLength = text.length;
+      }
+      const statement = database.prepare(text);
+      statements.set(text, statement);
+      return statement;
+    },
+  };
+}
+
+export async function openSqlite(file: string): Promise<Engine> {
+  const { default: Database } = await import('better-sqlite3');
+  const database = new Database(file, { timeout: 10_000 });
+  const db = new Kysely<Tables>({ dialect: new SqliteDialect({ database: withStatementCache(database) }) });
+  try {
+    database.pragma('journal_mode = WAL');
+    database.pragma('synchronous = FULL');
+    database.pragma('foreign_keys = ON');
+    // Kysely runs SQLite's migrations outside a transaction, where a crash would leave half a schema.
+    database.exec('begin immediate');
+    await migrate(db, 'sqlite');
+    database.exec('commit');
+  } catch (error) {
+    database.close();
+    throw error;
+  }
+  return {
+    db,
+    findText: (query) => findSqliteText(db, query),
+    // Unlike the page-by-page backup, this reads one snapshot and never restarts under writes.
+    backup: async (target) => void database.prepare('vacuum into ?').run(target),
+  };
+}

@@ -1,0 +1,48 @@
+import { idSchema } from '@warehouse/core/model/fields';
+import type { Member } from '@warehouse/core/model/member';
+import type {
+  FastifyBaseLogger,
+  FastifyInstance,
+  RawReplyDefaultExpression,
+  RawRequestDefaultExpression,
+  RawServerDefault,
+} from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** Who may call a route. One that does not say is for supervisors. */
+    access?: 'anyone' | 'member' | 'supervisor';
+  }
+  interface FastifyRequest {
+    /** The caller, on every route that needs one. */
+    member: Member;
+  }
+}
+
+/** Fastify, with routes typed by their zod schemas. */
+export type Api = FastifyInstance<
+  RawServerDefault,
+  RawRequestDefaultExpression,
+  RawReplyDefaultExpression,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+
+export const MAX_BODY_BYTES = 10_000_000;
+
+export const forAnyone = { config: { access: 'anyone' }, bodyLimit: 10_000 } as const;
+export const forMembers = { config: { access: 'member' } } as const;
+export const forSupervisors = { config: { access: 'supervisor' } } as const;
+
+export const idParams = z.object({ id: idSchema });
+export const emptySchema = z.object({});
+
+/** A query string in which a parameter with no value (`?since=`) counts as left out. */
+export function queryOf<T extends z.ZodType>(schema: T): z.ZodType<z.output<T>> {
+  return z.preprocess(
+    (query) => Object.fromEntries(Object.entries(query as object).filter(([, value]) => value !== '')),
+    schema,
+  );
+}

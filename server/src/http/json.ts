@@ -1,0 +1,33 @@
+import { Refusal } from '@warehouse/core/wire/refusal';
+import type { FastifyInstance } from 'fastify';
+import type { z } from 'zod';
+
+const MAX_FIELD_ERRORS = 100;
+
+export function refusalOf({ issues }: z.ZodError): Refusal {
+  const fields = new Map<string, string>();
+  for (const { path, message } of issues.slice(0, MAX_FIELD_ERRORS)) {
+    const field = path.join('.') || 'body';
+    // The schemas' own messages name their field. Zod's stock ones do not.
+    const named = /^(Invalid|Too (big|small))/.test(message) ? `${field}: ${message}` : message;
+    if (!fields.has(field)) fields.set(field, named);
+  }
+  const [first = 'The request is not valid'] = fields.values();
+  return new Refusal(422, first, Object.fromEntries(fields));
+}
+
+/** Requests are JSON, checked by each route's zod schemas. */
+export function speakJson(app: FastifyInstance): void {
+  const parse = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  // Many clients name the type on every call, with or without a body.
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null, {}) : parse(request, body, done),
+  );
+  app.setValidatorCompiler<z.ZodType>(({ schema }) => (input: unknown) => {
+    const { data, error } = schema.safeParse(input ?? {});
+    return error ? { error: refusalOf(error) } : { value: data };
+  });
+  // Response schemas type the handlers and describe the API. The tests check answers against them.
+  app.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
+}

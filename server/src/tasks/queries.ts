@@ -1,0 +1,81 @@
+import type { Member } from '@warehouse/core/model/member';
+import type { Task, TaskDetail } from '@warehouse/core/model/task';
+import { workingOrder } from '@warehouse/core/task/working-order';
+import type { Selectable, SelectQueryBuilder } from 'kysely';
+import { findByIds } from '../catalogue/queries';
+import { selectEach } from '../database/bulk';
+import type { Db, LineRow, Tables } from '../database/tables';
+import { missing } from '../http/errors';
+import { ITEMS } from '../catalogue/items';
+import { LOCATIONS } from '../catalogue/locations';
+import { toLine, toTask } from './rows';
+
+export function seesDrafts({ role }: Member): boolean {
+  return role === 'supervisor';
+}
+
+export function canSee(member: Member, task: Task): boolean {
+  return task.workspaceId === member.workspaceId && (task.status !== 'draft' || seesDrafts(member));
+}
+
+/** The start of every query that lists tasks for a member. */
+export function visibleTasks(
+  db: Db,
+  member: Member,
+): SelectQueryBuilder<Tables, 'tasks', Selectable<Tables['tasks']>> {
+  const tasks = db.selectFrom('tasks').selectAll().where('workspaceId', '=', member.workspaceId);
+  return seesDrafts(member) ? tasks : tasks.where('status', '<>', 'draft');
+}
+
+export async function findTasks(db: Db, workspaceId: string, ids: Iterable<string>): Promise<Task[]> {
+  // With the workspace in the query, SQLite would walk its index in place of looking up the ids.
+  const rows = await selectEach(ids, (some) =>
+    db.selectFrom('tasks').selectAll().where('id', 'in', some).execute(),
+  );
+  return rows.filter((row) => row.workspaceId === workspaceId).map(toTask);
+}
+
+/** The tasks that hold these references. A cancelled task gives its reference up. */
+export async function findByReference(db: Db, workspaceId: string, keys: string[]): Promise<Task[]> {
+  const rows = await selectEach(keys, (some) =>
+    db
+      .selectFrom('tasks')
+      .selectAll()
+      .where('workspaceId', '=', workspaceId)
+      .where('referenceKey', 'in', some)
+      .where('status', '<>', 'cancelled')
+      .execute(),
+  );
+  return rows.map(toTask);
+}
+
+export async function readTask(db: Db, member: Member, id: string): Promise<Task> {
+  const [task] = await findTasks(db, member.workspaceId, [id]);
+  if (!task || !canSee(member, task)) throw missing('task');
+  return task;
+}
+
+/** Each task's lines stand together, by line number. */
+export function findLineRows(db: Db, taskIds: string[]): Promise<LineRow[]> {
+  return selectEach(taskIds, (some) =>
+    db
+      .selectFrom('lines')
+      .selectAll()
+      .where('taskId', 'in', some)
+      .orderBy('taskId')
+      .orderBy('lineNo')
+      .execute(),
+  );
+}
+
+export async function readTaskDetail(db: Db, member: Member, id: string): Promise<TaskDetail> {
+  const task = await readTask(db, member, id);
+  const rows = await findLineRows(db, [id]);
+  const itemIds = rows.map((row) => row.itemId);
+  const locationIds = rows
+    .flatMap((row) => [row.locationId, row.destinationId])
+    .filter((used) => used !== null);
+  const items = await findByIds(db, ITEMS, task.workspaceId, itemIds);
+  const locations = await findByIds(db, LOCATIONS, task.workspaceId, locationIds);
+  return { ...task, lines: workingOrder(task.type, rows.map(toLine), locations), items, locations };
+}

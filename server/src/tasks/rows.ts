@@ -1,0 +1,73 @@
+import { codeKey } from '@warehouse/core/model/fields';
+import type { TaskLine } from '@warehouse/core/model/line';
+import type { Task } from '@warehouse/core/model/task';
+import { LIST_RANK } from '@warehouse/core/task/listing';
+import type { LineRow, TaskRow } from '../database/tables';
+import { searchText } from '../search/text';
+
+export function toTask(row: TaskRow): Task {
+  return {
+    id: row.id,
+    workspaceId: row.workspaceId,
+    type: row.type,
+    reference: row.reference,
+    status: row.status,
+    assigneeUid: row.assigneeUid,
+    assigneeName: row.assigneeName,
+    createdBy: row.createdBy,
+    createdAt: row.createdAt,
+    startedAt: row.startedAt,
+    completedAt: row.completedAt,
+    exportedAt: row.exportedAt,
+    source: row.source,
+    number: row.number,
+    revision: row.revision,
+    lineCount: row.lineCount,
+    finishedCount: row.finishedCount,
+    lostRows: JSON.parse(row.lostRows),
+  };
+}
+
+export function toTaskRow(task: Task, changeSeq: number): TaskRow {
+  return {
+    referenceKey: codeKey(task.reference),
+    searchText: searchText([task.reference]),
+    listRank: LIST_RANK[task.status],
+    changeSeq,
+    ...task,
+    lostRows: JSON.stringify(task.lostRows),
+  };
+}
+
+export function toLine(row: LineRow): TaskLine {
+  return {
+    id: row.id,
+    taskId: row.taskId,
+    lineNo: row.lineNo,
+    sku: row.sku,
+    locationCode: row.locationCode,
+    destinationCode: row.destinationCode,
+    expectedQty: row.expectedQty,
+    confirmedQty: row.confirmedQty,
+    status: row.status,
+    exceptionReason: row.exceptionReason,
+    serials: JSON.parse(row.serials),
+    capturedText: JSON.parse(row.capturedText),
+    scannedBy: row.scannedBy,
+    scannedByName: row.scannedByName,
+    updatedAt: row.updatedAt,
+    operationId: row.operationId,
+    conflicts: JSON.parse(row.conflicts),
+  };
+}
+
+/** A stored line with new values. */
+export function withLine(row: LineRow, line: TaskLine): LineRow {
+  return {
+    ...row,
+    ...line,
+    serials: JSON.stringify(line.serials),
+    capturedText: JSON.stringify(line.capturedText),
+    conflicts: JSON.stringify(line.conflicts),
+  };
+}
