@@ -53,7 +53,7 @@ const COLUMNS_WITH_CAPTURED: Columns = {
 };
 
 /** Without it, Excel reads a UTF-8 file as Windows text. */
-export const BYTE_ORDER_MARK = '\ufeff';
+const BYTE_ORDER_MARK = '\ufeff';
 const NEWLINE = '\r\n';
 /** Papa Parse's own pattern misses a formula that runs over two lines. */
 const FORMULA = /^[=+\-@\t\r]/;

@@ -10,7 +10,7 @@ const TOTAL_WORD = '((grand|sub|overall)[ -]?)?(totals?|sum|summe|gesamt)';
 const TOTAL_LABEL = new RegExp(`^${TOTAL_WORD}(:?$|:? )| total$|^\\*+$`, 'i');
 /** Stricter, for the SKU column: `TOTAL 5W30` is a product. */
 const TOTAL_ALONE = new RegExp(`^${TOTAL_WORD}(:?$| - )`, 'i');
-const RULE_OR_UNIT = /^([-=_]+|\(\D*\)|\[\D*\])$/;
+const RULE_OR_UNIT = /^([-=_$€£%]+|\(\D*\)|\[\D*\])$/;
 /** Odoo's `[CODE] Name`. */
 const CODE_AND_NAME = /^\[([^\]]+)\]\s+([^]+)$/;
 

@@ -1,22 +1,24 @@
 import { z } from 'zod';
-import { MAX_CODE_LENGTH } from '../model/fields';
-import { TASK_TYPES } from '../model/task';
+import { TASK_TYPES, type TaskType } from '../model/task';
 import type { ImportField } from '../wire/files';
 import { IMPORT_FIELDS } from './fields';
 import { headerMeaning } from './headers';
 import type { Table } from './read-table';
 import { taskTypeOf } from './words';
 
-/** The choices that hold for every file with the same headers. */
-export const layoutSchema = z.object({
-  /** Each field's column, counted from 0. */
-  columns: z.partialRecord(z.enum(IMPORT_FIELDS), z.int().min(0).optional()),
-  /** For the whole file, when no column gives the type. */
+/** What a supervisor chose, as opposed to what was guessed. It holds for every file with the same headers. */
+export const choicesSchema = z.object({
+  /** A field's column, or null for none. */
+  columns: z.partialRecord(z.enum(IMPORT_FIELDS), z.int().min(0).nullable()).optional(),
   type: z.enum(TASK_TYPES).optional(),
 });
-export type Layout = z.infer<typeof layoutSchema>;
+export type Choices = z.infer<typeof choicesSchema>;
 
-export interface Mapping extends Layout {
+export interface Mapping {
+  /** Each field's column, counted from 0. */
+  columns: Partial<Record<ImportField, number>>;
+  /** For the whole file, when no column gives the type. */
+  type: TaskType | undefined;
   /** For the whole file, when no column gives the reference. */
   reference: string;
 }
@@ -43,10 +45,13 @@ function guessColumn({ headers, rows }: Table, field: ImportField): number | und
 }
 
 /** The type is never guessed from the headers: the same order lines can be picked or received. */
-export function guessMapping(table: Table, fileName: string): Mapping {
+export function mappingFor(table: Table, { columns = {}, type }: Choices, reference: string): Mapping {
+  const columnOf = (field: ImportField): number | undefined =>
+    field in columns ? (columns[field] ?? undefined) : guessColumn(table, field);
   return {
-    columns: Object.fromEntries(IMPORT_FIELDS.map((field) => [field, guessColumn(table, field)])),
-    reference: fileName.replace(/\.\w+$/, '').slice(0, MAX_CODE_LENGTH),
+    columns: Object.fromEntries(IMPORT_FIELDS.map((field) => [field, columnOf(field)])),
+    type,
+    reference,
   };
 }
 

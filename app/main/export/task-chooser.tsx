@@ -1,0 +1,119 @@
+import { FlashList } from '@shopify/flash-list';
+import { useQuery } from '@tanstack/react-query';
+import { instantsOf, type Days } from '@warehouse/core/export/period';
+import { counted } from '@warehouse/core/text/words';
+import type { ExportRequest } from '@warehouse/core/wire/files';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Screen } from '@/components/screen';
+import { Button } from '@/components/ui/button';
+import { EmptyState, LoadFailure } from '@/components/ui/empty-state';
+import { Notice } from '@/components/ui/notice';
+import { SwitchRow } from '@/components/ui/row';
+import { Section } from '@/components/ui/section';
+import { Skeleton } from '@/components/ui/skeleton';
+import { Text } from '@/components/ui/text';
+import { GUTTER } from '@/constants/layout';
+import { useSignedIn } from '@/context/session-context';
+import { PeriodPicker } from './period-picker';
+import { TaskChoice } from './task-choice';
+import { useCapturedSwitch } from './use-captured-switch';
+import { useSelection } from './use-selection';
+
+interface Props {
+  busy: boolean;
+  onExport(request: ExportRequest): void;
+}
+
+export function TaskChooser({ busy, onExport }: Props): ReactNode {
+  const { api } = useSignedIn();
+  const [days, setDays] = useState<Days | null>(null);
+  const backwards = days !== null && days.to !== '' && days.from > days.to;
+  const list = useQuery({
+    queryKey: ['export-tasks', days],
+    queryFn: () => api.listExportTasks(days ? instantsOf(days) : { unexported: true }),
+    enabled: !backwards,
+    // An old list would tick tasks that have been exported since.
+    gcTime: 0,
+  });
+  const tasks = list.isSuccess ? list.data.tasks : [];
+  const { chosen, isChosen, choose } = useSelection(tasks);
+  const [captured, setCaptured] = useCapturedSwitch();
+  const again = chosen.filter((task) => task.exportedAt).length;
+  const all = chosen.length === tasks.length;
+
+  function emptyState(): ReactNode {
+    if (backwards) return <Notice>The last day is before the first. Change one of them</Notice>;
+    if (list.isPending) return <Skeleton />;
+    if (list.isError) return <LoadFailure message={list.error.message} onRetry={list.refetch} />;
+    const message = days
+      ? 'No task was completed on these days. Try other dates.'
+      : 'Tasks wait here once they are completed. To export one again, look under By date.';
+    return <EmptyState icon="file-tray" title="Nothing to export" message={message} />;
+  }
+
+  const header = (
+    <>
+      <PeriodPicker days={days} onChange={setDays} />
+      {/* While it is on it stays in view, so that a WMS gets the same columns in every file. */}
+      {(chosen.some((task) => task.hasCapturedText) || (captured && tasks.length > 0)) && (
+        <Section>
+          <SwitchRow
+            label="Add lot and tracking"
+            detail="Two more columns, from captured text"
+            value={captured}
+            onChange={setCaptured}
+          />
+        </Section>
+      )}
+      {tasks.length > 0 && (
+        <View style={styles.count}>
+          <Text variant="overline" ink="quiet" style={styles.countLabel}>
+            {counted(tasks.length, 'completed task')}
+          </Text>
+          <Button
+            kind="plain"
+            label={all ? 'Select none' : 'Select all'}
+            onPress={() => choose(tasks, !all)}
+          />
+        </View>
+      )}
+    </>
+  );
+
+  const footer = tasks.length > 0 && (
+    <>
+      <Notice tone="caution">{again > 0 && `Includes ${counted(again, 'task')} exported before`}</Notice>
+      <Button
+        label={chosen.length > 0 ? `Export ${counted(chosen.length, 'task')}` : 'Choose tasks to export'}
+        busy={busy}
+        disabled={chosen.length === 0}
+        onPress={() => onExport({ taskIds: chosen.map((task) => task.id), captured })}
+      />
+    </>
+  );
+
+  return (
+    <Screen title="Export" scroll={false} footer={footer}>
+      <FlashList
+        data={tasks}
+        keyExtractor={(task) => task.id}
+        renderItem={({ item }) => (
+          <TaskChoice task={item} chosen={isChosen(item)} onChange={(value) => choose([item], value)} />
+        )}
+        ListHeaderComponent={header}
+        ListEmptyComponent={<>{emptyState()}</>}
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshing={false}
+        onRefresh={list.refetch}
+        contentContainerStyle={styles.list}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: GUTTER },
+  count: { flexDirection: 'row', alignItems: 'center', paddingLeft: 4 },
+  countLabel: { flex: 1 },
+});
