@@ -83,8 +83,3 @@ export class Unreachable extends Error {
     this.name = 'Unreachable';
   }
 }
-
-/** The words to show for a failed call. */
-export function messageOf(error: unknown): string {
-  return error instanceof Error ? error.message : 'Something went wrong. Try again';
-}

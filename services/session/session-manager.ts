@@ -6,6 +6,7 @@ import { takeTurns } from '@/services/storage/in-turn';
 import { decode, encode } from '@/services/storage/versioned';
 import { openWork } from '@/services/work/open-work';
 import type { ReplicaOptions } from '@/services/work/replica';
+import type { ClockReading } from '@/services/work/server-clock';
 import type { Work } from '@/services/work/work';
 import type { SecretStore } from './secret-store';
 import { serverUrlSchema } from './server-url';
@@ -88,15 +89,16 @@ export class SessionManager {
   private async begin(typedUrl: string, call: (api: ApiClient) => Promise<SignedIn>): Promise<void> {
     const { data: serverUrl, error } = serverUrlSchema.safeParse(typedUrl);
     if (error) throw invalid('serverUrl', error.issues[0]?.message ?? error.message);
-    const { token, member, workspaceName } = await call(this.options.createApi({ serverUrl }));
-    const session = { token, member, workspaceName, serverUrl };
+    const sentAt = this.options.now();
+    const { serverTime, ...signedIn } = await call(this.options.createApi({ serverUrl }));
+    const session = { ...signedIn, serverUrl };
     await this.inTurn(async () => {
+      await this.enter(session, { sentAt, serverTime });
       // A full device must still let its member in, since sending their queue is what frees it.
       await Promise.allSettled([
         this.options.secrets.write(encode(session)),
         this.options.rememberServerUrl(serverUrl),
       ]);
-      await this.enter(session);
     });
   }
 
@@ -112,7 +114,7 @@ export class SessionManager {
     api.getAccount().then(updateAccount, () => {});
   }
 
-  private async enter(session: StoredSession): Promise<ActiveSession> {
+  private async enter(session: StoredSession, clockReading?: ClockReading): Promise<ActiveSession> {
     const { serverUrl, token, member, workspaceName } = session;
     const { createApi, store, now, newId } = this.options;
     // An answer can come after its session has ended, and must not touch the next one.
@@ -121,7 +123,7 @@ export class SessionManager {
 
     this.state.active?.work.close();
     const api = createApi({ serverUrl, token, onUnauthorized: () => whileCurrent(() => this.expire(token)) });
-    const work = await openWork({ api, store, now, newId, serverUrl, member });
+    const work = await openWork({ api, store, now, newId, serverUrl, member, clockReading });
     const updateAccount = (account: Account): void =>
       whileCurrent(() =>
         this.update({ ...session, member: account.member, workspaceName: account.workspaceName }),

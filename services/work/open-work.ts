@@ -5,16 +5,24 @@ import { Repeater } from './repeater';
 import { Replica, type ReplicaOptions } from './replica';
 import { searchCache } from './search-cache';
 import { Sender } from './sender';
+import type { ClockReading } from './server-clock';
 import { TaskDownloads } from './task-downloads';
 import { TaskLists } from './task-lists';
 import { isSame } from './task-merging';
 import type { SyncStatus, Work } from './work';
 
+interface WorkOptions extends ReplicaOptions {
+  api: ApiClient;
+  /** From signing in, so that even the first change has a corrected stamp. */
+  clockReading?: ClockReading;
+}
+
 /** Loads a member's work from the store. It asks the server for nothing until it is used or resumed. */
-export async function openWork({ api, ...options }: ReplicaOptions & { api: ApiClient }): Promise<Work> {
+export async function openWork({ api, clockReading, ...options }: WorkOptions): Promise<Work> {
   const replica = new Replica(options);
   const stopFollowingTabs = replica.followOtherTabs();
   await replica.load();
+  if (clockReading) await replica.clock.learn(clockReading);
 
   const recorder = new Recorder(replica, options.newId);
   const sender = new Sender(replica, api);

@@ -1,4 +1,4 @@
-import { messageOf } from '@/services/api/api-client';
+import { messageOf } from '@warehouse/core/text/words';
 
 const INTERVAL_MS = 2_000;
 /** Leaving a dead spot raises no event on the device, so the longest wait stays short. */

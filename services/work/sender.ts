@@ -1,12 +1,9 @@
 import { MAX_BATCH, type BatchResult, type Operation } from '@warehouse/core/wire/operations';
-import { Refusal } from '@warehouse/core/wire/refusal';
 import { Unreachable, type ApiClient } from '@/services/api/api-client';
 import type { Replica } from './replica';
 
 /** Small enough for a weak signal within the time-out, and for a proxy's usual limit of 1 MB. */
 const MAX_BATCH_LENGTH = 250_000;
-/** The server could not take the request as it was written, so sending it again cannot help. */
-const MALFORMED = [400, 413, 422];
 const FAILURES_BEFORE_TAKING_TURNS = 3;
 
 /** Sends the queue in order. A change leaves it only when the server has said that it is applied. */
@@ -23,7 +20,7 @@ export class Sender {
     const batch = this.nextBatch();
     if (batch.length === 0) return false;
     try {
-      await this.send(batch);
+      await this.settle(batch, await this.replica.clock.timing(() => this.api.sync(batch)));
       this.failures = 0;
     } catch (error) {
       this.failures++;
@@ -48,20 +45,6 @@ export class Sender {
       .filter(
         (operation, index) => (length += JSON.stringify(operation).length) <= MAX_BATCH_LENGTH || index === 0,
       );
-  }
-
-  private async send(batch: Operation[]): Promise<void> {
-    try {
-      await this.settle(batch, await this.replica.clock.timing(() => this.api.sync(batch)));
-    } catch (error) {
-      if (!(error instanceof Refusal && MALFORMED.includes(error.status))) throw error;
-      const [first, second] = batch;
-      if (first && !second) return this.replica.queue.setAside(first.operationId, error.message);
-      // Halving finds the change at fault.
-      const half = Math.ceil(batch.length / 2);
-      await this.send(batch.slice(0, half));
-      await this.send(batch.slice(half));
-    }
   }
 
   /** The cache is stored first: after a crash in between, the batch is only sent again. */

@@ -3,6 +3,12 @@ import type { MemberStore } from './member-store';
 const CLOCK_ID = 'offset';
 const WORTH_STORING_MS = 1_000;
 
+export interface ClockReading {
+  /** By the device's clock. */
+  sentAt: number;
+  serverTime: string;
+}
+
 /** The server's time, as near as the device can tell it. */
 export class ServerClock {
   private offset = 0;
@@ -21,19 +27,22 @@ export class ServerClock {
     return new Date(this.deviceNow() + this.offset).toISOString();
   }
 
-  /**
-   * Makes a call and learns from its answer. The server read its clock between the request and the answer,
-   * so the offset moves only as far as that requires, and a slow answer cannot spoil a good estimate.
-   */
+  /** Makes a call, and learns from its answer. */
   async timing<T extends { serverTime: string }>(call: () => Promise<T>): Promise<T> {
     const sentAt = this.deviceNow();
     const answer = await call();
-    const serverTime = Date.parse(answer.serverTime);
-    this.offset = Math.max(serverTime - this.deviceNow(), Math.min(this.offset, serverTime - sentAt));
-    if (Math.abs(this.offset - this.storedOffset) >= WORTH_STORING_MS) {
-      this.storedOffset = this.offset;
-      await this.store.write('clock', CLOCK_ID, this.offset);
-    }
+    await this.learn({ sentAt, serverTime: answer.serverTime });
     return answer;
+  }
+
+  /**
+   * The server read its clock between the request and now. The offset moves only as far as that requires, so
+   * a slow answer cannot spoil a good estimate.
+   */
+  async learn({ sentAt, serverTime }: ClockReading): Promise<void> {
+    const time = Date.parse(serverTime);
+    this.offset = Math.max(time - this.deviceNow(), Math.min(this.offset, time - sentAt));
+    if (Math.abs(this.offset - this.storedOffset) < WORTH_STORING_MS) return;
+    if (await this.store.write('clock', CLOCK_ID, this.offset)) this.storedOffset = this.offset;
   }
 }

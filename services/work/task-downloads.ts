@@ -1,6 +1,7 @@
 import type { Task } from '@warehouse/core/model/task';
 import { Refusal } from '@warehouse/core/wire/refusal';
-import { messageOf, type ApiClient } from '@/services/api/api-client';
+import { messageOf } from '@warehouse/core/text/words';
+import type { ApiClient } from '@/services/api/api-client';
 import type { Replica } from './replica';
 
 const AT_ONCE = 4;

@@ -1,7 +1,8 @@
 import type { Task } from '@warehouse/core/model/task';
 import { compareListed, matchesFilter, type TaskFilter } from '@warehouse/core/task/listing';
 import type { TaskPage } from '@warehouse/core/wire/tasks';
-import { messageOf, type ApiClient } from '@/services/api/api-client';
+import { messageOf } from '@warehouse/core/text/words';
+import type { ApiClient } from '@/services/api/api-client';
 import type { Replica } from './replica';
 import { hasSameElements, isSame } from './task-merging';
 
