@@ -1,0 +1,63 @@
+/** How long after the last keystroke a scanner's suffix may come. */
+export const SUFFIX_WAIT_MS = 300;
+/** No hand keeps up this pace. */
+const MACHINE_MS_PER_KEY = 60;
+
+export interface WedgeEntry {
+  value: string;
+  /** True when it was typed, and not sent by a scanner. */
+  typed: boolean;
+}
+
+/**
+ * Cuts the text of a field that a scanner types into, into scans. The caller clears the field after each one.
+ * A phone drops a clear that the next keystroke overtakes, so text that was taken may still stand in front.
+ */
+export class Wedge {
+  private readonly clearsAtOnce: boolean;
+  private text = '';
+  private taken = '';
+  private burstFrom = 0;
+  private burstAt = 0;
+  private lastKeyAt = -Infinity;
+
+  constructor({ clearsAtOnce }: { clearsAtOnce: boolean }) {
+    this.clearsAtOnce = clearsAtOnce;
+  }
+
+  /** Text that no suffix has ended yet. */
+  get pending(): string {
+    return this.text.slice(this.taken.length);
+  }
+
+  /** The field now holds `text`. Gives the scans that a tab character ended. */
+  change(text: string, now: number): WedgeEntry[] {
+    if (text.length <= this.taken.length || !text.startsWith(this.taken)) this.text = this.taken = '';
+    if (!this.inBurst(now) || !text.startsWith(this.text)) {
+      this.burstFrom = text.startsWith(this.text) ? this.text.length : this.taken.length;
+      this.burstAt = now;
+    }
+    this.text = text;
+    this.lastKeyAt = now;
+
+    const ended = this.pending.split('\t').slice(0, -1);
+    if (ended.length === 0) return [];
+    this.taken = text.slice(0, text.lastIndexOf('\t') + 1);
+    this.burstFrom = this.taken.length;
+    return ended.filter(Boolean).map((value) => ({ value, typed: false }));
+  }
+
+  inBurst(now: number): boolean {
+    return this.pending !== '' && now - this.lastKeyAt <= SUFFIX_WAIT_MS;
+  }
+
+  /** A suffix came, or the text was submitted by hand. A scan leaves behind whatever was typed before it. */
+  end(now: number): WedgeEntry | null {
+    const burst = this.text.slice(this.burstFrom);
+    const machinePace = burst.length > 2 && now - this.burstAt <= burst.length * MACHINE_MS_PER_KEY;
+    const scanned = this.inBurst(now) && (burst === this.pending || machinePace);
+    const value = scanned ? burst : this.pending;
+    this.text = this.taken = this.clearsAtOnce ? '' : this.text;
+    return value.trim() ? { value, typed: !scanned } : null;
+  }
+}
