@@ -1,0 +1,41 @@
+import type { LineView } from '@warehouse/core/loop/line-view';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { describeConflict } from '@/components/line-row';
+import { Button } from '@/components/ui/button';
+import { IconDisc } from '@/components/ui/icon';
+import { Notice } from '@/components/ui/notice';
+import { Text } from '@/components/ui/text';
+import { LINE_STATUS } from '@/constants/labels';
+
+export function FinishedCover({ view: { line }, onEdit }: { view: LineView; onEdit(): void }): ReactNode {
+  const { label, tone } = LINE_STATUS[line.status];
+  const conflict = line.conflicts.at(-1);
+  return (
+    <View style={styles.cover}>
+      <IconDisc name="checkmark-sharp" tone={tone} size={64} />
+      <Text variant="heading" centered>
+        {`${label}: ${line.confirmedQty}${line.expectedQty === null ? '' : ` of ${line.expectedQty}`}`}
+      </Text>
+      <Text variant="code" ink="accent" centered>
+        {[line.locationCode, line.sku].filter(Boolean).join(' · ')}
+      </Text>
+      {line.exceptionReason !== null && (
+        <Text ink="caution" centered>
+          {line.exceptionReason}
+        </Text>
+      )}
+      {conflict && (
+        <View style={styles.wide}>
+          <Notice tone="caution">{describeConflict(conflict)}</Notice>
+        </View>
+      )}
+      <Button label="Edit" icon="pencil" kind="tinted" onPress={onEdit} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8, padding: 12 },
+  wide: { alignSelf: 'stretch' },
+});

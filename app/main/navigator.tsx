@@ -1,0 +1,53 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import type { Routes } from '@/constants/routes';
+import { useColors } from '@/context/theme-context';
+import { CatalogueScreen } from './catalogue/catalogue-screen';
+import { ItemDetailScreen } from './catalogue/item-detail-screen';
+import { ItemEditorScreen } from './catalogue/item-editor-screen';
+import { LocationEditorScreen } from './catalogue/location-editor-screen';
+import { ExecutionScreen } from './execution/execution-screen';
+import { ExportScreen } from './export/export-screen';
+import { ImportScreen } from './import/import-screen';
+import { ScannerSetupScreen } from './settings/scanner-setup-screen';
+import { SummaryScreen } from './summary/summary-screen';
+import { SyncScreen } from './sync/sync-screen';
+import { Tabs } from './tabs';
+import { TaskDetailScreen } from './task-detail/task-detail-screen';
+import { TaskEditorScreen } from './task-editor/task-editor-screen';
+import { TeamScreen } from './team/team-screen';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+export function Navigator(): ReactNode {
+  const { ground, card, text, hairline, accent } = useColors();
+  const colors = {
+    ...DefaultTheme.colors,
+    background: ground,
+    card,
+    text,
+    border: hairline,
+    primary: accent.text,
+  };
+  return (
+    <NavigationContainer theme={{ ...DefaultTheme, colors }} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false, freezeOnBlur: true }}>
+        <Stack.Screen name="Home" component={Tabs} />
+        <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
+        <Stack.Screen name="Execution" component={ExecutionScreen} options={{ gestureEnabled: false }} />
+        <Stack.Screen name="Summary" component={SummaryScreen} />
+        <Stack.Screen name="Sync" component={SyncScreen} />
+        <Stack.Screen name="Import" component={ImportScreen} />
+        <Stack.Screen name="Export" component={ExportScreen} />
+        <Stack.Screen name="TaskEditor" component={TaskEditorScreen} />
+        <Stack.Screen name="Catalogue" component={CatalogueScreen} />
+        <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
+        <Stack.Screen name="ItemEditor" component={ItemEditorScreen} />
+        <Stack.Screen name="LocationEditor" component={LocationEditorScreen} />
+        <Stack.Screen name="Team" component={TeamScreen} />
+        <Stack.Screen name="ScannerSetup" component={ScannerSetupScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import type { TaskLine } from '@warehouse/core/model/line';
+import type { TaskDetail } from '@warehouse/core/model/task';
+import { isWorkable, workRefusal } from '@warehouse/core/task/task-state';
+import type { ReactNode } from 'react';
+import { LineRow } from '@/components/line-row';
+import { Screen } from '@/components/screen';
+import { TaskGate } from '@/components/task-gate';
+import { Button } from '@/components/ui/button';
+import { CardList } from '@/components/ui/card-list';
+import { Notice } from '@/components/ui/notice';
+import { TASK_TYPE } from '@/constants/labels';
+import type { ScreenProps } from '@/constants/routes';
+import { useSignedIn } from '@/context/session-context';
+import { useAction } from '@/hooks/use-action';
+import { TaskActions } from '../task-actions/task-actions';
+import { TaskHeader } from './task-header';
+
+function Detail({ task }: { task: TaskDetail }): ReactNode {
+  const navigation = useNavigation();
+  const { member, work } = useSignedIn();
+  const starting = useAction();
+  const taskId = task.id;
+  const refusal = workRefusal(task, member.uid);
+  const mine = !refusal && task.assigneeUid === member.uid;
+
+  const start = async (): Promise<void> => {
+    if (!mine) await work.claim(taskId);
+    navigation.navigate(task.finishedCount === task.lineCount ? 'Summary' : 'Execution', { taskId });
+  };
+  const openLine = (line: TaskLine): void => navigation.navigate('Execution', { taskId, lineId: line.id });
+
+  const footer = refusal ? (
+    <Notice tone="caution" icon="lock-closed">
+      {refusal.message}
+    </Notice>
+  ) : (
+    <>
+      <Notice>{starting.error}</Notice>
+      <Button
+        large
+        icon="play"
+        label={task.status === 'open' ? 'Start' : 'Continue'}
+        onPress={() => starting.run(start)}
+      />
+    </>
+  );
+  return (
+    <Screen
+      scroll={false}
+      title={task.reference}
+      caption={TASK_TYPE[task.type].label}
+      captionInk={task.type}
+      actions={<TaskActions task={task} />}
+      footer={isWorkable(task) && footer}
+    >
+      <CardList
+        data={task.lines}
+        keyExtractor={(line) => line.id}
+        ListHeaderComponent={<TaskHeader task={task} />}
+        renderItem={({ item }) => <LineRow task={task} line={item} onPress={mine ? openLine : undefined} />}
+      />
+    </Screen>
+  );
+}
+
+export function TaskDetailScreen({ route }: ScreenProps<'TaskDetail'>): ReactNode {
+  return <TaskGate taskId={route.params.taskId}>{(task) => <Detail task={task} />}</TaskGate>;
+}

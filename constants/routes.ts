@@ -1,0 +1,28 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Item, Location } from '@warehouse/core/model/catalogue';
+
+export type Routes = {
+  Home: { screen: 'Tasks' | 'Search' | 'Manage' | 'Settings' } | undefined;
+  TaskDetail: { taskId: string };
+  Execution: { taskId: string; lineId?: string };
+  Summary: { taskId: string };
+  Sync: undefined;
+  Import: undefined;
+  Export: undefined;
+  TaskEditor: { taskId: string } | undefined;
+  Catalogue: undefined;
+  ItemDetail: { item: Item };
+  ItemEditor: { item: Item } | undefined;
+  LocationEditor: { location: Location } | undefined;
+  Team: undefined;
+  ScannerSetup: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends Routes {}
+  }
+}

@@ -1,0 +1,45 @@
+import bwip from 'bwip-js/node';
+
+export function barcodePicture(text, bcid = 'code128') {
+  return bwip.toBuffer({ bcid, text, scale: 3, padding: 12, backgroundcolor: 'FFFFFF' });
+}
+
+/** Gives the page a camera that sees whatever picture it is shown. Call it before the page loads. */
+export async function attachCamera(page) {
+  await page.context().grantPermissions(['camera']);
+  await page.addInitScript(() => {
+    const canvas = Object.assign(document.createElement('canvas'), { width: 720, height: 1280 });
+    const pen = canvas.getContext('2d');
+    const paint = () => {
+      pen.fillStyle = '#b9a98f';
+      pen.fillRect(0, 0, canvas.width, canvas.height);
+      if (window.cameraSees) pen.drawImage(...window.cameraSees);
+    };
+    let timer;
+    navigator.mediaDevices.getUserMedia = async () => {
+      paint();
+      timer ??= setInterval(paint, 100);
+      const stream = canvas.captureStream();
+      const [track] = stream.getVideoTracks();
+      const settings = track.getSettings();
+      track.getSettings = () => ({ ...settings, facingMode: 'environment' });
+      return stream;
+    };
+  });
+
+  return {
+    /** Shows a PNG or JPEG, `width` wide and centred on `y`, both as shares of the view. */
+    show: (picture, { width = 0.7, y = 0.36 } = {}) =>
+      page.evaluate(
+        async ([base64, share, centre]) => {
+          const image = await createImageBitmap(
+            new Blob([Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0))]),
+          );
+          const [w, h] = [720 * share, (720 * share * image.height) / image.width];
+          window.cameraSees = [image, (720 - w) / 2, 1280 * centre - h / 2, w, h];
+        },
+        [picture.toString('base64'), width, y],
+      ),
+    clear: () => page.evaluate(() => (window.cameraSees = null)),
+  };
+}

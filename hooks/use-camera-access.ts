@@ -1,0 +1,23 @@
+import { useCameraPermissions } from 'expo-camera';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { cameraObstacle } from '@/services/camera/access';
+
+interface CameraAccess {
+  /** Why the camera cannot be used, or null when it can be, or can be asked for. */
+  blocked: string | null;
+  /** Asks if need be. True when the camera can be opened. */
+  request(): Promise<boolean>;
+}
+
+export function useCameraAccess(): CameraAccess {
+  const [permission, ask, check] = useCameraPermissions();
+  useEffect(() => {
+    const listener = AppState.addEventListener('change', (state) => state === 'active' && void check());
+    return () => listener.remove();
+  }, [check]);
+  return {
+    blocked: cameraObstacle() ?? (permission?.status === 'denied' ? 'Camera access is off' : null),
+    request: async () => permission?.granted || (await ask()).granted,
+  };
+}

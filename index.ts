@@ -1,0 +1,6 @@
+import { registerRootComponent } from 'expo';
+import { App } from '@/app/app';
+import { registerOffline } from '@/services/offline/register';
+
+registerRootComponent(App);
+registerOffline();

@@ -1,0 +1,27 @@
+import type { Feedback } from '@warehouse/core/loop/outcome';
+import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { playSound } from './sound';
+
+const right = {
+  sound: require('@/assets/sounds/right.wav'),
+  haptic: () => impactAsync(ImpactFeedbackStyle.Heavy),
+};
+
+const SIGNALS: Record<Feedback['kind'], { sound: number; haptic(): Promise<void> }> = {
+  right,
+  note: right,
+  wrong: {
+    sound: require('@/assets/sounds/wrong.wav'),
+    haptic: () => notificationAsync(NotificationFeedbackType.Error),
+  },
+  finished: {
+    sound: require('@/assets/sounds/finished.wav'),
+    haptic: () => notificationAsync(NotificationFeedbackType.Success),
+  },
+};
+
+/** Answers a scan with a haptic and a sound. Work goes on where a device can give neither. */
+export function signal(kind: Feedback['kind'], withSound: boolean): void {
+  const { sound, haptic } = SIGNALS[kind];
+  void Promise.allSettled([haptic(), withSound && playSound(sound)]);
+}
