@@ -33,7 +33,7 @@ export class Follower {
     try {
       this.cursor = await this.readChanges(since);
     } catch (error) {
-      if (error instanceof Refusal && error.status === 410) {
+      if (error instanceof Refusal && error.status === 422) {
         // The server does not know the cursor, so it was restored from a backup.
         this.replica.index.distrust();
         this.cursor = null;

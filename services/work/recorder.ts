@@ -27,7 +27,8 @@ function stampsFor(line: TaskLine | undefined, now: string): object {
 /** Checks what the member does against the shared rules, and stores it. */
 export class Recorder {
   private readonly inTurn = takeTurns();
-  private lastSaveFailed = false;
+  /** The length of the queue when the last save failed. Once it is shorter, there is room again. */
+  private fullAt = Infinity;
 
   constructor(
     private readonly replica: Replica,
@@ -35,7 +36,7 @@ export class Recorder {
   ) {}
 
   storageError(): string | null {
-    if (this.lastSaveFailed) return NOT_SAVED;
+    if (this.replica.queue.all().length >= this.fullAt) return NOT_SAVED;
     if (this.replica.store.hasUnreadableWork) return UNREADABLE;
     return this.replica.cache.lacksRoom() ? NOT_CACHED : null;
   }
@@ -78,7 +79,7 @@ export class Recorder {
   }
 
   private report(stored: boolean): void {
-    this.lastSaveFailed = !stored;
+    this.fullAt = stored ? Infinity : this.replica.queue.all().length;
     this.replica.changed();
     if (!stored) throw new Error(NOT_SAVED);
   }

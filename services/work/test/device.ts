@@ -1,0 +1,40 @@
+import { lineEntrySchema } from '@warehouse/core/wire/operations';
+import { randomUUID } from 'node:crypto';
+import { makeTask, operator } from '@/core/test/fixtures';
+import { createMemoryServer, members, SERVER_URL } from '@/services/api/test/memory-server';
+import { createMemoryStore } from '@/services/storage/test/memory-store';
+import { openWork } from '../open-work';
+
+export const MINE = { assigneeUid: operator.uid, assigneeName: operator.displayName };
+
+export const entry = (confirmedQty, fields = {}) => lineEntrySchema.parse({ confirmedQty, ...fields });
+export const lines = (count) => Array.from({ length: count }, () => ({}));
+export const statuses = (task) => task.lines.map(({ status }) => status);
+
+/** Tasks `task-1` to `task-n`, or on from `first`. */
+export function manyTasks(count, fields = {}, first = 1) {
+  return Array.from({ length: count }, (_, index) => {
+    const number = first + index;
+    return makeTask([{}], { id: `task-${number}`, reference: `SO-${number}`, number, ...fields });
+  });
+}
+
+/** An operator's device that has synced once. `start` opens the same storage again, as a restart does. */
+export async function createDevice(tasks = [makeTask(lines(3), MINE)], options = {}) {
+  const server = createMemoryServer(tasks);
+  const store = createMemoryStore();
+  const start = ({ member = members.operator, ...changes } = {}) =>
+    openWork({
+      api: server.apiFor(member),
+      store,
+      member,
+      serverUrl: SERVER_URL,
+      now: () => Date.now(),
+      newId: randomUUID,
+      ...options,
+      ...changes,
+    });
+  const work = await start();
+  await work.refresh();
+  return { server, store, work, start, desk: server.apiFor(members.supervisor) };
+}
