@@ -1,0 +1,69 @@
+import type { Point, Quad, Rect, Size, View } from './types';
+
+export const minus = (a: Point, b: Point): Point => ({ x: a.x - b.x, y: a.y - b.y });
+export const dot = (a: Point, b: Point): number => a.x * b.x + a.y * b.y;
+export const distance = (a: Point, b: Point): number => Math.hypot(a.x - b.x, a.y - b.y);
+
+/** Where down is, for text that runs along `direction`. */
+export const downFrom = (direction: Point): Point => ({ x: -direction.y, y: direction.x });
+
+export const lengthOf = (quad: Quad): number => distance(quad[0], quad[1]);
+export const heightOf = (quad: Quad): number => (distance(quad[0], quad[3]) + distance(quad[1], quad[2])) / 2;
+
+export function centreOf([a, b, c, d]: Quad): Point {
+  return { x: (a.x + b.x + c.x + d.x) / 4, y: (a.y + b.y + c.y + d.y) / 4 };
+}
+
+/** The unit vector along which a box reads. */
+export function directionOf([a, b, c, d]: Quad): Point {
+  const angle = Math.atan2(b.y - a.y + c.y - d.y, b.x - a.x + c.x - d.x);
+  return { x: Math.cos(angle), y: Math.sin(angle) };
+}
+
+export function mapQuad([a, b, c, d]: Quad, move: (point: Point) => Point): Quad {
+  return [move(a), move(b), move(c), move(d)];
+}
+
+export function boundsOf(points: readonly Point[]): Rect {
+  const xs = points.map((point) => point.x);
+  const ys = points.map((point) => point.y);
+  const x = Math.min(...xs);
+  const y = Math.min(...ys);
+  return { x, y, width: Math.max(...xs) - x, height: Math.max(...ys) - y };
+}
+
+/** The box of the given size around `centre` that reads along `direction`. */
+export function quadAround(centre: Point, direction: Point, { width, height }: Size): Quad {
+  const down = downFrom(direction);
+  const corner = (along: number, across: number): Point => ({
+    x: centre.x + (direction.x * along * width + down.x * across * height) / 2,
+    y: centre.y + (direction.y * along * width + down.y * across * height) / 2,
+  });
+  return [corner(-1, -1), corner(1, -1), corner(1, 1), corner(-1, 1)];
+}
+
+/** Turns a point of the unit square clockwise about its middle. */
+function turnUnit(point: Point, degrees: number): Point {
+  return degrees % 360 === 0 ? point : turnUnit({ x: 1 - point.y, y: point.x }, degrees - 90);
+}
+
+function turnedSize({ size, turn }: View): Size {
+  return turn % 180 === 0 ? size : { width: size.height, height: size.width };
+}
+
+export function pictureToView(point: Point, view: View): Point {
+  const { crop } = view;
+  const unit = turnUnit(
+    { x: (point.x - crop.x) / crop.width, y: (point.y - crop.y) / crop.height },
+    view.turn,
+  );
+  const { width, height } = turnedSize(view);
+  return { x: unit.x * width, y: unit.y * height };
+}
+
+export function viewToPicture(point: Point, view: View): Point {
+  const { crop } = view;
+  const { width, height } = turnedSize(view);
+  const unit = turnUnit({ x: point.x / width, y: point.y / height }, 360 - view.turn);
+  return { x: crop.x + unit.x * crop.width, y: crop.y + unit.y * crop.height };
+}

@@ -1,0 +1,114 @@
+import { boundsOf, dot, downFrom, minus } from '@warehouse/core/ocr/geometry';
+import type { Rect } from '@warehouse/core/ocr/types';
+import { drawPlane, isLightOnDark, patchesOf, quantiles, type Plane, type Pyramid } from './plane';
+import type { Region } from './regions';
+
+/** The surroundings of a region are studied at this many cells to its height, and twice as high. */
+const CELLS = 22;
+/** How far past each end to look, in heights. */
+const REACH = 7;
+/** The height of a region, and the room at each end, in heights of its characters. */
+const LINE_HEIGHT = 1.5;
+const END_ROOM = 0.25;
+
+/** Positive where there is ink. */
+function inkAround(picture: Pyramid, { centre, direction, width, height }: Region, area: Rect): Plane {
+  const step = height / CELLS;
+  const inner = Math.ceil(width / step);
+  const columns = inner + 2 * REACH * CELLS;
+  const sample = picture(step);
+  const grey = drawPlane(columns, 2 * CELLS, (column, row) => {
+    const along = (column + 0.5 - columns / 2) * step;
+    const across = (row + 0.5 - CELLS) * step;
+    const x = centre.x + direction.x * along - direction.y * across;
+    const y = centre.y + direction.y * along + direction.x * across;
+    return sample(
+      Math.min(area.x + area.width, Math.max(area.x, x)),
+      Math.min(area.y + area.height, Math.max(area.y, y)),
+    );
+  });
+  const own = drawPlane(inner, CELLS, (x, y) => grey.data[(y + CELLS / 2) * columns + x + REACH * CELLS]!);
+  const [dark, light] = quantiles(own.data, 0.04, 0.96);
+  const sign = isLightOnDark(own) ? -1 : 1;
+  return drawPlane(
+    columns,
+    2 * CELLS,
+    (x, y) => sign * ((dark + light) / 2 - grey.data[y * columns + x]!) + 0.05 * (light - dark),
+  );
+}
+
+/** Follows characters outward from column `edge`, across spaces and a barcode's guard bars, to the last one. */
+function follow(ink: Plane, glyphs: Rect[], edge: number, way: 1 | -1, size: number): number {
+  const spans = glyphs.map(({ x, width }) => (way > 0 ? [x, x + width] : [x + width, x]) as [number, number]);
+  for (const [near, far] of spans.sort((a, b) => (a[0] - b[0]) * way)) {
+    if ((far - edge) * way <= 0) continue;
+    let paper = 0;
+    for (let x = edge; (near - x) * way > 0; x += way)
+      if (ink.data[Math.round(CELLS - size / 3) * ink.width + x]! < 0) paper++;
+    if (paper > 1.4 * size || (near - edge) * way > 2.5 * size) break;
+    edge = far;
+  }
+  return edge;
+}
+
+function fitOne(picture: Pyramid, region: Region, area: Rect): Region {
+  const ink = inkAround(picture, region, area);
+  const from = REACH * CELLS;
+  const to = ink.width - from;
+  const marks = patchesOf(ink, 0)
+    .filter((patch) => patch.length > 5 && patch.length < 4000)
+    .map(boundsOf)
+    .map((mark) => ({ ...mark, width: mark.width + 1, height: mark.height + 1 }))
+    .filter(
+      ({ y, height }) =>
+        y > 0 && y < CELLS && y + height > CELLS && y + height < ink.height && height > 0.3 * CELLS,
+    );
+  const own = marks.filter(({ x, width }) => x + width > from && x < to);
+  if (own.reduce((sum, mark) => sum + mark.width, 0) < 0.3 * (to - from - CELLS / 2) || own.length === 0)
+    return region;
+
+  const [top] = quantiles(
+    Float32Array.from(own, (mark) => mark.y),
+    0.25,
+  );
+  const [bottom] = quantiles(
+    Float32Array.from(own, (mark) => mark.y + mark.height),
+    0.6,
+  );
+  const size = bottom - top;
+  const glyphs = marks.filter(
+    ({ y, height }) => y > top - 0.45 * size && y + height < bottom + 0.4 * size && height > 0.55 * size,
+  );
+  const start = Math.min(from, follow(ink, glyphs, from + CELLS / 2, -1, size) - END_ROOM * size);
+  const end = Math.max(to, follow(ink, glyphs, to - CELLS / 2, 1, size) + END_ROOM * size);
+
+  const step = region.height / CELLS;
+  const along = ((start + end - ink.width) / 2) * step;
+  const across = ((top + bottom) / 2 - CELLS) * step;
+  const { centre, direction } = region;
+  return {
+    ...region,
+    centre: {
+      x: centre.x + direction.x * along - direction.y * across,
+      y: centre.y + direction.y * along + direction.x * across,
+    },
+    width: (end - start) * step,
+    height: Math.max(LINE_HEIGHT * size * step, 0.7 * region.height),
+  };
+}
+
+function covers(line: Region, other: Region): boolean {
+  const offset = minus(other.centre, line.centre);
+  return (
+    Math.abs(dot(offset, line.direction)) + other.width / 2 < line.width / 2 + line.height &&
+    Math.abs(dot(offset, line.direction)) < line.width / 2 &&
+    Math.abs(dot(offset, downFrom(line.direction))) < Math.min(line.height, other.height) / 2.5 &&
+    line.height < 2.5 * other.height
+  );
+}
+
+/** Fits the detector's rough regions to the characters that are really there, so that no end of a code is cut off. */
+export function fitToInk(picture: Pyramid, regions: Region[], area: Rect): Region[] {
+  const fitted = regions.map((region) => fitOne(picture, region, area)).sort((a, b) => b.width - a.width);
+  return fitted.filter((region, index) => !fitted.slice(0, index).some((line) => covers(line, region)));
+}

@@ -1,0 +1,114 @@
+import type { Point, Size } from '@warehouse/core/ocr/types';
+import type { Tensor } from 'onnxruntime-web';
+import type { Ort } from './model-files';
+
+export interface RgbaPixels extends Size {
+  data: Uint8Array | Uint8ClampedArray;
+}
+
+/** One value a pixel, row by row. */
+export interface Plane extends Size {
+  data: Float32Array;
+}
+
+/** Brightness at a point of the picture. Points outside it take the nearest edge. */
+export type Sampler = (x: number, y: number) => number;
+
+/** Gives a sampler that is smooth enough for samples `step` pixels apart. */
+export type Pyramid = (step: number) => Sampler;
+
+export function drawPlane(width: number, height: number, valueAt: (x: number, y: number) => number): Plane {
+  const data = new Float32Array(width * height);
+  for (let y = 0, i = 0; y < height; y++) for (let x = 0; x < width; x++) data[i++] = valueAt(x, y);
+  return { width, height, data };
+}
+
+function toGrey({ width, height, data: rgba }: RgbaPixels): Plane {
+  const data = new Float32Array(width * height);
+  for (let i = 0; i < data.length; i++) {
+    data[i] = 0.3 * rgba[4 * i]! + 0.59 * rgba[4 * i + 1]! + 0.11 * rgba[4 * i + 2]!;
+  }
+  return { width, height, data };
+}
+
+export function halve({ width, height, data }: Plane): Plane {
+  return drawPlane(width >> 1, height >> 1, (x, y) => {
+    const i = 2 * (y * width + x);
+    return (data[i]! + data[i + 1]! + data[i + width]! + data[i + width + 1]!) / 4;
+  });
+}
+
+export function interpolate({ width, height, data }: Plane, atX: number, atY: number): number {
+  const x = Math.min(width - 1, Math.max(0, atX - 0.5));
+  const y = Math.min(height - 1, Math.max(0, atY - 0.5));
+  const left = x | 0;
+  const top = y | 0;
+  const i = top * width + left;
+  const right = x > left ? 1 : 0;
+  const j = y > top ? i + width : i;
+  const upper = data[i]! + (data[i + right]! - data[i]!) * (x - left);
+  const lower = data[j]! + (data[j + right]! - data[j]!) * (x - left);
+  return upper + (lower - upper) * (y - top);
+}
+
+export function createPyramid(pixels: RgbaPixels): Pyramid {
+  const levels = [toGrey(pixels)];
+  const shortSide = Math.min(pixels.width, pixels.height);
+  return (step) => {
+    const level = Math.max(0, Math.floor(Math.log2(Math.min(step * 1.15, shortSide))));
+    while (levels.length <= level) levels.push(halve(levels[levels.length - 1]!));
+    const plane = levels[level]!;
+    const scale = 2 ** -level;
+    return (x, y) => interpolate(plane, x * scale, y * scale);
+  };
+}
+
+/** The values below which the given shares of `values` lie, from a sample of them. */
+export function quantiles<Shares extends number[]>(
+  values: Float32Array,
+  ...shares: Shares
+): { [K in keyof Shares]: number } {
+  const count = Math.min(values.length, 997);
+  const sample = new Float32Array(count)
+    .map((_, i) => values[Math.floor((i * values.length) / count)]!)
+    .sort();
+  return shares.map((share) => sample[Math.round(share * (count - 1))]!) as Shares;
+}
+
+/** The models take three colour channels. Each gets the same grey. */
+export function toTensor(ort: Ort, { width, height, data }: Plane): Tensor {
+  const channels = new Float32Array(3 * data.length);
+  for (let channel = 0; channel < 3; channel++) channels.set(data, channel * data.length);
+  return new ort.Tensor('float32', channels, [1, 3, height, width]);
+}
+
+/** The patches of touching cells whose values reach `least`. */
+export function patchesOf({ width, height, data }: Plane, least: number): Point[][] {
+  const seen = new Uint8Array(data.length);
+  const patches: Point[][] = [];
+  for (let seed = 0; seed < data.length; seed++) {
+    if (seen[seed] || data[seed]! < least) continue;
+    const patch: Point[] = [];
+    const open = [seed];
+    for (let i = open.pop(); i !== undefined; i = open.pop()) {
+      if (seen[i] || data[i]! < least) continue;
+      seen[i] = 1;
+      const x = i % width;
+      const y = (i - x) / width;
+      patch.push({ x, y });
+      if (x > 0) open.push(i - 1);
+      if (x < width - 1) open.push(i + 1);
+      if (y > 0) open.push(i - width);
+      if (y < height - 1) open.push(i + width);
+    }
+    patches.push(patch);
+  }
+  return patches;
+}
+
+/** Judged by the top and bottom rows of a line of text, which are mostly paper. */
+export function isLightOnDark({ width, height, data }: Plane): boolean {
+  const rim = drawPlane(width, 2, (x, y) => data[(y ? height - 2 : 1) * width + x]!);
+  const [dark, usual, light] = quantiles(data, 0.04, 0.5, 0.96);
+  return quantiles(rim.data, 0.5)[0] < Math.min(usual, (dark + light) / 2);
+}

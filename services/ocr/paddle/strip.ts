@@ -1,0 +1,97 @@
+import { drawPlane, isLightOnDark, quantiles, type Plane, type Pyramid } from './plane';
+import type { Region } from './regions';
+
+const STRIP_HEIGHT = 48;
+/** The recogniser gives one frame for so many columns. */
+const FRAME_WIDTH = 8;
+/** Recognition time grows with width. This leaves a character the two frames that a doubled one needs. */
+const COLUMNS_PER_STROKE = 11;
+const MIN_SQUEEZE = 0.45;
+const MAX_SQUEEZE = 0.95;
+const MARGIN = 0.15;
+const MAX_WIDTH = 2400;
+
+/** The region laid flat at its natural proportions. */
+function straighten(picture: Pyramid, { centre, direction, width, height, sag }: Region): Plane {
+  const step = height / STRIP_HEIGHT;
+  const columns = Math.min(MAX_WIDTH, Math.round((width + 2 * MARGIN * height) / step));
+  const columnStep = (width + 2 * MARGIN * height) / columns;
+  const sample = picture(step);
+  return drawPlane(columns, STRIP_HEIGHT, (x, y) => {
+    const along = (x + 0.5 - columns / 2) * columnStep;
+    const share = (2 * along) / width;
+    const across = (y + 0.5 - STRIP_HEIGHT / 2) * step + sag * (share * share - 1 / 3);
+    return sample(
+      centre.x + direction.x * along - direction.y * across,
+      centre.y + direction.y * along + direction.x * across,
+    );
+  });
+}
+
+/** Each new column is the mean of those that it covers. */
+function resizeAcross({ width, height, data }: Plane, columns: number): Plane {
+  const span = width / columns;
+  return drawPlane(columns, height, (x, y) => {
+    const from = x * span;
+    const to = Math.min(width, from + span);
+    let sum = 0;
+    for (let i = from | 0; i < to; i++)
+      sum += data[y * width + i]! * (Math.min(to, i + 1) - Math.max(from, i));
+    return sum / span;
+  });
+}
+
+/** Stretches contrast by each column's surroundings, so that text under glare comes out like the rest. */
+function evenOut({ width, height, data }: Plane): Plane {
+  const blocks = Math.max(1, Math.round(width / 24));
+  const ranges = Array.from({ length: blocks + 1 }, (_, block) => {
+    const span = Math.min(width, 56);
+    const from = Math.max(0, Math.min(width - span, Math.round((block * width) / blocks - span / 2)));
+    const window = drawPlane(span >> 1, 10, (x, y) => data[(10 + 3 * y) * width + from + 2 * x]!);
+    return quantiles(window.data, 0.03, 0.95);
+  });
+  const least = Math.max(16, 0.3 * Math.max(...ranges.map(([dark, light]) => light - dark)));
+  const lightOnDark = isLightOnDark({ width, height, data });
+  return drawPlane(width, height, (x, y) => {
+    const at = (x * blocks) / width;
+    const left = ranges[at | 0]!;
+    const right = ranges[(at | 0) + 1]!;
+    const share = at - (at | 0);
+    const low = left[0] + (right[0] - left[0]) * share;
+    const high = left[1] + (right[1] - left[1]) * share;
+    const gain = 1.7 / Math.max(least, high - low);
+    const value = data[y * width + x]!;
+    return Math.max(
+      -1,
+      Math.min(1, lightOnDark ? (value - low) * gain - 0.85 : 0.85 - (high - value) * gain),
+    );
+  });
+}
+
+/** How many strokes a line through the text crosses. It tells narrow type from wide before anything is read. */
+function countStrokes({ width, data }: Plane): number {
+  const rows = [16, 20, 24, 28, 32];
+  let turns = 0;
+  for (const row of rows) {
+    let extreme = 1;
+    let sign = 1;
+    for (let i = row * width; i < (row + 1) * width - 1; i++) {
+      const value = (data[i]! + data[i + 1]! + data[i - width]! + data[i - width + 1]!) / 4;
+      if ((extreme - value) * sign > 0.55) {
+        sign = -sign;
+        turns++;
+      }
+      if ((value - extreme) * sign > 0) extreme = value;
+    }
+  }
+  return turns / 2 / rows.length;
+}
+
+/** The recogniser's input for a region: straight, evenly lit, and as narrow as still reads well, times `stretch`. */
+export function cutStrip(picture: Pyramid, region: Region, stretch: number): Plane {
+  const natural = evenOut(straighten(picture, region));
+  const wanted = (countStrokes(natural) + 1.5) * COLUMNS_PER_STROKE;
+  const width =
+    stretch * Math.min(MAX_SQUEEZE * natural.width, Math.max(MIN_SQUEEZE * natural.width, wanted));
+  return resizeAcross(natural, FRAME_WIDTH * Math.max(4, Math.round(width / FRAME_WIDTH)));
+}
