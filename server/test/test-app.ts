@@ -1,4 +1,7 @@
+import { deepStrictEqual } from 'node:assert';
 import { randomUUID } from 'node:crypto';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { ZodType } from 'zod';
 import { createMember, startSession } from '../src/accounts/queries';
 import { hashPassword } from '../src/accounts/secrets';
 import { buildApp } from '../src/app';
@@ -14,12 +17,21 @@ const passwordHash = hashPassword(PASSWORD);
 export type TestApp = Awaited<ReturnType<typeof createTestApp>>;
 export type TestMember = Awaited<ReturnType<TestApp['addMember']>>;
 
+/** An answer holds what its route's schema promises, and nothing more. */
+async function checkAnswer(request: FastifyRequest, reply: FastifyReply, answer: unknown) {
+  const schemas = request.routeOptions.schema?.response as Record<number, ZodType> | undefined;
+  const schema = schemas?.[reply.statusCode];
+  if (schema) deepStrictEqual(answer, schema.parse(answer));
+  return answer;
+}
+
 /** The real app on a database of its own, called without a socket. `inMemory` is SQLite with no file. */
-export async function createTestApp({ inMemory = false, env = {} } = {}) {
+export async function createTestApp({ inMemory = false, checksAnswers = false, env = {} } = {}) {
   const database = inMemory ? undefined : await createTestDatabase();
   const settings = readSettings({ LOG_LEVEL: 'error', WEB_DIR: randomUUID(), ...database?.env, ...env });
   const engine = await (inMemory ? openSqlite(':memory:') : openDatabase(settings));
   const app = await buildApp(engine, settings);
+  if (checksAnswers) app.addHook('preSerialization', checkAnswer);
 
   const transport: Transport = async (request) => {
     const { statusCode, headers, body } = await app.inject(request);

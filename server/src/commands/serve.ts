@@ -12,7 +12,8 @@ export async function serve(settings: Settings): Promise<void> {
   });
   closeWithGrace({ delay: 10_000 }, async ({ err }) => {
     if (err) app.log.error({ err }, 'stopping after an error');
-    // Requests under way finish before the database closes.
+    // Requests under way finish first. Their connections must not then stay open for more.
+    setInterval(() => app.server.closeIdleConnections(), 100).unref();
     await app.close();
     await engine.db.destroy();
   });

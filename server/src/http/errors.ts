@@ -25,6 +25,7 @@ export function answerErrors(app: FastifyInstance): void {
       const limit = request.routeOptions.bodyLimit.toLocaleString('en');
       return reply.code(413).send({ message: `This request can hold at most ${limit} bytes` });
     }
+    if (statusCode === 415) return reply.code(415).send({ message: 'Send the body as application/json' });
     if (statusCode < 500) return reply.code(statusCode).send({ message });
     request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
     return reply.code(500).send({ message: 'The server could not do that. Try again' });

@@ -1,3 +1,4 @@
+import { idSchema } from '@warehouse/core/model/fields';
 import {
   batchResultSchema,
   confirmationSchema,
@@ -13,7 +14,7 @@ import { forMembers, idParams, type Api } from '../http/api';
 import { refusalOf } from '../http/json';
 import { createSubmitter } from './submit';
 
-const namedSchema = z.object({ operationId: z.string() }).catch({ operationId: 'unknown' });
+const namedSchema = z.object({ operationId: idSchema }).catch({ operationId: 'unknown' });
 
 /** Failing the whole batch for one bad operation would block the device's queue for good. */
 const malformedSchema = z
