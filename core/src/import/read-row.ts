@@ -1,4 +1,4 @@
-import { type ItemInput, itemInputSchema } from '../model/catalogue';
+import { type ItemInput, itemInputSchema, MAX_BARCODES } from '../model/catalogue';
 import { code, MAX_CODE_LENGTH, text } from '../model/fields';
 import type { TaskType } from '../model/task';
 import type { DecimalMark, ImportField, ImportRow } from '../wire/files';
@@ -55,6 +55,7 @@ function readItem(row: ImportRow): ItemInput | Fault {
     .split('|')
     .map((barcode) => plainBarcode(barcode.trim()))
     .filter(Boolean);
+  if (barcodes.length > MAX_BARCODES) return fault('barcode', '', `can list at most ${MAX_BARCODES} codes`);
   const found =
     textFault('sku', sku) ??
     textFault('description', description) ??
