@@ -37,7 +37,7 @@ export function ImportOutcome({ result, onAnother }: { result: ImportResult; onA
         icon={created ? 'checkmark' : 'copy'}
         tone={created ? 'good' : 'neutral'}
         title={created ? `${counted(taskIds.length, 'task')} created` : 'No new tasks'}
-        message={created ? totals.join(', ') : 'The tasks in this file are here already.'}
+        message={created ? totals.join(', ') : 'A task that is here already is never added twice.'}
       >
         {existing.length > 0 && (
           <Pill icon="copy" label={`${counted(existing.length, 'task')} already here`} />

@@ -23,10 +23,10 @@ export function ImportReview({ file, onClose }: { file: OpenedFile; onClose(): v
   const { online } = useSyncStatus();
   const queries = useQueryClient();
   const review = useReview(file);
-  const { table, preview, obstacle, decimalMark } = review;
+  const { table, preview, obstacle } = review;
   const { plan } = preview;
   const sending = useMutation({
-    mutationFn: () => api.importRows({ rows: preview.rows, decimalMark }),
+    mutationFn: () => api.importRows(review.request()),
     onSuccess: () => {
       void work.refresh();
       void queries.invalidateQueries();

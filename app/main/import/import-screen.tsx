@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { readTable } from '@warehouse/core/import/read-table';
 import { SAMPLE_CSV, SAMPLE_NAME } from '@warehouse/core/import/sample';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Screen } from '@/components/screen';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';

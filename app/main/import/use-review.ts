@@ -1,10 +1,11 @@
 import { alphabetChoices, type Alphabet, type Encoding } from '@warehouse/core/import/alphabets';
+import { mapRows } from '@warehouse/core/import/map-rows';
 import { mappingFor, missingChoices, type Choices, type Mapping } from '@warehouse/core/import/mapping';
 import { previewImport, type Preview } from '@warehouse/core/import/preview';
 import { readTable, type Table } from '@warehouse/core/import/read-table';
 import type { TaskType } from '@warehouse/core/model/task';
-import type { DecimalMark, ImportField } from '@warehouse/core/wire/files';
-import { useMemo, useState } from 'react';
+import type { DecimalMark, ImportField, ImportRequest } from '@warehouse/core/wire/files';
+import { useEffect, useMemo, useState } from 'react';
 import { useAction } from '@/hooks/use-action';
 import type { NamedFile } from '@/services/files/pick-file';
 import { choicesFor, type PastChoices } from '@/services/files/remembered';
@@ -28,11 +29,24 @@ export interface Review {
   decimalMark: DecimalMark | undefined;
   /** Why the file cannot be imported yet. */
   obstacle: string | undefined;
+  request(): ImportRequest;
   setType(type: TaskType): void;
   setColumn(field: ImportField, column: number | null): void;
   setReference(reference: string): void;
   setEncoding(encoding: Encoding): void;
   setDecimalMark(mark: DecimalMark): void;
+}
+
+const TYPING_PAUSE_MS = 300;
+
+/** Follows typed text once typing pauses, so that 5,000 rows are not judged again at every key. */
+function useSettled(typed: string): string {
+  const [settled, setSettled] = useState(typed);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(typed), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [typed]);
+  return settled;
 }
 
 /** A supervisor's answers about a file, and what the file comes to with them. */
@@ -41,7 +55,8 @@ export function useReview(file: OpenedFile): Review {
     table: file.table,
   });
   const [changed, setChanged] = useState<Choices>();
-  const [reference, setReference] = useState(file.name.replace(/\.\w+$/, ''));
+  const [typedReference, setReference] = useState(file.name.replace(/\.\w+$/, ''));
+  const reference = useSettled(typedReference);
   const [decimalMark, setDecimalMark] = useState<DecimalMark>();
   const rereading = useAction();
 
@@ -57,7 +72,7 @@ export function useReview(file: OpenedFile): Review {
   const obstacles = [
     rereading.error,
     alphabets.length > 0 && !encoding && 'Choose the right spelling',
-    ...Object.values(missingChoices(mapping)),
+    ...Object.values(missingChoices({ ...mapping, reference: typedReference })),
     preview.unclearQuantity && !decimalMark && 'Choose what the quantity means',
     preview.plan?.tasks.length === 0 && 'No row can be imported',
   ];
@@ -72,6 +87,7 @@ export function useReview(file: OpenedFile): Review {
     encoding,
     decimalMark,
     obstacle: obstacles.find((obstacle) => typeof obstacle === 'string'),
+    request: () => ({ rows: mapRows(table, { ...mapping, reference: typedReference }).rows, decimalMark }),
     setType: (type) => setChanged({ ...choices, type }),
     setColumn: (field, column) => {
       if (field === 'qty') setDecimalMark(undefined);
