@@ -69,6 +69,23 @@ test('late answers to an ended session do not touch the next one', async () => {
   expect(manager.getState().active.member).toEqual(members.otherOperator);
 });
 
+test('a confirmation still being stored at sign-out is found by the next session', async () => {
+  const { server, store, manager, active } = await signedInWithWaitingWork();
+  const { set } = store;
+  let finishWrite;
+  store.set = (key, value) => new Promise((resolve) => (finishWrite = resolve)).then(() => set(key, value));
+  void active.work.confirm('task', 'line-1', entry(2));
+  await setImmediate();
+  store.set = set;
+  await manager.signOut();
+  server.offline = false;
+  const signingIn = signIn(manager);
+  await setImmediate();
+  finishWrite();
+  await signingIn;
+  expect(manager.getState().active.work.getStatus().waiting).toBe(2);
+});
+
 test('another tab follows a new name, a sign-out and a sign-in', async () => {
   const { server, store, manager, active } = await signedInWithWaitingWork();
   const otherTab = await startManager(server, store.otherTab());

@@ -47,6 +47,7 @@ function unsentNotice({ work, member }: ActiveSession): string | null {
 export class SessionManager {
   private state: SessionState = { status: 'loading', serverUrl: '', notice: null, active: null };
   private session: StoredSession | undefined;
+  private lastWork: Work | undefined;
   private readonly listeners = new Set<() => void>();
   private readonly inTurn = takeTurns();
 
@@ -121,7 +122,7 @@ export class SessionManager {
     const whileCurrent = (job: () => Promise<void>): void =>
       void this.inTurn(async () => this.session?.token === token && job());
 
-    this.state.active?.work.close();
+    await this.lastWork?.close();
     const api = createApi({ serverUrl, token, onUnauthorized: () => whileCurrent(() => this.expire(token)) });
     const work = await openWork({ api, store, now, newId, serverUrl, member, clockReading });
     const updateAccount = (account: Account): void =>
@@ -130,6 +131,7 @@ export class SessionManager {
       );
     const active = { member, workspaceName, api, work, updateAccount };
     this.session = session;
+    this.lastWork = work;
     this.set({ status: 'signedIn', serverUrl, notice: null, active });
     return active;
   }
@@ -154,7 +156,7 @@ export class SessionManager {
   }
 
   private leave(changes: Partial<SessionState>): void {
-    this.state.active?.work.close();
+    void this.lastWork?.close();
     this.session = undefined;
     this.set({ status: 'signedOut', active: null, ...changes });
   }

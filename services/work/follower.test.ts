@@ -114,6 +114,6 @@ test('by the clock, changes show within 2 s and a queue leaves within 4 s of a s
   server.requests.length = 0;
   await vi.advanceTimersByTimeAsync(60_000);
   expect(server.requests).toEqual([]);
-  work.close();
+  await work.close();
   expect(vi.getTimerCount()).toBe(0);
 });

@@ -75,13 +75,17 @@ export class Follower {
 
   /** What the new run did not list may be out of date. Cached work stays, to be fetched again. */
   private async dropUnlisted(): Promise<void> {
-    const { index, cache } = this.replica;
+    const { index, cache, drafts } = this.replica;
     const unlisted = index.all().filter((task) => {
       const worthFetching = cache.get(task.id) && (!isOver(task) || this.replica.isNeeded(task));
       return !index.isCurrent(task.id) && !worthFetching;
     });
+    const spent = unlisted.filter((task) => isOver(task) && drafts.get(task.id) !== null);
     for (const { id } of unlisted) index.drop(id);
-    await Promise.all(unlisted.map(({ id }) => cache.remove(id)));
+    await Promise.all([
+      ...unlisted.map(({ id }) => cache.remove(id)),
+      ...spent.map(({ id }) => drafts.save(id, null)),
+    ]);
     this.replica.changed();
   }
 }

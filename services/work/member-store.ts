@@ -20,6 +20,8 @@ export async function evictCaches(store: KeyValueStore, keptOwner?: string): Pro
 export class MemberStore {
   /** Stored work was found that this release cannot read. It is left as it is. */
   hasUnreadableWork = false;
+  private closed = false;
+  private underWay: Promise<unknown> = Promise.resolve();
 
   constructor(
     private readonly store: KeyValueStore,
@@ -53,18 +55,25 @@ export class MemberStore {
     const text = encode(record);
     const evict = async (): Promise<boolean | undefined> =>
       (await evictCaches(this.store, this.owner)) || makeRoom?.();
-    for (;;) {
+    while (!this.closed) {
       try {
-        await this.store.set(this.key(kind, id), text);
+        await this.track(this.store.set(this.key(kind, id), text));
         return true;
       } catch {
         if (!(await evict().catch(() => false))) return false;
       }
     }
+    return false;
   }
 
-  remove(kind: Kind, ids: readonly string[]): Promise<void> {
-    return this.store.remove(ids.map((id) => this.key(kind, id)));
+  async remove(kind: Kind, ids: readonly string[]): Promise<void> {
+    if (!this.closed) await this.track(this.store.remove(ids.map((id) => this.key(kind, id))));
+  }
+
+  /** Takes no more writes, so that a late answer cannot change what the member's next session has read. */
+  async close(): Promise<void> {
+    this.closed = true;
+    await this.underWay;
   }
 
   /** Reports the records that another tab writes, or removes (as undefined). */
@@ -74,6 +83,11 @@ export class MemberStore {
       if (key.startsWith(prefix))
         listener(key.slice(prefix.length), decode<Records[K]>(text, RECORD_SCHEMAS[kind]));
     });
+  }
+
+  private track(write: Promise<void>): Promise<void> {
+    this.underWay = Promise.allSettled([this.underWay, write]).then(() => {});
+    return write;
   }
 
   private key(kind: Kind, id: string): string {

@@ -108,11 +108,13 @@ export async function openWork({ api, clockReading, ...options }: WorkOptions): 
       receiving.start();
     },
     pause: () => receiving.stop(),
-    close() {
+    async close() {
       closed = true;
       sending.stop();
       receiving.stop();
       stopFollowingTabs();
+      await recorder.settled();
+      await replica.store.close();
     },
   };
 }

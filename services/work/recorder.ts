@@ -78,6 +78,11 @@ export class Recorder {
     if (!stored || this.storageError() !== null) this.report(stored);
   }
 
+  /** Resolves once every change made so far is stored or rejected. */
+  settled(): Promise<void> {
+    return this.inTurn(async () => {});
+  }
+
   private report(stored: boolean): void {
     this.fullAt = stored ? Infinity : this.replica.queue.all().length;
     this.replica.changed();

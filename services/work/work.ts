@@ -60,5 +60,6 @@ export interface Work {
   resume(): void;
   /** Stops asking for changes while the app is out of sight. Queued work is still sent. */
   pause(): void;
-  close(): void;
+  /** Stops at once, and resolves when the store will change no more. */
+  close(): Promise<void>;
 }
