@@ -1,0 +1,77 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { positionFromCode } from '@warehouse/core/import/position';
+import { hasPosition } from '@warehouse/core/task/working-order';
+import type { ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { ScanButton } from '@/components/camera/scan-button';
+import { Notice } from '@/components/ui/notice';
+import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
+import { FormField } from '@/components/ui/text-field';
+import type { ScreenProps } from '@/constants/routes';
+import { useSignedIn } from '@/context/session-context';
+import { locationFormSchema, locationFormValues, POSITION_PARTS } from './location-form';
+import { RecordEditor } from './record-editor';
+
+export function LocationEditorScreen({ route }: ScreenProps<'LocationEditor'>): ReactNode {
+  const location = route.params?.location;
+  const { api } = useSignedIn();
+  const form = useForm({
+    resolver: zodResolver(locationFormSchema),
+    defaultValues: locationFormValues(location),
+  });
+  const { control } = form;
+  const typed = useWatch({ control });
+  const spelled = positionFromCode(typed.code ?? '');
+  // As in an import, a new location that is given no position takes the one in its code.
+  const guessed =
+    !location && hasPosition(spelled) && POSITION_PARTS.every(({ name }) => !typed[name]?.trim());
+  return (
+    <RecordEditor
+      kind="location"
+      id={location?.id}
+      form={form}
+      create={(input) => api.createLocation(guessed ? { ...input, ...spelled } : input)}
+      update={api.updateLocation}
+      remove={api.deleteLocation}
+    >
+      <Section padded>
+        <FormField code control={control} name="code" label="Code" autoFocus={!location} />
+        <FormField
+          code
+          control={control}
+          name="barcode"
+          label="Barcode (optional)"
+          hint="For a label whose barcode is not the code."
+          trailing={<ScanButton onCode={(value) => form.setValue('barcode', value, { shouldDirty: true })} />}
+        />
+      </Section>
+      <Section padded title="Position">
+        <View style={styles.grid}>
+          {POSITION_PARTS.map(({ name, label }) => (
+            <View key={name} style={styles.cell}>
+              <FormField
+                control={control}
+                name={name}
+                label={label}
+                inputMode="numeric"
+                placeholder={guessed ? String(spelled[name] ?? '') : undefined}
+              />
+            </View>
+          ))}
+        </View>
+        <Notice tone="neutral">{guessed && 'Left blank, the position is read from the code.'}</Notice>
+        <Text variant="small" ink="quiet">
+          Pickers walk zone by zone, up the odd aisles and down the even ones. Locations with no position come
+          after the others.
+        </Text>
+      </Section>
+    </RecordEditor>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
+  cell: { flexGrow: 1, flexBasis: '40%' },
+});

@@ -1,0 +1,13 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { Team } from '@warehouse/core/wire/accounts';
+import { useSignedIn } from '@/context/session-context';
+import { useKeepFresh } from './use-keep-fresh';
+
+export const TEAM_KEY = ['team'];
+
+export function useTeam(): UseQueryResult<Team> {
+  const { api } = useSignedIn();
+  const team = useQuery({ queryKey: TEAM_KEY, queryFn: () => api.getTeam() });
+  useKeepFresh(team.refetch);
+  return team;
+}
