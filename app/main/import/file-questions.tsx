@@ -22,6 +22,20 @@ export function FileQuestions({ review }: { review: Review }): ReactNode {
   const unclear = review.preview.unclearQuantity;
   return (
     <>
+      {alphabets.length > 0 && (
+        <Section title="The file is not UTF-8. Which spelling is right?">
+          {[...alphabets, NO_ALPHABET].map(({ encoding, sample, name }) => (
+            <CheckRow
+              key={encoding}
+              role="radio"
+              label={sample}
+              detail={name}
+              value={review.encoding === encoding}
+              onChange={() => review.setEncoding(encoding)}
+            />
+          ))}
+        </Section>
+      )}
       {mapping.columns.type === undefined && (
         <Section title="Type of task" padded>
           <Segmented<TaskType | ''>
@@ -59,20 +73,6 @@ export function FileQuestions({ review }: { review: Review }): ReactNode {
               }
               value={review.decimalMark === mark}
               onChange={() => review.setDecimalMark(mark)}
-            />
-          ))}
-        </Section>
-      )}
-      {alphabets.length > 0 && (
-        <Section title="The file is not UTF-8. Which spelling is right?">
-          {[...alphabets, NO_ALPHABET].map(({ encoding, sample, name }) => (
-            <CheckRow
-              key={encoding}
-              role="radio"
-              label={sample}
-              detail={name}
-              value={review.encoding === encoding}
-              onChange={() => review.setEncoding(encoding)}
             />
           ))}
         </Section>

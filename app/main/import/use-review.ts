@@ -69,24 +69,25 @@ export function useReview(file: OpenedFile): Review {
   const asksAlphabet = preview.hasUnreadLetters || encoding !== undefined;
   const alphabets = useMemo(() => (asksAlphabet ? alphabetChoices(file.bytes) : []), [asksAlphabet, file]);
 
-  const obstacles = [
+  const openQuestion = [
     rereading.error,
     alphabets.length > 0 && !encoding && 'Choose the right spelling',
     ...Object.values(missingChoices({ ...mapping, reference: typedReference })),
     preview.unclearQuantity && !decimalMark && 'Choose what the quantity means',
-    preview.plan?.tasks.length === 0 && 'No row can be imported',
-  ];
+  ].find((question) => typeof question === 'string');
+  // While a question is open, the plan would list errors that an answer is about to remove.
+  const plan = openQuestion ? null : preview.plan;
 
   return {
     table,
     choices,
     remembered: !changed && Object.keys(choices).length > 0,
     mapping,
-    preview,
+    preview: { ...preview, plan },
     alphabets,
     encoding,
     decimalMark,
-    obstacle: obstacles.find((obstacle) => typeof obstacle === 'string'),
+    obstacle: plan?.tasks.length === 0 ? 'No row can be imported' : openQuestion,
     request: () => ({ rows: mapRows(table, { ...mapping, reference: typedReference }).rows, decimalMark }),
     setType: (type) => setChanged({ ...choices, type }),
     setColumn: (field, column) => {

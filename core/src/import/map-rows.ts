@@ -45,6 +45,10 @@ function isReportRow(
   return isNote || namesFields || headers.every((header, column) => header === source.cells[column]);
 }
 
+function canHead(cell: string): boolean {
+  return cell !== '' && ![RULE_OR_UNIT, TOTAL_LABEL, /^page \d/i].some((pattern) => pattern.test(cell));
+}
+
 /** The rows to send to `POST /import`, and the numbers of the file's rows that hold no line of their own. */
 export function mapRows(table: Table, mapping: Mapping): { rows: ImportRow[]; passedOver: number[] } {
   const actionColumn = table.headers.findIndex((header) => wordKey(header) === 'actiontype');
@@ -55,7 +59,7 @@ export function mapRows(table: Table, mapping: Mapping): { rows: ImportRow[]; pa
   for (const source of table.rows) {
     const row = toImportRow(source, mapping);
     if (isReportRow(source, row, table.headers)) {
-      if (filledCells(source).length === 1) heading = row.reference || heading;
+      if (filledCells(source).length === 1 && canHead(row.reference ?? '')) heading = row.reference;
       continue;
     }
     lines.push(heading && !row.reference ? { ...row, reference: heading } : row);

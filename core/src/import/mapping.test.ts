@@ -122,10 +122,19 @@ describe('Take and Place rows', () => {
 });
 
 test('a reference on a row of its own heads the lines under it', () => {
-  const { lines } = importFile(csv('Order,SKU,Qty', 'SO-1,,', ',X,1', 'Total,,1', 'SO-2,,', ',Y,2', ',Z,3'), {
-    type: 'picking',
-  });
+  const { lines } = importFile(
+    csv('Order,SKU,Qty', 'SO-1,,', ',X,1', 'Total,,1', 'SO-2,,', ',Y,2', 'Page 2', '-----', ',Z,3'),
+    {
+      type: 'picking',
+    },
+  );
   expect(lines).toEqual(['SO-1 X 1', 'SO-2 Y 2', 'SO-2 Z 3']);
+});
+
+test('a missing first reference is an error, and does not merge the orders', () => {
+  const { lines, errors } = importFile(csv('type,reference,sku,qty', 'pick,,X,1', 'pick,SO-2,Y,1'));
+  expect(lines).toEqual(['SO-2 Y 1']);
+  expect(errors).toMatchObject([{ row: 2, field: 'reference' }]);
 });
 
 test('a product called Total is a line, and a line with no SKU is an error', () => {

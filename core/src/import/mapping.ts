@@ -24,20 +24,21 @@ export interface Mapping {
 }
 
 /** A `Type` column may hold "Item", and a `Reference` that starts blank is a note on lines, not their order. */
-function holds(field: ImportField, cells: readonly string[]): boolean {
+function holds(field: ImportField, cells: readonly string[], table: Table): boolean {
   if (field === 'type') return [...new Set(cells)].some(taskTypeOf);
-  if (field === 'reference') return Boolean(cells[0]) || cells.filter(Boolean).length > cells.length / 2;
-  return true;
+  if (field !== 'reference' || cells[0]) return true;
+  // In a file that names its task types, or fills the column elsewhere, that blank is an error to list.
+  return cells.filter(Boolean).length > cells.length / 2 || guessColumn(table, 'type') !== undefined;
 }
 
-function guessColumn({ headers, rows }: Table, field: ImportField): number | undefined {
-  const [best, next] = headers
+function guessColumn(table: Table, field: ImportField): number | undefined {
+  const [best, next] = table.headers
     .flatMap((header, column) => {
       const meaning = headerMeaning(header);
       if (meaning?.field !== field) return [];
-      return { column, rank: meaning.rank, cells: rows.map((row) => row.cells[column] ?? '') };
+      return { column, rank: meaning.rank, cells: table.rows.map((row) => row.cells[column] ?? '') };
     })
-    .filter(({ cells }) => holds(field, cells))
+    .filter(({ cells }) => holds(field, cells, table))
     .sort((a, b) => a.rank - b.rank);
   // Between two columns of one name that disagree, only the file's owner can choose.
   const tied = best && next?.rank === best.rank && next.cells.some((cell, at) => cell !== best.cells[at]);

@@ -20,8 +20,9 @@ export interface Table {
 const MAX_FILE_BYTES = 20_000_000;
 const MAX_COLUMNS = 500;
 const SEPARATORS = [',', ';', '\t', '|'];
-/** The header is looked for in this many rows. */
+/** The header is looked for in this many rows and characters. */
 const TOP_ROWS = 50;
+const TOP_LENGTH = 100_000;
 
 /** Call this before reading a file into memory. */
 export function checkFileSize(bytes: number): void {
@@ -72,20 +73,27 @@ function parseRows(text: string, delimiter: string, limit: number): { rows: Tabl
   return { rows, misquoted };
 }
 
+/** Excel saves a million empty rows when whole columns were formatted. */
+function withoutEmptyEnd(text: string, delimiter: string): string {
+  let last = text.length - 1;
+  while (text[last] === delimiter || text[last] === '\n') last -= 1;
+  return text.slice(0, text.indexOf('\n', last) + 1 || text.length);
+}
+
 export function filledCells({ cells }: TableRow): string[] {
   return cells.filter(Boolean);
 }
 
 /** The table starts at the row that names most fields or, if none does, at the first row that is wide enough. */
 function findStart(text: string, delimiter: string) {
-  const { rows } = parseRows(text, delimiter, TOP_ROWS);
+  const { rows } = parseRows(text.slice(0, TOP_LENGTH), delimiter, TOP_ROWS);
   const counts = rows.map((row) => namedFields(row.cells));
   const most = Math.max(...counts);
   const named = most > 1 ? most : 0;
   const widths = rows.map((row) => filledCells(row).length);
   const width = [...widths].sort((a, b) => a - b)[Math.floor(widths.length / 2)] ?? 0;
   const start = named ? counts.indexOf(named) : widths.findIndex((filled) => filled > width / 2);
-  return { delimiter, named, width, start };
+  return { delimiter, named, width, start, columns: rows[start]?.cells.length ?? 0 };
 }
 
 /** A file's header and rows. Throws a `Refusal` that names the cause when it cannot be read as a table. */
@@ -94,17 +102,16 @@ export function readTable(bytes: Uint8Array, encoding?: Encoding): Table {
   checkIsCsv(text);
 
   // Title rows mislead Papa Parse's own guess, so the separator is the one that gives the best header.
-  const { delimiter, named, start } = SEPARATORS.map((separator) => findStart(text, separator)).reduce(
-    (best, next) => ((next.named - best.named || next.width - best.width) > 0 ? next : best),
-  );
-  const parsed = parseRows(text, delimiter, start + MAX_ROWS + 2);
+  const { delimiter, named, start, columns } = SEPARATORS.map((separator) =>
+    findStart(text, separator),
+  ).reduce((best, next) => ((next.named - best.named || next.width - best.width) > 0 ? next : best));
+  if (columns > MAX_COLUMNS) throw invalid('file', `A file can have at most ${MAX_COLUMNS} columns`);
+  const parsed = parseRows(withoutEmptyEnd(text, delimiter), delimiter, start + MAX_ROWS + 2);
   if (parsed.misquoted) {
     throw invalid('file', `Row ${parsed.misquoted} has a stray quotation mark ("). Correct it in the file`);
   }
   const first = parsed.rows[start];
   if (!first) throw invalid('file', 'This file is empty');
-  const width = first.cells.length;
-  if (width > MAX_COLUMNS) throw invalid('file', `A file can have at most ${MAX_COLUMNS} columns`);
 
   // A first row with a number in it is data, which would be lost if it were taken for a header.
   const hasHeader = named > 0 || !first.cells.some((cell) => /^\d[\d.,]*$/.test(cell));
@@ -112,7 +119,7 @@ export function readTable(bytes: Uint8Array, encoding?: Encoding): Table {
   if (rows.length === 0) throw invalid('file', 'This file has no rows under its header');
   if (rows.length > MAX_ROWS) throw invalid('file', TOO_MANY_ROWS);
 
-  const spilled = rows.find((row) => row.cells.slice(width).some(Boolean));
+  const spilled = rows.find((row) => row.cells.slice(columns).some(Boolean));
   if (spilled) {
     const advice = `Put quotation marks around any value with ${delimiter === '\t' ? 'a tab' : `"${delimiter}"`} in it`;
     throw invalid('file', `Row ${spilled.number} has more cells than row ${first.number}. ${advice}`);
