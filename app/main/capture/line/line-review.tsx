@@ -1,0 +1,82 @@
+import { lineInput, objectionTo, openFields, serialsWanted } from '@warehouse/core/capture/line-capture';
+import { unsureReading } from '@warehouse/core/capture/marks';
+import { lineRequest } from '@warehouse/core/capture/read-context';
+import type { LineView } from '@warehouse/core/loop/line-view';
+import type { LineField, LineReading } from '@warehouse/core/ocr/types';
+import { useState, type ReactNode } from 'react';
+import { Notice } from '@/components/ui/notice';
+import { Segmented } from '@/components/ui/segmented';
+import type { Photo } from '@/services/ocr/ocr-engine';
+import type { Send } from '../../execution/use-loop';
+import { FIELD_NAMES, fieldOptions } from '../fields';
+import { PhotoView } from '../review/photo-view';
+import { ReadingBadge } from '../review/reading-badge';
+import { RefusalNotice } from '../review/refusal-notice';
+import { ReviewPanel } from '../review/review-panel';
+import { useAccept } from '../review/use-accept';
+import { useContentWidth } from '../review/use-content-width';
+import { ValueEditor } from '../review/value-editor';
+
+interface Props {
+  view: LineView;
+  send: Send;
+  photo: Photo;
+  first: { field: LineField; reading: LineReading };
+  onAccepted(field: LineField): void;
+  onRetake(): void;
+}
+
+export function LineReview({ view, send, photo, first, onAccepted, onRetake }: Props): ReactNode {
+  const width = useContentWidth();
+  const [field, setField] = useState(first.field);
+  const [readings, setReadings] = useState({ [first.field]: first.reading });
+  const [typed, setTyped] = useState<string>();
+
+  // What vouches for a serial says nothing of a tracking number, so each field gets a read of its own.
+  const unsure = { ...first.reading, ...unsureReading(first.reading.text) };
+  const changeField = async (chosen: LineField): Promise<void> => {
+    setField(chosen);
+    if (readings[chosen]) return;
+    const found = await photo.readLine(lineRequest(view, chosen)).catch(() => null);
+    setReadings((known) => ({ ...known, [chosen]: found ?? unsure }));
+  };
+  const reading = readings[field] ?? unsure;
+  const text = typed ?? reading.text;
+
+  const input = lineInput(field, text);
+  const { accept, refusal } = useAccept(send, input, () => onAccepted(field));
+  const settled = field in readings && text.trim() !== '';
+  const objection = settled ? (refusal ?? objectionTo(view, input)) : undefined;
+  const onAccept = settled ? accept : undefined;
+
+  const { expectedQty } = view.line;
+  const numbered = field === 'serial' && expectedQty !== null;
+  const surplus = numbered && serialsWanted(view) <= 0;
+  return (
+    <ReviewPanel
+      title={numbered ? `Serial ${view.draft.serials.length + 1} of ${expectedQty}` : FIELD_NAMES[field]}
+      // A green badge over a wrong item would read as a pass.
+      badge={!(objection && reading.confident) && <ReadingBadge reading={reading} text={text} />}
+      notice={
+        objection ? (
+          <RefusalNotice refusal={objection} />
+        ) : (
+          surplus && <Notice tone="caution">This is over the {expectedQty} expected</Notice>
+        )
+      }
+      edited={text !== reading.text && text.trim() !== ''}
+      acceptLabel="Accept"
+      onAccept={onAccept}
+      onRetake={onRetake}
+    >
+      <PhotoView photo={photo} around={[reading.quad]} width={width} maxHeight={width / 4} />
+      <ValueEditor reading={reading} text={text} onChange={setTyped} onSubmit={onAccept} />
+      <Segmented
+        label="Field"
+        options={fieldOptions(openFields(view))}
+        value={field}
+        onChange={(chosen) => void changeField(chosen)}
+      />
+    </ReviewPanel>
+  );
+}

@@ -1,0 +1,111 @@
+import type { CameraView } from 'expo-camera';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CameraStage } from '@/components/camera/camera-stage';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { DARK } from '@/constants/colors';
+import { BENCH_WIDTH, COLUMN, GUTTER } from '@/constants/layout';
+import { ThemeContext, useColors } from '@/context/theme-context';
+import { engine } from '@/services/ocr/device-engine';
+import type { Photo } from '@/services/ocr/ocr-engine';
+import type { OverlayProps } from '../../execution/use-loop';
+import { Frame, frameSize, type Subject } from './frame';
+import { MessagePill } from './message-pill';
+import { ShutterRow } from './shutter-row';
+import { Target } from './target';
+import { useEngine } from './use-engine';
+import { useShot } from './use-shot';
+
+interface Props<Result> extends OverlayProps, PropsWithChildren {
+  subject: Subject;
+  prompt: string;
+  /** Null means that nothing was readable. */
+  read(photo: Photo): Promise<Result | null>;
+  /** `done` brings the camera back. */
+  review(photo: Photo, result: Result, done: () => void): ReactNode;
+}
+
+/** The camera of both OCR modes. It keeps running under the review. Its children stand over the shutter. */
+export function Viewfinder<Result>(props: Props<Result>): ReactNode {
+  const { subject, prompt, read, review, view, send, onClose, children } = props;
+  const colors = useColors();
+  const preview = useWindowDimensions();
+  const frame = frameSize(subject, preview, useSafeAreaInsets());
+  const [camera, setCamera] = useState<CameraView | null>(null);
+  const [started, setStarted] = useState(false);
+  const { status, progress, retry } = useEngine();
+  const { busy = false, photo, result, problem, take, discard } = useShot(read);
+
+  const feedback = problem ? { kind: 'wrong' as const, message: problem } : busy ? undefined : props.feedback;
+  const onCameraReady = (): void => {
+    engine.tuneCamera();
+    setStarted(true);
+  };
+  const tryAgain = (): void => {
+    discard();
+    retry();
+  };
+  return (
+    <CameraStage
+      title={`Line ${view.task.lines.indexOf(view.line) + 1} of ${view.task.lineCount}`}
+      camera={{ ref: setCamera, onCameraReady, animateShutter: false }}
+      onClose={onClose}
+    >
+      {status === 'failed' ? (
+        <View role="alert" style={styles.failure}>
+          <EmptyState
+            icon="cloud-offline"
+            tone="caution"
+            title="The text reader did not load"
+            message="It needs a connection the first time. Barcodes, the scanner and typing still work."
+          >
+            <Button label="Try again" icon="refresh" onPress={tryAgain} />
+            <Button label="Use another mode" kind="glass" onPress={onClose} />
+          </EmptyState>
+        </View>
+      ) : (
+        <>
+          <Frame size={frame} preview={preview} photo={photo} wrong={feedback?.kind === 'wrong'} />
+          <View style={styles.column}>
+            <Target view={view} subject={subject} />
+            <View style={styles.controls}>
+              <MessagePill
+                prompt={busy ? 'Reading…' : view.step === 'finished' ? 'This line is finished' : prompt}
+                feedback={feedback}
+                progress={progress}
+              />
+              {children}
+              <ShutterRow
+                view={view}
+                send={(input) => {
+                  discard();
+                  return send(input);
+                }}
+                ready={started}
+                busy={busy}
+                onShoot={() => camera && void take(() => engine.shoot(camera, { frame, preview }))}
+                onClose={onClose}
+              />
+            </View>
+          </View>
+        </>
+      )}
+      {photo && result && <ThemeContext value={colors}>{review(photo, result, discard)}</ThemeContext>}
+    </CameraStage>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {
+    ...COLUMN,
+    maxWidth: BENCH_WIDTH,
+    flex: 1,
+    justifyContent: 'space-between',
+    paddingHorizontal: GUTTER,
+    paddingBottom: 12,
+  },
+  controls: { gap: 12 },
+  failure: { flex: 1, justifyContent: 'center', backgroundColor: DARK.ground },
+});

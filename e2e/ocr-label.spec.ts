@@ -1,0 +1,170 @@
+import { button, chooseMode, expectAccessible, scan, signIn, startTask } from './support/app';
+import { attachCamera } from './support/camera';
+import {
+  accept,
+  field,
+  labelPicture,
+  linePicture,
+  message,
+  read,
+  recognised,
+  review,
+  row,
+  shoot,
+} from './support/ocr';
+import { expect, test } from './support/test';
+
+let camera;
+
+/** Opens a receiving line at its item step. Gives a function that fetches the server's copy of the line. */
+async function receive(page, workspace, line = {}) {
+  const task = await workspace.addTask([
+    { type: 'receiving', reference: 'PO-7', sku: 'RT-4471', location: 'DOCK-1', qty: '24', ...line },
+  ]);
+  camera = await attachCamera(page);
+  await signIn(page, workspace.operator);
+  await startTask(page, 'PO-7');
+  await scan(page, 'DOCK-1');
+  return async () => (await workspace.task(task.id)).lines[0];
+}
+
+test('acceptance 7: one of three lines is mapped to tracking, and is saved in capturedText', async ({
+  page,
+  workspace,
+}) => {
+  const storedLine = await receive(page, workspace, { qty: '1' });
+  await scan(page, 'RT-4471');
+  await chooseMode(page, 'OCR multiple lines');
+  await read(page, camera, labelPicture(['Northern Freight', 'NF-7734-2296', 'Keep dry']));
+  await expect(review(page).getByRole('checkbox')).toHaveCount(3);
+  await row(page, 'NF-7734-2296').getByRole('button').click();
+  await field(page, 'Tracking').click();
+  await expectAccessible(page);
+  await button(page, 'Done').click();
+  await accept(page);
+  await expect(page.getByTestId('captured')).toContainText('NF-7734-2296');
+  await button(page, 'Confirm').click();
+  await expect.poll(storedLine).toMatchObject({ capturedText: ['tracking:NF-7734-2296'] });
+});
+
+test('a clean label takes two taps, and its values can be removed before they sync', async ({
+  page,
+  workspace,
+}) => {
+  const storedLine = await receive(page, workspace);
+  await chooseMode(page, 'OCR multiple lines');
+  await read(page, camera, labelPicture(['SKU: RT-4471', 'LOT: 2647A', 'QTY: 24', '1Z999AA10123456784']));
+  await expectAccessible(page);
+  await accept(page);
+  await page.getByTestId('captured').click();
+  await button(page, 'Remove 2647A').click();
+  await button(page, 'Close').click();
+  await button(page, 'Confirm').click();
+  await expect.poll(storedLine).toMatchObject({
+    status: 'done',
+    confirmedQty: 24,
+    capturedText: ['sku:RT-4471', 'quantity:24', 'tracking:1Z999AA10123456784'],
+  });
+});
+
+test('a value of a turned label is edited and remapped', async ({ page, workspace }) => {
+  await receive(page, workspace);
+  await chooseMode(page, 'OCR multiple lines');
+  await read(
+    page,
+    camera,
+    labelPicture(['', 'Northern Freight', 'LOT: 2647A', 'QTY: 24', 'Keep dry', '', ''], {
+      width: 460,
+      skew: 90,
+    }),
+  );
+  await row(page, 'Quantity').getByRole('checkbox').click();
+  await row(page, '2647A').getByRole('button').click();
+  await recognised(page).fill('2647-B');
+  await field(page, 'Tracking').click();
+  await button(page, 'Done').click();
+  await accept(page);
+  await expect(page.getByTestId('captured')).toHaveText(/^tracking\s*2647-B$/i);
+});
+
+test("neither a blank label nor another item's goes in", async ({ page, workspace }) => {
+  await receive(page, workspace);
+  await chooseMode(page, 'OCR multiple lines');
+  await shoot(page, camera, labelPicture(['', '', '']));
+  await expect(message(page)).toContainText('Nothing readable, try again', { timeout: 60_000 });
+  await read(page, camera, labelPicture(['SKU: RT-4477', 'LOT: 2647A', 'QTY: 24']));
+  await button(page, 'Accept 3').click();
+  await expect(review(page).getByRole('alert')).toContainText('Wrong item. Expected RT-4471');
+  await button(page, 'Retake').click();
+  await button(page, 'Close camera').click();
+  await expect(page.getByTestId('captured')).toBeHidden();
+});
+
+test('a sheet of 20 serials goes in at once, without its duplicates and surplus', async ({
+  page,
+  workspace,
+}) => {
+  const serials = Array.from({ length: 19 }, (_, index) => `KX${774_223 + 37 * index}`);
+  const sheet = serials.toSpliced(7, 0, serials[2]);
+  const storedLine = await receive(page, workspace, { qty: '17', serialTracked: 'yes' });
+  await scan(page, 'RT-4471', serials[0]);
+  await chooseMode(page, 'OCR multiple lines');
+  await read(
+    page,
+    camera,
+    labelPicture(Array.from({ length: 10 }, (_, line) => sheet.slice(2 * line, 2 * line + 2))),
+  );
+  await expect(review(page).getByRole('checkbox')).toHaveCount(20);
+  await expect(row(page, 'Already in this task')).toContainText(serials[0]);
+  await expect(row(page, 'Twice on this label')).toContainText(serials[2]);
+  await expect(row(page, 'Over the 17 expected')).toHaveCount(2);
+  const surplus = (await row(page, 'Over the 17 expected').allTextContents()).join();
+  await expect(button(page, 'Accept 16')).toBeInViewport();
+  await expectAccessible(page);
+  await accept(page);
+  await button(page, 'Confirm').click();
+  await expect
+    .poll(async () => (await storedLine()).serials.sort())
+    .toEqual(serials.filter((serial) => !surplus.includes(serial)));
+});
+
+test.describe('with the service worker', () => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('both modes work offline after a reload, though the engine was never used', async ({
+    page,
+    context,
+    workspace,
+  }) => {
+    const storedLine = await receive(page, workspace, { qty: '1', serialTracked: 'yes' });
+    await scan(page, 'RT-4471');
+    const keptFiles = async () => {
+      const name = (await caches.keys()).find((key) => key.startsWith('ocr-'));
+      return name ? (await (await caches.open(name)).keys()).length : 0;
+    };
+    await expect.poll(() => page.evaluate(keptFiles), { timeout: 60_000 }).toBe(5);
+    await context.setOffline(true);
+    // Offline mode alone does not reach a service worker's own requests.
+    await context.route('**/*', (route) =>
+      route.request().serviceWorker() ? route.abort() : route.fallback(),
+    );
+    await page.reload();
+    await startTask(page, 'PO-7');
+
+    await chooseMode(page, 'OCR single line');
+    await read(page, camera, linePicture('KX7742H93'));
+    await accept(page);
+    await button(page, 'Close camera').click();
+    await chooseMode(page, 'OCR multiple lines');
+    await read(page, camera, labelPicture(['Northern Freight', '1Z999AA10123456784', 'Keep dry']));
+    await accept(page);
+    await button(page, 'Confirm').click();
+    expect((await storedLine()).status).toBe('pending');
+
+    await context.unrouteAll();
+    await context.setOffline(false);
+    await expect
+      .poll(storedLine)
+      .toMatchObject({ serials: ['KX7742H93'], capturedText: ['tracking:1Z999AA10123456784'] });
+  });
+});

@@ -1,0 +1,188 @@
+import TextRecognition from '@react-native-ml-kit/text-recognition';
+import { engine } from './device-engine';
+import { openPicture } from './ml-kit/picture';
+
+/** Stands in for the phone: its cache folder, and the native objects that are not yet released. */
+const mockPhone = { files: new Map(), held: new Set(), failing: '' };
+
+function mockHold(fields) {
+  const object = { ...fields, release: () => mockPhone.held.delete(object) };
+  mockPhone.held.add(object);
+  return object;
+}
+
+function mockImage(width, height, steps = []) {
+  const image = mockHold({
+    width,
+    height,
+    steps,
+    async saveAsync() {
+      if (mockPhone.failing === 'saving') throw new Error('saving failed');
+      const uri = `file:///cache/ImageManipulator/${mockPhone.files.size}.jpg`;
+      mockPhone.files.set(uri, image);
+      return { uri, width, height };
+    },
+  });
+  return image;
+}
+
+jest.mock('@react-native-ml-kit/text-recognition', () => ({ recognize: jest.fn() }));
+jest.mock('expo-file-system', () => ({
+  Paths: { cache: 'file:///cache' },
+  File: jest.fn((uri) => ({ exists: mockPhone.files.has(uri), delete: () => mockPhone.files.delete(uri) })),
+  Directory: jest.fn((...parts) => {
+    const inside = [...mockPhone.files.keys()].filter((uri) => uri.startsWith(`${parts.join('/')}/`));
+    return { exists: inside.length > 0, delete: () => inside.forEach((uri) => mockPhone.files.delete(uri)) };
+  }),
+}));
+jest.mock('expo-image-manipulator', () => ({
+  SaveFormat: { JPEG: 'jpeg' },
+  ImageManipulator: {
+    manipulate(source) {
+      if (!mockPhone.held.has(source)) throw new Error('The image was released');
+      let { width, height } = source.upright ?? source;
+      const steps = [];
+      return mockHold({
+        crop(crop) {
+          if (crop.originX + crop.width > width || crop.originY + crop.height > height)
+            throw new Error('Invalid crop');
+          ({ width, height } = crop);
+          steps.push({ crop });
+        },
+        resize(resize) {
+          ({ width, height } = resize);
+          steps.push({ resize });
+        },
+        rotate(rotate) {
+          if (rotate !== 180) [width, height] = [height, width];
+          steps.push({ rotate });
+        },
+        async renderAsync() {
+          if (mockPhone.failing === 'rendering') throw new Error('rendering failed');
+          return mockImage(width, height, steps);
+        },
+      });
+    },
+  },
+}));
+
+const cornersOf = ({ left, top, width, height }) => [
+  { x: left, y: top },
+  { x: left + width, y: top },
+  { x: left + width, y: top + height },
+  { x: left, y: top + height },
+];
+
+/** As the wrapper's TextRecognitionModule.java and TextRecognition.m build them. */
+const PLATFORMS = [
+  { name: 'Android', pixel: Math.round, noCorners: {}, recognizedLanguages: [{ languageCode: 'und' }] },
+  { name: 'iOS', pixel: (value) => value + 0.25, noCorners: { cornerPoints: [] }, recognizedLanguages: [] },
+];
+
+const AIM = { frame: { width: 320, height: 80 }, preview: { width: 360, height: 800 } };
+const VIEW = {
+  crop: { x: 10, y: 20, width: 100, height: 400 },
+  size: { width: 50, height: 200 },
+  turn: 90,
+  subject: 'line',
+};
+const cameraWith = (picture) => ({ takePictureAsync: jest.fn(async () => picture) });
+
+beforeEach(() => Object.assign(mockPhone, { files: new Map(), held: new Set(), failing: '' }));
+
+describe.each(PLATFORMS)('with results as on $name', ({ pixel, noCorners, recognizedLanguages }) => {
+  const line = (text, frame, corners = { cornerPoints: cornersOf(frame) }) => ({
+    text,
+    frame,
+    ...corners,
+    recognizedLanguages,
+    elements: [{ text, frame, ...corners }],
+  });
+  const result = (...blocks) => ({
+    text: blocks
+      .flat()
+      .map(({ text }) => text)
+      .join('\n'),
+    blocks: blocks.map((lines) => ({ text: lines[0].text, lines, recognizedLanguages })),
+  });
+
+  test('a view is cut, resized and turned, and each line becomes a box', async () => {
+    const frame = { left: pixel(4), top: pixel(8), width: 120, height: 20 };
+    let seen;
+    TextRecognition.recognize.mockImplementation(async (uri) => {
+      seen = mockPhone.files.get(uri);
+      return result([line('LOT', frame), line('L7', frame, noCorners)], [line('QTY 2', frame)]);
+    });
+    expect(await openPicture(mockImage(800, 600)).read(VIEW)).toEqual(
+      ['LOT', 'L7', 'QTY 2'].map((text) => ({ text, quad: cornersOf(frame) })),
+    );
+    expect(seen.steps).toEqual([
+      { crop: { originX: 10, originY: 20, width: 100, height: 400 } },
+      { resize: { width: 50, height: 200 } },
+      { rotate: 90 },
+    ]);
+  });
+
+  test('a tracking number is read and vouched for, and nothing is left behind', async () => {
+    TextRecognition.recognize.mockImplementation(async (uri) => {
+      const { width, height } = mockPhone.files.get(uri);
+      const frame = {
+        left: pixel(width / 10),
+        top: pixel(height / 3),
+        width: pixel(0.8 * width),
+        height: pixel(height / 3),
+      };
+      return result([line('1Z 999 AA1 O1 2345 6784', frame)]);
+    });
+    const photo = await engine.shoot(cameraWith(mockImage(3000, 4000)), AIM);
+    const reading = { text: '1Z999AA10123456784', vouchedBy: 'UPS check digit' };
+    expect(await photo.readLine({ field: 'tracking' })).toMatchObject(reading);
+    expect(await photo.readLabel({})).toMatchObject([{ values: [{ ...reading, field: 'tracking' }] }]);
+    photo.release();
+    expect([...mockPhone.files, ...mockPhone.held]).toEqual([]);
+  });
+
+  test('an empty result is nothing readable', async () => {
+    TextRecognition.recognize.mockResolvedValue(result());
+    const photo = await engine.shoot(cameraWith(mockImage(3000, 4000)), AIM);
+    expect(await photo.readLine({ field: 'serial' })).toBeNull();
+    expect(await photo.readLabel({})).toEqual([]);
+  });
+});
+
+const FRAMED = [{ crop: { originX: 700, originY: 1800, width: 1600, height: 400 } }];
+
+test.each([
+  ['upright', () => mockImage(3000, 4000), FRAMED],
+  [
+    'upright only by its tag',
+    () => Object.assign(mockImage(4000, 3000), { upright: { width: 3000, height: 4000 } }),
+    FRAMED,
+  ],
+  [
+    'turned by gravity',
+    () => mockImage(4000, 3000),
+    [{ crop: { originX: 1800, originY: 700, width: 400, height: 1600 } }, { rotate: 90 }],
+  ],
+])('a picture that is %s is cut to the frame, and never saved whole', async (_, take, steps) => {
+  const camera = cameraWith(take());
+  const photo = await engine.shoot(camera, AIM);
+  expect(photo).toMatchObject({ width: 1600, height: 400, source: { steps } });
+  expect(camera.takePictureAsync).toHaveBeenCalledWith({ pictureRef: true, shutterSound: false });
+  expect([...mockPhone.held]).toEqual([photo.source]);
+});
+
+test.each(['rendering', 'saving', 'recognition'])('nothing is left behind when %s fails', async (stage) => {
+  TextRecognition.recognize.mockRejectedValue(new Error('recognition failed'));
+  const photo = await engine.shoot(cameraWith(mockImage(3000, 4000)), AIM);
+  mockPhone.failing = stage;
+  await expect(photo.readLine({ field: 'serial' })).rejects.toThrow(`${stage} failed`);
+  photo.release();
+  expect([...mockPhone.files, ...mockPhone.held]).toEqual([]);
+});
+
+test('loading deletes a picture that a killed app left, and no other file', async () => {
+  mockPhone.files.set('file:///cache/ImageManipulator/old.jpg').set('file:///cache/results.csv');
+  await engine.load(() => {});
+  expect([...mockPhone.files.keys()]).toEqual(['file:///cache/results.csv']);
+});
