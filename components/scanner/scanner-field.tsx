@@ -2,11 +2,11 @@ import { useIsFocused } from '@react-navigation/native';
 import { SUFFIX_WAIT_MS, Wedge } from '@warehouse/core/scan/wedge';
 import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type TextInput } from 'react-native';
-import { useSettings } from '@/context/settings-context';
 import type { Settings } from '@/services/settings';
 import { IconButton } from '../ui/button';
 import { Input } from '../ui/text-field';
 import { useKeyCapture } from './use-key-capture';
+import { useSuffix } from './use-suffix';
 
 type Suffix = Settings['suffix'];
 
@@ -28,7 +28,6 @@ export function ScannerField({
   onEntry,
   children,
 }: Props): ReactNode {
-  const { suffix: chosenSuffix } = useSettings().settings;
   const field = useRef<TextInput>(null);
   const idle = useRef<ReturnType<typeof setTimeout>>(undefined);
   const [wedge] = useState(() => new Wedge({ clearsAtOnce: Platform.OS === 'web' }));
@@ -52,6 +51,7 @@ export function ScannerField({
     setLeftOver(false);
     if (entry) onEntry(entry.value, entry.typed ? null : suffix);
   };
+  const suffixProps = useSuffix(field, wedge, listening, end);
 
   const shown = typing || leftOver;
   return (
@@ -66,21 +66,8 @@ export function ScannerField({
         style={shown ? styles.fill : styles.hidden}
         showSoftInputOnFocus={typing}
         returnKeyType="go"
-        submitBehavior="submit"
-        blurOnSubmit={false}
         onChange={(event) => change(event.nativeEvent.text, event.timeStamp)}
-        onSubmitEditing={(event) => end('enter', event.timeStamp)}
-        onKeyPress={(event) => {
-          if (event.nativeEvent.key !== 'Tab' || !wedge.inBurst(event.timeStamp)) return;
-          event.preventDefault();
-          end('tab', event.timeStamp);
-        }}
-        onBlur={(event) => {
-          // Android reports no hardware key: its Tab shows only as focus moving on.
-          if (!listening || chosenSuffix !== 'tab' || !wedge.inBurst(event.timeStamp)) return;
-          end('tab', event.timeStamp);
-          field.current?.focus();
-        }}
+        {...suffixProps}
       />
       {shown && (
         <IconButton

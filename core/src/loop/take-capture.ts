@@ -5,7 +5,7 @@ import { counted } from '../text/words';
 import type { LineView } from './line-view';
 import type { Draft } from './loop-state';
 import { refuse, type Outcome } from './outcome';
-import { addSerials, mismatch, verifying, type Scan } from './take-scan';
+import { addSerials, mismatch, refuseAsSerial, verifying, type Scan } from './take-scan';
 
 export interface CapturedValue {
   field: 'serial' | 'lot' | 'tracking' | 'sku' | 'quantity';
@@ -42,10 +42,6 @@ export function takeCapture(
     if (error) return refuse(view, error.issues[0]?.message ?? error.message);
     change.quantity = data;
   }
-  return addSerials(
-    view,
-    all('serial'),
-    change,
-    `Captured ${counted(given.length, entries.length > 0 ? 'value' : 'serial')}`,
-  );
+  const message = `Captured ${counted(given.length, entries.length > 0 ? 'value' : 'serial')}`;
+  return refuseAsSerial(view, all('serial')) ?? addSerials(view, all('serial'), change, message);
 }

@@ -41,6 +41,19 @@ export function mismatch(
   };
 }
 
+function namesItemOrPlace({ task }: LineView, code: string): boolean {
+  return (
+    task.locations.some((location) => matchesCode(code, locationCodes(location))) ||
+    task.items.some((item) => matchesProduct(code, itemCodes(item)))
+  );
+}
+
+/** Any code can be a serial, apart from one that names a product or a place. */
+export function refuseAsSerial(view: LineView, codes: string[]): Outcome | null {
+  const known = codes.find((code) => namesItemOrPlace(view, code));
+  return known ? refuse(view, `${withoutPrefix(known)} is an item or a location, not a serial`) : null;
+}
+
 /** Adds serials along with the rest of a change, unless the task already has one of them. */
 export function addSerials(
   view: LineView,
@@ -74,21 +87,17 @@ function countItem(view: LineView, scan: Scan): Outcome {
   return addSerials(view, serial ? [serial] : [], change, message);
 }
 
-/** Any code can be a serial, apart from one that names a product or a place. */
 function takeSerial(view: LineView, scan: Scan): Outcome {
-  const { task, draft } = view;
-  const known =
-    task.locations.some((location) => matchesCode(scan.value, locationCodes(location))) ||
-    task.items.some((item) => matchesProduct(scan.value, itemCodes(item)));
+  const refused = refuseAsSerial(view, [scan.value]);
+  if (refused) return refused;
   const text = withoutPrefix(scan.value);
-  if (known) return refuse(view, `${text} is an item or a location, not a serial`);
   // One shorter number in ten passes as a GTIN by chance, and many serials are such numbers.
   if (scan.mode !== 'manual' && text.length > 12 && readProduct(scan.value).gtins.length > 0) {
     return refuse(view, `${text} is another product's barcode. If it is the serial, type it`);
   }
   const markedGs1 = /^(\]C1|\]d2|\]Q3|\x1d|\()/.test(scan.value);
   const serial = (markedGs1 && parseGs1(scan.value)?.get('21')) || text;
-  const message = `Serial added · ${progress(view, draft.quantity + 1)}`;
+  const message = `Serial added · ${progress(view, view.draft.quantity + 1)}`;
   return addSerials(view, [serial], logged(view, scan, 'match'), message);
 }
 

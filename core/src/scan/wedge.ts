@@ -2,6 +2,8 @@
 export const SUFFIX_WAIT_MS = 300;
 /** No hand keeps up this pace. */
 const MACHINE_MS_PER_KEY = 60;
+/** A shorter pause may be a radio stall inside one scan, so the text before it is kept. */
+const STRAY_AFTER_MS = 1_000;
 
 export interface WedgeEntry {
   value: string;
@@ -20,6 +22,7 @@ export class Wedge {
   private burstFrom = 0;
   private burstAt = 0;
   private lastKeyAt = -Infinity;
+  private followsStray = false;
 
   constructor({ clearsAtOnce }: { clearsAtOnce: boolean }) {
     this.clearsAtOnce = clearsAtOnce;
@@ -34,8 +37,9 @@ export class Wedge {
   change(text: string, now: number): WedgeEntry[] {
     if (text.length <= this.taken.length || !text.startsWith(this.taken)) this.text = this.taken = '';
     if (!this.inBurst(now) || !text.startsWith(this.text)) {
-      this.burstFrom = text.startsWith(this.text) ? this.text.length : this.taken.length;
+      this.burstFrom = text.startsWith(this.text) ? this.text.length : text.length;
       this.burstAt = now;
+      this.followsStray = now - this.lastKeyAt >= STRAY_AFTER_MS;
     }
     this.text = text;
     this.lastKeyAt = now;
@@ -55,7 +59,7 @@ export class Wedge {
   end(now: number): WedgeEntry | null {
     const burst = this.text.slice(this.burstFrom);
     const machinePace = burst.length > 2 && now - this.burstAt <= burst.length * MACHINE_MS_PER_KEY;
-    const scanned = this.inBurst(now) && (burst === this.pending || machinePace);
+    const scanned = this.inBurst(now) && (burst === this.pending || (machinePace && this.followsStray));
     const value = scanned ? burst : this.pending;
     this.text = this.taken = this.clearsAtOnce ? '' : this.text;
     return value.trim() ? { value, typed: !scanned } : null;

@@ -1,4 +1,4 @@
-import type { Location, Position } from '../model/catalogue';
+import type { Location, LocationInput, Position } from '../model/catalogue';
 import type { TaskLine } from '../model/line';
 import type { TaskType } from '../model/task';
 import { findLocation } from './lookup';
@@ -10,7 +10,7 @@ export function hasPosition({ zoneOrder, aisle, bay, level }: Position): boolean
 }
 
 /** Up the odd aisles and down the even ones. Locations with no position follow, by code, then unknown ones. */
-export function compareWalk(a: Location | undefined, b: Location | undefined): number {
+export function compareWalk(a: LocationInput | undefined, b: LocationInput | undefined): number {
   if (a === b) return 0;
   if (!a || !b) return a ? -1 : 1;
   const by = (part: keyof Position): number => (a[part] ?? 0) - (b[part] ?? 0);
