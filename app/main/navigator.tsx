@@ -1,6 +1,7 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import type { Routes } from '@/constants/routes';
 import { useColors } from '@/context/theme-context';
 import { CatalogueScreen } from './catalogue/catalogue-screen';
@@ -20,6 +21,14 @@ import { TeamScreen } from './team/team-screen';
 
 const Stack = createNativeStackNavigator<Routes>();
 
+/** Makes a browser's Back and Forward work. Every screen stays at /, since the other paths are the API's. */
+const BROWSER_HISTORY: LinkingOptions<Routes> = {
+  enabled: Platform.OS === 'web',
+  prefixes: [],
+  getPathFromState: () => '/',
+  getStateFromPath: () => undefined,
+};
+
 export function Navigator(): ReactNode {
   const { ground, card, text, hairline, accent } = useColors();
   const colors = {
@@ -31,7 +40,11 @@ export function Navigator(): ReactNode {
     primary: accent.text,
   };
   return (
-    <NavigationContainer theme={{ ...DefaultTheme, colors }} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      theme={{ ...DefaultTheme, colors }}
+      linking={BROWSER_HISTORY}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false, freezeOnBlur: true }}>
         <Stack.Screen name="Home" component={Tabs} />
         <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />

@@ -25,7 +25,7 @@ export function Tabs(): ReactNode {
   const options: BottomTabNavigationOptions = {
     headerShown: false,
     tabBarInactiveTintColor: useColors().quiet,
-    tabBarLabelStyle: TYPE.label,
+    tabBarLabelStyle: { ...TYPE.label, fontFamily: 'System' },
     tabBarStyle: { height: TARGET.loop + useSafeAreaInsets().bottom },
   };
   return (

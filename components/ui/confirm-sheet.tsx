@@ -11,13 +11,16 @@ interface Props {
   message: string;
   /** The words on the button that goes ahead. */
   action: string;
+  /** The words on the button that does not. */
+  cancel?: string;
   tone?: ToneName;
   onConfirm(): unknown;
   onClose(): void;
 }
 
 /** Asks before a step that is hard to undo. It closes once `onConfirm` succeeds, and shows its failure. */
-export function ConfirmSheet({ title, message, action, tone = 'bad', onConfirm, onClose }: Props): ReactNode {
+export function ConfirmSheet(props: Props): ReactNode {
+  const { title, message, action, cancel = 'Go back', tone = 'bad', onConfirm, onClose } = props;
   const { run, busy, error } = useAction();
   const confirm = async (): Promise<void> => {
     await onConfirm();
@@ -28,7 +31,7 @@ export function ConfirmSheet({ title, message, action, tone = 'bad', onConfirm, 
       <Text>{message}</Text>
       <Notice>{error}</Notice>
       <Button label={action} tone={tone} busy={busy} onPress={() => run(confirm)} />
-      <Button label="Go back" kind="tinted" tone="neutral" onPress={onClose} />
+      <Button label={cancel} kind="tinted" tone="neutral" onPress={onClose} />
     </Sheet>
   );
 }

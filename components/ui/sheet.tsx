@@ -42,6 +42,8 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
               accessibilityRole="none"
               accessibilityLabel={null}
               enablePanDownToClose
+              enableOverDrag={false}
+              overDragResistanceFactor={0}
               animationConfigs={RISE}
               topInset={top + GUTTER}
               handleComponent={null}

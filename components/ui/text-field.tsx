@@ -29,9 +29,11 @@ export function Input({ label, code, style, ...props }: InputProps): ReactNode {
 interface FieldProps extends InputProps {
   error?: string;
   hint?: string;
+  /** A button beside the input. */
+  trailing?: ReactNode;
 }
 
-export function TextField({ error, hint, style, ...props }: FieldProps): ReactNode {
+export function TextField({ error, hint, trailing, style, ...props }: FieldProps): ReactNode {
   const styles = useStyles();
   const note = error ?? hint;
   return (
@@ -39,7 +41,10 @@ export function TextField({ error, hint, style, ...props }: FieldProps): ReactNo
       <Text variant="label" ink="neutral" aria-hidden>
         {props.label}
       </Text>
-      <Input {...props} style={[error !== undefined && styles.invalid, style]} />
+      <View style={styles.row}>
+        <Input {...props} style={[styles.fill, error !== undefined && styles.invalid, style]} />
+        {trailing}
+      </View>
       {note !== undefined && (
         <Text variant="small" ink={error ? 'bad' : 'quiet'} role={error ? 'alert' : undefined}>
           {note}
@@ -77,6 +82,8 @@ export function FormField<Values extends FieldValues, Output>(
 
 const useStyles = themedStyles((colors) => ({
   field: { gap: 6 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  fill: { flex: 1 },
   input: {
     ...TYPE.body,
     minHeight: TARGET.normal,

@@ -11,7 +11,7 @@ export const PASSWORD = 'a long password';
 export const newEmail = () => `${randomUUID()}@example.com`;
 
 async function signUp(url, fields) {
-  const account = { email: newEmail(), token: '', member: null, call };
+  const account = { email: newEmail(), password: PASSWORD, token: '', member: null, call };
   /** Calls the API as this member, and fails the test on a refusal. */
   async function call(method, path, body?) {
     const headers = {
@@ -32,6 +32,7 @@ async function signUp(url, fields) {
 export const test = base.extend({
   /** The address of a real server, on a database of its own. */
   server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, provide) => {
       const dataDir = await mkdtemp(join(tmpdir(), 'warehouse-e2e-'));
       const env = {

@@ -13,6 +13,7 @@ import { TASK_TYPE } from '@/constants/labels';
 import type { ScreenProps } from '@/constants/routes';
 import { useSignedIn } from '@/context/session-context';
 import { useAction } from '@/hooks/use-action';
+import { PublishButton } from '../task-actions/publish-button';
 import { TaskActions } from '../task-actions/task-actions';
 import { TaskHeader } from './task-header';
 
@@ -52,7 +53,7 @@ function Detail({ task }: { task: TaskDetail }): ReactNode {
       caption={TASK_TYPE[task.type].label}
       captionInk={task.type}
       actions={<TaskActions task={task} />}
-      footer={isWorkable(task) && footer}
+      footer={task.status === 'draft' ? <PublishButton task={task} /> : isWorkable(task) && footer}
     >
       <CardList
         data={task.lines}
