@@ -60,6 +60,7 @@ test('text with no suffix stays in view, and spoils no later scan', async ({ pag
 
   await page.keyboard.type('xy');
   await expect(button(page, 'Submit code')).toBeVisible();
+  await page.waitForTimeout(1_000);
   await scan(page, LONG);
   await counted(page).toHaveText('1');
 });

@@ -43,7 +43,7 @@ export function Segmented<Value extends string>({
             aria-label={option.label}
             disabled={option.disabled}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, chosen && styles.chosen]}
+            style={[styles.segment, options.length === 2 && styles.half, chosen && styles.chosen]}
           >
             {option.icon && <Icon name={option.icon} ink={ink} />}
             <Text
@@ -79,6 +79,7 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: 4,
     borderRadius: RADIUS.card - 3,
   },
+  half: { flexBasis: 0 },
   chosen: { backgroundColor: colors.accent.fill },
   label: { fontSize: 14 },
   caption: { fontSize: 12 },

@@ -94,7 +94,8 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.card,
     color: colors.text,
+    outlineColor: colors.accent.vivid,
   },
   code: TYPE.code,
-  invalid: { borderColor: colors.bad.text },
+  invalid: { borderColor: colors.bad.text, outlineColor: colors.bad.text },
 }));
