@@ -1,13 +1,23 @@
-/** A `KeyValueStore` in memory. `otherTab()` gives a second view, as another browser tab has. */
-export function createMemoryStore(initial = {}) {
-  const values = new Map(Object.entries(initial));
-  const watchers = new Set();
-  const used = () => [...values.values()].reduce((sum, value) => sum + value.length, 0);
+import type { KeyValueStore } from '../key-value-store';
 
-  function openTab() {
-    const tell = (key, value) =>
+interface MemoryStore extends KeyValueStore {
+  values: Map<string, string>;
+  capacity: number;
+  writes: { key: string; length: number }[];
+  used(): number;
+  /** A second view, as another browser tab has. */
+  otherTab(): KeyValueStore;
+}
+
+export function createMemoryStore(initial: Record<string, string> = {}): MemoryStore {
+  const values = new Map(Object.entries(initial));
+  const watchers = new Set<{ owner: KeyValueStore; listener: Parameters<KeyValueStore['watch']>[0] }>();
+  const used = (): number => [...values.values()].reduce((sum, value) => sum + value.length, 0);
+
+  function openTab(): KeyValueStore {
+    const tell = (key: string, value: string | null): void =>
       watchers.forEach(({ owner, listener }) => owner !== tab && listener(key, value));
-    const tab = {
+    const tab: KeyValueStore = {
       keys: async () => [...values.keys()],
       get: async (key) => values.get(key) ?? null,
       async set(key, value) {
@@ -29,6 +39,13 @@ export function createMemoryStore(initial = {}) {
     return tab;
   }
 
-  const store = Object.assign(openTab(), { values, used, capacity: Infinity, writes: [], otherTab: openTab });
+  const store: MemoryStore = {
+    ...openTab(),
+    values,
+    used,
+    capacity: Infinity,
+    writes: [],
+    otherTab: openTab,
+  };
   return store;
 }
