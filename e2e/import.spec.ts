@@ -107,6 +107,14 @@ test('Windows text from Excel asks what is unclear, and is stored as it was mean
   ]);
 });
 
+test('codes that were formatted as numbers are asked about', async ({ page, workspace }) => {
+  await choose(page, `${HEADER}\npicking,3770395.0,399573.0,A1-B3,5.0\n`);
+  await expect(button(page, 'Import')).toBeDisabled();
+  await radio(page, /formatted as numbers/).click();
+  await importOne(page);
+  expect(await storedTasks(workspace)).toMatchObject([{ reference: '3770395', lines: [{ sku: '399573' }] }]);
+});
+
 test('chosen columns are remembered for the same headers', async ({ page, workspace }) => {
   await choose(page, 'Order,Thing,Qty\nSO-1,BOLT,2\n');
   await radio(page, 'Picking').click();

@@ -1,3 +1,4 @@
+import { FIELD_LABELS } from '@warehouse/core/import/fields';
 import { missingChoices } from '@warehouse/core/import/mapping';
 import { MAX_CODE_LENGTH } from '@warehouse/core/model/fields';
 import { TASK_TYPES, type TaskType } from '@warehouse/core/model/task';
@@ -19,7 +20,7 @@ const NO_ALPHABET = {
 /** What the file does not say for itself. A file with all five columns, in Unicode, raises none of these. */
 export function FileQuestions({ review }: { review: Review }): ReactNode {
   const { mapping, alphabets } = review;
-  const unclear = review.preview.unclearQuantity;
+  const { unclearQuantity: unclear, formattedCode } = review.preview;
   return (
     <>
       {alphabets.length > 0 && (
@@ -73,6 +74,20 @@ export function FileQuestions({ review }: { review: Review }): ReactNode {
               }
               value={review.decimalMark === mark}
               onChange={() => review.setDecimalMark(mark)}
+            />
+          ))}
+        </Section>
+      )}
+      {formattedCode && (
+        <Section title={`${FIELD_LABELS[formattedCode.field]}: how does your WMS write it?`}>
+          {[true, false].map((plain) => (
+            <CheckRow
+              key={String(plain)}
+              role="radio"
+              label={plain ? formattedCode.digits : formattedCode.written}
+              detail={plain ? 'The file has codes formatted as numbers' : 'Keep the codes as they are'}
+              value={mapping.plainCodes === plain}
+              onChange={() => review.setPlainCodes(plain)}
             />
           ))}
         </Section>

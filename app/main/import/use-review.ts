@@ -33,6 +33,7 @@ export interface Review {
   setType(type: TaskType): void;
   setColumn(field: ImportField, column: number | null): void;
   setReference(reference: string): void;
+  setPlainCodes(plainCodes: boolean): void;
   setEncoding(encoding: Encoding): void;
   setDecimalMark(mark: DecimalMark): void;
 }
@@ -74,6 +75,7 @@ export function useReview(file: OpenedFile): Review {
     alphabets.length > 0 && !encoding && 'Choose the right spelling',
     ...Object.values(missingChoices({ ...mapping, reference: typedReference })),
     preview.unclearQuantity && !decimalMark && 'Choose what the quantity means',
+    preview.formattedCode && mapping.plainCodes === undefined && 'Choose how the codes are written',
   ].find((question) => typeof question === 'string');
   // While a question is open, the plan would list errors that an answer is about to remove.
   const plan = openQuestion ? null : preview.plan;
@@ -95,6 +97,7 @@ export function useReview(file: OpenedFile): Review {
       setChanged({ ...choices, columns: { ...choices.columns, [field]: column } });
     },
     setReference,
+    setPlainCodes: (plainCodes) => setChanged({ ...choices, plainCodes }),
     setEncoding: (next) =>
       rereading.run(async () => setReading({ table: readTable(file.bytes, next), encoding: next })),
     setDecimalMark,

@@ -1,5 +1,6 @@
 import type { ImportRow } from '../wire/files';
 import { IMPORT_FIELDS } from './fields';
+import { findFormattedCodes, type FormattedCode, withPlainCodes } from './formatted-codes';
 import { headerMeaning } from './headers';
 import type { Mapping } from './mapping';
 import { filledCells, type Table, type TableRow } from './read-table';
@@ -38,7 +39,8 @@ function isReportRow(
   const filled = filledCells(source);
   if (filled.every((cell) => RULE_OR_UNIT.test(cell))) return true;
   if (!sku) return filled.length === 1 || TOTAL_LABEL.test(filled[0] ?? '');
-  if (!location && TOTAL_ALONE.test(sku)) return true;
+  // A spreadsheet's total row also adds up SKUs that are numbers.
+  if (!location && TOTAL_ALONE.test(/[a-z]/i.test(sku) ? sku : (filled[0] ?? ''))) return true;
   if (/\d/.test(qty ?? '')) return false;
   const isNote = filled.length === 1 && headers.length > 2 && sku.includes(' ');
   const namesFields = headerMeaning(sku)?.field === 'sku' && headerMeaning(qty ?? '')?.field === 'qty';
@@ -49,8 +51,16 @@ function canHead(cell: string): boolean {
   return cell !== '' && ![RULE_OR_UNIT, TOTAL_LABEL, /^page \d/i].some((pattern) => pattern.test(cell));
 }
 
-/** The rows to send to `POST /import`, and the numbers of the file's rows that hold no line of their own. */
-export function mapRows(table: Table, mapping: Mapping): { rows: ImportRow[]; passedOver: number[] } {
+export interface MappedRows {
+  /** To send to `POST /import`. */
+  rows: ImportRow[];
+  /** The numbers of the file's rows that hold no line of their own. */
+  passedOver: number[];
+  /** The first code that may be a formatted number. */
+  formattedCode: FormattedCode | undefined;
+}
+
+export function mapRows(table: Table, mapping: Mapping): MappedRows {
   const actionColumn = table.headers.findIndex((header) => wordKey(header) === 'actiontype');
   const lines: ImportRow[] = [];
   const actions: string[] = [];
@@ -68,5 +78,10 @@ export function mapRows(table: Table, mapping: Mapping): { rows: ImportRow[]; pa
   }
   const rows = actionColumn < 0 ? lines : mergeTakeAndPlace(lines, actions);
   const kept = new Set(rows.map(({ row }) => row));
-  return { rows, passedOver: table.rows.map(({ number }) => number).filter((number) => !kept.has(number)) };
+  const formatted = findFormattedCodes(rows, mapping);
+  return {
+    rows: mapping.plainCodes ? rows.map((row) => withPlainCodes(row, formatted)) : rows,
+    passedOver: table.rows.map(({ number }) => number).filter((number) => !kept.has(number)),
+    formattedCode: formatted[0],
+  };
 }

@@ -145,6 +145,30 @@ test('a product called Total is a line, and a line with no SKU is an error', () 
   });
 });
 
+test('a total row that adds up numeric SKUs makes no task', () => {
+  const file = csv('Order,SKU,Qty', 'A,4001,4', 'A,4002,2', 'Total,8003,6');
+  expect(importFile(file, { type: 'picking' })).toMatchObject({
+    lines: ['A 4001 4', 'A 4002 2'],
+    passedOver: [4],
+  });
+});
+
+test.each([
+  ['3770395.0', '399573.0'],
+  ['3,770,395', '399,573'],
+  ['3 770 395,00', '399 573,00'],
+])('the codes %s and %s raise a question, and follow its answer', (order, sku) => {
+  const file = csv('Order;SKU;Bin;Qty', `${order};${sku};1.0;4`, `${order};M8;1.1;2`);
+  const read = (plainCodes) => importFile(file, { type: 'picking', plainCodes });
+  expect(read(undefined).formattedCode).toEqual({ field: 'sku', written: sku, digits: '399573' });
+  expect(read(true).lines).toEqual(['3770395 399573 1.0 4', '3770395 M8 1.1 2']);
+  expect(read(false).lines).toEqual([`${order} ${sku} 1.0 4`, `${order} M8 1.1 2`]);
+});
+
+test.each(['399573', '002.638.50', '0 986 452 041', '1.10'])('the code %s raises no question', (sku) => {
+  expect(importFile(csv('sku,qty', `${sku},1`)).formattedCode).toBeUndefined();
+});
+
 test('two quantity columns that disagree are left to be chosen', () => {
   const { mapping } = importFile(csv('sku,qty,qty', 'X,1,2'), { type: 'picking' });
   expect(missingChoices(mapping)).toEqual({ qty: 'Choose the quantity column' });

@@ -11,10 +11,12 @@ export const choicesSchema = z.object({
   /** A field's column, or null for none. */
   columns: z.partialRecord(z.enum(IMPORT_FIELDS), z.int().min(0).nullable()).optional(),
   type: z.enum(TASK_TYPES).optional(),
+  /** Whether a code such as `399573.0` is a number that a spreadsheet formatted. */
+  plainCodes: z.boolean().optional(),
 });
 export type Choices = z.infer<typeof choicesSchema>;
 
-export interface Mapping {
+export interface Mapping extends Pick<Choices, 'plainCodes'> {
   /** Each field's column, counted from 0. */
   columns: Partial<Record<ImportField, number>>;
   /** For the whole file, when no column gives the type. */
@@ -46,13 +48,18 @@ function guessColumn(table: Table, field: ImportField): number | undefined {
 }
 
 /** The type is never guessed from the headers: the same order lines can be picked or received. */
-export function mappingFor(table: Table, { columns = {}, type }: Choices, reference: string): Mapping {
+export function mappingFor(
+  table: Table,
+  { columns = {}, type, plainCodes }: Choices,
+  reference: string,
+): Mapping {
   const columnOf = (field: ImportField): number | undefined =>
     field in columns ? (columns[field] ?? undefined) : guessColumn(table, field);
   return {
     columns: Object.fromEntries(IMPORT_FIELDS.map((field) => [field, columnOf(field)])),
     type,
     reference,
+    plainCodes,
   };
 }
 

@@ -1,6 +1,6 @@
 import type { DecimalMark, ImportRow } from '../wire/files';
 import { IMPORT_FIELDS } from './fields';
-import { mapRows } from './map-rows';
+import { type MappedRows, mapRows } from './map-rows';
 import { type Mapping, missingChoices } from './mapping';
 import { type ImportPlan, planImport } from './plan-import';
 import { provenDecimalMark, twoMeanings } from './quantity';
@@ -11,9 +11,7 @@ export interface UnclearQuantity {
   meanings: Record<DecimalMark, number>;
 }
 
-export interface Preview {
-  rows: ImportRow[];
-  passedOver: number[];
+export interface Preview extends MappedRows {
   /** Null until the mapping is complete. */
   plan: ImportPlan | null;
   /** A header or an imported cell has letters that the encoding could not read. Other columns do not matter. */
@@ -37,10 +35,10 @@ function isUnread(cell: string | undefined): boolean {
 
 /** What importing a table with these choices would do, and what is still to be asked. */
 export function previewImport(table: Table, mapping: Mapping, decimalMark?: DecimalMark): Preview {
-  const { rows, passedOver } = mapRows(table, mapping);
+  const mapped = mapRows(table, mapping);
+  const { rows } = mapped;
   return {
-    rows,
-    passedOver,
+    ...mapped,
     plan: Object.keys(missingChoices(mapping)).length === 0 ? planImport(rows, decimalMark) : null,
     hasUnreadLetters:
       table.headers.some(isUnread) || rows.some((row) => IMPORT_FIELDS.some((field) => isUnread(row[field]))),

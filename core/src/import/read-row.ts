@@ -4,6 +4,7 @@ import type { TaskType } from '../model/task';
 import type { DecimalMark, ImportField, ImportRow } from '../wire/files';
 import { type LineInput, lineInputSchema, taskInputSchema } from '../wire/tasks';
 import { FIELD_LABELS } from './fields';
+import { withoutNumberFormat } from './formatted-codes';
 import { readQuantity } from './quantity';
 import { yesOrNo } from './words';
 
@@ -44,8 +45,8 @@ function textFault(field: keyof typeof TEXT_RULES, cell: string): Fault | undefi
 
 /** A product number that was formatted as a number, `4,006,381,333,931` or `4006381333931.0`, would never scan. */
 function plainBarcode(cell: string): string {
-  const [, digits] = /^(\d{8,14}|\d{1,3}(?:[.,\s]\d{3}){3,4})(?:[.,]00?)?$/.exec(cell) ?? [];
-  return digits?.replace(/\D/g, '') ?? cell;
+  const digits = withoutNumberFormat(cell);
+  return digits.length >= 8 ? digits : cell;
 }
 
 function readItem(row: ImportRow): ItemInput | Fault {
