@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Item } from '@warehouse/core/model/catalogue';
 import { counted } from '@warehouse/core/text/words';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { Children, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '@/constants/labels';
 import { Card } from './ui/card';
@@ -30,7 +30,7 @@ export function RecordCard({ icon, code, detail, onPress, children }: Props): Re
               {detail}
             </Text>
           ) : null}
-          <PillRow>{children}</PillRow>
+          {Children.toArray(children).length > 0 && <PillRow>{children}</PillRow>}
         </View>
         <Icon name="chevron-forward" ink="quiet" />
       </Card>

@@ -66,8 +66,14 @@ test('a scanner fills a put away line, and a barcode is offered as its SKU', asy
   await newTask(page, workspace, 'PA-1');
   await chooseType(page, 'Put away');
   await button(page, 'Add line').click();
-  await expect(input(page, 'SKU')).toBeFocused();
-  await scan(page, '4006381333931', 'DOCK', 'A1-B2');
+  for (const [name, code] of Object.entries({
+    SKU: '4006381333931',
+    Location: 'DOCK',
+    Destination: 'A1-B2',
+  })) {
+    await expect(input(page, name)).toBeFocused();
+    await scan(page, code);
+  }
   await expect(button(page, 'Use PEN-BLUE')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Use PEN-BLUE').click();
@@ -123,6 +129,8 @@ test('bad input gets its error beside the field', async ({ page, workspace }) =>
 });
 
 test('typed work is not lost without a question', async ({ page, workspace }) => {
+  let asked;
+  page.on('dialog', (dialog) => dialog.dismiss().then(() => (asked = dialog.type())));
   await newTask(page, workspace, 'SO-8');
   await button(page, 'Add line').click();
   await input(page, 'SKU').fill('NUT');
@@ -135,9 +143,8 @@ test('typed work is not lost without a question', async ({ page, workspace }) =>
   await button(page, 'Back').click();
   await expectAccessible(page);
   await button(page, 'Keep editing').click();
-  const asked = page.waitForEvent('dialog').then((dialog) => dialog.dismiss().then(() => dialog.type()));
   await page.evaluate(() => location.reload());
-  expect(await asked).toBe('beforeunload');
+  await expect.poll(() => asked).toBe('beforeunload');
   await expect(input(page, 'Reference')).toHaveValue('SO-8');
   await button(page, 'Back').click();
   await button(page, 'Discard').click();

@@ -38,7 +38,7 @@ export function RecordList({ kind, query, onAdd }: Props): ReactNode {
       icon="search"
       tone="neutral"
       title={`No ${kind}s match`}
-      message="Check the spelling, or try a shorter part of it."
+      message="Check the spelling, or type less."
     />
   ) : (
     <EmptyState

@@ -56,7 +56,7 @@ export function SearchResults({ query }: { query: string }): ReactNode {
             icon="search"
             tone="neutral"
             title="Nothing found"
-            message="Check the spelling, or try a shorter part of it."
+            message="Check the spelling, or type less."
           />
         </QueryState>
       }
