@@ -24,6 +24,15 @@ export function mapQuad([a, b, c, d]: Quad, move: (point: Point) => Point): Quad
   return [move(a), move(b), move(c), move(d)];
 }
 
+/** The stretch of a box between two shares of its length. */
+export function partOf([a, b, c, d]: Quad, from: number, to: number): Quad {
+  const at = (start: Point, end: Point, share: number): Point => ({
+    x: start.x + (end.x - start.x) * share,
+    y: start.y + (end.y - start.y) * share,
+  });
+  return [at(a, b, from), at(a, b, to), at(d, c, to), at(d, c, from)];
+}
+
 export function boundsOf(points: readonly Point[]): Rect {
   const xs = points.map((point) => point.x);
   const ys = points.map((point) => point.y);

@@ -39,6 +39,8 @@ export interface TextBox {
 
 /** All that an engine must offer. Core calls `read` one or more times for a capture, one call at a time. */
 export interface OcrPicture extends Size {
+  /** True when one look finds text at any angle, so that core need not try other turns. */
+  readsAnyTurn?: boolean;
   read(view: View): Promise<TextBox[]>;
 }
 
@@ -91,6 +93,11 @@ export interface Reading {
   /** What vouches for the read, in words for a badge: "UPS check digit". */
   vouchedBy: string | null;
   nearMatch: NearMatch | null;
+}
+
+export interface LineReading extends Reading {
+  /** Where it was read, in the pixels of the whole picture. */
+  quad: Quad;
 }
 
 export interface LabelValue extends Reading {

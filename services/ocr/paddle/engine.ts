@@ -91,7 +91,12 @@ export async function createPaddleEngine(ort: Ort, models: ModelBytes): Promise<
   return {
     open(pixels) {
       const picture = createPyramid(pixels);
-      return { width: pixels.width, height: pixels.height, read: (view) => read(picture, view) };
+      return {
+        width: pixels.width,
+        height: pixels.height,
+        readsAnyTurn: true,
+        read: (view) => read(picture, view),
+      };
     },
   };
 }

@@ -72,7 +72,7 @@ export function quantiles<Shares extends number[]>(
   const sample = new Float32Array(count)
     .map((_, i) => values[Math.floor((i * values.length) / count)]!)
     .sort();
-  return shares.map((share) => sample[Math.round(share * (count - 1))]!) as Shares;
+  return shares.map((share) => sample[Math.round(share * (count - 1))]!) as { [K in keyof Shares]: number };
 }
 
 /** The models take three colour channels. Each gets the same grey. */

@@ -1,0 +1,65 @@
+import type { Topic } from './captions';
+import { knownCode } from './catalogue';
+import { keyOf, substanceOf } from './characters';
+import { below, rightOf } from './layout';
+import type { Cell } from './look';
+import { looksLikeCode, phrasesOf, type Phrase } from './phrases';
+import type { ReadContext } from './types';
+
+/** A phrase, with what its own caption or one nearby says that its value is. */
+export interface Entry extends Phrase {
+  topic?: Topic;
+  /** For a caption that stands alone: its value was found. */
+  answered?: boolean;
+}
+
+/** How far under a caption its value may stand, in heights. A barcode often lies between them. */
+const CAPTION_REACH = 5;
+const LIST_REACH = 3;
+
+function suits(entry: Entry | undefined, topic: Topic): entry is Entry & { value: Cell } {
+  if (!entry?.value || entry.topic) return false;
+  const { text } = entry.value;
+  if (topic === 'quantity')
+    return (
+      /^[\dOIlSBZ][\dOIlSBZ,. ]{0,6}( ?[A-Za-z]{2,6})?$/.test(text) && (/\d/.test(text) || text.length <= 2)
+    );
+  return topic === 'other' || (looksLikeCode(text) && substanceOf(text) >= 2);
+}
+
+/** One caption can head a list of serials, across or down. */
+function followList(from: Entry & { value: Cell }, entries: Entry[]): void {
+  const length = substanceOf(from.value.text);
+  for (const next of [rightOf(from, entries, 1.5), below(from, entries, LIST_REACH)]) {
+    if (!suits(next, 'serial') || !/\d/.test(next.value.text)) continue;
+    if (Math.abs(Math.log(substanceOf(next.value.text) / length)) > 0.7) continue;
+    next.topic = 'serial';
+    followList(next, entries);
+  }
+}
+
+/** Finds the captions among cells in reading order, and gives each the value after it, beside it or under it. */
+export function entriesOf(cells: readonly Cell[], context: ReadContext): Entry[] {
+  const entries: Entry[] = cells
+    .flatMap((cell) => phrasesOf(cell, (text) => !!knownCode(keyOf(text), context)))
+    .map((phrase) => ({ ...phrase, topic: phrase.caption?.topic }));
+
+  const captions = entries.filter(({ value }) => !value);
+  const under = (caption: Entry): Entry | undefined => below(caption, entries, CAPTION_REACH);
+  for (const caption of captions) {
+    const topic = caption.topic!;
+    const beside = rightOf(caption, entries);
+    // In two columns, what stands beside a caption may be unrelated to it.
+    const isFar = beside !== rightOf(caption, entries, 6);
+    const value = (isFar ? [under(caption), beside] : [beside, under(caption)]).find((entry) =>
+      suits(entry, topic),
+    );
+    if (!value) continue;
+    value.topic = topic;
+    caption.answered = true;
+  }
+  for (const entry of entries)
+    if (entry.topic === 'serial' && entry.value && !entry.caption?.ai)
+      followList({ ...entry, value: entry.value }, entries);
+  return entries;
+}

@@ -1,0 +1,105 @@
+import { alignTexts } from './align';
+import { nearMatchOf, neighboursOf } from './catalogue';
+import { keyOf, withLikelyCase } from './characters';
+import { withoutGuardBars } from './guard-bars';
+import { isListable, listedAs, plausibilityOf } from './plausibility';
+import { pool, ranked, spellings, withoutSpaces, type Candidate, type Evidence } from './slots';
+import type { Field, ReadContext, Reading } from './types';
+
+export interface Verdict {
+  reading: Reading;
+  /** The probability that the text is right. */
+  certainty: number;
+}
+
+const CONFIDENT = 0.95;
+/** How much likelier a known code is than an unknown one that looks like it. */
+const LISTED_ODDS = 30;
+/** How often guard bars are read as characters. */
+const GUARD_BAR_ODDS = 0.05;
+/** Another reading with this share of the weight makes the places where it differs doubtful. */
+const DOUBT = 0.015;
+
+/** The chance that the truth is a text that no read hinted at. */
+function unforeseen(reads: readonly Evidence[], likeliest: number): number {
+  if (reads[0]!.measured) return (0.004 + 0.1 * (1 - likeliest)) / reads.length;
+  return reads.length === 1 ? 0.6 : 0.04 / reads.length;
+}
+
+function candidatesOf(reads: readonly Evidence[], field: Field): Candidate[] {
+  const texts = spellings(pool(reads.map(withoutSpaces)));
+  const barless = (field === 'sku' ? texts.slice(0, 4) : []).flatMap(({ text, weight }) =>
+    withoutGuardBars(text).map((digits) => ({ text: digits, weight: weight * GUARD_BAR_ODDS })),
+  );
+  return ranked([...texts, ...barless]);
+}
+
+function doubtfulPlaces(text: string, rivals: readonly string[]): number[] {
+  const places = new Set<number>();
+  for (const rival of rivals) {
+    let at = 0;
+    for (const [own, other] of alignTexts(text.toUpperCase(), rival.toUpperCase())) {
+      if (own !== other && own !== ' ') places.add(Math.min(at, text.length - 1));
+      if (own) at++;
+    }
+  }
+  return [...places].sort((a, b) => a - b);
+}
+
+/** Weighs what one or more reads of a value saw against what its field is likely to hold. */
+export function judge(reads: readonly Evidence[], field: Field, context: ReadContext): Verdict {
+  const options = candidatesOf(reads, field).map(({ text, weight: seen }) => {
+    const key = keyOf(text);
+    const listed = listedAs(key, field, context);
+    const { odds, ...checks } = plausibilityOf(key, field, context);
+    const merit = seen * odds;
+    return {
+      ...checks,
+      key,
+      text: listed ?? withLikelyCase(text),
+      listed,
+      seen,
+      merit,
+      weight: listed ? merit * LISTED_ODDS : merit,
+    };
+  });
+  const asRead = options[0]!;
+
+  // A known code is neither made nor unmade by a guess, so the catalogue has no say in the text.
+  const [first = asRead, second] = options
+    .filter(
+      (option) => option === asRead || (!asRead.listed && option.key && (!option.listed || option.vouchedBy)),
+    )
+    .sort((a, b) => b.merit - a.merit);
+  const twoRepairsFit =
+    !asRead.vouchedBy && first.vouchedBy && second?.vouchedBy && second.merit > first.merit / 2;
+  const chosen = twoRepairsFit ? asRead : first;
+
+  options.sort((a, b) => b.weight - a.weight);
+  // One wrong text in ten passes a check digit, or is a neighbour in the catalogue.
+  const filtered = chosen.vouchedBy || chosen.listed ? 0.1 : 1;
+  const unknown = unforeseen(reads, asRead.seen) * asRead.seen * (chosen.weight / chosen.seen) * filtered;
+  const total = options.reduce((sum, { weight }) => sum + weight, unknown);
+  const certainty = chosen.broken && !chosen.listed ? 0 : chosen.weight / total;
+  const confident = certainty >= CONFIDENT;
+
+  const rivals = options.filter((option) => option !== chosen && option.key);
+  const above = (share: number): string[] =>
+    rivals.filter(({ weight }) => weight > share * total).map(({ text }) => text);
+  const neighbours = isListable(field) && !chosen.listed ? neighboursOf(chosen.key, context) : [];
+  const others = [
+    ...new Set([...above(DOUBT), ...(neighbours.length <= 2 ? neighbours : []), ...above(1e-5)]),
+  ];
+  const known = field === 'sku' ? 'Known item' : 'Known location';
+  return {
+    certainty,
+    reading: {
+      text: chosen.text,
+      confident,
+      doubtful: confident ? [] : doubtfulPlaces(chosen.text, above(DOUBT)),
+      alternatives: (confident ? above(0.002) : others).slice(0, 3),
+      vouchedBy: chosen.vouchedBy ?? (chosen.listed ? known : null),
+      nearMatch: isListable(field) ? nearMatchOf(chosen.key, [...others, ...neighbours], context) : null,
+    },
+  };
+}

@@ -1,0 +1,85 @@
+import { findCaptions } from './captions';
+import { countOf, substanceOf } from './characters';
+import { clampToPicture } from './frame';
+import { heightOf, mapQuad, viewToPicture } from './geometry';
+import { inReadingOrder, mainDirection, rightOf } from './layout';
+import { evidenceOf, spell, type Evidence } from './slots';
+import type { OcrPicture, Quad, Rect, Turn, View } from './types';
+
+/** Text that stands together on one line, in the pixels of the whole picture. */
+export interface Cell extends Evidence {
+  text: string;
+  quad: Quad;
+}
+
+/** More pixels than this on the long side cost time and add nothing. */
+const LONG_SIDE = { line: 1280, label: 2048 };
+
+/** Engines break a number at its wider spaces, as under a barcode. */
+function joinPieces(cells: Cell[]): Cell[] {
+  for (const cell of cells) {
+    const next = rightOf(cell, cells, 1);
+    if (!next || Math.abs(Math.log(heightOf(next.quad) / heightOf(cell.quad))) > 0.6) continue;
+    const joined: Cell = {
+      text: `${cell.text} ${next.text}`,
+      slots: [...cell.slots, { ' ': 1 }, ...next.slots],
+      measured: cell.measured,
+      quad: [cell.quad[0], next.quad[1], next.quad[2], cell.quad[3]],
+    };
+    return joinPieces([joined, ...cells.filter((other) => other !== cell && other !== next)]);
+  }
+  return cells;
+}
+
+/** The text of one view, in reading order. */
+export async function look(picture: OcrPicture, view: View): Promise<Cell[]> {
+  const cells = (await picture.read(view)).map((box) => {
+    const evidence = evidenceOf(box);
+    return {
+      ...evidence,
+      text: spell(evidence),
+      quad: mapQuad(box.quad, (point) => viewToPicture(point, view)),
+    };
+  });
+  const isBars = (text: string): boolean => /^[Il1i|!\s]{4,}$/.test(text) && !/^[1\s]+$/.test(text);
+  return inReadingOrder(joinPieces(cells.filter(({ text }) => substanceOf(text) > 0 && !isBars(text))));
+}
+
+/** The same view with its text wider or narrower, which makes an engine err in other places. */
+export function stretched(view: View, stretch: number): View {
+  const side = view.turn % 180 === 0 ? 'width' : 'height';
+  return { ...view, size: { ...view.size, [side]: Math.ceil(view.size[side] * stretch) } };
+}
+
+/** How much of the text is digits and captions. Text that is read the wrong way up has few of them. */
+function senseIn(cells: readonly Cell[]): number {
+  return cells.reduce(
+    (sum, { text }) =>
+      sum + countOf(text, /\d/g) + countOf(text, /[A-Z]/g) / 2 + 4 * findCaptions(text).length,
+    0,
+  );
+}
+
+/** Looks at the picture, turning it until its text makes sense. Gives the view in which that text is upright. */
+export async function firstLook(
+  picture: OcrPicture,
+  subject: View['subject'],
+  area?: Rect,
+): Promise<{ cells: Cell[]; view: View }> {
+  const crop = clampToPicture(area ?? { x: 0, y: 0, width: picture.width, height: picture.height }, picture);
+  const scale = Math.min(1, LONG_SIDE[subject] / Math.max(crop.width, crop.height));
+  const view = {
+    crop,
+    subject,
+    size: { width: Math.ceil(crop.width * scale), height: Math.ceil(crop.height * scale) },
+  };
+  let cells: Cell[] = [];
+  for (const turn of [0, 180, 90, 270] as const) {
+    const found = await look(picture, { ...view, turn });
+    if (cells.length === 0 || senseIn(found) > senseIn(cells) + 1) cells = found;
+    if (picture.readsAnyTurn || senseIn(cells) >= 4) break;
+  }
+  const { x, y } = mainDirection(cells);
+  const quarters = Math.round(Math.atan2(-y, x) / (Math.PI / 2));
+  return { cells, view: { ...view, turn: (((quarters + 4) % 4) * 90) as Turn } };
+}
