@@ -87,20 +87,18 @@ export async function readPage<Input extends object>(
   workspaceId: string,
   { q, after }: { q: string; after: string },
 ): Promise<{ records: Stored<Input>[]; next: string | null }> {
-  let query = db
-    .selectFrom(table)
-    .selectAll()
-    .where('workspaceId', '=', workspaceId)
-    .where('key', '>', after);
+  const following = db.selectFrom(`${table} as found`).selectAll().where('key', '>', after);
+  let query = following.where('workspaceId', '=', workspaceId);
   const { part, products } = termsOf(q);
   if (part) {
     const terms = [part, ...products];
     const found = terms.map((term) => findText({ table, term, workspaceId, limit: FEW_MATCHES }));
     const ids = (await Promise.all(found)).flat();
     if (ids.length === 0) return { records: [], next: null };
-    query = query.where((eb) =>
-      ids.length < FEW_MATCHES ? eb('id', 'in', ids) : eb.or(terms.map(holdsText)),
-    );
+    query =
+      ids.length < FEW_MATCHES
+        ? following.where('id', 'in', ids)
+        : query.where((eb) => eb.or(terms.map(holdsText)));
   }
   const rows = await query
     .orderBy('key')

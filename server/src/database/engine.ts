@@ -23,7 +23,7 @@ export interface Engine {
 }
 
 export function holdsText(term: string): RawBuilder<SqlBool> {
-  return sql`"searchText" like ${`%${term.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
+  return sql`found."searchText" like ${`%${term.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
 }
 
 export function inScope({ workspaceId, where = sql`true` }: TextQuery): RawBuilder<SqlBool> {
@@ -31,9 +31,14 @@ export function inScope({ workspaceId, where = sql`true` }: TextQuery): RawBuild
 }
 
 /** Answers a text query from the rows that pass a test, in place of its term. */
-export async function findNewest(db: Db, query: TextQuery, test: Expression<SqlBool>): Promise<string[]> {
+export async function findNewest(
+  db: Db,
+  query: TextQuery,
+  test: Expression<SqlBool>,
+  planHint: RawBuilder<unknown> = sql``,
+): Promise<string[]> {
   const { rows } = await sql<{ id: string }>`
-    select id from ${sql.table(query.table)} as found
+    select id from ${sql.table(query.table)} as found ${planHint}
     where ${test} and ${inScope(query)} order by seq desc limit ${query.limit}`.execute(db);
   return rows.map(({ id }) => id);
 }
