@@ -2,5 +2,4 @@ import { registerRootComponent } from 'expo';
 import { App } from '@/app/app';
 import { registerOffline } from '@/services/offline/register';
 
-registerRootComponent(App);
-registerOffline();
+registerOffline(() => registerRootComponent(App));

@@ -14,11 +14,13 @@ interface Props extends PropsWithChildren {
   title: string;
   /** The preview covers the whole stage. */
   camera?: CameraViewProps & { ref?: Ref<CameraView> };
+  /** Leaves the header out, for a child that covers the stage. */
+  bare?: boolean;
   onClose(): void;
 }
 
 /** A full-screen viewfinder with a header and a torch. Its children fill the rest, in the dark theme. */
-export function CameraStage({ title, camera, onClose, children }: Props): ReactNode {
+export function CameraStage({ title, camera, bare, onClose, children }: Props): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   const [torch, setTorch] = useState(false);
   const [failed, setFailed] = useState(false);
@@ -34,18 +36,20 @@ export function CameraStage({ title, camera, onClose, children }: Props): ReactN
             onMountError={() => setFailed(true)}
             style={StyleSheet.absoluteFill}
           />
-          <View style={[styles.header, { paddingTop: top + 8 }]}>
-            <IconButton label="Close camera" icon="close" kind="glass" onPress={onClose} />
-            <Text variant="strong" role="heading" centered style={styles.fill}>
-              {title}
-            </Text>
-            <IconButton
-              label={torch ? 'Turn torch off' : 'Turn torch on'}
-              icon={torch ? 'flash' : 'flash-outline'}
-              kind={torch ? 'filled' : 'glass'}
-              onPress={() => setTorch(!torch)}
-            />
-          </View>
+          {!bare && (
+            <View style={[styles.header, { paddingTop: top + 8 }]}>
+              <IconButton label="Close camera" icon="close" kind="glass" onPress={onClose} />
+              <Text variant="strong" role="heading" centered style={styles.fill}>
+                {title}
+              </Text>
+              <IconButton
+                label={torch ? 'Turn torch off' : 'Turn torch on'}
+                icon={torch ? 'flash' : 'flash-outline'}
+                kind={torch ? 'filled' : 'glass'}
+                onPress={() => setTorch(!torch)}
+              />
+            </View>
+          )}
           {failed && (
             <Notice>
               The camera did not start. Close other apps that use it, or use another input mode.

@@ -61,3 +61,12 @@ test('a scan that stalls halfway is never cut short', () => {
   type('12345\n', 5);
   expect(entries.map(({ value }) => value)).toEqual(['SN-0012345']);
 });
+
+test('a scan over selected text keeps its first character', () => {
+  const { type, wait, clear, entries } = field();
+  type('0', 100);
+  wait(2_000);
+  clear();
+  type('0036000291452\n', 5);
+  expect(entries).toEqual([scanned('0036000291452')]);
+});

@@ -36,10 +36,13 @@ export class Wedge {
   /** The field now holds `text`. Gives the scans that a tab character ended. */
   change(text: string, now: number): WedgeEntry[] {
     if (text.length <= this.taken.length || !text.startsWith(this.taken)) this.text = this.taken = '';
-    if (!this.inBurst(now) || !text.startsWith(this.text)) {
-      this.burstFrom = text.startsWith(this.text) ? this.text.length : text.length;
+    const appended = text.length > this.text.length && text.startsWith(this.text);
+    if (!appended || !this.inBurst(now)) {
+      // An edit is no part of a scan, but one character in place of all the text was typed over a selection.
+      const afterEdit = text.length === 1 ? 0 : text.length;
+      this.burstFrom = appended ? this.text.length : afterEdit;
       this.burstAt = now;
-      this.followsStray = now - this.lastKeyAt >= STRAY_AFTER_MS;
+      this.followsStray = appended && now - this.lastKeyAt >= STRAY_AFTER_MS;
     }
     this.text = text;
     this.lastKeyAt = now;
