@@ -23,6 +23,13 @@ export async function findByIds<Input extends object>(
   return rows.filter((row) => row.workspaceId === workspaceId).map(kind.fromRow);
 }
 
+export function byCodeKey<Input extends object>(
+  kind: Kind<Input>,
+  records: Stored<Input>[],
+): Map<string, Stored<Input>> {
+  return new Map(records.map((record) => [codeKey(kind.codeOf(record)), record]));
+}
+
 /** The records that have these codes, by their codes' keys. */
 export async function findByCodes<Input extends object>(
   db: Db,
@@ -38,7 +45,7 @@ export async function findByCodes<Input extends object>(
       .where('key', 'in', keys)
       .execute(),
   );
-  return new Map(rows.map((row) => [row.key, kind.fromRow(row)]));
+  return byCodeKey(kind, rows.map(kind.fromRow));
 }
 
 export async function insertRecords<Input extends object>(
@@ -66,8 +73,7 @@ export async function findOrCreate<Input extends object>(
     if (!records.has(key) && !lacking.has(key)) lacking.set(key, kind.fromCode(code));
   }
   const added = await insertRecords(trx, kind, workspaceId, [...lacking.values()]);
-  for (const record of added) records.set(codeKey(kind.codeOf(record)), record);
-  return records;
+  return byCodeKey(kind, [...records.values(), ...added]);
 }
 
 export async function readRecord<Input extends object>(
@@ -87,7 +93,7 @@ export async function readPage<Input extends object>(
   workspaceId: string,
   { q, after }: { q: string; after: string },
 ): Promise<{ records: Stored<Input>[]; next: string | null }> {
-  const following = db.selectFrom(`${table} as found`).selectAll().where('key', '>', after);
+  const following = db.selectFrom(table).selectAll().where('key', '>', after);
   let query = following.where('workspaceId', '=', workspaceId);
   const { part, products } = termsOf(q);
   if (part) {
@@ -98,7 +104,7 @@ export async function readPage<Input extends object>(
     query =
       ids.length < FEW_MATCHES
         ? following.where('id', 'in', ids)
-        : query.where((eb) => eb.or(terms.map(holdsText)));
+        : query.where((eb) => eb.or(terms.map((term) => holdsText(term))));
   }
   const rows = await query
     .orderBy('key')

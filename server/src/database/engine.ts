@@ -22,8 +22,8 @@ export interface Engine {
   backup(file: string): Promise<void>;
 }
 
-export function holdsText(term: string): RawBuilder<SqlBool> {
-  return sql`found."searchText" like ${`%${term.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
+export function holdsText(term: string, column: string = 'searchText'): RawBuilder<SqlBool> {
+  return sql`${sql.ref(column)} like ${`%${term.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
 }
 
 export function inScope({ workspaceId, where = sql`true` }: TextQuery): RawBuilder<SqlBool> {

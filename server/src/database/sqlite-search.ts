@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type SqlBool } from 'kysely';
 import { findNewest, holdsText, inScope, type TextQuery } from './engine';
 import type { Db } from './tables';
 
@@ -14,7 +14,7 @@ async function findShort(db: Db, query: TextQuery): Promise<string[]> {
     select doc from ${sql.table(`${table}Trigrams`)}
     where term >= ${term} and term <= ${`${term}\u{10ffff}`} limit ${COMMON}`;
   const { rows } = await sql<{ count: number }>`select count(*) as count from (${places})`.execute(db);
-  const test = rows[0]?.count === COMMON ? holdsText(term) : sql`seq in (${places})`;
+  const test = rows[0]?.count === COMMON ? holdsText(term) : sql<SqlBool>`seq in (${places})`;
   // Left to itself, SQLite reads the whole workspace by its index, and sorts afterwards.
   return findNewest(db, query, test, sql`not indexed`);
 }
@@ -27,6 +27,8 @@ export async function findSqliteText(db: Db, query: TextQuery): Promise<string[]
   const { rows } = await sql<{ id: string }>`
     select found.id from ${sql.table(`${table}Index`)}(${`"${phrase.replaceAll('"', '""')}"`}) as hit
     cross join ${sql.table(table)} as found on found.seq = hit.rowid
-    where ${holdsText(term)} and ${inScope(query)} order by hit.rowid desc limit ${limit}`.execute(db);
+    where ${holdsText(term, 'found.searchText')} and ${inScope(query)} order by hit.rowid desc limit ${limit}`.execute(
+    db,
+  );
   return rows.map(({ id }) => id);
 }

@@ -38,6 +38,9 @@ export async function openSqlite(file: string): Promise<Engine> {
     database.pragma('journal_mode = WAL');
     database.pragma('synchronous = FULL');
     database.pragma('foreign_keys = ON');
+    // Otherwise each insert of many rows writes its undo log to a file, and each import forces a checkpoint.
+    database.pragma('temp_store = MEMORY');
+    database.pragma('wal_autocheckpoint = 10000');
     // Kysely runs SQLite's migrations outside a transaction, where a crash would leave half a schema.
     database.exec('begin immediate');
     await migrate(db, 'sqlite');

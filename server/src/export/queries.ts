@@ -8,8 +8,7 @@ import { chunks, groupBy, selectEach } from '../database/bulk';
 import type { Db } from '../database/tables';
 import { readSnapshot, writeWorkspace } from '../database/transactions';
 import { missing } from '../http/errors';
-import { findLineRows, findTasks } from '../tasks/queries';
-import { toLine } from '../tasks/rows';
+import { findTasks } from '../tasks/queries';
 import { touchTasks } from '../tasks/store';
 
 type Chosen = Omit<ExportTask, 'hasCapturedText'>;
@@ -70,15 +69,29 @@ async function stillCompleted(db: Db, tasks: Chosen[]): Promise<Chosen[]> {
 
 async function readResults(trx: Db, chosen: Chosen[]): Promise<ResultLine[]> {
   const tasks = await stillCompleted(trx, chosen);
-  const lines = groupBy(
-    await findLineRows(
-      trx,
-      tasks.map(({ id }) => id),
-    ),
-    ({ taskId }) => taskId,
+  const rows = await selectEach(
+    tasks.map(({ id }) => id),
+    (ids) =>
+      trx
+        .selectFrom('lines')
+        .select(['taskId', 'lineNo', 'sku', 'locationCode', 'destinationCode', 'expectedQty', 'confirmedQty'])
+        .select(['status', 'exceptionReason', 'serials', 'capturedText', 'scannedByName'])
+        .where('taskId', 'in', ids)
+        .orderBy('taskId')
+        .orderBy('lineNo')
+        .execute(),
   );
+  const lines = groupBy(rows, ({ taskId }) => taskId);
   return tasks.flatMap(({ id, reference, type, completedAt }) =>
-    (lines.get(id) ?? []).map((row) => Object.assign(toLine(row), { reference, type, completedAt })),
+    (lines.get(id) ?? []).map((row) =>
+      Object.assign(row, {
+        reference,
+        type,
+        completedAt,
+        serials: JSON.parse(row.serials),
+        capturedText: JSON.parse(row.capturedText),
+      }),
+    ),
   );
 }
 

@@ -8,20 +8,20 @@ import { saveEdits } from '../catalogue/edits';
 import { ITEMS } from '../catalogue/items';
 import type { Kind, Stored } from '../catalogue/kind';
 import { LOCATIONS } from '../catalogue/locations';
-import { findByCodes, insertRecords } from '../catalogue/queries';
+import { byCodeKey, findByCodes, insertRecords } from '../catalogue/queries';
 import { groupBy } from '../database/bulk';
 import type { Db } from '../database/tables';
 import { codesOf, createTasks } from '../tasks/create';
 import { findByReference, findLineRows } from '../tasks/queries';
 
-/** Fills the gaps of known records, and adds the new ones that are used. Gives those that it added. */
+/** Fills the gaps of known records, and adds the new ones that are used. */
 async function mergeRecords<Input extends object>(
   trx: Db,
   kind: Kind<Input>,
   workspaceId: string,
   { imported, used }: { imported: Input[]; used: string[] },
   fill: (known: Stored<Input>, imported: Input) => Stored<Input>,
-): Promise<Input[]> {
+): Promise<{ all: Map<string, Stored<Input>>; added: Input[] }> {
   const known = await findByCodes(trx, kind, workspaceId, imported.map(kind.codeOf));
   const wanted = new Set(used);
   const added: Input[] = [];
@@ -36,7 +36,8 @@ async function mergeRecords<Input extends object>(
     workspaceId,
     edits.filter(({ before, after }) => before !== after),
   );
-  return insertRecords(trx, kind, workspaceId, added);
+  const inserted = await insertRecords(trx, kind, workspaceId, added);
+  return { all: byCodeKey(kind, [...known.values(), ...inserted]), added };
 }
 
 /** A task whose type and reference are already there is listed, and left as it is. */
@@ -73,12 +74,12 @@ export async function storeImport(trx: Db, member: Member, plan: ImportPlan): Pr
     fillLocation,
   );
   return {
-    taskIds: await createTasks(trx, member, 'import', tasks),
+    taskIds: await createTasks(trx, member, 'import', tasks, { items: items.all, locations: locations.all }),
     lineCount: skus.length,
     existing,
     errors: plan.errors,
-    newItems: items.length,
-    newLocations: locations.length,
-    unpositionedLocations: locations.filter((location) => !hasPosition(location)).length,
+    newItems: items.added.length,
+    newLocations: locations.added.length,
+    unpositionedLocations: locations.added.filter((location) => !hasPosition(location)).length,
   };
 }

@@ -1,3 +1,4 @@
+import type { Item, Location } from '@warehouse/core/model/catalogue';
 import { codeKey } from '@warehouse/core/model/fields';
 import type { Member } from '@warehouse/core/model/member';
 import type { Task } from '@warehouse/core/model/task';
@@ -22,15 +23,28 @@ export function codesOf(tasks: { lines: LineInput[] }[]): { skus: string[]; plac
   };
 }
 
-/** Gives tasks their lines. A code takes the catalogue's spelling, and is added to the catalogue if new. */
+/** The records that some lines name, by their codes' keys. */
+interface Catalogue {
+  items: Map<string, Item>;
+  locations: Map<string, Location>;
+}
+
+/** Adds the codes that the catalogue lacks. */
+export async function catalogueFor(trx: Db, workspaceId: string, task: TaskInput): Promise<Catalogue> {
+  const { skus, places } = codesOf([task]);
+  return {
+    items: await findOrCreate(trx, ITEMS, workspaceId, skus),
+    locations: await findOrCreate(trx, LOCATIONS, workspaceId, places),
+  };
+}
+
+/** Gives tasks their lines. A code takes the catalogue's spelling. */
 export async function addLines(
   trx: Db,
   workspaceId: string,
   tasks: { id: string; lines: LineInput[] }[],
+  { items, locations }: Catalogue,
 ): Promise<void> {
-  const { skus, places } = codesOf(tasks);
-  const items = await findOrCreate(trx, ITEMS, workspaceId, skus);
-  const locations = await findOrCreate(trx, LOCATIONS, workspaceId, places);
   const updatedAt = now();
 
   function toRow(taskId: string, line: LineInput, lineNo: number): LineRow {
@@ -76,6 +90,7 @@ export async function createTasks(
   { uid, workspaceId }: Member,
   source: Task['source'],
   inputs: (TaskInput & { lostRows?: number[] })[],
+  catalogue: Catalogue,
 ): Promise<string[]> {
   const firstNumber = await reserve(trx, workspaceId, 'lastTaskNumber', inputs.length);
   const createdAt = now();
@@ -101,6 +116,6 @@ export async function createTasks(
     lostRows,
   }));
   await saveTasks(trx, workspaceId, tasks);
-  await addLines(trx, workspaceId, identified);
+  await addLines(trx, workspaceId, identified, catalogue);
   return tasks.map(({ id }) => id);
 }

@@ -4,7 +4,7 @@ import type { Task } from '@warehouse/core/model/task';
 import { invalid, Refusal } from '@warehouse/core/wire/refusal';
 import type { TaskInput } from '@warehouse/core/wire/tasks';
 import type { Db } from '../database/tables';
-import { addLines, createTasks } from './create';
+import { addLines, catalogueFor, createTasks } from './create';
 import { findByReference, readTask } from './queries';
 import { deleteTask, revised, saveTasks } from './store';
 
@@ -25,7 +25,8 @@ async function readDraft(trx: Db, member: Member, id: string, action: string): P
 /** Gives the draft's id. */
 export async function createDraft(trx: Db, member: Member, input: TaskInput): Promise<string> {
   await refuseTwin(trx, member, input);
-  const [id] = await createTasks(trx, member, 'manual', [input]);
+  const catalogue = await catalogueFor(trx, member.workspaceId, input);
+  const [id] = await createTasks(trx, member, 'manual', [input], catalogue);
   return id!;
 }
 
@@ -35,7 +36,12 @@ export async function replaceDraft(trx: Db, member: Member, id: string, input: T
   await refuseTwin(trx, member, input, id);
   await saveTasks(trx, member.workspaceId, [revised({ ...task, type, reference, lineCount: lines.length })]);
   await trx.deleteFrom('lines').where('taskId', '=', id).execute();
-  await addLines(trx, member.workspaceId, [{ id, lines }]);
+  await addLines(
+    trx,
+    member.workspaceId,
+    [{ id, lines }],
+    await catalogueFor(trx, member.workspaceId, input),
+  );
 }
 
 export async function deleteDraft(trx: Db, member: Member, id: string): Promise<void> {
