@@ -39,7 +39,7 @@ export function isCache(kind: string): boolean {
   return kind === 'task' || kind === 'update' || kind === 'list';
 }
 
-export interface RecordKey {
+interface RecordKey {
   owner: string;
   kind: Kind;
   id: string;

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { makeItem, makeTask } from '@/core/test/fixtures';
 import { members } from '@/services/api/test/memory-server';
 import { createDevice, entry, lines, manyTasks, MINE, statuses } from './test/device';
@@ -47,6 +47,34 @@ test('a late answer does not undo a newer one', async () => {
   await work.refresh();
   work.accept(old);
   expect(statuses(work.getTask('task'))[0]).toBe('done');
+});
+
+test.each([
+  [
+    'is no longer cached',
+    (store) => store.remove([...store.values.keys()].filter((key) => key.endsWith('/task/task'))),
+  ],
+  ['finds no room', (store) => (store.capacity = 0)],
+])('a slow download does not undo a confirmation whose task %s', async (_, squeeze) => {
+  const { server, store, work, start } = await createDevice();
+  server.offline = true;
+  await work.confirm('task', 'line-1', entry(2));
+  await work.refresh();
+  await work.close();
+  server.offline = false;
+  server.put(server.task('task'));
+  await squeeze(store);
+
+  const api = server.apiFor(members.operator);
+  async function getTask(id) {
+    const task = await api.getTask(id);
+    void restarted.refresh();
+    await vi.waitFor(() => expect(restarted.getStatus().waiting).toBe(0));
+    return task;
+  }
+  const restarted = await start({ api: { ...api, getTask } });
+  await restarted.retryTask('task');
+  expect(statuses(restarted.getTask('task'))[0]).toBe('done');
 });
 
 test('of the tasks that were only looked at, the last 100 are kept, and my own besides', async () => {

@@ -14,7 +14,7 @@ const MAX_UPDATES = 100;
 interface Entry {
   detail: TaskDetail;
   usedAt: number;
-  /** The stored updates, by record id. `detail` includes them. */
+  /** The updates since the task was stored whole, by record id. `detail` includes them. */
   updates: Map<string, TaskUpdate>;
   /** False when the task is in memory alone, for lack of room. */
   stored: boolean;
@@ -180,9 +180,10 @@ export class TaskCache {
 
   private async unstore(entry: Entry): Promise<void> {
     entry.stored = false;
-    const updates = [...entry.updates];
+    const updateIds = [...entry.updates.keys()];
     await this.options.store.remove('task', [entry.detail.id]);
-    await this.removeUpdates(entry, updates);
+    // The updates stay in memory, for a download that they have overtaken.
+    await this.options.store.remove('update', updateIds);
   }
 
   private removeUpdates(entry: Entry, updates: [string, TaskUpdate][]): Promise<void> {

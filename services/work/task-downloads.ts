@@ -78,9 +78,14 @@ export class TaskDownloads {
   private async download(taskId: string): Promise<void> {
     const { replica } = this;
     const [run, cached] = [replica.index.run, replica.cache.get(taskId)];
+    const [header, hadWaiting] = [replica.index.get(taskId), replica.hasWaiting(taskId)];
     this.triedAt.set(taskId, this.now());
     try {
       const task = await this.api.getTask(taskId);
+      const latest = replica.index.get(taskId) ?? task;
+      const overtaken = latest !== header && latest.revision > task.revision;
+      // No cached copy took the answer to the changes that were sent meanwhile, and this one lacks them.
+      if (overtaken && hadWaiting && !replica.cache.get(taskId)) return await this.download(taskId);
       this.errors.delete(taskId);
       await replica.accept(task, run, cached);
     } catch (error) {
