@@ -7,7 +7,7 @@ import { createWorld, settle, type Count, type World } from './world';
 
 const EVENTS_PER_SEED = 400;
 
-export interface Report {
+interface Report {
   /** How often each thing happened, over all seeds. */
   counts: Record<string, number>;
   failures: { seed: number; error: unknown }[];

@@ -7,7 +7,7 @@ import pg from 'pg';
 /** With TEST_DATABASE_URL the tests run on PostgreSQL. Its user must be allowed to create databases. */
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 
-export interface TestDatabase {
+interface TestDatabase {
   /** The settings that point a server at it. DATA_DIR is a temporary folder on PostgreSQL too. */
   env: { DATA_DIR: string; DATABASE_URL: string };
   remove(): Promise<void>;

@@ -29,7 +29,7 @@ export interface SessionState {
   active: ActiveSession | null;
 }
 
-export interface SessionOptions extends Pick<ReplicaOptions, 'store' | 'now' | 'newId'> {
+interface SessionOptions extends Pick<ReplicaOptions, 'store' | 'now' | 'newId'> {
   createApi: ApiFactory;
   secrets: SecretStore;
   recallServerUrl(): Promise<string>;

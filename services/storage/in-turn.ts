@@ -1,4 +1,4 @@
-export type InTurn = <T>(job: () => Promise<T>) => Promise<T>;
+type InTurn = <T>(job: () => Promise<T>) => Promise<T>;
 
 /** Runs jobs one after another. A job that fails does not stop those behind it. */
 export function takeTurns(): InTurn {

@@ -5,8 +5,9 @@ import { previewImport, type Preview } from '@warehouse/core/import/preview';
 import { readTable, type Table } from '@warehouse/core/import/read-table';
 import type { TaskType } from '@warehouse/core/model/task';
 import type { DecimalMark, ImportField, ImportRequest } from '@warehouse/core/wire/files';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useAction } from '@/hooks/use-action';
+import { useDebounced } from '@/hooks/use-debounced';
 import type { NamedFile } from '@/services/files/pick-file';
 import { choicesFor, type PastChoices } from '@/services/files/remembered';
 
@@ -38,17 +39,8 @@ export interface Review {
   setDecimalMark(mark: DecimalMark): void;
 }
 
+/** So that 5,000 rows are not judged again at every key. */
 const TYPING_PAUSE_MS = 300;
-
-/** Follows typed text once typing pauses, so that 5,000 rows are not judged again at every key. */
-function useSettled(typed: string): string {
-  const [settled, setSettled] = useState(typed);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(typed), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [typed]);
-  return settled;
-}
 
 /** A supervisor's answers about a file, and what the file comes to with them. */
 export function useReview(file: OpenedFile): Review {
@@ -57,7 +49,7 @@ export function useReview(file: OpenedFile): Review {
   });
   const [changed, setChanged] = useState<Choices>();
   const [typedReference, setReference] = useState(file.name.replace(/\.\w+$/, ''));
-  const reference = useSettled(typedReference);
+  const reference = useDebounced(typedReference, TYPING_PAUSE_MS);
   const [decimalMark, setDecimalMark] = useState<DecimalMark>();
   const rereading = useAction();
 

@@ -23,7 +23,7 @@ function letterValue(letters: string): number {
 }
 
 /** A zone, aisle, bay or level as a file's column gives it: `7`, `7.0`, `A11` (11) or `C` (3). */
-export function positionPart(cell: string): number | null {
+function positionPart(cell: string): number | null {
   const [, digits, letters] =
     /^(?:(?:[A-Z]+[ _.-]*)?(\d{1,6})(?:[.,]0{1,2})?|([A-Z]{1,2}))$/.exec(cell.trim().toUpperCase()) ?? [];
   if (digits) return Number(digits);

@@ -6,7 +6,7 @@ import { type ImportPlan, planImport } from './plan-import';
 import { provenDecimalMark, twoMeanings } from './quantity';
 import type { Table } from './read-table';
 
-export interface UnclearQuantity {
+interface UnclearQuantity {
   row: ImportRow;
   meanings: Record<DecimalMark, number>;
 }

@@ -8,7 +8,7 @@ export const TOO_MANY_ROWS =
 const cell = z.string().optional();
 
 /** A row of a file, as text. `planImport` judges the cells, so that one bad row does not refuse the rest. */
-export const importRowSchema = z.object({
+const importRowSchema = z.object({
   type: cell,
   reference: cell,
   sku: cell,
@@ -40,7 +40,7 @@ export const importRequestSchema = z.object({
 export type ImportRequest = z.infer<typeof importRequestSchema>;
 export type DecimalMark = NonNullable<ImportRequest['decimalMark']>;
 
-export const importErrorSchema = z.object({ row: z.int(), field: z.string(), message: z.string() });
+const importErrorSchema = z.object({ row: z.int(), field: z.string(), message: z.string() });
 export type ImportError = z.infer<typeof importErrorSchema>;
 
 export const importResultSchema = z.object({
@@ -61,7 +61,7 @@ export const importResultSchema = z.object({
 });
 export type ImportResult = z.infer<typeof importResultSchema>;
 
-export const MAX_EXPORT_TASKS = 50_000;
+const MAX_EXPORT_TASKS = 50_000;
 
 /** One end of a range, which includes it, as a UTC instant. A plain date is that whole day in UTC. */
 function rangeEnd(timeOfDay: string) {
@@ -108,7 +108,7 @@ export const exportQuerySchema = rangeSchema.safeExtend({
 export const exportTasksQuerySchema = rangeSchema.safeExtend({ unexported: querySwitch });
 export type ExportTasksQuery = z.infer<typeof exportTasksQuerySchema>;
 
-export const exportTaskSchema = taskSchema
+const exportTaskSchema = taskSchema
   .pick({ id: true, type: true, reference: true, lineCount: true, exportedAt: true })
   .extend({ completedAt: timestampSchema, hasCapturedText: z.boolean() });
 export type ExportTask = z.infer<typeof exportTaskSchema>;

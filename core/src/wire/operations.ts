@@ -58,9 +58,7 @@ export const operationSchema = z.discriminatedUnion('kind', [
 ]);
 export type Operation = z.infer<typeof operationSchema>;
 
-/** The body of `POST /sync`. Operations apply in order, and a refused one does not stop the rest. */
-export const batchSchema = z.object({ operations: z.array(operationSchema).max(MAX_BATCH) });
-
+/** The answer of `POST /sync`. Operations apply in order, and a refused one does not stop the rest. */
 export const batchResultSchema = z.object({
   /** One for each operation. `refusal` is null when it is applied, now or earlier. */
   results: z.array(z.object({ operationId: idSchema, refusal: z.string().nullable() })),

@@ -30,7 +30,7 @@ export function mergeSearchTexts(texts: string[]): string {
   return join(texts.join('').split('\n'));
 }
 
-export interface Terms {
+interface Terms {
   /** Matches any part of a value. */
   part: string;
   /** Matches a whole value. */
