@@ -11,6 +11,7 @@ import { LocationEditorScreen } from './catalogue/location-editor-screen';
 import { ExecutionScreen } from './execution/execution-screen';
 import { ExportScreen } from './export/export-screen';
 import { ImportScreen } from './import/import-screen';
+import { screenLayout } from './screen-layout';
 import { ScannerSetupScreen } from './settings/scanner-setup-screen';
 import { SummaryScreen } from './summary/summary-screen';
 import { SyncScreen } from './sync/sync-screen';
@@ -45,7 +46,7 @@ export function Navigator(): ReactNode {
       linking={BROWSER_HISTORY}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, freezeOnBlur: true }}>
+      <Stack.Navigator screenLayout={screenLayout} screenOptions={{ headerShown: false, freezeOnBlur: true }}>
         <Stack.Screen name="Home" component={Tabs} />
         <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
         <Stack.Screen name="Execution" component={ExecutionScreen} options={{ gestureEnabled: false }} />

@@ -6,6 +6,7 @@ import { TARGET, TYPE } from '@/constants/layout';
 import { useSignedIn } from '@/context/session-context';
 import { useColors } from '@/context/theme-context';
 import { ManageScreen } from './manage/manage-screen';
+import { screenLayout } from './screen-layout';
 import { SearchScreen } from './search/search-screen';
 import { SettingsScreen } from './settings/settings-screen';
 import { TaskListScreen } from './tasks/task-list-screen';
@@ -24,12 +25,13 @@ export function Tabs(): ReactNode {
   const { member } = useSignedIn();
   const options: BottomTabNavigationOptions = {
     headerShown: false,
+    freezeOnBlur: true,
     tabBarInactiveTintColor: useColors().quiet,
     tabBarLabelStyle: { ...TYPE.label, fontFamily: 'System' },
     tabBarStyle: { height: TARGET.loop + useSafeAreaInsets().bottom },
   };
   return (
-    <Tab.Navigator screenOptions={options}>
+    <Tab.Navigator screenLayout={screenLayout} screenOptions={options}>
       <Tab.Screen name="Tasks" component={TaskListScreen} options={icon('list')} />
       <Tab.Screen name="Search" component={SearchScreen} options={icon('search')} />
       {member.role === 'supervisor' && (
