@@ -1,2 +1,4 @@
 /** The phone app is installed with all its files, so only the web app has anything to do. */
-export function registerOffline(): void {}
+export function registerOffline(startApp: () => void): void {
+  startApp();
+}

@@ -1,15 +1,29 @@
 import { KEEP_OCR, SERVICE_WORKER_FILE, TAKE_OVER } from './messages';
 
 const CHECK_INTERVAL_MS = 15 * 60_000;
+/** The browser asks for the tab's icon just after the page loads. */
+const ICON_WAIT_MS = 500;
+const SWITCH_WAIT_MS = 1_500;
 
-/** Switches to a downloaded release as the page opens. Once someone is using the page, it is left alone. */
-function switchTo(release: ServiceWorker): void {
+function pause(ms: number): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, ms));
+}
+
+/**
+ * Switches to a downloaded release as the page opens. The app waits meanwhile, since any request would wake
+ * the old worker, which then stays in charge. Once someone is using the page, it is left alone.
+ */
+async function switchToNewRelease(): Promise<void> {
+  const known = await navigator.serviceWorker.getRegistration();
+  if (!known?.active || !known.waiting) return;
   const inUse = new AbortController();
   const { signal } = inUse;
   for (const type of ['keydown', 'pointerdown'])
     window.addEventListener(type, () => inUse.abort(), { capture: true, signal });
   navigator.serviceWorker.addEventListener('controllerchange', () => window.location.reload(), { signal });
-  release.postMessage(TAKE_OVER);
+  await pause(ICON_WAIT_MS);
+  known.waiting?.postMessage(TAKE_OVER);
+  await pause(SWITCH_WAIT_MS);
 }
 
 /** Downloads what is missing: the app itself, the OCR engine, or a new release. */
@@ -21,14 +35,15 @@ async function download(): Promise<void> {
   await registration.update();
 }
 
-/** Lets the app start with no network. Browsers allow that on HTTPS and on localhost only. */
-export function registerOffline(): void {
-  if (!('serviceWorker' in navigator) || __DEV__) return;
+function keepDownloading(): void {
   const tryDownload = (): void => void download().catch(() => {});
-  navigator.serviceWorker
-    .getRegistration()
-    .then((known) => known?.active && known.waiting && switchTo(known.waiting))
-    .then(tryDownload, tryDownload);
+  tryDownload();
   window.addEventListener('online', tryDownload);
   setInterval(tryDownload, CHECK_INTERVAL_MS);
+}
+
+/** Starts the app, and lets it start with no network. Browsers allow that on HTTPS and on localhost only. */
+export function registerOffline(startApp: () => void): void {
+  if (!('serviceWorker' in navigator) || __DEV__) return startApp();
+  void switchToNewRelease().then(startApp, startApp).finally(keepDownloading);
 }
