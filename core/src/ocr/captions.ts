@@ -15,7 +15,7 @@ export interface Caption {
 const WORDS: readonly (readonly [Topic, string, string?])[] = [
   [
     'serial',
-    'SERIALS?|SERIEN|S ?[/.] ?NO?|SNR?|IMEI(?: ?[12](?=[: ]))?|SERVICE ?TAG|N[O°º]?\\.? ?DE ?S[EÉ]RIE',
+    'SERIALS?|SERIEN|S[ i1]?[/.][ i1]?NO?|SNR?|IMEI(?: ?[12](?=[: ]))?|SERVICE ?TAG|N[O°º]?\\.? ?DE ?S[EÉ]RIE',
     'SER',
   ],
   ['lot', '(?:LOT|BATCH) ?/ ?(?:LOT|BATCH)|LOTE?|BATCH|CHARGE|[BL]/N'],
@@ -46,15 +46,20 @@ const TWINS: Record<string, string> = {
   Q: '[QO0]',
   L: '[LI1]',
 };
-const loosely = (pattern: string): string => pattern.replace(/[OISBQL]/g, (letter) => TWINS[letter]!);
+const withOneSlip = (word: string): string =>
+  `(?:${[word, ...[...word.slice(1)].map((_, at) => `${word.slice(0, at + 1)}[^ ]?${word.slice(at + 2)}`)].join('|')})`;
+const loosely = (pattern: string): string =>
+  pattern
+    .replace(/SERIAL|TRACKING|QUANTITY|NUMBER|WAYBILL/g, withOneSlip)
+    .replace(/[OISBQL]/g, (letter) => TWINS[letter]!);
 
 const NUMBER = `[ .-]*(?:(?:${loosely('NUMBERS?|NUMMER|CODE')})|(?:${loosely('NUM|NOS?|NR|ID')})(?![A-Z\\d-])|NO(?=\\d)|N[°º]|#)`;
 /** Data identifiers stand before a caption, as in "(1P) Part No.". */
 const IDENTIFIER = '(?:\\(\\d{0,2}[A-Z]\\) ?)?';
 
 const PATTERNS = WORDS.map(([topic, alone, numbered = alone]) => {
-  // A hyphen or a digit goes on with a code, as in SKU-1 or SN4471. Only a quantity cannot start so.
-  const ending = topic === 'quantity' ? '(?![A-Z])' : '(?=[ :;.=]|$)';
+  // A hyphen or a digit goes on with a code, as in SKU-1 or SN4471. No quantity or tracking number starts so.
+  const ending = topic === 'quantity' || topic === 'tracking' ? '(?![A-Z-])' : '(?=[ :;.=]|$)';
   const words = `(?:${loosely(`${alone}|${numbered}`)})${NUMBER}|(?:${loosely(alone)})${ending}|(?=./)(?:${alone})`;
   return { topic, pattern: new RegExp(`(^|[ ,;])${IDENTIFIER}(?:${words})[ :;.#=]*(?:- )?`, 'gi') };
 });

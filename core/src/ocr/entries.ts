@@ -9,8 +9,6 @@ import type { ReadContext } from './types';
 /** A phrase, with what its own caption or one nearby says that its value is. */
 export interface Entry extends Phrase {
   topic?: Topic;
-  /** For a caption that stands alone: its value was found. */
-  answered?: boolean;
 }
 
 /** How far under a caption its value may stand, in heights. A barcode often lies between them. */
@@ -32,7 +30,9 @@ function followList(from: Entry & { value: Cell }, entries: Entry[]): void {
   const length = substanceOf(from.value.text);
   for (const next of [rightOf(from, entries, 1.5), below(from, entries, LIST_REACH)]) {
     if (!suits(next, 'serial') || !/\d/.test(next.value.text)) continue;
-    if (Math.abs(Math.log(substanceOf(next.value.text) / length)) > 0.7) continue;
+    // Text with spaces in it is rarely a serial, so it must match in length.
+    const leeway = next.value.text.includes(' ') ? 0 : 0.7;
+    if (Math.abs(Math.log(substanceOf(next.value.text) / length)) > leeway) continue;
     next.topic = 'serial';
     followList(next, entries);
   }
@@ -54,9 +54,7 @@ export function entriesOf(cells: readonly Cell[], context: ReadContext): Entry[]
     const value = (isFar ? [under(caption), beside] : [beside, under(caption)]).find((entry) =>
       suits(entry, topic),
     );
-    if (!value) continue;
-    value.topic = topic;
-    caption.answered = true;
+    if (value) value.topic = topic;
   }
   for (const entry of entries)
     if (entry.topic === 'serial' && entry.value && !entry.caption?.ai)

@@ -1,22 +1,16 @@
 import { alignTexts } from './align';
 import { nearMatchOf, neighboursOf } from './catalogue';
-import { keyOf, withLikelyCase } from './characters';
-import { withoutGuardBars } from './guard-bars';
-import { isListable, listedAs, plausibilityOf } from './plausibility';
+import { keyOf, shapeOf, withLikelyCase } from './characters';
+
+import { isListable, likeness, listedAs, plausibilityOf } from './plausibility';
+import { repairsOf } from './repairs';
 import { pool, ranked, spellings, withoutSpaces, type Candidate, type Evidence } from './slots';
 import type { Field, ReadContext, Reading } from './types';
-
-export interface Verdict {
-  reading: Reading;
-  /** The probability that the text is right. */
-  certainty: number;
-}
 
 const CONFIDENT = 0.95;
 /** How much likelier a known code is than an unknown one that looks like it. */
 const LISTED_ODDS = 30;
-/** How often guard bars are read as characters. */
-const GUARD_BAR_ODDS = 0.05;
+
 /** Another reading with this share of the weight makes the places where it differs doubtful. */
 const DOUBT = 0.015;
 
@@ -28,10 +22,7 @@ function unforeseen(reads: readonly Evidence[], likeliest: number): number {
 
 function candidatesOf(reads: readonly Evidence[], field: Field): Candidate[] {
   const texts = spellings(pool(reads.map(withoutSpaces)));
-  const barless = (field === 'sku' ? texts.slice(0, 4) : []).flatMap(({ text, weight }) =>
-    withoutGuardBars(text).map((digits) => ({ text: digits, weight: weight * GUARD_BAR_ODDS })),
-  );
-  return ranked([...texts, ...barless]);
+  return ranked([...texts, ...texts.slice(0, 4).flatMap((text) => repairsOf(text, field))]);
 }
 
 function doubtfulPlaces(text: string, rivals: readonly string[]): number[] {
@@ -47,12 +38,14 @@ function doubtfulPlaces(text: string, rivals: readonly string[]): number[] {
 }
 
 /** Weighs what one or more reads of a value saw against what its field is likely to hold. */
-export function judge(reads: readonly Evidence[], field: Field, context: ReadContext): Verdict {
-  const options = candidatesOf(reads, field).map(({ text, weight: seen }) => {
+export function judge(reads: readonly Evidence[], field: Field, context: ReadContext): Reading {
+  const candidates = candidatesOf(reads, field);
+  const otherSerials = (field === 'serial' && context.otherSerials) || [];
+  const options = candidates.map(({ text, weight: seen }) => {
     const key = keyOf(text);
     const listed = listedAs(key, field, context);
-    const { odds, ...checks } = plausibilityOf(key, field, context);
-    const merit = seen * odds;
+    const { odds, ...checks } = plausibilityOf(key, field);
+    const merit = seen * odds * likeness(key, keyOf(candidates[0]!.text), otherSerials);
     return {
       ...checks,
       key,
@@ -65,11 +58,13 @@ export function judge(reads: readonly Evidence[], field: Field, context: ReadCon
   });
   const asRead = options[0]!;
 
-  // A known code is neither made nor unmade by a guess, so the catalogue has no say in the text.
+  // No guess makes or unmakes a known code. The one exception is a barcode's number, read as no number of its length.
+  const mayReplace = ({ key, listed, vouchedBy }: typeof asRead): boolean =>
+    !asRead.listed &&
+    key !== '' &&
+    (!listed || (!!vouchedBy && key.length >= 12 && shapeOf(key) !== shapeOf(asRead.key)));
   const [first = asRead, second] = options
-    .filter(
-      (option) => option === asRead || (!asRead.listed && option.key && (!option.listed || option.vouchedBy)),
-    )
+    .filter((option) => option === asRead || mayReplace(option))
     .sort((a, b) => b.merit - a.merit);
   const twoRepairsFit =
     !asRead.vouchedBy && first.vouchedBy && second?.vouchedBy && second.merit > first.merit / 2;
@@ -80,26 +75,22 @@ export function judge(reads: readonly Evidence[], field: Field, context: ReadCon
   const filtered = chosen.vouchedBy || chosen.listed ? 0.1 : 1;
   const unknown = unforeseen(reads, asRead.seen) * asRead.seen * (chosen.weight / chosen.seen) * filtered;
   const total = options.reduce((sum, { weight }) => sum + weight, unknown);
-  const certainty = chosen.broken && !chosen.listed ? 0 : chosen.weight / total;
-  const confident = certainty >= CONFIDENT;
+  const confident = (!chosen.broken || !!chosen.listed) && chosen.weight >= CONFIDENT * total;
 
   const rivals = options.filter((option) => option !== chosen && option.key);
   const above = (share: number): string[] =>
     rivals.filter(({ weight }) => weight > share * total).map(({ text }) => text);
   const neighbours = isListable(field) && !chosen.listed ? neighboursOf(chosen.key, context) : [];
   const others = [
-    ...new Set([...above(DOUBT), ...(neighbours.length <= 2 ? neighbours : []), ...above(1e-5)]),
+    ...new Set([...above(DOUBT), ...(neighbours.length <= 2 ? neighbours : []), ...above(1e-4)]),
   ];
   const known = field === 'sku' ? 'Known item' : 'Known location';
   return {
-    certainty,
-    reading: {
-      text: chosen.text,
-      confident,
-      doubtful: confident ? [] : doubtfulPlaces(chosen.text, above(DOUBT)),
-      alternatives: (confident ? above(0.002) : others).slice(0, 3),
-      vouchedBy: chosen.vouchedBy ?? (chosen.listed ? known : null),
-      nearMatch: isListable(field) ? nearMatchOf(chosen.key, [...others, ...neighbours], context) : null,
-    },
+    text: chosen.text,
+    confident,
+    doubtful: confident ? [] : doubtfulPlaces(chosen.text, above(DOUBT)),
+    alternatives: (confident ? above(DOUBT) : others).slice(0, 3),
+    vouchedBy: chosen.vouchedBy ?? (chosen.listed ? known : null),
+    nearMatch: isListable(field) ? nearMatchOf(chosen.key, [...others, ...neighbours], context) : null,
   };
 }

@@ -18,7 +18,10 @@ const LONG_SIDE = { line: 1280, label: 2048 };
 /** Engines break a number at its wider spaces, as under a barcode. */
 function joinPieces(cells: Cell[]): Cell[] {
   for (const cell of cells) {
-    const next = rightOf(cell, cells, 1);
+    const near = rightOf(cell, cells, 1.2);
+    const inGroups =
+      near && /^\d{1,6}( \d{1,6})*$/.test(`${cell.text} ${near.text}`.replace(/\d{10,12}/, '0'));
+    const next = inGroups ? near : rightOf(cell, cells, 0.4);
     if (!next || Math.abs(Math.log(heightOf(next.quad) / heightOf(cell.quad))) > 0.6) continue;
     const joined: Cell = {
       text: `${cell.text} ${next.text}`,
@@ -45,10 +48,13 @@ export async function look(picture: OcrPicture, view: View): Promise<Cell[]> {
   return inReadingOrder(joinPieces(cells.filter(({ text }) => substanceOf(text) > 0 && !isBars(text))));
 }
 
-/** The same view with its text wider or narrower, which makes an engine err in other places. */
-export function stretched(view: View, stretch: number): View {
+/** The same view with its text drawn wider, which makes an engine err in other places. */
+export function furtherViews(view: View): View[] {
   const side = view.turn % 180 === 0 ? 'width' : 'height';
-  return { ...view, size: { ...view.size, [side]: Math.ceil(view.size[side] * stretch) } };
+  return [1.3, 1.6].map((stretch) => ({
+    ...view,
+    size: { ...view.size, [side]: Math.ceil(view.size[side] * stretch) },
+  }));
 }
 
 /** How much of the text is digits and captions. Text that is read the wrong way up has few of them. */

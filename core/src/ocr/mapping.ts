@@ -19,7 +19,7 @@ const isBareCode = (text: string): boolean =>
 /** The field that a code shows by its check digit. One short number in ten passes by chance, so that is not sure. */
 function byCheckDigit(value: Cell, request: LabelRequest): Mapping | undefined {
   const passes = (['sku', 'tracking', 'serial'] as const).flatMap((field) => {
-    const key = keyOf(judge([value], field, request).reading.text);
+    const key = keyOf(judge([value], field, request).text);
     const format = checkDigitOf(key, field);
     if (!format) return [];
     const unchanged = key === keyOf(value.text);
@@ -41,10 +41,9 @@ export function mappingOf(
   const field = LABEL_FIELDS.find((name) => name === topic);
   if ((!field || field === 'serial') && key.length > 3 && knownCode(key, request))
     return { field: 'sku', sure: true };
-  if (field)
-    return field === 'quantity' || looksLikeCode(value.text) || knownCode(key, request)
-      ? { field, sure: true }
-      : UNMAPPED;
+  if (field === 'quantity') return { field, sure: true };
+  // After a caption, capitals alone may be a code, or the rest of a sentence.
+  if (field) return looksLikeCode(value.text) ? { field, sure: /[\d-]/.test(key) } : UNMAPPED;
   if (topic || !isBareCode(value.text)) return UNMAPPED;
 
   const keysOf = (wanted: Entry['topic']): string[] =>

@@ -25,7 +25,10 @@ export function looksLikeCode(text: string): boolean {
   )
     return false;
   if (words.length === 1) return /\d/.test(text) || !/[a-z]{2}/.test(text);
-  return !/[a-z]{3}|^[A-Z]{4,} /.test(text) && countOf(text, /\d/g) >= substanceOf(text) / 4;
+  return (
+    !/[a-z]{3}|^[A-Z]{4,} |\d ?(KG|LBS?|HZ|(OF|of) ?\d+)$/.test(text) &&
+    countOf(text, /\d/g) >= substanceOf(text) / 4
+  );
 }
 
 /** Where the values lie in the text after a caption: one, or several in a list, and any words that trail. */
@@ -38,10 +41,14 @@ function valueSpans(text: string, caption?: Caption): Span[] {
   const last = words.at(-1);
   if (!last) return [];
   const { start } = words[0]!;
-  const isList = words.every(({ word }) => word.length >= 6 && /\d/.test(word));
-  const isOneNumber =
-    (['sku', 'tracking'] as const).some((field) => checkDigitOf(keyOf(text), field)) ||
-    (caption?.topic !== 'serial' && /^[\d ]{1,17}$/.test(text));
+  // A stray space must not cut a code in two, so a list needs commas, or long codes of one length.
+  const isList =
+    words.every(({ word }) => word.length >= 6 && /\d/.test(word)) &&
+    (/[,;]/.test(text) ||
+      words.every(
+        ({ word }) => word.length === last.word.length && word[0] === last.word[0] && word.length > 6,
+      ));
+  const isOneNumber = (['sku', 'tracking'] as const).some((field) => checkDigitOf(keyOf(text), field));
   if (isList && !isOneNumber && (!caption || caption.topic === 'serial'))
     return words.map((word) => [word.start, word.end]);
   if (!caption || caption.topic === 'other') return [[start, last.end]];
@@ -76,7 +83,12 @@ export function phrasesOf(cell: Cell, isKnown: (text: string) => boolean): Phras
     };
     const phrases = valueSpans(text.slice(from, captions[index]?.start), found)
       .map(([start, end]): Span => [from + start, from + end])
-      .filter((span) => substanceOf(text.slice(...span)) > 0)
+      // One stray character after a caption is its # or colon, misread.
+      .filter(
+        (span) =>
+          substanceOf(text.slice(...span)) >
+          (!found || found.ai || found.topic === 'quantity' || caption?.text.endsWith(':') ? 0 : 1),
+      )
       .map(([start, end], at): Phrase => {
         const value = { ...slice(cell, start, end), text: text.slice(start, end), quad: quadOf(start, end) };
         return caption && at === 0

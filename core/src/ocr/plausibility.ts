@@ -13,43 +13,50 @@ export interface Plausibility {
 }
 
 const RECENT_SERIALS = 30;
+/** A serial that strays from the others' shape in more places is of another series. */
+const MAX_STRAYS = 3;
 
-/** Letters and digits come in runs, and few other marks come at all. */
+/** Many codes are all digits. In the others, letters and digits come in runs, with few other marks. */
 function naturalness(key: string): number {
+  if (/^\d+$/.test(key)) return 3;
   return (
-    0.7 ** countOf(key, /\d(?=[A-Z])|[A-Z](?=\d)/g) *
-    0.8 ** countOf(key, /[OI]/g) *
+    0.8 ** countOf(key, /\d(?=[A-Z])|[A-Z](?=\d)/g) *
     0.02 ** countOf(key, /[^A-Z\d./_-]|^[./_-]|[./_-](?![A-Z\d])/g)
   );
 }
 
-/** Serials of one item share a shape, and mostly a start. */
-function likeness(key: string, others: readonly string[]): number {
-  const peers = others
-    .slice(-RECENT_SERIALS)
-    .map(keyOf)
-    .filter((other) => other.length === key.length);
-  if (peers.length === 0) return 1;
-  const shapes = peers.map(shapeOf);
-  const strays = [...shapeOf(key)].filter((kind, at) => shapes.every((shape) => shape[at] !== kind)).length;
+/** How much better a serial fits the item's other serials than the text that was read. */
+export function likeness(key: string, read: string, others: readonly string[]): number {
+  const recent = others.slice(-RECENT_SERIALS).map(keyOf);
+  const peersOf = ({ length }: string): string[] => recent.filter((other) => other.length === length);
+  const peers = peersOf(key);
+  if (key.length !== read.length)
+    return Math.min(5, 1 + peers.length) / Math.min(5, 1 + peersOf(read).length);
+  const shapes = [...new Set(peers.map(shapeOf))];
   // Serials that mix letters and digits at random have no shape to go by.
-  const regular = new Set(shapes).size <= Math.ceil(peers.length / 2);
-  const strength = regular ? Math.min(60, 12 * peers.length) : 1.5;
-  return strength ** Math.max(0, 3 - strays);
+  if (peers.length === 0 || shapes.length > Math.ceil(peers.length / 2)) return 1;
+  const strays = (text: string): number =>
+    [...shapeOf(text)].reduce((sum, kind, at) => {
+      if (shapes.every((shape) => shape[at] !== kind)) return sum + 1;
+      const letters = new Set(peers.map((peer) => peer[at]));
+      return kind === 'A' && letters.size === 1 && !letters.has(text[at]) ? sum + 0.5 : sum;
+    }, 0);
+  return strays(read) > MAX_STRAYS ? 1 : Math.min(80, 20 * peers.length) ** (strays(read) - strays(key));
 }
 
-export function plausibilityOf(key: string, field: Field, { otherSerials = [] }: ReadContext): Plausibility {
+export function plausibilityOf(key: string, field: Field): Plausibility {
   if (field === 'quantity') {
     const whole = /^\d+$/.test(key);
-    return { odds: whole ? 1 : 0.001, vouchedBy: null, broken: !whole };
+    return { odds: /^[\d.,-]+$/.test(key) ? 1 : 0.001, vouchedBy: null, broken: !whole };
   }
   const formats = formatsShapedLike(key, field);
   const format = formats.find((shaped) => shaped.holds(key));
-  const distinctive = formats.some((shaped) => shaped.distinctive);
-  const odds =
-    (distinctive ? 20 : naturalness(key)) *
-    (format ? 300 : 1) *
-    (field === 'serial' ? likeness(key, otherSerials) : 1);
+  // Other numbers have the length of a GTIN or an IMEI too, so passing counts for less where the shape is common.
+  const odds = formats.some(({ distinctive }) => distinctive)
+    ? format
+      ? 6000
+      : 20
+    : naturalness(key) * (format ? 40 : 1);
   return {
     odds,
     vouchedBy: format ? `${format.name} check digit` : null,

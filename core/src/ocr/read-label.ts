@@ -1,10 +1,10 @@
 import { parseGs1 } from '../scan/gs1';
-import { editDistance } from './align';
-import { keyOf, substanceOf } from './characters';
+import { agree, isSameValue } from './agreement';
+import { substanceOf } from './characters';
 import { entriesOf, type Entry } from './entries';
-import { centreOf, directionOf, dot, downFrom, heightOf, lengthOf, minus } from './geometry';
+
 import { judge } from './judge';
-import { firstLook, look, stretched, type Cell } from './look';
+import { firstLook, furtherViews, look, type Cell } from './look';
 import { mappingOf, type Mapping } from './mapping';
 import type { LabelLine, LabelRequest, OcrPicture } from './types';
 
@@ -14,14 +14,23 @@ interface Item extends Entry, Mapping {
 
 const AS_READ = { confident: false, doubtful: [], alternatives: [], vouchedBy: null, nearMatch: null };
 
-function isSameValue(a: Cell, b: Cell): boolean {
-  const offset = minus(centreOf(b.quad), centreOf(a.quad));
-  const along = directionOf(a.quad);
-  return (
-    Math.abs(dot(offset, along)) < lengthOf(a.quad) / 2 + heightOf(a.quad) &&
-    Math.abs(dot(offset, downFrom(along))) < heightOf(a.quad) / 2 &&
-    editDistance(keyOf(a.text), keyOf(b.text)) <= Math.ceil(a.text.length / 2)
-  );
+function itemsOf(cells: readonly Cell[], request: LabelRequest): Item[] {
+  const entries = entriesOf(cells, request);
+  return entries.map((entry) => ({
+    ...entry,
+    ...mappingOf(entry, entries, request),
+    reads: entry.value ? [entry.value] : [],
+  }));
+}
+
+/** The items of the look that made more sense of the label, each with the other look's reads of it. */
+function merged(first: Item[], second: Item[]): Item[] {
+  const mapped = (items: Item[]): number => items.filter(({ field }) => field).length;
+  const [kept, other] = mapped(second) > mapped(first) ? [second, first] : [first, second];
+  return kept.map((item) => {
+    const twin = other.find(({ value }) => value && item.value && isSameValue(item.value, value));
+    return { ...item, reads: [...item.reads, ...(twin?.reads ?? [])] };
+  });
 }
 
 function toLine(item: Item, items: readonly Item[], request: LabelRequest): LabelLine {
@@ -32,7 +41,7 @@ function toLine(item: Item, items: readonly Item[], request: LabelRequest): Labe
   );
   const otherSerials = [...(request.otherSerials ?? []), ...(siblings.length > 1 ? siblings : [])];
   const reading = field
-    ? judge(reads, field, { ...request, otherSerials }).reading
+    ? judge(reads, field, { ...request, otherSerials })
     : { ...AS_READ, text: value.text };
   const text = caption ? `${caption.text} ${reading.text}` : reading.text;
   const valid =
@@ -48,19 +57,12 @@ function toLine(item: Item, items: readonly Item[], request: LabelRequest): Labe
 export async function readLabel(picture: OcrPicture, request: LabelRequest = {}): Promise<LabelLine[]> {
   const { cells, view } = await firstLook(picture, 'label', request.crop);
   if (!cells.some(({ text }) => substanceOf(text) >= 4)) return [];
-  const entries = entriesOf(cells, request);
-  const items = entries.map((entry) => ({
-    ...entry,
-    ...mappingOf(entry, entries, request),
-    reads: entry.value ? [entry.value] : [],
-  }));
+  let items = itemsOf(cells, request);
 
-  if (!cells[0]!.measured) {
-    const again = entriesOf(await look(picture, stretched(view, 1.35)), request).flatMap(
-      ({ value }) => value ?? [],
-    );
-    for (const { value, reads } of items)
-      reads.push(...again.filter((other) => value && isSameValue(value, other)).slice(0, 1));
+  // Without probabilities, only agreement between looks can make a value confident.
+  for (const further of cells[0]!.measured ? [] : furtherViews(view)) {
+    items = merged(items, itemsOf(await look(picture, further), request));
+    if (items.every(({ field, reads }) => !field || agree(reads))) break;
   }
   return items.map((item) => toLine(item, items, request));
 }

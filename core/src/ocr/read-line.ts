@@ -1,15 +1,12 @@
-import { editDistance } from './align';
+import { agree, isSameValue } from './agreement';
 import { keyOf, substanceOf } from './characters';
 import { entriesOf, type Entry } from './entries';
 import { centreOf, distance, heightOf } from './geometry';
 import { judge } from './judge';
-import { firstLook, look, stretched, type Cell } from './look';
+import { firstLook, furtherViews, look, type Cell } from './look';
 import { looksLikeCode } from './phrases';
 import { listedAs, plausibilityOf } from './plausibility';
 import type { LineReading, LineRequest, OcrPicture, Rect } from './types';
-
-/** The further looks that a doubtful read gets. */
-const STRETCHES = [1.35, 0.85];
 
 /** The value that the operator most likely meant, of all that the frame caught. */
 function aimedAt(cells: readonly Cell[], frame: Rect, request: LineRequest): Cell | undefined {
@@ -19,7 +16,7 @@ function aimedAt(cells: readonly Cell[], frame: Rect, request: LineRequest): Cel
     const key = keyOf(text);
     const captioned = topic === (field === 'destination' ? 'location' : field) ? 4 : topic ? -2 : 0;
     // A known code gets no credit: the label next to the one aimed at may be the expected one.
-    const checked = plausibilityOf(key, field, request).vouchedBy ? 1 : 0;
+    const checked = plausibilityOf(key, field).vouchedBy ? 1 : 0;
     const codeLike = looksLikeCode(text) || listedAs(key, field, request) ? 2 + Number(/\d/.test(text)) : 0;
     const offCentre = distance(centreOf(quad), middle) / Math.min(frame.width, frame.height);
     return (
@@ -42,15 +39,16 @@ export async function readLine(picture: OcrPicture, request: LineRequest): Promi
   if (!first) return null;
 
   const reads = [first];
-  let verdict = judge(reads, request.field, request);
-  for (const stretch of STRETCHES) {
-    if (verdict.reading.confident) break;
-    const again = aimedAt(await look(picture, stretched(view, stretch)), view.crop, request);
-    if (!again || editDistance(keyOf(again.text), keyOf(first.text)) > first.text.length / 2) continue;
+  let reading = judge(reads, request.field, request);
+  for (const further of furtherViews(view)) {
+    if (reading.confident || agree(reads)) break;
+    const again = aimedAt(await look(picture, further), view.crop, request);
+    if (!again || !isSameValue(first, again)) continue;
     reads.push(again);
-    verdict = judge(reads, request.field, request);
+    reading = judge(reads, request.field, request);
   }
   // What no second look finds again was a scratch or a pattern.
-  if (reads.length === 1 && !verdict.reading.confident && !verdict.reading.vouchedBy) return null;
-  return { ...verdict.reading, quad: first.quad };
+  if (reads.length === 1 && !reading.confident && !reading.vouchedBy && substanceOf(first.text) < 6)
+    return null;
+  return { ...reading, quad: first.quad };
 }

@@ -5,17 +5,19 @@ import type { Ort } from './model-files';
 import { drawPlane, halve, quantiles, toTensor, type Pyramid } from './plane';
 import { findRegions, type Region } from './regions';
 
-/** Finds the lines in `area`, looking at it through about `pixels` pixels. */
+/** Finds the lines in `area`, looking at it through about `pixels` pixels, or more if its text is small. */
 export type Detector = (picture: Pyramid, area: Rect, pixels: number, upright: Point) => Promise<Region[]>;
 
 /** The model's sides are multiples of this. */
 const STRIDE = 32;
+/** The detector starts to miss lines that are lower than this in its input. */
+const SMALL_TEXT = 11;
 
 // The `paddleocr` library's detector is not used. It fits boxes to whole cells and drops those under four
 // cells high, so it needs the picture at full size, where detection alone takes most of our time budget.
 export async function createDetector(ort: Ort, model: Uint8Array): Promise<Detector> {
   const session = await ort.InferenceSession.create(model);
-  return async (picture, area, pixels, upright) => {
+  const detect: Detector = async (picture, area, pixels, upright) => {
     const scale = Math.sqrt(pixels / (area.width * area.height));
     const side = (length: number): number => STRIDE * Math.max(1, Math.round((length * scale) / STRIDE));
     const width = side(area.width);
@@ -37,5 +39,14 @@ export async function createDetector(ort: Ort, model: Uint8Array): Promise<Detec
     const outputs = await session.run({ x: toTensor(ort, input) });
     const data = outputs[session.outputNames[0]!]!.data as Float32Array;
     return fitToInk(picture, findRegions({ width, height, data }, area, upright), area);
+  };
+  return async (picture, area, pixels, upright) => {
+    const regions = await detect(picture, area, pixels, upright);
+    const scale = Math.sqrt(pixels / (area.width * area.height));
+    const tooSmall = regions.filter(({ height }) => height * scale < SMALL_TEXT);
+    const looksCloser = scale < 0.8 && 2 * tooSmall.length >= regions.length;
+    return looksCloser
+      ? detect(picture, area, Math.min(4 * pixels, area.width * area.height), upright)
+      : regions;
   };
 }

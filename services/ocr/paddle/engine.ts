@@ -2,7 +2,10 @@ import { dot, mapQuad, pictureToView, quadAround } from '@warehouse/core/ocr/geo
 import type { OcrPicture, Point, Slot, TextBox, View } from '@warehouse/core/ocr/types';
 import { decodeFrames, rowsOf } from './ctc';
 import { createDetector } from './detector';
+import { inputsOf, runHead, unpackLayers } from './head';
+import head from './head-weights.json';
 import type { ModelBytes, Ort } from './model-files';
+import { createMultiply } from './onnx';
 import { createPyramid, type Plane, type Pyramid, type RgbaPixels } from './plane';
 import { createRecogniser } from './recogniser';
 import type { Region } from './regions';
@@ -20,8 +23,9 @@ interface ReadRegion {
   legibility: number;
 }
 
-export const DETECTION_PIXELS = { line: 14_000, label: 70_000 };
+const DETECTION_PIXELS = { line: 14_000, label: 70_000 };
 const MAX_REGIONS = { line: 4, label: 120 };
+const MORE_ROOM = 1.4;
 const LEGIBLE = 0.6;
 const SURELY_UPRIGHT = 0.88;
 
@@ -32,6 +36,12 @@ function legibilityOf(probabilities: Plane): number {
   return peaks.reduce((sum, peak) => sum + peak, 0) / Math.max(1, peaks.length);
 }
 
+/** Lines are read as narrow as can be. A code that may have gained or lost a character by that is read again. */
+function isCramped({ text, slots, legibility }: ReadRegion): boolean {
+  const isOpen = (slot: Slot): boolean => Math.abs((slot[''] ?? 0) + (slot[' '] ?? 0) - 0.5) < 0.4;
+  return legibility >= LEGIBLE && /\d\S*\d/.test(text) && slots.some(isOpen);
+}
+
 function reversed(region: Region): Region {
   return { ...region, direction: { x: -region.direction.x, y: -region.direction.y }, sag: -region.sag };
 }
@@ -40,6 +50,8 @@ function reversed(region: Region): Region {
 export async function createPaddleEngine(ort: Ort, models: ModelBytes): Promise<PaddleEngine> {
   const detect = await createDetector(ort, models.detection);
   const recognise = await createRecogniser(ort, models.recognition, models.dictionary);
+  const multiply = await createMultiply(ort);
+  const layers = unpackLayers(head);
 
   async function read(picture: Pyramid, view: View): Promise<TextBox[]> {
     const { crop, size, subject } = view;
@@ -47,16 +59,17 @@ export async function createPaddleEngine(ort: Ort, models: ModelBytes): Promise<
     const upright = { x: Math.cos(angle), y: Math.sin(angle) };
     const widening = size.width / crop.width / (size.height / crop.height);
 
-    async function readRegion(region: Region): Promise<ReadRegion> {
-      const stretch = widening ** (region.direction.x ** 2 - region.direction.y ** 2);
+    async function readRegion(region: Region, room = 1): Promise<ReadRegion> {
+      const stretch = room * widening ** (region.direction.x ** 2 - region.direction.y ** 2);
       const strip = cutStrip(picture, region, stretch);
       const frames = await recognise(strip);
-      const out = {
-        region,
-        ...decodeFrames(frames.probabilities),
-        legibility: legibilityOf(frames.probabilities),
-      };
-      return out;
+      const stock = frames.probabilities;
+      const { probabilities } = await runHead(multiply, layers, {
+        inputs: inputsOf(frames, head),
+        stock,
+        lengths: [stock.height],
+      });
+      return { region, ...decodeFrames(probabilities), legibility: legibilityOf(stock) };
     }
 
     const regions = await detect(picture, crop, DETECTION_PIXELS[subject], upright);
@@ -71,6 +84,7 @@ export async function createPaddleEngine(ort: Ort, models: ModelBytes): Promise<
         const worth = ({ text, legibility }: ReadRegion): number => text.length * (legibility - 0.5);
         if (worth(other) > 1.1 * worth(best)) best = other;
       }
+      if (subject === 'label' && isCramped(best)) best = await readRegion(best.region, MORE_ROOM);
       const {
         text,
         slots,

@@ -1,5 +1,6 @@
 import { ALPHABET } from './ctc';
 import type { Ort } from './model-files';
+import { withOutputs } from './onnx';
 import { drawPlane, toTensor, type Plane } from './plane';
 
 /** What PP-OCR makes of a strip. Each plane has one row a frame. */
@@ -16,14 +17,9 @@ const PROBABILITIES = 'softmax_11.tmp_0';
 const SHAPES = 'p2o.AveragePool.1';
 const CONTEXT = 'swish_17.tmp_0';
 
-/** Protocol buffers merge when joined, so appending `graph { output { name } }` exposes an inner tensor. */
-function withOutputs(model: Uint8Array, names: string[]): Uint8Array {
-  const field = (number: number, bytes: number[]): number[] => [(number << 3) | 2, bytes.length, ...bytes];
-  const extra = names.flatMap((name) => field(7, field(12, field(1, [...new TextEncoder().encode(name)]))));
-  const joined = new Uint8Array(model.length + extra.length);
-  joined.set(model);
-  joined.set(extra, model.length);
-  return joined;
+/** The character that each of the model's outputs stands for. */
+export function classesOf(dictionary: Uint8Array): string[] {
+  return ['', ...new TextDecoder().decode(dictionary).trimEnd().split(/\r?\n/), ' '];
 }
 
 // The `paddleocr` library's recogniser is not used: it gives only a mean confidence, and pads every line
@@ -34,7 +30,7 @@ export async function createRecogniser(
   dictionary: Uint8Array,
 ): Promise<Recogniser> {
   const session = await ort.InferenceSession.create(withOutputs(model, [SHAPES, CONTEXT]));
-  const classes = ['', ...new TextDecoder().decode(dictionary).trimEnd().split(/\r?\n/), ' '];
+  const classes = classesOf(dictionary);
   // Full-width brackets and colons count as their ASCII twins.
   const plain = classes.map((character) => character.normalize('NFKC'));
   const sources = ALPHABET.map((character) =>
