@@ -26,6 +26,11 @@ export function holdsText(term: string, column: string = 'searchText'): RawBuild
   return sql`${sql.ref(column)} like ${`%${term.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
 }
 
+/** Both databases index runs of three characters. */
+export function hasTrigram(term: string): boolean {
+  return [...term].length >= 3;
+}
+
 export function inScope({ workspaceId, where = sql`true` }: TextQuery): RawBuilder<SqlBool> {
   return sql`found."workspaceId" = ${workspaceId} and ${where}`;
 }

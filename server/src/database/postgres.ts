@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
-import { Kysely, PostgresDialect } from 'kysely';
-import { findNewest, holdsText, type Engine } from './engine';
+import { Kysely, PostgresDialect, sql, type Expression, type SqlBool } from 'kysely';
+import { findNewest, hasTrigram, holdsText, type Engine } from './engine';
 import { migrate } from './migrate';
 import type { Tables } from './tables';
 
@@ -18,6 +18,11 @@ async function dump(connectionString: string, file: string): Promise<void> {
     if ((error as NodeJS.ErrnoException).code !== 'ENOENT') throw error;
     throw new Error("A backup of PostgreSQL needs pg_dump. Install PostgreSQL's client programs");
   }
+}
+
+/** For a short term, `like` would read the whole index, which is slower than reading the table. */
+function matches(term: string): Expression<SqlBool> {
+  return hasTrigram(term) ? holdsText(term) : sql`strpos("searchText", ${term}) > 0`;
 }
 
 export async function openPostgres(connectionString: string): Promise<Engine> {
@@ -38,7 +43,7 @@ export async function openPostgres(connectionString: string): Promise<Engine> {
   }
   return {
     db,
-    findText: (query) => findNewest(db, query, holdsText(query.term)),
+    findText: (query) => findNewest(db, query, matches(query.term)),
     backup: (file) => dump(connectionString, file),
   };
 }

@@ -1,5 +1,5 @@
 import { sql, type SqlBool } from 'kysely';
-import { findNewest, holdsText, inScope, type TextQuery } from './engine';
+import { findNewest, hasTrigram, holdsText, inScope, type TextQuery } from './engine';
 import type { Db } from './tables';
 
 /** A term that occurs this often fills a page of results after a short scan. */
@@ -21,7 +21,7 @@ async function findShort(db: Db, query: TextQuery): Promise<string[]> {
 
 export async function findSqliteText(db: Db, query: TextQuery): Promise<string[]> {
   const { table, term, limit } = query;
-  if ([...term].length < 3) return findShort(db, query);
+  if (!hasTrigram(term)) return findShort(db, query);
   // A supplier's numbers all start alike, so the index is asked for the end alone.
   const phrase = LONG_NUMBER.test(term) ? term.slice(-7) : term;
   const { rows } = await sql<{ id: string }>`
