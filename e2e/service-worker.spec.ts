@@ -8,6 +8,7 @@ import { test as base, expect } from './support/test';
 /** Each test serves a copy of the web build, which it can change or take away. */
 const test = base.extend({
   home: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, provide) => {
       const home = await mkdtemp(join(tmpdir(), 'warehouse-release-'));
       await provide(home);
