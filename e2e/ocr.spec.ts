@@ -112,6 +112,12 @@ test('only what is inside the frame is read, at any shape of window', async ({ p
   await expect(recognised(page)).toHaveValue('KX7742H93');
 });
 
+test('a code that runs out of the frame is not passed as a sure read', async ({ page }) => {
+  await openAtSerials(page);
+  await shoot(page, camera, linePicture('HT4472239756342297'), { width: 1 });
+  await expect(review(page)).toContainText('Check this', { timeout: 60_000 });
+});
+
 test('the review works in the room that a keyboard leaves, and asks before it drops typed text', async ({
   page,
 }) => {
@@ -121,7 +127,7 @@ test('the review works in the room that a keyboard leaves, and asks before it dr
   await recognised(page).fill('KX7742H99');
   for (const part of [review(page).getByRole('img').first(), recognised(page), button(page, 'Accept')])
     await expect(part).toBeInViewport({ ratio: 1 });
-  await button(page, 'Retake').click();
+  await page.keyboard.press('Escape');
   await button(page, 'Go back').click();
   await expect(recognised(page)).toHaveValue('KX7742H99');
   await recognised(page).press('Enter');

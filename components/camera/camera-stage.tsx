@@ -1,7 +1,7 @@
 import { CameraView, type CameraViewProps } from 'expo-camera';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type PropsWithChildren, type ReactNode, type Ref } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal, StyleSheet, View, type AccessibilityRole } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DARK, FIXED } from '@/constants/colors';
 import { GUTTER } from '@/constants/layout';
@@ -25,7 +25,14 @@ export function CameraStage({ title, camera, bare, onClose, children }: Props): 
   const [torch, setTorch] = useState(false);
   const [failed, setFailed] = useState(false);
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent aria-label="Camera" onRequestClose={onClose}>
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label="Camera"
+      // On the web, a modal under a sheet would lose its role.
+      accessibilityRole={'dialog' as AccessibilityRole}
+      onRequestClose={onClose}
+    >
       <ThemeContext value={DARK}>
         <StatusBar style="light" />
         <View style={[styles.stage, { paddingBottom: bottom }]}>

@@ -2,26 +2,32 @@ import sharp from 'sharp';
 import { button } from './app';
 import { expect } from './test';
 
+/** A face from npm, so that every machine draws the same labels. */
+const FACE = {
+  font: 'JetBrains Mono Medium 40',
+  fontfile: require.resolve('@expo-google-fonts/jetbrains-mono/500Medium/JetBrainsMono_500Medium.ttf'),
+};
+
 /** A printed label, photographed a little askew and soft. A row is one text, or one for each column. */
-export function labelPicture(rows, { width = 640, skew = 1.5 } = {}) {
+export async function labelPicture(rows, { width = 640, skew = 1.5 } = {}) {
   const texts = rows.flatMap((row, line) =>
     [row]
       .flat()
-      .map(
-        (text, column, { length }) =>
-          `<text x="${32 + (column * width) / length}" y="${62 + line * 64}">${text}</text>`,
-      ),
+      .filter(Boolean)
+      .map((text, column, { length }) => ({
+        input: { text: { ...FACE, text: `<span color="#222">${text}</span>`, rgba: true } },
+        left: 32 + (column * width) / length,
+        top: 33 + line * 64,
+      })),
   );
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${32 + rows.length * 64}">
-    <rect width="100%" height="100%" rx="10" fill="#f4f2ec"/>
-    <g font-family="DejaVu Sans Mono, monospace" font-size="40" fill="#222">${texts.join('')}</g>
-  </svg>`;
-  return sharp(Buffer.from(svg)).rotate(skew, { background: '#0000' }).blur(0.6).png().toBuffer();
+  const paper = { width, height: 32 + rows.length * 64, channels: 4, background: '#f4f2ec' };
+  const label = await sharp({ create: paper }).composite(texts).png().toBuffer();
+  return sharp(label).rotate(skew, { background: '#0000' }).blur(0.6).png().toBuffer();
 }
 
 export const linePicture = (text) => labelPicture([text], { width: Math.max(420, 64 + 25 * text.length) });
 
-export const review = (page) => page.getByRole('dialog', { name: 'Review' });
+export const review = (page) => page.getByRole('group', { name: 'Review' });
 export const recognised = (page) => page.getByLabel('Recognised text');
 export const message = (page) => page.getByTestId('ocr-status');
 export const row = (page, text) => page.getByTestId('label-row').filter({ hasText: text });
@@ -29,7 +35,7 @@ export const field = (page, name) => page.getByRole('radio', { name, exact: true
 
 /** Holds a picture in the frame, waits until the preview has it, and presses the shutter. */
 export async function shoot(page, camera, picture, place = {}) {
-  await camera.show(await picture, { width: 0.84, y: 0.5, ...place });
+  await camera.show(await picture, { width: 0.72, y: 0.5, ...place });
   await page.locator('video').evaluate(async (video) => {
     for (let frames = 0; frames < 3; frames++)
       await new Promise((next) => video.requestVideoFrameCallback(next));

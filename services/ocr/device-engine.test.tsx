@@ -123,6 +123,19 @@ describe.each(PLATFORMS)('with results as on $name', ({ pixel, noCorners, recogn
     ]);
   });
 
+  test('a view under 32 pixels is enlarged, and its boxes are scaled back', async () => {
+    let seen;
+    TextRecognition.recognize.mockImplementation(async (uri) => {
+      seen = mockPhone.files.get(uri);
+      return result([line('L7', { left: 20, top: 4, width: 120, height: 30 })]);
+    });
+    const view = { ...VIEW, size: { width: 20, height: 80 } };
+    expect(await openPicture(mockImage(800, 600)).read(view)).toEqual([
+      { text: 'L7', quad: cornersOf({ left: 10, top: 2, width: 60, height: 15 }) },
+    ]);
+    expect(seen).toMatchObject({ width: 160, height: 40 });
+  });
+
   test('a tracking number is read and vouched for, and nothing is left behind', async () => {
     TextRecognition.recognize.mockImplementation(async (uri) => {
       const { width, height } = mockPhone.files.get(uri);

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { downFrom, quadAround } from '../ocr/geometry';
-import { regionAround } from './region';
+import { grownInside, regionAround } from './region';
 
 test.each([0, 0.2, Math.PI / 2, 3])('two lines turned by %f lie level in their region', (angle) => {
   const along = { x: Math.cos(angle), y: Math.sin(angle) };
@@ -12,5 +12,15 @@ test.each([0, 0.2, Math.PI / 2, 3])('two lines turned by %f lie level in their r
     angle: expect.closeTo(angle),
     width: expect.closeTo(100),
     height: expect.closeTo(50),
+  });
+});
+
+test('a region grows away from the edge, and no larger than the picture', () => {
+  const region = { centre: { x: 60, y: 50 }, angle: 0, width: 100, height: 20 };
+  expect(grownInside(region, { width: 300, height: 200 }, { width: 400, height: 100 })).toEqual({
+    centre: { x: 150, y: 50 },
+    angle: 0,
+    width: 300,
+    height: 100,
   });
 });

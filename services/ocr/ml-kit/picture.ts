@@ -1,8 +1,11 @@
 import TextRecognition, { type TextLine } from '@react-native-ml-kit/text-recognition';
-import { quadAround } from '@warehouse/core/ocr/geometry';
+import { mapQuad, quadAround } from '@warehouse/core/ocr/geometry';
 import type { OcrPicture, TextBox } from '@warehouse/core/ocr/types';
 import type { ImageRef } from 'expo-image-manipulator';
 import { asFile, releasing, render } from './images';
+
+/** ML Kit refuses a smaller image on Android. */
+const MIN_SIDE = 32;
 
 /** Android leaves out the corners or the frame where ML Kit has none. iOS then gives an empty list. */
 function toBoxes({ text, cornerPoints, frame }: TextLine): TextBox[] {
@@ -18,9 +21,16 @@ export function openPicture(image: ImageRef): OcrPicture {
     width: image.width,
     height: image.height,
     async read(view) {
-      const part = await render(image, view);
+      const { width, height } = view.size;
+      const zoom = Math.ceil(MIN_SIDE / Math.min(width, height));
+      const part = await render(image, { ...view, size: { width: zoom * width, height: zoom * height } });
       const { blocks } = await releasing(part, () => asFile(part, (uri) => TextRecognition.recognize(uri)));
-      return blocks.flatMap(({ lines }) => lines.flatMap(toBoxes));
+      return blocks
+        .flatMap(({ lines }) => lines.flatMap(toBoxes))
+        .map(({ text, quad }) => ({
+          text,
+          quad: mapQuad(quad, ({ x, y }) => ({ x: x / zoom, y: y / zoom })),
+        }));
     },
   };
 }

@@ -54,11 +54,12 @@ function withKnownCatalogue<Request extends ReadContext>(request: Request): Requ
   return { ...request, catalogue };
 }
 
-const engine = loadEngine();
+let loading: Promise<PaddleEngine> | undefined;
+const engine = (): Promise<PaddleEngine> => (loading ??= loadEngine());
 const jobs: Jobs = {
-  load: async () => void (await engine),
-  readLine: async (pixels, request) => readLine((await engine).open(pixels), withKnownCatalogue(request)),
-  readLabel: async (pixels, request) => readLabel((await engine).open(pixels), withKnownCatalogue(request)),
+  load: async () => void (await engine()),
+  readLine: async (pixels, request) => readLine((await engine()).open(pixels), withKnownCatalogue(request)),
+  readLabel: async (pixels, request) => readLabel((await engine()).open(pixels), withKnownCatalogue(request)),
 };
 
 const inTurn = takeTurns();

@@ -1,3 +1,4 @@
+import { doubtCutOffLine } from '@warehouse/core/capture/cut-off';
 import { labelRows } from '@warehouse/core/capture/label-review';
 import { serialsWanted } from '@warehouse/core/capture/line-capture';
 import { labelRequest } from '@warehouse/core/capture/read-context';
@@ -16,7 +17,7 @@ export function LabelCapture(props: OverlayProps): ReactNode {
       subject="label"
       prompt="Fit the label in the frame"
       read={async (photo) => {
-        const lines = await photo.readLabel(labelRequest(view));
+        const lines = (await photo.readLabel(labelRequest(view))).map((line) => doubtCutOffLine(line, photo));
         return lines.length > 0 ? labelRows(view, lines) : null;
       }}
       review={(photo, rows, done) => (

@@ -9,7 +9,6 @@ import { Section } from '@/components/ui/section';
 import type { Photo } from '@/services/ocr/ocr-engine';
 import type { Send } from '../../execution/use-loop';
 import { PhotoView } from '../review/photo-view';
-import { RefusalNotice } from '../review/refusal-notice';
 import { ReviewPanel } from '../review/review-panel';
 import { useAccept } from '../review/use-accept';
 import { useContentWidth } from '../review/use-content-width';
@@ -46,7 +45,7 @@ export function LabelReview({ view, send, photo, first, onAccepted, onRetake }: 
   const leftOut = rows.filter((row) => row.field && !row.ticked).length;
   const input = labelInput(rows);
   const { accept, refusal } = useAccept(send, input, onAccepted);
-  const objection = ticked.length > 0 && (refusal ?? objectionTo(view, input));
+  const objection = ticked.length > 0 ? (refusal ?? objectionTo(view, input)) : undefined;
   const open = rows.find(({ id }) => id === openId);
   return (
     <ReviewPanel
@@ -57,7 +56,7 @@ export function LabelReview({ view, send, photo, first, onAccepted, onRetake }: 
           {leftOut > 0 && <Pill label={`${leftOut} left out`} icon="remove-circle" />}
         </PillRow>
       }
-      notice={objection && <RefusalNotice refusal={objection} />}
+      refusal={objection}
       edited={rows.some(({ text, reading }) => text !== reading.text)}
       acceptLabel={ticked.length > 0 ? `Accept ${ticked.length}` : 'Accept'}
       onAccept={ticked.length > 0 ? accept : undefined}
@@ -66,7 +65,7 @@ export function LabelReview({ view, send, photo, first, onAccepted, onRetake }: 
       <PhotoView
         photo={photo}
         around={first.map(({ quad }) => quad)}
-        width={width}
+        maxWidth={width}
         maxHeight={height / 4}
         boxes={rows.map((row) => ({ quad: row.quad, tone: toneOf(row, flags.get(row.id)) }))}
       />

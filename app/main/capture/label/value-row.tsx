@@ -59,7 +59,7 @@ export function ValueRow({ row, flag, photo, onToggle, onOpen }: Props): ReactNo
             </PillRow>
           )}
           {suggested && !reading.confident && (
-            <PhotoView photo={photo} around={[quad]} width={width} maxHeight={40} />
+            <PhotoView alone photo={photo} around={[quad]} maxWidth={width} maxHeight={40} />
           )}
           <MarkedCode
             text={text}

@@ -24,7 +24,7 @@ export function ValueSheet({ row, flag, photo, onChange, onClose }: Props): Reac
   const width = useContentWidth();
   return (
     <Sheet title={row.field ? FIELD_NAMES[row.field] : 'Choose a field'} onClose={onClose}>
-      <PhotoView photo={photo} around={[row.quad]} width={width} maxHeight={width / 5} />
+      <PhotoView photo={photo} around={[row.quad]} maxWidth={width} maxHeight={68} />
       <ValueEditor
         reading={row.reading}
         text={row.text}

@@ -1,5 +1,4 @@
 import { fieldOfStep, openFields, serialsWanted } from '@warehouse/core/capture/line-capture';
-import { lineRequest } from '@warehouse/core/capture/read-context';
 import type { LineView } from '@warehouse/core/loop/line-view';
 import type { LineField } from '@warehouse/core/ocr/types';
 import { useState, type ReactNode } from 'react';
@@ -11,6 +10,7 @@ import type { OverlayProps } from '../../execution/use-loop';
 import { fieldOptions } from '../fields';
 import { Viewfinder } from '../viewfinder/viewfinder';
 import { LineReview } from './line-review';
+import { readField } from './read-field';
 
 const SUBJECTS: Record<LineField, string> = {
   location: 'location',
@@ -40,7 +40,7 @@ export function LineCapture(props: OverlayProps): ReactNode {
       subject="line"
       prompt={promptFor(view, field)}
       read={async (photo) => {
-        const reading = await photo.readLine(lineRequest(view, field));
+        const reading = await readField(photo, view, field);
         return reading && { field, reading };
       }}
       review={(photo, first, done) => (

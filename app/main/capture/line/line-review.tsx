@@ -1,21 +1,19 @@
 import { lineInput, objectionTo, openFields, serialsWanted } from '@warehouse/core/capture/line-capture';
 import { unsureReading } from '@warehouse/core/capture/marks';
-import { lineRequest } from '@warehouse/core/capture/read-context';
 import type { LineView } from '@warehouse/core/loop/line-view';
 import type { LineField, LineReading } from '@warehouse/core/ocr/types';
 import { useState, type ReactNode } from 'react';
-import { Notice } from '@/components/ui/notice';
 import { Segmented } from '@/components/ui/segmented';
 import type { Photo } from '@/services/ocr/ocr-engine';
 import type { Send } from '../../execution/use-loop';
 import { FIELD_NAMES, fieldOptions } from '../fields';
 import { PhotoView } from '../review/photo-view';
 import { ReadingBadge } from '../review/reading-badge';
-import { RefusalNotice } from '../review/refusal-notice';
 import { ReviewPanel } from '../review/review-panel';
 import { useAccept } from '../review/use-accept';
 import { useContentWidth } from '../review/use-content-width';
 import { ValueEditor } from '../review/value-editor';
+import { readField } from './read-field';
 
 interface Props {
   view: LineView;
@@ -37,7 +35,7 @@ export function LineReview({ view, send, photo, first, onAccepted, onRetake }: P
   const changeField = async (chosen: LineField): Promise<void> => {
     setField(chosen);
     if (readings[chosen]) return;
-    const found = await photo.readLine(lineRequest(view, chosen)).catch(() => null);
+    const found = await readField(photo, view, chosen).catch(() => null);
     setReadings((known) => ({ ...known, [chosen]: found ?? unsure }));
   };
   const reading = readings[field] ?? unsure;
@@ -57,19 +55,14 @@ export function LineReview({ view, send, photo, first, onAccepted, onRetake }: P
       title={numbered ? `Serial ${view.draft.serials.length + 1} of ${expectedQty}` : FIELD_NAMES[field]}
       // A green badge over a wrong item would read as a pass.
       badge={!(objection && reading.confident) && <ReadingBadge reading={reading} text={text} />}
-      notice={
-        objection ? (
-          <RefusalNotice refusal={objection} />
-        ) : (
-          surplus && <Notice tone="caution">This is over the {expectedQty} expected</Notice>
-        )
-      }
+      refusal={objection}
+      caution={surplus ? `This is over the ${expectedQty} expected` : undefined}
       edited={text !== reading.text && text.trim() !== ''}
       acceptLabel="Accept"
       onAccept={onAccept}
       onRetake={onRetake}
     >
-      <PhotoView photo={photo} around={[reading.quad]} width={width} maxHeight={width / 4} />
+      <PhotoView photo={photo} around={[reading.quad]} maxWidth={width} maxHeight={84} />
       <ValueEditor reading={reading} text={text} onChange={setTyped} onSubmit={onAccept} />
       <Segmented
         label="Field"

@@ -1,10 +1,11 @@
-import { regionAround, type Region } from '@warehouse/core/capture/region';
+import { grownInside, regionAround, type Region } from '@warehouse/core/capture/region';
 import type { Quad } from '@warehouse/core/ocr/types';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { FIXED, LIGHT, type ToneName } from '@/constants/colors';
+import { LIGHT, type ToneName } from '@/constants/colors';
 import { RADIUS } from '@/constants/layout';
+import { themedStyles } from '@/context/theme-context';
 import type { Photo } from '@/services/ocr/ocr-engine';
 
 /** Enough around the text to show a character that the reader cut off. */
@@ -14,8 +15,10 @@ interface Props {
   photo: Photo;
   /** The text to show. */
   around: readonly Quad[];
-  width: number;
+  maxWidth: number;
   maxHeight: number;
+  /** Leaves out the text beside it, which could be taken for the value. */
+  alone?: boolean;
   boxes?: readonly { quad: Quad; tone: ToneName }[];
 }
 
@@ -30,10 +33,17 @@ function place({ centre, angle, width, height }: Region, scale: number): ViewSty
 }
 
 /** A part of the picture, enlarged and turned so that its text reads level. */
-export function PhotoView({ photo, around, width, maxHeight, boxes = [] }: Props): ReactNode {
-  const region = regionAround(around);
-  const scale = Math.min((width - 2 * MARGIN.x) / region.width, (maxHeight - 2 * MARGIN.y) / region.height);
-  const height = Math.min(maxHeight, Math.round(region.height * scale) + 2 * MARGIN.x);
+export function PhotoView({ photo, around, maxWidth, maxHeight, alone, boxes = [] }: Props): ReactNode {
+  const styles = useStyles();
+  const text = regionAround(around);
+  const scale = Math.min((maxWidth - 2 * MARGIN.x) / text.width, (maxHeight - 2 * MARGIN.y) / text.height);
+  const margins = (2 * MARGIN.x) / scale;
+  const wanted = {
+    width: alone ? text.width + margins : maxWidth / scale,
+    height: Math.min(maxHeight / scale, text.height + margins),
+  };
+  const region = grownInside(text, wanted, photo);
+  const [width, height] = [region.width * scale, region.height * scale];
   const pivot = { x: region.centre.x * scale, y: region.centre.y * scale };
   const whole: ViewStyle = {
     position: 'absolute',
@@ -45,7 +55,11 @@ export function PhotoView({ photo, around, width, maxHeight, boxes = [] }: Props
     transform: [{ rotate: `${-region.angle}rad` }],
   };
   return (
-    <View role="img" aria-label="The picture that was read" style={[styles.window, { width, height }]}>
+    <View
+      role="img"
+      aria-label="The picture that was read"
+      style={[styles.window, !alone && styles.centred, { width, height }]}
+    >
       <View style={whole}>
         <Image
           source={photo.source}
@@ -70,7 +84,14 @@ export function PhotoView({ photo, around, width, maxHeight, boxes = [] }: Props
   );
 }
 
-const styles = StyleSheet.create({
-  window: { overflow: 'hidden', borderRadius: RADIUS.field, backgroundColor: FIXED.black },
+const useStyles = themedStyles((colors) => ({
+  centred: { alignSelf: 'center' },
+  window: {
+    overflow: 'hidden',
+    borderRadius: RADIUS.field,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.outline,
+  },
   box: { position: 'absolute', borderWidth: 1.5, borderRadius: 4 },
-});
+}));

@@ -1,22 +1,39 @@
-import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import type { Feedback } from '@warehouse/core/loop/outcome';
+import {
+  createContext,
+  use,
+  useEffect,
+  useImperativeHandle,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { FIXED } from '@/constants/colors';
 import { BENCH_WIDTH, COLUMN, GUTTER, RADIUS } from '@/constants/layout';
 import { themedStyles } from '@/context/theme-context';
+import { RefusalNotice } from './refusal-notice';
 
 /** Accept appears where the shutter was, and a glove's second touch must not accept a read unseen. */
 const DOUBLE_TAP_MS = 300;
+const LESSER = { kind: 'tinted', tone: 'neutral' } as const;
+
+/** Where a review leaves its answer to Back and Escape, which the camera under it receives. */
+export const ReviewBack = createContext<Ref<() => void>>(null);
 
 interface Props extends PropsWithChildren {
   title: string;
   /** Stands at the header's end. */
   badge: ReactNode;
-  /** Stays in view over the buttons. */
-  notice?: ReactNode;
+  /** Why the line would not take it. Retake is then the main button. */
+  refusal: Feedback | undefined;
+  caution?: string;
   /** Retake then asks first. */
   edited: boolean;
   acceptLabel: string;
@@ -25,9 +42,12 @@ interface Props extends PropsWithChildren {
   onRetake(): void;
 }
 
-/** A sheet over the camera whose buttons stay above the keyboard. No stray touch or swipe closes it. */
+/**
+ * A sheet over the camera whose buttons stay above the keyboard. No stray touch or swipe closes it.
+ * It is no modal, since Accept can close the camera too, and iOS freezes when two modals close at once.
+ */
 export function ReviewPanel(props: Props): ReactNode {
-  const { title, badge, notice, edited, acceptLabel, onAccept, onRetake, children } = props;
+  const { title, badge, refusal, caution, edited, acceptLabel, onAccept, onRetake, children } = props;
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const [asking, setAsking] = useState(false);
@@ -38,14 +58,9 @@ export function ReviewPanel(props: Props): ReactNode {
   }, []);
 
   const retake = (): void => (edited ? setAsking(true) : onRetake());
+  useImperativeHandle(use(ReviewBack), () => retake);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label="Review"
-      onRequestClose={retake}
-    >
+    <View role="group" aria-label="Review" style={[StyleSheet.absoluteFill, { bottom: -bottom }]}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top + 8 }]}>
         <View style={[styles.panel, { paddingBottom: bottom }]}>
           <View style={styles.header}>
@@ -58,13 +73,14 @@ export function ReviewPanel(props: Props): ReactNode {
             {children}
           </ScrollView>
           <View style={styles.footer}>
-            {notice}
+            {refusal ? <RefusalNotice refusal={refusal} /> : <Notice tone="caution">{caution}</Notice>}
             <View style={[styles.buttons, fresh && styles.deaf]}>
-              <Button large label="Retake" kind="tinted" tone="neutral" onPress={retake} />
+              <Button large label="Retake" {...(!refusal && LESSER)} onPress={retake} />
               <Button
                 large
                 label={acceptLabel}
                 icon="checkmark"
+                {...(refusal && LESSER)}
                 disabled={!onAccept}
                 style={styles.accept}
                 onPress={onAccept}
@@ -82,7 +98,7 @@ export function ReviewPanel(props: Props): ReactNode {
           onClose={() => setAsking(false)}
         />
       )}
-    </Modal>
+    </View>
   );
 }
 

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets, type EdgeInsets } from 'react-native-safe-area-context';
 import { DARK, FIXED } from '@/constants/colors';
-import { BENCH_WIDTH, GUTTER, RADIUS } from '@/constants/layout';
+import { BENCH_WIDTH, GUTTER, RADIUS, TARGET } from '@/constants/layout';
 import type { Photo } from '@/services/ocr/ocr-engine';
 
 export type Subject = OcrView['subject'];
@@ -17,7 +17,8 @@ export function frameSize(subject: Subject, preview: Size, { top, bottom }: Edge
   const width = Math.min(preview.width, BENCH_WIDTH) - 2 * GUTTER;
   const slim = width / LINE_ASPECT;
   const room = preview.height - 2 * (CHROME_HEIGHT + Math.max(top, bottom));
-  return { width, height: subject === 'line' ? slim : Math.max(slim, Math.min(room, 1.4 * width)) };
+  const [least, most] = subject === 'line' ? [TARGET.loop, slim] : [slim, 1.4 * width];
+  return { width, height: Math.max(least, Math.min(room, most)) };
 }
 
 interface Props {

@@ -1,16 +1,15 @@
 import type { CameraView } from 'expo-camera';
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CameraStage } from '@/components/camera/camera-stage';
-import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
-import { DARK } from '@/constants/colors';
 import { BENCH_WIDTH, COLUMN, GUTTER } from '@/constants/layout';
 import { ThemeContext, useColors } from '@/context/theme-context';
 import { engine } from '@/services/ocr/device-engine';
 import type { Photo } from '@/services/ocr/ocr-engine';
 import type { OverlayProps } from '../../execution/use-loop';
+import { ReviewBack } from '../review/review-panel';
+import { EngineFailure } from './engine-failure';
 import { Frame, frameSize, type Subject } from './frame';
 import { MessagePill } from './message-pill';
 import { ShutterRow } from './shutter-row';
@@ -33,8 +32,11 @@ export function Viewfinder<Result>(props: Props<Result>): ReactNode {
   const colors = useColors();
   const preview = useWindowDimensions();
   const frame = frameSize(subject, preview, useSafeAreaInsets());
+  // On a phone held sideways, stacked controls would cover the frame.
+  const low = preview.height < Math.min(preview.width, 520);
   const [camera, setCamera] = useState<CameraView | null>(null);
   const [started, setStarted] = useState(false);
+  const reviewBack = useRef<() => void>(null);
   const { status, progress, retry } = useEngine();
   const { busy = false, photo, result, problem, take, discard } = useShot(read);
 
@@ -47,52 +49,57 @@ export function Viewfinder<Result>(props: Props<Result>): ReactNode {
     discard();
     retry();
   };
+  const reviewing = photo && result && review(photo, result, discard);
+
+  function content(): ReactNode {
+    if (reviewing) {
+      return (
+        <ThemeContext value={colors}>
+          <ReviewBack value={reviewBack}>{reviewing}</ReviewBack>
+        </ThemeContext>
+      );
+    }
+    if (status === 'failed') return <EngineFailure onRetry={tryAgain} onClose={onClose} />;
+    return (
+      <>
+        <Frame size={frame} preview={preview} photo={photo} wrong={feedback?.kind === 'wrong'} />
+        <View style={[styles.column, low && styles.wide]}>
+          <Target view={view} subject={subject} />
+          <View style={styles.controls}>
+            <MessagePill
+              prompt={busy ? 'Reading…' : view.step === 'finished' ? 'This line is finished' : prompt}
+              feedback={feedback}
+              progress={progress}
+            />
+            <View style={low ? styles.beside : styles.controls}>
+              {children && <View style={low && styles.half}>{children}</View>}
+              <View style={low && styles.half}>
+                <ShutterRow
+                  view={view}
+                  send={(input) => {
+                    discard();
+                    return send(input);
+                  }}
+                  ready={started}
+                  busy={busy}
+                  onShoot={() => camera && void take(() => engine.shoot(camera, { frame, preview }))}
+                  onClose={onClose}
+                />
+              </View>
+            </View>
+          </View>
+        </View>
+      </>
+    );
+  }
   return (
     <CameraStage
       title={`Line ${view.task.lines.indexOf(view.line) + 1} of ${view.task.lineCount}`}
       camera={{ ref: setCamera, onCameraReady, animateShutter: false }}
-      onClose={onClose}
+      bare={Boolean(reviewing)}
+      onClose={() => (reviewBack.current ?? onClose)()}
     >
-      {status === 'failed' ? (
-        <View role="alert" style={styles.failure}>
-          <EmptyState
-            icon="cloud-offline"
-            tone="caution"
-            title="The text reader did not load"
-            message="It needs a connection the first time. Barcodes, the scanner and typing still work."
-          >
-            <Button label="Try again" icon="refresh" onPress={tryAgain} />
-            <Button label="Use another mode" kind="glass" onPress={onClose} />
-          </EmptyState>
-        </View>
-      ) : (
-        <>
-          <Frame size={frame} preview={preview} photo={photo} wrong={feedback?.kind === 'wrong'} />
-          <View style={styles.column}>
-            <Target view={view} subject={subject} />
-            <View style={styles.controls}>
-              <MessagePill
-                prompt={busy ? 'Reading…' : view.step === 'finished' ? 'This line is finished' : prompt}
-                feedback={feedback}
-                progress={progress}
-              />
-              {children}
-              <ShutterRow
-                view={view}
-                send={(input) => {
-                  discard();
-                  return send(input);
-                }}
-                ready={started}
-                busy={busy}
-                onShoot={() => camera && void take(() => engine.shoot(camera, { frame, preview }))}
-                onClose={onClose}
-              />
-            </View>
-          </View>
-        </>
-      )}
-      {photo && result && <ThemeContext value={colors}>{review(photo, result, discard)}</ThemeContext>}
+      {content()}
     </CameraStage>
   );
 }
@@ -107,5 +114,7 @@ const styles = StyleSheet.create({
     paddingBottom: 12,
   },
   controls: { gap: 12 },
-  failure: { flex: 1, justifyContent: 'center', backgroundColor: DARK.ground },
+  wide: { maxWidth: COLUMN.maxWidth },
+  beside: { flexDirection: 'row', alignItems: 'center', gap: GUTTER },
+  half: { flex: 1 },
 });
