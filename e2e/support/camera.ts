@@ -1,26 +1,31 @@
+import type { Page } from '@playwright/test';
 import bwip from 'bwip-js/node';
 
-export function barcodePicture(text, bcid = 'code128') {
+declare const window: { cameraSees: [ImageBitmap, number, number, number, number] | null };
+
+export type Camera = Awaited<ReturnType<typeof attachCamera>>;
+
+export function barcodePicture(text: string, bcid = 'code128') {
   return bwip.toBuffer({ bcid, text, scale: 3, padding: 12, backgroundcolor: 'FFFFFF' });
 }
 
 /** Gives the page a camera that sees whatever picture it is shown. Call it before the page loads. */
-export async function attachCamera(page) {
+export async function attachCamera(page: Page) {
   await page.context().grantPermissions(['camera']);
   await page.addInitScript(() => {
     const canvas = Object.assign(document.createElement('canvas'), { width: 720, height: 1280 });
-    const pen = canvas.getContext('2d');
+    const pen = canvas.getContext('2d')!;
     const paint = () => {
       pen.fillStyle = '#b9a98f';
       pen.fillRect(0, 0, canvas.width, canvas.height);
       if (window.cameraSees) pen.drawImage(...window.cameraSees);
     };
-    let timer;
+    let timer: unknown;
     navigator.mediaDevices.getUserMedia = async () => {
       paint();
       timer ??= setInterval(paint, 100);
       const stream = canvas.captureStream();
-      const [track] = stream.getVideoTracks();
+      const track = stream.getVideoTracks()[0]!;
       const settings = track.getSettings();
       track.getSettings = () => ({ ...settings, facingMode: 'environment' });
       return stream;
@@ -29,7 +34,7 @@ export async function attachCamera(page) {
 
   return {
     /** Shows a PNG or JPEG, `width` wide and centred on `y`, both as shares of the view. */
-    show: (picture, { width = 0.7, y = 0.36 } = {}) =>
+    show: (picture: Buffer, { width = 0.7, y = 0.36 } = {}) =>
       page.evaluate(
         async ([base64, share, centre]) => {
           const image = await createImageBitmap(
@@ -38,7 +43,7 @@ export async function attachCamera(page) {
           const [w, h] = [720 * share, (720 * share * image.height) / image.width];
           window.cameraSees = [image, (720 - w) / 2, 1280 * centre - h / 2, w, h];
         },
-        [picture.toString('base64'), width, y],
+        [picture.toString('base64'), width, y] as const,
       ),
     clear: () => page.evaluate(() => (window.cameraSees = null)),
   };
