@@ -4,7 +4,8 @@ import { useEffect } from 'react';
 export function useUnloadWarning(unsaved: boolean): void {
   useEffect(() => {
     if (!unsaved) return;
-    const ask = (event: BeforeUnloadEvent): void => event.preventDefault();
+    // The compiler would share one function among all forms, and the first to close would remove it.
+    const ask = { handleEvent: (event: Event): void => event.preventDefault() };
     window.addEventListener('beforeunload', ask);
     return () => window.removeEventListener('beforeunload', ask);
   }, [unsaved]);

@@ -1,10 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useEffect, useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { Freeze } from 'react-freeze';
 import { Platform } from 'react-native';
 
 function FrozenBehind({ children }: PropsWithChildren): ReactNode {
-  return <Freeze freeze={!useIsFocused()}>{children}</Freeze>;
+  const hidden = !useIsFocused();
+  // A screen renders once more first, or a sheet that closes as it leaves would stay open.
+  const [settled, setSettled] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(hidden));
+    return () => clearTimeout(timer);
+  }, [hidden]);
+  return <Freeze freeze={hidden && settled}>{children}</Freeze>;
 }
 
 /** Does on the web what `freezeOnBlur` does on a phone: a hidden screen does not render on each scan. */
