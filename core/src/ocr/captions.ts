@@ -18,7 +18,7 @@ const WORDS: readonly (readonly [Topic, string, string?])[] = [
     'SERIALS?|SERIEN|S[ i1]?[/.][ i1]?NO?|SNR?|IMEI(?: ?[12](?=[: ]))?|SERVICE ?TAG|N[O°º]?\\.? ?DE ?S[EÉ]RIE',
     'SER',
   ],
-  ['lot', '(?:LOT|BATCH) ?/ ?(?:LOT|BATCH)|LOTE?|BATCH|CHARGE|[BL]/N'],
+  ['lot', '(?:LOT|BATCH) ?/ ?(?:LOT|BATCH)|LOTE?|BATCH|CHARGE|[BL]/N', 'BATC'],
   [
     'tracking',
     '(?:(?:UPS|USPS|FEDEX|DHL) ?)?TRACKING|TRK|SSCC|(?:AIR ?)?WAYBILL|AWB|CONSIGNMENT',
@@ -29,7 +29,7 @@ const WORDS: readonly (readonly [Topic, string, string?])[] = [
     'SKU|P ?[/.] ?N|M?PN|ITEM|PART|ARTICLE|GTIN|EAN|UPC',
     'PRODUCT|PROD|ARTIKEL|ART|MATERIAL|CATALOG|CAT|STOCK',
   ],
-  ['quantity', "QUANTITY|Q'?TY|QNTY|QTE|COUNT|MENGE|CANTIDAD|^(?:PCS|PIECES|UNITS)"],
+  ['quantity', "QUANTITY|Q'?TY|Q'Y|QNTY|QTE|COUNT|MENGE|CANTIDAD|^(?:PCS|PIECES|UNITS)"],
   ['location', 'LOCATION|LOC|BIN'],
   [
     'other',
@@ -53,7 +53,7 @@ const loosely = (pattern: string): string =>
     .replace(/SERIAL|TRACKING|QUANTITY|NUMBER|WAYBILL/g, withOneSlip)
     .replace(/[OISBQL]/g, (letter) => TWINS[letter]!);
 
-const NUMBER = `[ .-]*(?:(?:${loosely('NUMBERS?|NUMMER|CODE')})|(?:${loosely('NUM|NOS?|NR|ID')})(?![A-Z\\d-])|NO(?=\\d)|N[°º]|#)`;
+const NUMBER = `[ .-]*(?:(?:${loosely('NUMBERS?|NUMMER|CODE')})|(?:${loosely('NUM|NOS?|NR|ID')})(?![A-Z\\d-])|N[°º]|#)`;
 /** Data identifiers stand before a caption, as in "(1P) Part No.". */
 const IDENTIFIER = '(?:\\(\\d{0,2}[A-Z]\\) ?)?';
 
@@ -75,8 +75,9 @@ const AI_TOPICS: Record<string, Topic> = {
 };
 
 function gs1Captions(text: string): Caption[] {
-  return [...text.matchAll(/(?:[({[<]|^C?) ?([\dOIl] ?[\dOIl]{1,3}) ?[)}\]>] */g)].map(
-    ({ 0: whole, 1: digits = '', index }) => {
+  return [...text.matchAll(/(?:[({[<]|^C?) ?([\dOIl] ?[\dOIl]{1,3}) ?[)}\]>] *|^\((10|21)(?=[A-Z])/g)].map(
+    ({ 0: whole, 1: closed, 2: open, index }) => {
+      const digits = closed ?? open!;
       const ai = digits.replace(/O/g, '0').replace(/[Il]/g, '1').replace(' ', '');
       return { topic: AI_TOPICS[ai] ?? 'other', start: index, end: index + whole.length, ai };
     },

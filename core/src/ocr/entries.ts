@@ -1,6 +1,7 @@
 import type { Topic } from './captions';
 import { knownCode } from './catalogue';
 import { keyOf, substanceOf } from './characters';
+import { checkDigitOf } from './formats';
 import { below, rightOf } from './layout';
 import type { Cell } from './look';
 import { looksLikeCode, phrasesOf, type Phrase } from './phrases';
@@ -29,7 +30,12 @@ function suits(entry: Entry | undefined, topic: Topic): entry is Entry & { value
 function followList(from: Entry & { value: Cell }, entries: Entry[]): void {
   const length = substanceOf(from.value.text);
   for (const next of [rightOf(from, entries, 1.5), below(from, entries, LIST_REACH)]) {
-    if (!suits(next, 'serial') || !/\d/.test(next.value.text)) continue;
+    if (
+      !suits(next, 'serial') ||
+      !/\d/.test(next.value.text) ||
+      /[a-z]{3}/.test(next.value.text) !== /[a-z]{3}/.test(from.value.text)
+    )
+      continue;
     // Text with spaces in it is rarely a serial, so it must match in length.
     const leeway = next.value.text.includes(' ') ? 0 : 0.7;
     if (Math.abs(Math.log(substanceOf(next.value.text) / length)) > leeway) continue;
@@ -40,8 +46,10 @@ function followList(from: Entry & { value: Cell }, entries: Entry[]): void {
 
 /** Finds the captions among cells in reading order, and gives each the value after it, beside it or under it. */
 export function entriesOf(cells: readonly Cell[], context: ReadContext): Entry[] {
+  const isWhole = (text: string): boolean =>
+    !!(knownCode(keyOf(text), context) ?? checkDigitOf(keyOf(text), 'tracking')?.distinctive);
   const entries: Entry[] = cells
-    .flatMap((cell) => phrasesOf(cell, (text) => !!knownCode(keyOf(text), context)))
+    .flatMap((cell) => phrasesOf(cell, isWhole))
     .map((phrase) => ({ ...phrase, topic: phrase.caption?.topic }));
 
   const captions = entries.filter(({ value }) => !value);

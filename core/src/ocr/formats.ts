@@ -7,6 +7,8 @@ export interface Format {
   shape: RegExp;
   /** True when the shape alone shows the format, so that a failed check means a misread. */
   distinctive?: boolean;
+  /** What nearly all numbers in use look like, where the format allows more. */
+  usual?: RegExp;
   holds(code: string): boolean;
 }
 
@@ -56,6 +58,7 @@ const FORMATS: readonly Format[] = [
     name: 'UPS',
     field: 'tracking',
     shape: /^1Z[A-Z\d]{15}\d$/,
+    usual: /^.{8}[^OI]{2}\d{8}$/,
     distinctive: true,
     holds: (code) => ups(code.slice(2)),
   },

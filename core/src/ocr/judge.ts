@@ -2,7 +2,7 @@ import { alignTexts } from './align';
 import { nearMatchOf, neighboursOf } from './catalogue';
 import { keyOf, shapeOf, withLikelyCase } from './characters';
 
-import { isListable, likeness, listedAs, plausibilityOf } from './plausibility';
+import { isListable, likenessTo, listedAs, plausibilityOf } from './plausibility';
 import { repairsOf } from './repairs';
 import { pool, ranked, spellings, withoutSpaces, type Candidate, type Evidence } from './slots';
 import type { Field, ReadContext, Reading } from './types';
@@ -40,12 +40,12 @@ function doubtfulPlaces(text: string, rivals: readonly string[]): number[] {
 /** Weighs what one or more reads of a value saw against what its field is likely to hold. */
 export function judge(reads: readonly Evidence[], field: Field, context: ReadContext): Reading {
   const candidates = candidatesOf(reads, field);
-  const otherSerials = (field === 'serial' && context.otherSerials) || [];
+  const likeness = likenessTo((field === 'serial' && context.otherSerials) || [], keyOf(candidates[0]!.text));
   const options = candidates.map(({ text, weight: seen }) => {
     const key = keyOf(text);
     const listed = listedAs(key, field, context);
     const { odds, ...checks } = plausibilityOf(key, field);
-    const merit = seen * odds * likeness(key, keyOf(candidates[0]!.text), otherSerials);
+    const merit = seen * odds * likeness(key);
     return {
       ...checks,
       key,
@@ -62,6 +62,7 @@ export function judge(reads: readonly Evidence[], field: Field, context: ReadCon
   const mayReplace = ({ key, listed, vouchedBy }: typeof asRead): boolean =>
     !asRead.listed &&
     key !== '' &&
+    (!asRead.vouchedBy || vouchedBy === asRead.vouchedBy) &&
     (!listed || (!!vouchedBy && key.length >= 12 && shapeOf(key) !== shapeOf(asRead.key)));
   const [first = asRead, second] = options
     .filter((option) => option === asRead || mayReplace(option))

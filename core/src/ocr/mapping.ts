@@ -1,5 +1,5 @@
 import { knownCode } from './catalogue';
-import { keyOf, shapeOf } from './characters';
+import { countOf, keyOf, shapeOf } from './characters';
 import type { Entry } from './entries';
 import { checkDigitOf } from './formats';
 import { judge } from './judge';
@@ -18,8 +18,9 @@ const isBareCode = (text: string): boolean =>
 
 /** The field that a code shows by its check digit. One short number in ten passes by chance, so that is not sure. */
 function byCheckDigit(value: Cell, request: LabelRequest): Mapping | undefined {
+  if (keyOf(value.text).length < 8 || countOf(value.text, /\d/g) < 7) return undefined;
   const passes = (['sku', 'tracking', 'serial'] as const).flatMap((field) => {
-    const key = keyOf(judge([value], field, request).text);
+    const key = keyOf(judge([value], field, {}).text);
     const format = checkDigitOf(key, field);
     if (!format) return [];
     const unchanged = key === keyOf(value.text);
@@ -41,7 +42,7 @@ export function mappingOf(
   const field = LABEL_FIELDS.find((name) => name === topic);
   if ((!field || field === 'serial') && key.length > 3 && knownCode(key, request))
     return { field: 'sku', sure: true };
-  if (field === 'quantity') return { field, sure: true };
+  if (field === 'quantity') return { field, sure: !/\d \d/.test(value.text) };
   // After a caption, capitals alone may be a code, or the rest of a sentence.
   if (field) return looksLikeCode(value.text) ? { field, sure: /[\d-]/.test(key) } : UNMAPPED;
   if (topic || !isBareCode(value.text)) return UNMAPPED;

@@ -69,12 +69,14 @@ function valueSpans(text: string, caption?: Caption): Span[] {
       ];
 }
 
-/** Parts a line into its captions and values. `isKnown` protects a code that starts like a caption: "BIN 12". */
-export function phrasesOf(cell: Cell, isKnown: (text: string) => boolean): Phrase[] {
+/** Parts a line into its captions and values. `isWhole` protects a code that has a caption's word in it: "BIN 12". */
+export function phrasesOf(cell: Cell, isWhole: (text: string) => boolean): Phrase[] {
   const { text } = cell;
   const quadOf = (start: number, end: number): Quad =>
     partOf(cell.quad, start / text.length, end / text.length);
-  const captions = findCaptions(text).filter(({ start }) => !isKnown(text.slice(start)));
+  const captions = findCaptions(text);
+  const inCode = captions.findIndex((_, at) => isWhole(text.slice(captions[at - 1]?.end)));
+  if (inCode >= 0) captions.length = inCode;
   return [undefined, ...captions].flatMap((found, index): Phrase[] => {
     const from = found?.end ?? 0;
     const caption = found && {

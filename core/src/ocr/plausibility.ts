@@ -21,27 +21,31 @@ function naturalness(key: string): number {
   if (/^\d+$/.test(key)) return 3;
   return (
     0.8 ** countOf(key, /\d(?=[A-Z])|[A-Z](?=\d)/g) *
+    0.75 ** countOf(key, /\d[OI]|[OI](?=\d)/g) *
     0.02 ** countOf(key, /[^A-Z\d./_-]|^[./_-]|[./_-](?![A-Z\d])/g)
   );
 }
 
-/** How much better a serial fits the item's other serials than the text that was read. */
-export function likeness(key: string, read: string, others: readonly string[]): number {
+/** Gives the odds by which a reading fits the item's other serials better than the text that was `read`. */
+export function likenessTo(others: readonly string[], read: string): (key: string) => number {
   const recent = others.slice(-RECENT_SERIALS).map(keyOf);
   const peersOf = ({ length }: string): string[] => recent.filter((other) => other.length === length);
-  const peers = peersOf(key);
-  if (key.length !== read.length)
-    return Math.min(5, 1 + peers.length) / Math.min(5, 1 + peersOf(read).length);
+  const peers = peersOf(read);
   const shapes = [...new Set(peers.map(shapeOf))];
-  // Serials that mix letters and digits at random have no shape to go by.
-  if (peers.length === 0 || shapes.length > Math.ceil(peers.length / 2)) return 1;
+  const constant = [...read].map((_, at) => peers.every((peer) => peer[at] === peers[0]![at]));
   const strays = (text: string): number =>
     [...shapeOf(text)].reduce((sum, kind, at) => {
       if (shapes.every((shape) => shape[at] !== kind)) return sum + 1;
-      const letters = new Set(peers.map((peer) => peer[at]));
-      return kind === 'A' && letters.size === 1 && !letters.has(text[at]) ? sum + 0.5 : sum;
+      return kind === 'A' && constant[at] && text[at] !== peers[0]![at] ? sum + 0.5 : sum;
     }, 0);
-  return strays(read) > MAX_STRAYS ? 1 : Math.min(80, 20 * peers.length) ** (strays(read) - strays(key));
+  const asRead = strays(read);
+  // Serials that mix letters and digits at random have no shape to go by.
+  const isSeries = peers.length > 0 && shapes.length <= Math.ceil(peers.length / 2) && asRead <= MAX_STRAYS;
+  return (key) => {
+    if (key.length !== read.length)
+      return Math.min(5, 1 + peersOf(key).length) / Math.min(5, 1 + peers.length);
+    return isSeries ? Math.min(80, 20 * peers.length) ** (asRead - strays(key)) : 1;
+  };
 }
 
 export function plausibilityOf(key: string, field: Field): Plausibility {
@@ -51,12 +55,9 @@ export function plausibilityOf(key: string, field: Field): Plausibility {
   }
   const formats = formatsShapedLike(key, field);
   const format = formats.find((shaped) => shaped.holds(key));
+  const isUsual = formats.some(({ distinctive, usual }) => distinctive && (usual?.test(key) ?? true));
   // Other numbers have the length of a GTIN or an IMEI too, so passing counts for less where the shape is common.
-  const odds = formats.some(({ distinctive }) => distinctive)
-    ? format
-      ? 6000
-      : 20
-    : naturalness(key) * (format ? 40 : 1);
+  const odds = isUsual ? (format ? 6000 : 20) : naturalness(key) * (format ? 40 : 1);
   return {
     odds,
     vouchedBy: format ? `${format.name} check digit` : null,

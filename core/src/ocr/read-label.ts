@@ -1,9 +1,10 @@
 import { parseGs1 } from '../scan/gs1';
-import { agree, isSameValue } from './agreement';
+import { agree, isSamePlace, isSameValue } from './agreement';
 import { substanceOf } from './characters';
 import { entriesOf, type Entry } from './entries';
 
 import { judge } from './judge';
+import { inReadingOrder } from './layout';
 import { firstLook, furtherViews, look, type Cell } from './look';
 import { mappingOf, type Mapping } from './mapping';
 import type { LabelLine, LabelRequest, OcrPicture } from './types';
@@ -23,14 +24,23 @@ function itemsOf(cells: readonly Cell[], request: LabelRequest): Item[] {
   }));
 }
 
-/** The items of the look that made more sense of the label, each with the other look's reads of it. */
+/** The items of the look that made more sense of the label, with what the other look adds to them. */
 function merged(first: Item[], second: Item[]): Item[] {
   const mapped = (items: Item[]): number => items.filter(({ field }) => field).length;
   const [kept, other] = mapped(second) > mapped(first) ? [second, first] : [first, second];
-  return kept.map((item) => {
+  const twins = new Set<Item | undefined>();
+  const both = kept.map((item) => {
     const twin = other.find(({ value }) => value && item.value && isSameValue(item.value, value));
+    twins.add(twin);
     return { ...item, reads: [...item.reads, ...(twin?.reads ?? [])] };
   });
+  const overlooked = other.filter(
+    (item) =>
+      item.field &&
+      !twins.has(item) &&
+      !kept.some(({ quad, field }) => field && isSamePlace(quad, item.quad)),
+  );
+  return overlooked.length > 0 ? inReadingOrder([...both, ...overlooked]) : both;
 }
 
 function toLine(item: Item, items: readonly Item[], request: LabelRequest): LabelLine {

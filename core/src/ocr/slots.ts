@@ -17,9 +17,12 @@ export interface Candidate {
 const NOTHING: Slot = { '': 1 };
 /** An engine can be sure and wrong, so look-alikes keep this share of their usual odds. */
 const DISTRUST = 0.03;
+/** Its probabilities are raised to this power, since it is too sure of a typeface that it has not met. */
+const TEMPER = 0.8;
 /** What one read grants a character that only another read saw. */
 const UNSEEN = 0.0005;
-const BEAM = 48;
+const BEAM = 32;
+const NEGLIGIBLE = 1e-5;
 
 export function likeliest(slot: Slot): string {
   return Object.keys(slot).reduce((best, other) => (slot[other]! > slot[best]! ? other : best));
@@ -41,7 +44,7 @@ function toSlot(weights: (readonly [string, number])[]): Slot {
 export function evidenceOf({ text, slots }: Pick<TextBox, 'text' | 'slots'>): Evidence {
   const withLookAlikes = (slot: Slot): Slot =>
     toSlot([
-      ...Object.entries(slot),
+      ...Object.entries(slot).map(([character, p]) => [character, p ** TEMPER] as const),
       ...Object.entries(LOOK_ALIKES[likeliest(slot)] ?? {}).map(
         ([other, odds]) => [other, slots ? odds * DISTRUST : odds] as const,
       ),
@@ -77,7 +80,8 @@ function mismatch(a: Slot = NOTHING, b: Slot = NOTHING): number {
 }
 
 /** What several reads say together. They share one picture and one engine, so each further read counts for less. */
-export function pool(reads: readonly Evidence[]): Slot[] {
+export function pool(reads: readonly Evidence[]): readonly Slot[] {
+  if (reads.length === 1) return reads[0]!.slots;
   const merge = (column: Slot[], power: number): Slot => {
     const chance = (slot: Slot, character: string): number =>
       Math.max(UNSEEN, slot[character.toUpperCase()] ?? slot[character.toLowerCase()] ?? 0);
@@ -100,7 +104,7 @@ export function pool(reads: readonly Evidence[]): Slot[] {
   });
   return columns.map((column) => {
     const mean = toSlot(column.flatMap((slot) => Object.entries(slot)));
-    const product = merge(column, reads.length ** -0.75);
+    const product = merge(column, reads.length ** -0.9);
     // A read that was outvoted still leaves a doubt.
     const outvoted = column
       .map(likeliest)
@@ -129,7 +133,11 @@ export function spellings(slots: readonly Slot[]): Candidate[] {
     const longer = Object.entries(slot).flatMap(([character, p]) =>
       beam.map(({ text, weight }) => ({ text: text + character, weight: weight * p })),
     );
-    beam = longer.sort((a, b) => b.weight - a.weight).slice(0, BEAM);
+    const least = beam[0]!.weight * slot[likeliest(slot)]! * NEGLIGIBLE;
+    beam = longer
+      .filter(({ weight }) => weight >= least)
+      .sort((a, b) => b.weight - a.weight)
+      .slice(0, BEAM);
   }
   return ranked(beam);
 }

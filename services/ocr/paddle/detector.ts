@@ -12,6 +12,7 @@ export type Detector = (picture: Pyramid, area: Rect, pixels: number, upright: P
 const STRIDE = 32;
 /** The detector starts to miss lines that are lower than this in its input. */
 const SMALL_TEXT = 11;
+const MAX_PIXELS = 400_000;
 
 // The `paddleocr` library's detector is not used. It fits boxes to whole cells and drops those under four
 // cells high, so it needs the picture at full size, where detection alone takes most of our time budget.
@@ -44,9 +45,9 @@ export async function createDetector(ort: Ort, model: Uint8Array): Promise<Detec
     const regions = await detect(picture, area, pixels, upright);
     const scale = Math.sqrt(pixels / (area.width * area.height));
     const tooSmall = regions.filter(({ height }) => height * scale < SMALL_TEXT);
-    const looksCloser = scale < 0.8 && 2 * tooSmall.length >= regions.length;
+    const looksCloser = scale < 0.8 && 2 * tooSmall.length > regions.length && pixels < MAX_PIXELS;
     return looksCloser
-      ? detect(picture, area, Math.min(4 * pixels, area.width * area.height), upright)
+      ? detect(picture, area, Math.min(4 * pixels, MAX_PIXELS, area.width * area.height), upright)
       : regions;
   };
 }

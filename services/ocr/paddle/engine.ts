@@ -1,103 +1,102 @@
+import { countOf } from '@warehouse/core/ocr/characters';
 import { dot, mapQuad, pictureToView, quadAround } from '@warehouse/core/ocr/geometry';
 import type { OcrPicture, Point, Slot, TextBox, View } from '@warehouse/core/ocr/types';
-import { decodeFrames, rowsOf } from './ctc';
 import { createDetector } from './detector';
-import { inputsOf, runHead, unpackLayers } from './head';
-import head from './head-weights.json';
+import { covers } from './ink';
 import type { ModelBytes, Ort } from './model-files';
-import { createMultiply } from './onnx';
-import { createPyramid, type Plane, type Pyramid, type RgbaPixels } from './plane';
-import { createRecogniser } from './recogniser';
+import { createPyramid, type Pyramid, type RgbaPixels } from './plane';
+import { createRegionReader, type ReadRegion } from './region-reader';
 import type { Region } from './regions';
-import { cutStrip } from './strip';
 
 export interface PaddleEngine {
   open(pixels: RgbaPixels): OcrPicture;
 }
 
-interface ReadRegion {
-  region: Region;
-  text: string;
-  slots: Slot[];
-  /** The mean probability of its characters. It tells text from clutter, not right from wrong. */
-  legibility: number;
-}
-
+/** Detection sees a picture through this many pixels, and a large one through up to twice as many. */
 const DETECTION_PIXELS = { line: 14_000, label: 70_000 };
+/** Until it has found a code, it tries again with this many times the pixels. */
+const ZOOMS = [1, 3, 0.35];
 const MAX_REGIONS = { line: 4, label: 120 };
 const MORE_ROOM = 1.4;
 const LEGIBLE = 0.6;
+const CLEAR = 0.8;
 const SURELY_UPRIGHT = 0.88;
 
-function legibilityOf(probabilities: Plane): number {
-  const peaks = rowsOf(probabilities)
-    .filter((frame) => frame[0]! + frame[1]! < 0.5)
-    .map((frame) => Math.max(...frame.subarray(2)));
-  return peaks.reduce((sum, peak) => sum + peak, 0) / Math.max(1, peaks.length);
-}
+const worth = ({ text, legibility }: ReadRegion): number => text.length * (legibility - 0.5);
 
-/** Lines are read as narrow as can be. A code that may have gained or lost a character by that is read again. */
-function isCramped({ text, slots, legibility }: ReadRegion): boolean {
+/** Lines are read as narrow as can be. A code or caption that may have lost a character by that is read again. */
+function isCramped({ text, slots }: ReadRegion): boolean {
   const isOpen = (slot: Slot): boolean => Math.abs((slot[''] ?? 0) + (slot[' '] ?? 0) - 0.5) < 0.4;
-  return legibility >= LEGIBLE && /\d\S*\d/.test(text) && slots.some(isOpen);
+  return (text.length < 10 || /\d\S*\d/.test(text)) && slots.some(isOpen);
 }
 
 function reversed(region: Region): Region {
   return { ...region, direction: { x: -region.direction.x, y: -region.direction.y }, sag: -region.sag };
 }
 
+/** Reads regions the right way up. Once one line has shown which way that is, its parallels are read that way only. */
+async function readUpright(
+  regions: Region[],
+  upright: Point,
+  earlier: ReadRegion[],
+  readRegion: (region: Region) => Promise<ReadRegion>,
+): Promise<ReadRegion[]> {
+  const lines: ReadRegion[] = [];
+  for (const region of regions) {
+    const guide = [...earlier, ...lines].find(
+      (line) =>
+        line.text.length >= 5 &&
+        line.legibility > 0.8 &&
+        Math.abs(dot(line.region.direction, region.direction)) > 0.8,
+    );
+    let best = await readRegion(
+      dot(guide?.region.direction ?? upright, region.direction) < 0 ? reversed(region) : region,
+    );
+    if (!guide && best.legibility < SURELY_UPRIGHT) {
+      const other = await readRegion(reversed(best.region));
+      if (worth(other) > 1.1 * worth(best) && other.clarity > best.clarity) best = other;
+    }
+    if (best.legibility >= LEGIBLE || (guide && best.clarity >= CLEAR)) lines.push(best);
+  }
+  return lines;
+}
+
 /** PP-OCRv4 on any build of onnxruntime-web. It touches no platform API, so the web worker and Node share it. */
 export async function createPaddleEngine(ort: Ort, models: ModelBytes): Promise<PaddleEngine> {
   const detect = await createDetector(ort, models.detection);
-  const recognise = await createRecogniser(ort, models.recognition, models.dictionary);
-  const multiply = await createMultiply(ort);
-  const layers = unpackLayers(head);
+  const reader = await createRegionReader(ort, models);
 
   async function read(picture: Pyramid, view: View): Promise<TextBox[]> {
     const { crop, size, subject } = view;
     const angle = (-view.turn * Math.PI) / 180;
     const upright = { x: Math.cos(angle), y: Math.sin(angle) };
     const widening = size.width / crop.width / (size.height / crop.height);
+    const readRegion = (region: Region, room = 1): Promise<ReadRegion> =>
+      reader(picture, region, room * widening ** (region.direction.x ** 2 - region.direction.y ** 2));
+    const least = DETECTION_PIXELS[subject];
+    const pixels = Math.min(2 * least, Math.max(least, (crop.width * crop.height) / 8));
 
-    async function readRegion(region: Region, room = 1): Promise<ReadRegion> {
-      const stretch = room * widening ** (region.direction.x ** 2 - region.direction.y ** 2);
-      const strip = cutStrip(picture, region, stretch);
-      const frames = await recognise(strip);
-      const stock = frames.probabilities;
-      const { probabilities } = await runHead(multiply, layers, {
-        inputs: inputsOf(frames, head),
-        stock,
-        lengths: [stock.height],
-      });
-      return { region, ...decodeFrames(probabilities), legibility: legibilityOf(stock) };
+    let lines: ReadRegion[] = [];
+    for (const zoom of ZOOMS) {
+      const regions = await detect(picture, crop, zoom * pixels, upright);
+      const unread = regions.filter((region) => !lines.some((line) => covers(line.region, region)));
+      const found = await readUpright(unread.slice(0, MAX_REGIONS[subject]), upright, lines, readRegion);
+      lines = [...lines.filter((line) => !found.some(({ region }) => covers(region, line.region))), ...found];
+      const text = lines.map((line) => line.text).join('\n');
+      if (
+        subject === 'line'
+          ? lines.length > 0
+          : /(\d ?){12}/.test(text) || (lines.length > 3 && countOf(text, /\d/g) >= 6)
+      )
+        break;
     }
 
-    const regions = await detect(picture, crop, DETECTION_PIXELS[subject], upright);
-    const settled: Point[] = [];
     const boxes: TextBox[] = [];
-    for (const region of regions.slice(0, MAX_REGIONS[subject])) {
-      // Once one line has shown which way is up, its parallels are read that way only.
-      const known = settled.find((direction) => Math.abs(dot(direction, region.direction)) > 0.8);
-      let best = await readRegion(dot(known ?? upright, region.direction) < 0 ? reversed(region) : region);
-      if (!known && best.legibility < SURELY_UPRIGHT) {
-        const other = await readRegion(reversed(best.region));
-        const worth = ({ text, legibility }: ReadRegion): number => text.length * (legibility - 0.5);
-        if (worth(other) > 1.1 * worth(best)) best = other;
-      }
-      if (subject === 'label' && isCramped(best)) best = await readRegion(best.region, MORE_ROOM);
-      const {
-        text,
-        slots,
-        legibility,
-        region: { centre, direction },
-      } = best;
-      if (legibility < LEGIBLE) continue;
-      if (!known && text.length >= 5 && legibility > 0.8) settled.push(direction);
-      boxes.push({
-        text,
-        slots,
-        quad: mapQuad(quadAround(centre, direction, region), (point) => pictureToView(point, view)),
-      });
+    for (const line of lines) {
+      const { text, slots, region } =
+        subject === 'label' && isCramped(line) ? await readRegion(line.region, MORE_ROOM) : line;
+      const quad = quadAround(region.centre, region.direction, region);
+      boxes.push({ text, slots, quad: mapQuad(quad, (point) => pictureToView(point, view)) });
     }
     return boxes;
   }

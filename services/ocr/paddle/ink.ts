@@ -45,7 +45,8 @@ function follow(ink: Plane, glyphs: Rect[], edge: number, way: 1 | -1, size: num
     let paper = 0;
     for (let x = edge; (near - x) * way > 0; x += way)
       if (ink.data[Math.round(CELLS - size / 3) * ink.width + x]! < 0) paper++;
-    if (paper > 1.4 * size || (near - edge) * way > 2.5 * size) break;
+    const gap = (near - edge) * way;
+    if (paper > (paper < gap - 2 ? 2 : 1.4) * size || gap > 3 * size) break;
     edge = far;
   }
   return edge;
@@ -77,7 +78,7 @@ function fitOne(picture: Pyramid, region: Region, area: Rect): Region {
   );
   const size = bottom - top;
   const glyphs = marks.filter(
-    ({ y, height }) => y > top - 0.45 * size && y + height < bottom + 0.4 * size && height > 0.55 * size,
+    ({ y, height }) => y > top - 0.45 * size && y + height < bottom + 0.4 * size && height > 0.5 * size,
   );
   const start = Math.min(from, follow(ink, glyphs, from + CELLS / 2, -1, size) - END_ROOM * size);
   const end = Math.max(to, follow(ink, glyphs, to - CELLS / 2, 1, size) + END_ROOM * size);
@@ -97,7 +98,7 @@ function fitOne(picture: Pyramid, region: Region, area: Rect): Region {
   };
 }
 
-function covers(line: Region, other: Region): boolean {
+export function covers(line: Region, other: Region): boolean {
   const offset = minus(other.centre, line.centre);
   return (
     Math.abs(dot(offset, line.direction)) + other.width / 2 < line.width / 2 + line.height &&

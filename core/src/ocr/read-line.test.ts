@@ -1,0 +1,174 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { frameToCrop } from './frame';
+import { readLine } from './read-line';
+import { box, pictureOf, turned } from './test/pictures';
+
+const read = (texts, field, context = {}) => readLine(pictureOf(...[texts].flat()), { field, ...context });
+const UPS = '1Z999AA10123456784';
+
+describe('captions', () => {
+  test.each([
+    ['S/N: KX7742H93', 'serial', 'KX7742H93'],
+    ['S/NKX7742H93', 'serial', 'KX7742H93'],
+    ['(S) Serial No. KX7742H93', 'serial', 'KX7742H93'],
+    ['SER1AL # KX7742H93', 'serial', 'KX7742H93'],
+    ['S/N NO7742H93', 'serial', 'NO7742H93'],
+    ['S/N: REV7742', 'serial', 'REV7742'],
+    ['PN 731 550 262 NL', 'tracking', 'PN731550262NL'],
+    ['P/N: RT-4471 S/N: KX7742H93', 'serial', 'KX7742H93'],
+    ['Batch 2647A Made in Spain', 'lot', '2647A'],
+    ['(01)04006381333931(10)L7(21)KX77', 'lot', 'L7'],
+    ['TRACKING #: 1Z 999 AA1 01 2345 6784', 'tracking', UPS],
+    ['SN4471', 'serial', 'SN4471'],
+    ['SKU-1', 'sku', 'SKU-1'],
+
+    ['ab12ef', 'serial', 'ab12ef'],
+    ['Kx7742H93', 'serial', 'KX7742H93'],
+  ])('%s as %s is %s', async (text, field, value) => {
+    expect((await read(text, field)).text).toBe(value);
+  });
+
+  test('a known code keeps a start that looks like a caption, and its own spelling', async () => {
+    expect(await read('BIN 12', 'location', { catalogue: ['Bin 12'] })).toMatchObject({
+      text: 'Bin 12',
+      vouchedBy: 'Known location',
+    });
+  });
+
+  test('a stray space does not cut a code short', async () => {
+    expect((await read('2B4T-V8 M6XR86', 'serial')).text).toBe('2B4T-V8M6XR86');
+  });
+});
+
+describe('check digits', () => {
+  test.each([
+    ['IZ999AA1O123456784', 'tracking', UPS, 'UPS'],
+    ['1Z999AA101234S67B4', 'tracking', UPS, 'UPS'],
+    ['4OO638I33393I', 'sku', '4006381333931', 'GTIN'],
+    ['4 |006381|333931>', 'sku', '4006381333931', 'GTIN'],
+    ['49O154203237518', 'serial', '490154203237518', 'IMEI'],
+  ])('%s is repaired', async (seen, field, text, format) => {
+    expect(await read(seen, field)).toMatchObject({ text, vouchedBy: `${format} check digit` });
+  });
+
+  test('a number that fails its check is never confident', async () => {
+    expect(await read('1Z999AA10123456783', 'tracking')).toMatchObject({ confident: false });
+  });
+
+  test('a number that only has the length of an IMEI is left as it is', async () => {
+    expect(await read('490154283237518', 'serial')).toMatchObject({
+      text: '490154283237518',
+      confident: false,
+    });
+  });
+});
+
+describe('confidence', () => {
+  test('two looks that agree are confident, and differ in their views', async () => {
+    const picture = pictureOf('KX7742H93');
+    expect(await readLine(picture, { field: 'serial' })).toMatchObject({
+      confident: true,
+      doubtful: [],
+      alternatives: [],
+    });
+    expect(picture.views.map(({ size }) => size.width)).toEqual([1000, 1300]);
+  });
+
+  test('an outvoted read is marked and offered', async () => {
+    expect(await read(['KX7742N93', 'KX7742H93'], 'serial')).toMatchObject({
+      text: 'KX7742H93',
+      confident: false,
+      doubtful: [6],
+      alternatives: expect.arrayContaining(['KX7742N93']),
+    });
+  });
+
+  test('agreement does not settle O and 0, but the other serials do', async () => {
+    expect(await read('KX77O2H93', 'serial')).toMatchObject({
+      text: 'KX77O2H93',
+      confident: false,
+      doubtful: [4],
+    });
+    const otherSerials = ['KX7741H93', 'KX7742H17', 'KX7739H44'];
+    expect((await read('KX77O2H93', 'serial', { otherSerials })).text).toBe('KX7702H93');
+    expect((await read('KX77422H93', 'serial', { otherSerials })).text).toBe('KX77422H93');
+  });
+
+  test('an engine with probabilities needs one look when it is sure', async () => {
+    const picture = pictureOf([
+      box(
+        'K0742',
+        400,
+        500,
+        [...'K0742'].map((character) => ({ [character]: 1 })),
+      ),
+    ]);
+    expect(await readLine(picture, { field: 'serial' })).toMatchObject({ text: 'K0742', confident: true });
+    expect(picture.views).toHaveLength(1);
+  });
+});
+
+describe('known codes', () => {
+  test('a near match is a suggestion that shows the difference', async () => {
+    expect(await read('RT-4O71', 'sku', { expected: ['RT-4071'] })).toMatchObject({
+      text: 'RT-4O71',
+      confident: false,
+      nearMatch: { text: 'RT-4071', differing: [4] },
+    });
+  });
+
+  test('two known codes that look alike make either one doubtful', async () => {
+    const context = { expected: ['RT-40'], catalogue: ['RT-40', 'RT-4O'] };
+    expect(await read('RT-40', 'sku', context)).toMatchObject({
+      text: 'RT-40',
+      confident: false,
+      doubtful: [4],
+    });
+  });
+
+  test('a neighbouring SKU is never turned into the expected one', async () => {
+    const character = fc.constantFrom(...'0O1I5S8B2Z6G47');
+    const code = fc.oneof(
+      fc.string({ unit: character, minLength: 4, maxLength: 9 }),
+      fc.constantFrom('96385074', 'RT-4071'),
+    );
+    const property = fc.asyncProperty(
+      code,
+      fc.nat(),
+      character,
+      fc.boolean(),
+      async (expected, place, other, listed) => {
+        const at = place % expected.length;
+        const neighbour = expected.slice(0, at) + other + expected.slice(at + 1);
+        fc.pre(neighbour !== expected);
+        const catalogue = listed ? [expected, neighbour] : [expected];
+        expect((await read(neighbour, 'sku', { expected: [expected], catalogue }))?.text).not.toBe(expected);
+      },
+    );
+    await fc.assert(property, { seed: 3, numRuns: 200 });
+  });
+
+  test('the code in the middle is read, though the expected one shows at the edge', async () => {
+    const picture = pictureOf([box('A1-B2', 470, 500), box('A1-B1', 470, 100)]);
+    expect((await readLine(picture, { field: 'location', expected: ['A1-B1'] })).text).toBe('A1-B2');
+  });
+});
+
+test('a line that is upside down is turned', async () => {
+  const picture = pictureOf(({ turn }) =>
+    turn === 180 ? turned([box('KX7742H93')], 180) : [box('ebHzvLLXy')],
+  );
+  expect(await readLine(picture, { field: 'serial' })).toMatchObject({ text: 'KX7742H93', confident: true });
+});
+
+test.each([[[[]]], [['|| Il|I l']], [['- .']], [['x7', []]]])('%j is nothing readable', async (looks) => {
+  expect(await readLine(pictureOf(...looks), { field: 'serial' })).toBeNull();
+});
+
+test('only the part that showed in the frame is read', async () => {
+  const picture = pictureOf('KX7742H93');
+  const crop = frameToCrop({ x: 25, y: 225, width: 200, height: 50 }, { width: 250, height: 500 }, picture);
+  await readLine(picture, { field: 'serial', crop });
+  expect(picture.views[0].crop).toEqual({ x: 300, y: 450, width: 400, height: 100 });
+});
