@@ -86,13 +86,11 @@ function gs1Captions(text: string): Caption[] {
 
 /** The captions in a line of text, from left to right. */
 export function findCaptions(text: string): Caption[] {
-  const worded = PATTERNS.flatMap(({ topic, pattern }) =>
-    [...text.matchAll(pattern)].map(({ 0: whole, 1: lead = '', index }) => ({
-      topic,
-      start: index + lead.length,
-      end: index + whole.length,
-    })),
-  );
+  const worded: Caption[] = [];
+  // Unlike `matchAll`, `exec` does not compile these long patterns anew.
+  for (const { topic, pattern } of PATTERNS)
+    for (let match = pattern.exec(text); match; match = pattern.exec(text))
+      worded.push({ topic, start: match.index + match[1]!.length, end: pattern.lastIndex });
   const captions: Caption[] = [];
   for (const caption of [...gs1Captions(text), ...worded].sort((a, b) => a.start - b.start || b.end - a.end))
     if (caption.start >= (captions.at(-1)?.end ?? 0)) captions.push(caption);

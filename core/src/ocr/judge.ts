@@ -25,6 +25,14 @@ function candidatesOf(reads: readonly Evidence[], field: Field): Candidate[] {
   return ranked([...texts, ...texts.slice(0, 4).flatMap((text) => repairsOf(text, field))]);
 }
 
+/** A code of letters and digits, with one O or 0 at a time swapped for the other. */
+function zeroTwins(text: string): string[] {
+  if (!/\d/.test(text) || !/[A-Z]/i.test(text)) return [];
+  return [...text.matchAll(/[0O]/g)].map(
+    ({ 0: found, index }) => text.slice(0, index) + (found === '0' ? 'O' : '0') + text.slice(index + 1),
+  );
+}
+
 function doubtfulPlaces(text: string, rivals: readonly string[]): number[] {
   const places = new Set<number>();
   for (const rival of rivals) {
@@ -76,20 +84,26 @@ export function judge(reads: readonly Evidence[], field: Field, context: ReadCon
   const filtered = chosen.vouchedBy || chosen.listed ? 0.1 : 1;
   const unknown = unforeseen(reads, asRead.seen) * asRead.seen * (chosen.weight / chosen.seen) * filtered;
   const total = options.reduce((sum, { weight }) => sum + weight, unknown);
-  const confident = (!chosen.broken || !!chosen.listed) && chosen.weight >= CONFIDENT * total;
+  // One typeface's O is another's 0, so among letters and digits the picture alone never settles them.
+  const twins =
+    chosen.vouchedBy || chosen.listed
+      ? []
+      : zeroTwins(chosen.text).filter((twin) => likeness(keyOf(twin)) >= likeness(chosen.key));
+  const confident =
+    twins.length === 0 && (!chosen.broken || !!chosen.listed) && chosen.weight >= CONFIDENT * total;
 
   const rivals = options.filter((option) => option !== chosen && option.key);
   const above = (share: number): string[] =>
     rivals.filter(({ weight }) => weight > share * total).map(({ text }) => text);
   const neighbours = isListable(field) && !chosen.listed ? neighboursOf(chosen.key, context) : [];
   const others = [
-    ...new Set([...above(DOUBT), ...(neighbours.length <= 2 ? neighbours : []), ...above(1e-4)]),
+    ...new Set([...above(DOUBT), ...(neighbours.length <= 2 ? neighbours : []), ...above(1e-4), ...twins]),
   ];
   const known = field === 'sku' ? 'Known item' : 'Known location';
   return {
     text: chosen.text,
     confident,
-    doubtful: confident ? [] : doubtfulPlaces(chosen.text, above(DOUBT)),
+    doubtful: confident ? [] : doubtfulPlaces(chosen.text, [...above(DOUBT), ...twins]),
     alternatives: (confident ? above(DOUBT) : others).slice(0, 3),
     vouchedBy: chosen.vouchedBy ?? (chosen.listed ? known : null),
     nearMatch: isListable(field) ? nearMatchOf(chosen.key, [...others, ...neighbours], context) : null,

@@ -95,17 +95,31 @@ describe('confidence', () => {
     expect((await read('KX77422H93', 'serial', { otherSerials })).text).toBe('KX77422H93');
   });
 
-  test('an engine with probabilities needs one look when it is sure', async () => {
-    const picture = pictureOf([
+  const surely = (text) =>
+    pictureOf([
       box(
-        'K0742',
+        text,
         400,
         500,
-        [...'K0742'].map((character) => ({ [character]: 1 })),
+        [...text].map((character) => ({ [character]: 1 })),
       ),
     ]);
-    expect(await readLine(picture, { field: 'serial' })).toMatchObject({ text: 'K0742', confident: true });
+
+  test('an engine with probabilities needs one look when it is sure', async () => {
+    const picture = surely('K1742');
+    expect(await readLine(picture, { field: 'serial' })).toMatchObject({ text: 'K1742', confident: true });
     expect(picture.views).toHaveLength(1);
+  });
+
+  test('its word is not enough for a 0 among letters', async () => {
+    expect(await readLine(surely('K7042'), { field: 'serial' })).toMatchObject({
+      confident: false,
+      doubtful: [2],
+      alternatives: expect.arrayContaining(['K7O42']),
+    });
+    expect((await readLine(surely('K7042'), { field: 'serial', otherSerials: ['K7139'] })).confident).toBe(
+      true,
+    );
   });
 });
 

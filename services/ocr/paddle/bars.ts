@@ -1,4 +1,4 @@
-import { drawPlane, patchesOf, type Plane } from './plane';
+import { drawPlane, emptyPlane, patchesOf, type Plane } from './plane';
 
 const BLOCK = 6;
 /** How nearly all the edges of a block must run one way. */
@@ -48,19 +48,20 @@ export function wipeBars(plane: Plane): void {
   for (const patch of patchesOf(neighbours, 3)) {
     if (patch.filter(({ x, y }) => neighbours.data[y * columns + x] === 8).length < MIN_INNER_BLOCKS)
       continue;
-    const rowsAt = (x: number, y: number): Float32Array[] =>
-      Array.from({ length: BLOCK }, (_, row) => {
-        const start = (y * BLOCK + row) * plane.width + x * BLOCK;
-        return plane.data.subarray(start, start + BLOCK);
-      });
-    const brightest = drawPlane(columns, rows, () => 0);
-    for (const { x, y } of patch)
-      brightest.data[y * columns + x] = Math.max(...rowsAt(x, y).map((row) => Math.max(...row)));
+    const corner = (x: number, y: number): number => (y * plane.width + x) * BLOCK;
+    const brightest = emptyPlane(columns, rows);
+    for (const { x, y } of patch) {
+      let most = 0;
+      for (let row = 0, start = corner(x, y); row < BLOCK; row++, start += plane.width)
+        for (let i = start; i < start + BLOCK; i++) most = Math.max(most, plane.data[i]!);
+      brightest.data[y * columns + x] = most;
+    }
     for (const { x, y } of patch) {
       let paper = 0;
       for (let j = y - 2; j <= y + 2; j++)
         for (let i = x - 2; i <= x + 2; i++) paper = Math.max(paper, brightest.data[j * columns + i] ?? 0);
-      for (const row of rowsAt(x, y)) row.fill(paper);
+      for (let row = 0, start = corner(x, y); row < BLOCK; row++, start += plane.width)
+        plane.data.fill(paper, start, start + BLOCK);
     }
   }
 }

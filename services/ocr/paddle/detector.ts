@@ -2,7 +2,8 @@ import type { Point, Rect } from '@warehouse/core/ocr/types';
 import { wipeBars } from './bars';
 import { fitToInk } from './ink';
 import type { Ort } from './model-files';
-import { drawPlane, halve, quantiles, toTensor, type Pyramid } from './plane';
+import { drawPlane, halve, quantiles, toTensor } from './plane';
+import type { Pyramid } from './pyramid';
 import { findRegions, type Region } from './regions';
 
 /** Finds the lines in `area`, looking at it through about `pixels` pixels, or more if its text is small. */
@@ -14,6 +15,8 @@ const STRIDE = 32;
 const SMALL_TEXT = 11;
 const MAX_PIXELS = 400_000;
 
+export const isSideways = ({ x, y }: Point): boolean => Math.abs(y) > Math.abs(x);
+
 // The `paddleocr` library's detector is not used. It fits boxes to whole cells and drops those under four
 // cells high, so it needs the picture at full size, where detection alone takes most of our time budget.
 export async function createDetector(ort: Ort, model: Uint8Array): Promise<Detector> {
@@ -21,25 +24,30 @@ export async function createDetector(ort: Ort, model: Uint8Array): Promise<Detec
   const detect: Detector = async (picture, area, pixels, upright) => {
     const scale = Math.sqrt(pixels / (area.width * area.height));
     const side = (length: number): number => STRIDE * Math.max(1, Math.round((length * scale) / STRIDE));
-    const width = side(area.width);
-    const height = side(area.height);
-    const sample = picture(0.5 / scale);
-    const fine = drawPlane(2 * width, 2 * height, (x, y) =>
-      sample(
-        area.x + ((x + 0.5) * area.width) / (2 * width),
-        area.y + ((y + 0.5) * area.height) / (2 * height),
-      ),
-    );
+    const sideways = isSideways(upright);
+    const [along, across] = sideways ? [area.height, area.width] : [area.width, area.height];
+    const width = side(along);
+    const height = side(across);
+    const fine = picture({
+      width: 2 * width,
+      height: 2 * height,
+      centre: { x: area.x + area.width / 2, y: area.y + area.height / 2 },
+      direction: sideways ? { x: 0, y: 1 } : { x: 1, y: 0 },
+      step: { x: along / (2 * width), y: across / (2 * height) },
+    });
     wipeBars(fine);
     const input = halve(fine);
 
     const [dark, light] = quantiles(input.data, 0.01, 0.99);
     const gain = 4 / Math.max(light - dark, 60);
-    input.data = input.data.map((value) => (value - (dark + light) / 2) * gain);
+    for (let i = 0; i < input.data.length; i++) input.data[i] = (input.data[i]! - (dark + light) / 2) * gain;
 
     const outputs = await session.run({ x: toTensor(ort, input) });
     const data = outputs[session.outputNames[0]!]!.data as Float32Array;
-    return fitToInk(picture, findRegions({ width, height, data }, area, upright), area);
+    const map = sideways
+      ? drawPlane(height, width, (x, y) => data[(height - 1 - x) * width + y]!)
+      : { width, height, data };
+    return fitToInk(picture, findRegions(map, area, upright), area);
   };
   return async (picture, area, pixels, upright) => {
     const regions = await detect(picture, area, pixels, upright);

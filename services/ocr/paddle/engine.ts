@@ -1,10 +1,11 @@
 import { countOf } from '@warehouse/core/ocr/characters';
 import { dot, mapQuad, pictureToView, quadAround } from '@warehouse/core/ocr/geometry';
 import type { OcrPicture, Point, Slot, TextBox, View } from '@warehouse/core/ocr/types';
-import { createDetector } from './detector';
+import { createDetector, isSideways } from './detector';
 import { covers } from './ink';
 import type { ModelBytes, Ort } from './model-files';
-import { createPyramid, type Pyramid, type RgbaPixels } from './plane';
+import type { RgbaPixels } from './plane';
+import { createPyramid, type Pyramid } from './pyramid';
 import { createRegionReader, type ReadRegion } from './region-reader';
 import type { Region } from './regions';
 
@@ -28,6 +29,11 @@ const worth = ({ text, legibility }: ReadRegion): number => text.length * (legib
 function isCramped({ text, slots }: ReadRegion): boolean {
   const isOpen = (slot: Slot): boolean => Math.abs((slot[''] ?? 0) + (slot[' '] ?? 0) - 0.5) < 0.4;
   return (text.length < 10 || /\d\S*\d/.test(text)) && slots.some(isOpen);
+}
+
+function holdsCode(lines: ReadRegion[]): boolean {
+  const text = lines.map((line) => line.text).join('\n');
+  return /(\d ?){12}/.test(text) || (lines.length > 3 && countOf(text, /\d/g) >= 6);
 }
 
 function reversed(region: Region): Region {
@@ -77,19 +83,20 @@ export async function createPaddleEngine(ort: Ort, models: ModelBytes): Promise<
     const pixels = Math.min(2 * least, Math.max(least, (crop.width * crop.height) / 8));
 
     let lines: ReadRegion[] = [];
-    for (const zoom of ZOOMS) {
-      const regions = await detect(picture, crop, zoom * pixels, upright);
+    async function addLines(zoom: number, up: Point): Promise<void> {
+      const regions = await detect(picture, crop, zoom * pixels, up);
       const unread = regions.filter((region) => !lines.some((line) => covers(line.region, region)));
-      const found = await readUpright(unread.slice(0, MAX_REGIONS[subject]), upright, lines, readRegion);
+      const found = await readUpright(unread.slice(0, MAX_REGIONS[subject]), up, lines, readRegion);
       lines = [...lines.filter((line) => !found.some(({ region }) => covers(region, line.region))), ...found];
-      const text = lines.map((line) => line.text).join('\n');
-      if (
-        subject === 'line'
-          ? lines.length > 0
-          : /(\d ?){12}/.test(text) || (lines.length > 3 && countOf(text, /\d/g) >= 6)
-      )
-        break;
     }
+    for (const zoom of ZOOMS) {
+      await addLines(zoom, upright);
+      if (subject === 'line' ? lines.length > 0 : holdsCode(lines)) break;
+    }
+    // The detector overlooks lines that run down its input.
+    const across = lines.filter(({ region }) => isSideways(region.direction) !== isSideways(upright));
+    if (subject === 'label' && 2 * across.length > lines.length)
+      await addLines(1, across[0]!.region.direction);
 
     const boxes: TextBox[] = [];
     for (const line of lines) {

@@ -1,6 +1,7 @@
 import { boundsOf, dot, downFrom, minus } from '@warehouse/core/ocr/geometry';
 import type { Rect } from '@warehouse/core/ocr/types';
-import { drawPlane, isLightOnDark, patchesOf, quantiles, type Plane, type Pyramid } from './plane';
+import { drawPlane, isLightOnDark, patchesOf, quantiles, type Plane } from './plane';
+import type { Pyramid } from './pyramid';
 import type { Region } from './regions';
 
 /** The surroundings of a region are studied at this many cells to its height, and twice as high. */
@@ -16,25 +17,20 @@ function inkAround(picture: Pyramid, { centre, direction, width, height }: Regio
   const step = height / CELLS;
   const inner = Math.ceil(width / step);
   const columns = inner + 2 * REACH * CELLS;
-  const sample = picture(step);
-  const grey = drawPlane(columns, 2 * CELLS, (column, row) => {
-    const along = (column + 0.5 - columns / 2) * step;
-    const across = (row + 0.5 - CELLS) * step;
-    const x = centre.x + direction.x * along - direction.y * across;
-    const y = centre.y + direction.y * along + direction.x * across;
-    return sample(
-      Math.min(area.x + area.width, Math.max(area.x, x)),
-      Math.min(area.y + area.height, Math.max(area.y, y)),
-    );
+  const ink = picture({
+    width: columns,
+    height: 2 * CELLS,
+    centre,
+    direction,
+    step: { x: step, y: step },
+    within: area,
   });
-  const own = drawPlane(inner, CELLS, (x, y) => grey.data[(y + CELLS / 2) * columns + x + REACH * CELLS]!);
+  const own = drawPlane(inner, CELLS, (x, y) => ink.data[(y + CELLS / 2) * columns + x + REACH * CELLS]!);
   const [dark, light] = quantiles(own.data, 0.04, 0.96);
   const sign = isLightOnDark(own) ? -1 : 1;
-  return drawPlane(
-    columns,
-    2 * CELLS,
-    (x, y) => sign * ((dark + light) / 2 - grey.data[y * columns + x]!) + 0.05 * (light - dark),
-  );
+  for (let i = 0; i < ink.data.length; i++)
+    ink.data[i] = sign * ((dark + light) / 2 - ink.data[i]!) + 0.05 * (light - dark);
+  return ink;
 }
 
 /** Follows characters outward from column `edge`, across spaces and a barcode's guard bars, to the last one. */

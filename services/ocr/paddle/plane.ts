@@ -11,31 +11,25 @@ export interface Plane extends Size {
   data: Float32Array;
 }
 
-/** Brightness at a point of the picture. Points outside it take the nearest edge. */
-export type Sampler = (x: number, y: number) => number;
+export const emptyPlane = (width: number, height: number): Plane => ({
+  width,
+  height,
+  data: new Float32Array(width * height),
+});
 
-/** Gives a sampler that is smooth enough for samples `step` pixels apart. */
-export type Pyramid = (step: number) => Sampler;
-
+/** A call for each pixel is slow, so the largest planes are filled by loops of their own. */
 export function drawPlane(width: number, height: number, valueAt: (x: number, y: number) => number): Plane {
-  const data = new Float32Array(width * height);
+  const { data } = emptyPlane(width, height);
   for (let y = 0, i = 0; y < height; y++) for (let x = 0; x < width; x++) data[i++] = valueAt(x, y);
   return { width, height, data };
 }
 
-function toGrey({ width, height, data: rgba }: RgbaPixels): Plane {
-  const data = new Float32Array(width * height);
-  for (let i = 0; i < data.length; i++) {
-    data[i] = 0.3 * rgba[4 * i]! + 0.59 * rgba[4 * i + 1]! + 0.11 * rgba[4 * i + 2]!;
-  }
-  return { width, height, data };
-}
-
 export function halve({ width, height, data }: Plane): Plane {
-  return drawPlane(width >> 1, height >> 1, (x, y) => {
-    const i = 2 * (y * width + x);
-    return (data[i]! + data[i + 1]! + data[i + width]! + data[i + width + 1]!) / 4;
-  });
+  const half = emptyPlane(width >> 1, height >> 1);
+  for (let y = 0, at = 0; y < half.height; y++)
+    for (let x = 0, i = 2 * y * width; x < half.width; x++, i += 2)
+      half.data[at++] = (data[i]! + data[i + 1]! + data[i + width]! + data[i + width + 1]!) / 4;
+  return half;
 }
 
 export function interpolate({ width, height, data }: Plane, atX: number, atY: number): number {
@@ -51,27 +45,15 @@ export function interpolate({ width, height, data }: Plane, atX: number, atY: nu
   return upper + (lower - upper) * (y - top);
 }
 
-export function createPyramid(pixels: RgbaPixels): Pyramid {
-  const levels = [toGrey(pixels)];
-  const shortSide = Math.min(pixels.width, pixels.height);
-  return (step) => {
-    const level = Math.max(0, Math.floor(Math.log2(Math.min(step * 1.15, shortSide))));
-    while (levels.length <= level) levels.push(halve(levels[levels.length - 1]!));
-    const plane = levels[level]!;
-    const scale = 2 ** -level;
-    return (x, y) => interpolate(plane, x * scale, y * scale);
-  };
-}
-
 /** The values below which the given shares of `values` lie, from a sample of them. */
 export function quantiles<Shares extends number[]>(
   values: Float32Array,
   ...shares: Shares
 ): { [K in keyof Shares]: number } {
   const count = Math.min(values.length, 997);
-  const sample = new Float32Array(count)
-    .map((_, i) => values[Math.floor((i * values.length) / count)]!)
-    .sort();
+  const sample = new Float32Array(count);
+  for (let i = 0; i < count; i++) sample[i] = values[Math.floor((i * values.length) / count)]!;
+  sample.sort();
   return shares.map((share) => sample[Math.round(share * (count - 1))]!) as { [K in keyof Shares]: number };
 }
 

@@ -1,4 +1,5 @@
-import { drawPlane, isLightOnDark, quantiles, type Plane, type Pyramid } from './plane';
+import { drawPlane, emptyPlane, isLightOnDark, quantiles, type Plane } from './plane';
+import type { Pyramid } from './pyramid';
 import type { Region } from './regions';
 
 const STRIP_HEIGHT = 48;
@@ -16,29 +17,29 @@ function straighten(picture: Pyramid, { centre, direction, width, height, sag }:
   const step = height / STRIP_HEIGHT;
   const columns = Math.min(MAX_WIDTH, Math.round((width + 2 * MARGIN * height) / step));
   const columnStep = (width + 2 * MARGIN * height) / columns;
-  const sample = picture(step);
-  return drawPlane(columns, STRIP_HEIGHT, (x, y) => {
-    const along = (x + 0.5 - columns / 2) * columnStep;
-    const share = (2 * along) / width;
-    const across = (y + 0.5 - STRIP_HEIGHT / 2) * step + sag * (share * share - 1 / 3);
-    return sample(
-      centre.x + direction.x * along - direction.y * across,
-      centre.y + direction.y * along + direction.x * across,
-    );
+  return picture({
+    width: columns,
+    height: STRIP_HEIGHT,
+    centre,
+    direction,
+    step: { x: columnStep, y: step },
+    sag,
   });
 }
 
 /** Each new column is the mean of those that it covers. */
 function resizeAcross({ width, height, data }: Plane, columns: number): Plane {
   const span = width / columns;
-  return drawPlane(columns, height, (x, y) => {
+  const resized = emptyPlane(columns, height);
+  for (let x = 0; x < columns; x++) {
     const from = x * span;
     const to = Math.min(width, from + span);
-    let sum = 0;
-    for (let i = from | 0; i < to; i++)
-      sum += data[y * width + i]! * (Math.min(to, i + 1) - Math.max(from, i));
-    return sum / span;
-  });
+    for (let i = from | 0; i < to; i++) {
+      const share = (Math.min(to, i + 1) - Math.max(from, i)) / span;
+      for (let y = 0; y < height; y++) resized.data[y * columns + x]! += share * data[y * width + i]!;
+    }
+  }
+  return resized;
 }
 
 /** Stretches contrast by each column's surroundings, so that text under glare comes out like the rest. */
@@ -52,7 +53,8 @@ function evenOut({ width, height, data }: Plane): Plane {
   });
   const least = Math.max(16, 0.3 * Math.max(...ranges.map(([dark, light]) => light - dark)));
   const lightOnDark = isLightOnDark({ width, height, data });
-  return drawPlane(width, height, (x, y) => {
+  const even = emptyPlane(width, height);
+  for (let x = 0; x < width; x++) {
     const at = (x * blocks) / width;
     const left = ranges[at | 0]!;
     const right = ranges[(at | 0) + 1]!;
@@ -60,12 +62,11 @@ function evenOut({ width, height, data }: Plane): Plane {
     const low = left[0] + (right[0] - left[0]) * share;
     const high = left[1] + (right[1] - left[1]) * share;
     const gain = 1.7 / Math.max(least, high - low);
-    const value = data[y * width + x]!;
-    return Math.max(
-      -1,
-      Math.min(1, lightOnDark ? (value - low) * gain - 0.85 : 0.85 - (high - value) * gain),
-    );
-  });
+    const shift = lightOnDark ? -low * gain - 0.85 : 0.85 - high * gain;
+    for (let i = x; i < data.length; i += width)
+      even.data[i] = Math.max(-1, Math.min(1, data[i]! * gain + shift));
+  }
+  return even;
 }
 
 /** How many strokes a line through the text crosses. It tells narrow type from wide before anything is read. */
