@@ -39,8 +39,10 @@ export function likenessTo(others: readonly string[], read: string): (key: strin
       return kind === 'A' && constant[at] && text[at] !== peers[0]![at] ? sum + 0.5 : sum;
     }, 0);
   const asRead = strays(read);
+  const isKin = (peer: string): boolean =>
+    3 * [...read].filter((character, at) => character === peer[at]).length >= read.length;
   // Serials that mix letters and digits at random have no shape to go by.
-  const isSeries = peers.length > 0 && shapes.length <= Math.ceil(peers.length / 2) && asRead <= MAX_STRAYS;
+  const isSeries = peers.some(isKin) && shapes.length <= Math.ceil(peers.length / 2) && asRead <= MAX_STRAYS;
   return (key) => {
     if (key.length !== read.length)
       return Math.min(5, 1 + peersOf(key).length) / Math.min(5, 1 + peers.length);

@@ -111,6 +111,11 @@ describe('confidence', () => {
     expect(picture.views).toHaveLength(1);
   });
 
+  test('a serial of another series settles nothing', async () => {
+    const request = { field: 'serial', otherSerials: ['Z77-12', 'QQ9933411'] };
+    expect(await readLine(surely('KX7042H93'), request)).toMatchObject({ confident: false, doubtful: [3] });
+  });
+
   test('its word is not enough for a 0 among letters', async () => {
     expect(await readLine(surely('K7042'), { field: 'serial' })).toMatchObject({
       confident: false,
