@@ -1,6 +1,6 @@
 import type { Feedback } from '@warehouse/core/loop/outcome';
 import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { playSound } from './sound';
+import { loadSound } from './sound';
 
 const right = {
   sound: require('@/assets/sounds/right.wav'),
@@ -20,8 +20,22 @@ const SIGNALS: Record<Feedback['kind'], { sound: number; haptic(): Promise<void>
   },
 };
 
+const players = new Map<number, ReturnType<typeof loadSound>>();
+
+function playerOf(sound: number): ReturnType<typeof loadSound> {
+  const player = players.get(sound) ?? loadSound(sound);
+  players.set(sound, player);
+  player.catch(() => players.delete(sound));
+  return player;
+}
+
+/** Loads the sounds, so that the first scan does not wait for them. */
+export function prepareSounds(): void {
+  for (const { sound } of Object.values(SIGNALS)) void playerOf(sound);
+}
+
 /** Answers a scan with a haptic and a sound. Work goes on where a device can give neither. */
 export function signal(kind: Feedback['kind'], withSound: boolean): void {
   const { sound, haptic } = SIGNALS[kind];
-  void Promise.allSettled([haptic(), withSound && playSound(sound)]);
+  void Promise.allSettled([haptic(), withSound && playerOf(sound).then((play) => play())]);
 }

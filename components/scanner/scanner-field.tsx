@@ -5,6 +5,7 @@ import { Platform, StyleSheet, View, type TextInput } from 'react-native';
 import type { Settings } from '@/services/settings';
 import { IconButton } from '../ui/button';
 import { Input } from '../ui/text-field';
+import { useHeldKeys } from './use-held-keys';
 import { useKeyCapture } from './use-key-capture';
 import { useSuffix } from './use-suffix';
 
@@ -54,6 +55,7 @@ export function ScannerField({
   const suffixProps = useSuffix(field, wedge, listening, end);
 
   const shown = typing || leftOver;
+  useHeldKeys(field, listening && !shown, change);
   return (
     <View style={styles.row}>
       {!shown && <View style={styles.fill}>{children}</View>}

@@ -9,7 +9,15 @@ import type { TextInput } from 'react-native';
  */
 export function useKeyCapture(field: RefObject<TextInput | null>, active: boolean, typing: boolean): void {
   useEffect(() => {
-    if (active) field.current?.focus();
+    if (!active) return;
+    field.current?.focus();
+    if (typing) return;
+    // A tap on a button leaves focus where the next scan needs it.
+    const keepFocus = (event: MouseEvent): void => {
+      if (!(event.target instanceof HTMLInputElement)) event.preventDefault();
+    };
+    window.addEventListener('mousedown', keepFocus);
+    return () => window.removeEventListener('mousedown', keepFocus);
   }, [field, active, typing]);
 
   useLayoutEffect(() => {
@@ -32,7 +40,7 @@ export function useKeyCapture(field: RefObject<TextInput | null>, active: boolea
         event.stopPropagation();
       }
     };
-    window.addEventListener('keydown', onKeyDown, true);
-    return () => window.removeEventListener('keydown', onKeyDown, true);
+    document.addEventListener('keydown', onKeyDown, true);
+    return () => document.removeEventListener('keydown', onKeyDown, true);
   }, [field, active]);
 }

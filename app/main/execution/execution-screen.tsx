@@ -1,4 +1,4 @@
-import { resumeLoop, type LoopState } from '@warehouse/core/loop/loop-state';
+import { resumeLoop } from '@warehouse/core/loop/loop-state';
 import type { TaskDetail } from '@warehouse/core/model/task';
 import { workRefusal } from '@warehouse/core/task/task-state';
 import { useKeepAwake } from 'expo-keep-awake';
@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import type { ScreenProps } from '@/constants/routes';
 import { useSignedIn } from '@/context/session-context';
+import type { Standing } from './use-loop';
 import { Workbench } from './workbench';
 
 type Props = ScreenProps<'Execution'>;
@@ -17,11 +18,13 @@ type Props = ScreenProps<'Execution'>;
 function Resumed({ task, route, navigation }: Props & { task: TaskDetail }): ReactNode {
   const { taskId, lineId } = route.params;
   const { work } = useSignedIn();
-  const [initial, setInitial] = useState<LoopState | null>(null);
-  const resume = useEffectEvent((stored: unknown) => setInitial(resumeLoop(task, stored, lineId)));
+  const [initial, setInitial] = useState<Standing | null>(null);
+  const resume = useEffectEvent((stored: unknown) =>
+    setInitial({ task, state: resumeLoop(task, stored, lineId) }),
+  );
   useEffect(() => void work.loadDraft(taskId).then((stored) => resume(stored)), [work, taskId]);
   const openSummary = (): void => navigation.replace('Summary', { taskId });
-  return initial && <Workbench task={task} initial={initial} onSummary={openSummary} />;
+  return initial && <Workbench initial={initial} onSummary={openSummary} />;
 }
 
 export function ExecutionScreen(props: Props): ReactNode {

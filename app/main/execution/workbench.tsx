@@ -1,6 +1,4 @@
-import type { LoopState } from '@warehouse/core/loop/loop-state';
 import type { ScanMode } from '@warehouse/core/model/line';
-import type { TaskDetail } from '@warehouse/core/model/task';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CameraBlocked } from '@/components/camera/camera-blocked';
@@ -18,17 +16,17 @@ import { ModeSwitch, usesCamera } from './mode-switch';
 import { Overlay, type OverlayName } from './overlay';
 import { promptFor } from './prompt';
 import { StatusStrip } from './status-strip';
-import { useLoop, type Send } from './use-loop';
+import { useLoop, type Send, type Standing } from './use-loop';
 
 interface Props {
-  task: TaskDetail;
-  initial: LoopState;
+  initial: Standing;
   onSummary(): void;
 }
 
 /** Line Execution's layout: the card, the dock, what to do next, and the input modes. */
-export function Workbench({ task, initial, onSummary }: Props): ReactNode {
-  const { view, feedback, send: advance } = useLoop(task, initial);
+export function Workbench({ initial, onSummary }: Props): ReactNode {
+  const { view, feedback, send: advance } = useLoop(initial);
+  const { task } = view;
   const { scanMode } = useSettings().settings;
   const [chosenMode, setMode] = useState(scanMode);
   const [overlay, setOverlay] = useState<OverlayName | null>(null);

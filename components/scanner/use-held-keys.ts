@@ -1,0 +1,9 @@
+import type { RefObject } from 'react';
+import type { TextInput } from 'react-native';
+
+/** A phone edits its field off the JavaScript thread, so no key needs to be held back. */
+export function useHeldKeys(
+  _field: RefObject<TextInput | null>,
+  _active: boolean,
+  _onText: (text: string, at: number) => void,
+): void {}
