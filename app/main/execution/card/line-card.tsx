@@ -1,5 +1,5 @@
 import type { LineView } from '@warehouse/core/loop/line-view';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { ProgressBar } from '@/components/ui/progress-bar';
@@ -17,9 +17,27 @@ interface Props {
   onOpen(sheet: 'keypad' | 'captured'): void;
 }
 
+function Face({ view, send, onOpen }: Props): ReactNode {
+  return (
+    <>
+      <Place view={view} />
+      <View style={styles.body}>
+        <Goods view={view} onCaptured={() => onOpen('captured')} />
+        <Counter
+          view={view}
+          send={send}
+          onNumber={() => onOpen(view.serialTracked ? 'captured' : 'keypad')}
+        />
+      </View>
+    </>
+  );
+}
+
 export function LineCard({ view, send, onOpen }: Props): ReactNode {
   const { line, draft, step } = view;
   const locked = step === 'location';
+  // What lies under the lock can follow a frame later.
+  const settled = useDeferredValue(view);
   return (
     <Card testID="line-card" style={styles.card}>
       <ScrollView
@@ -32,15 +50,7 @@ export function LineCard({ view, send, onOpen }: Props): ReactNode {
           <FinishedCover view={view} onEdit={() => void send({ type: 'edit' })} />
         ) : (
           <View aria-hidden={locked} {...{ inert: locked }} style={styles.grow}>
-            <Place view={view} />
-            <View style={styles.body}>
-              <Goods view={view} onCaptured={() => onOpen('captured')} />
-              <Counter
-                view={view}
-                send={send}
-                onNumber={() => onOpen(view.serialTracked ? 'captured' : 'keypad')}
-              />
-            </View>
+            <Face view={locked ? settled : view} send={send} onOpen={onOpen} />
           </View>
         )}
       </ScrollView>
