@@ -25,11 +25,13 @@ function candidatesOf(reads: readonly Evidence[], field: Field): Candidate[] {
   return ranked([...texts, ...texts.slice(0, 4).flatMap((text) => repairsOf(text, field))]);
 }
 
-/** A code of letters and digits, with one O or 0 at a time swapped for the other. */
-function zeroTwins(text: string): string[] {
+const TWINS: Record<string, string> = { '0': 'O', O: '0', I: '1' };
+
+/** A code of letters and digits, with one O, 0 or I beside a digit at a time swapped for its twin. */
+function twinsOf(text: string): string[] {
   if (!/\d/.test(text) || !/[A-Z]/i.test(text)) return [];
-  return [...text.matchAll(/[0O]/g)].map(
-    ({ 0: found, index }) => text.slice(0, index) + (found === '0' ? 'O' : '0') + text.slice(index + 1),
+  return [...text.matchAll(/[0O]|(?<=\d)I|I(?=\d)/g)].map(
+    ({ 0: found, index }) => text.slice(0, index) + TWINS[found] + text.slice(index + 1),
   );
 }
 
@@ -84,11 +86,11 @@ export function judge(reads: readonly Evidence[], field: Field, context: ReadCon
   const filtered = chosen.vouchedBy || chosen.listed ? 0.1 : 1;
   const unknown = unforeseen(reads, asRead.seen) * asRead.seen * (chosen.weight / chosen.seen) * filtered;
   const total = options.reduce((sum, { weight }) => sum + weight, unknown);
-  // One typeface's O is another's 0, so among letters and digits the picture alone never settles them.
+  // One typeface's O or I is another's 0 or 1, so the picture alone never settles them.
   const twins =
     chosen.vouchedBy || chosen.listed
       ? []
-      : zeroTwins(chosen.text).filter((twin) => likeness(keyOf(twin)) >= likeness(chosen.key));
+      : twinsOf(chosen.text).filter((twin) => likeness(keyOf(twin)) >= likeness(chosen.key));
   const confident =
     twins.length === 0 && (!chosen.broken || !!chosen.listed) && chosen.weight >= CONFIDENT * total;
 

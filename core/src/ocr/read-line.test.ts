@@ -105,6 +105,14 @@ describe('confidence', () => {
       ),
     ]);
 
+  test('an I beside a digit is marked, however sure the engine is', async () => {
+    expect(await readLine(surely('MS84I6363'), { field: 'serial' })).toMatchObject({
+      confident: false,
+      doubtful: [4],
+      alternatives: expect.arrayContaining(['MS8416363']),
+    });
+  });
+
   test('an engine with probabilities needs one look when it is sure', async () => {
     const picture = surely('K1742');
     expect(await readLine(picture, { field: 'serial' })).toMatchObject({ text: 'K1742', confident: true });
