@@ -46,8 +46,11 @@ const TWINS: Record<string, string> = {
   Q: '[QO0]',
   L: '[LI1]',
 };
-const withOneSlip = (word: string): string =>
-  `(?:${[word, ...[...word.slice(1)].map((_, at) => `${word.slice(0, at + 1)}[^ ]?${word.slice(at + 2)}`)].join('|')})`;
+/** A long word with one letter wrong or lost, or with a space beside a narrow letter. */
+function withOneSlip(word: string): string {
+  const slips = [...word.slice(1)].map((_, at) => `${word.slice(0, at + 1)}[^ ]?${word.slice(at + 2)}`);
+  return `(?:${[word.replaceAll('I', ' ?I ?'), ...slips].join('|')})`;
+}
 const loosely = (pattern: string): string =>
   pattern
     .replace(/SERIAL|TRACKING|QUANTITY|NUMBER|WAYBILL/g, withOneSlip)

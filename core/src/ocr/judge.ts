@@ -1,7 +1,6 @@
 import { alignTexts } from './align';
 import { nearMatchOf, neighboursOf } from './catalogue';
 import { keyOf, shapeOf, withLikelyCase } from './characters';
-
 import { isListable, likenessTo, listedAs, plausibilityOf } from './plausibility';
 import { repairsOf } from './repairs';
 import { pool, ranked, spellings, withoutSpaces, type Candidate, type Evidence } from './slots';
@@ -27,9 +26,9 @@ function candidatesOf(reads: readonly Evidence[], field: Field): Candidate[] {
 
 const TWINS: Record<string, string> = { '0': 'O', O: '0', I: '1' };
 
-/** A code of letters and digits, with one O, 0 or I beside a digit at a time swapped for its twin. */
+/** A code that is not all digits, with one O, one 0, or one I beside a digit swapped for its twin. */
 function twinsOf(text: string): string[] {
-  if (!/\d/.test(text) || !/[A-Z]/i.test(text)) return [];
+  if (!/[A-Z]/i.test(text)) return [];
   return [...text.matchAll(/[0O]|(?<=\d)I|I(?=\d)/g)].map(
     ({ 0: found, index }) => text.slice(0, index) + TWINS[found] + text.slice(index + 1),
   );
@@ -91,13 +90,13 @@ export function judge(reads: readonly Evidence[], field: Field, context: ReadCon
     chosen.vouchedBy || chosen.listed
       ? []
       : twinsOf(chosen.text).filter((twin) => likeness(keyOf(twin)) >= likeness(chosen.key));
-  const confident =
-    twins.length === 0 && (!chosen.broken || !!chosen.listed) && chosen.weight >= CONFIDENT * total;
+  const neighbours = isListable(field) && !chosen.listed ? neighboursOf(chosen.key, context) : [];
+  const unsettled = twins.length > 0 || neighbours.length > 0 || (chosen.broken && !chosen.listed);
+  const confident = !unsettled && chosen.weight >= CONFIDENT * total;
 
   const rivals = options.filter((option) => option !== chosen && option.key);
   const above = (share: number): string[] =>
     rivals.filter(({ weight }) => weight > share * total).map(({ text }) => text);
-  const neighbours = isListable(field) && !chosen.listed ? neighboursOf(chosen.key, context) : [];
   const others = [
     ...new Set([...above(DOUBT), ...(neighbours.length <= 2 ? neighbours : []), ...above(1e-4), ...twins]),
   ];

@@ -2,7 +2,6 @@ import { parseGs1 } from '../scan/gs1';
 import { agree, isSamePlace, isSameValue } from './agreement';
 import { substanceOf } from './characters';
 import { entriesOf, type Entry } from './entries';
-
 import { judge } from './judge';
 import { inReadingOrder } from './layout';
 import { firstLook, furtherViews, look, type Cell } from './look';

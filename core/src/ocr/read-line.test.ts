@@ -12,6 +12,7 @@ describe('captions', () => {
     ['S/N: KX7742H93', 'serial', 'KX7742H93'],
     ['S/NKX7742H93', 'serial', 'KX7742H93'],
     ['(S) Serial No. KX7742H93', 'serial', 'KX7742H93'],
+    ['Ser lal Number: KX7742H93', 'serial', 'KX7742H93'],
     ['SER1AL # KX7742H93', 'serial', 'KX7742H93'],
     ['S/N NO7742H93', 'serial', 'NO7742H93'],
     ['S/N: REV7742', 'serial', 'REV7742'],
@@ -111,6 +112,23 @@ describe('confidence', () => {
       doubtful: [4],
       alternatives: expect.arrayContaining(['MS8416363']),
     });
+  });
+
+  test('an O among letters is marked, since it may be the only digit', async () => {
+    expect(await readLine(surely('FGXPKUO'), { field: 'serial' })).toMatchObject({
+      confident: false,
+      doubtful: [6],
+    });
+  });
+
+  test('a read that is one character from a known code is looked at again', async () => {
+    const picture = surely('MCK-537');
+    expect(await readLine(picture, { field: 'sku', catalogue: ['MCKK-537'] })).toMatchObject({
+      text: 'MCK-537',
+      confident: false,
+      nearMatch: { text: 'MCKK-537' },
+    });
+    expect(picture.views).toHaveLength(2);
   });
 
   test('an engine with probabilities needs one look when it is sure', async () => {
