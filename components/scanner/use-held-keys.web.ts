@@ -30,10 +30,15 @@ export function useHeldKeys(
       held += event.key;
       report(input.value + held, event.timeStamp);
     };
+    const hush = (event: KeyboardEvent): void => {
+      if (event.target === input) event.stopImmediatePropagation();
+    };
     window.addEventListener('keydown', hold, true);
+    window.addEventListener('keyup', hush, true);
     input.addEventListener('beforeinput', release);
     return () => {
       window.removeEventListener('keydown', hold, true);
+      window.removeEventListener('keyup', hush, true);
       input.removeEventListener('beforeinput', release);
       release();
     };

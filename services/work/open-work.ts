@@ -55,7 +55,7 @@ export async function openWork({ api, clockReading, ...options }: WorkOptions): 
 
   async function record(taskId: string, intent: Intent): Promise<void> {
     await recorder.record(taskId, intent);
-    if (sending.failure === null) void sending.run();
+    if (sending.failure === null) sending.runSoon();
   }
 
   function getStatus(): SyncStatus {

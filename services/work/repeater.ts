@@ -4,6 +4,8 @@ const INTERVAL_MS = 2_000;
 /** Leaving a dead spot raises no event on the device, so the longest wait stays short. */
 const RETRY_MS = [500, 1_000, 2_000];
 const LONGEST_RETRY_MS = 4_000;
+/** Long enough for a slow phone to draw the next screen first. */
+const SOON_MS = 150;
 
 /** Runs a job that uses the network, one run at a time: on request, and by the clock once started. */
 export class Repeater {
@@ -35,6 +37,12 @@ export class Repeater {
   run(): Promise<void> {
     this.wanted = true;
     return (this.running ??= this.runWhileWanted());
+  }
+
+  /** Runs once the screen has answered. With no clock started, that is at once. */
+  runSoon(): void {
+    if (this.started) setTimeout(() => void this.run(), SOON_MS);
+    else void this.run();
   }
 
   private async runWhileWanted(): Promise<void> {
