@@ -23,7 +23,7 @@ export function Goods({ view, onCaptured }: { view: LineView; onCaptured(): void
   return (
     <View style={styles.row}>
       <View style={styles.item}>
-        <Text variant="code" ink="accent" style={styles.sku}>
+        <Text variant="code" ink="accent" style={view.description ? styles.sku : styles.loneSku}>
           {view.line.sku}
         </Text>
         {view.description !== '' && (
@@ -50,6 +50,7 @@ const useStyles = themedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   item: { flex: 1, paddingLeft: 2 },
   sku: { fontSize: 18, lineHeight: 22 },
+  loneSku: { fontSize: 26, lineHeight: 32 },
   captured: {
     maxWidth: '45%',
     minHeight: TARGET.normal,
