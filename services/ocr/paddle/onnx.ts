@@ -28,6 +28,15 @@ export function withOutputs(model: Uint8Array, names: string[]): Uint8Array {
   return joined;
 }
 
+/** Changes the height that a model of colour pictures declares for its input, in place. */
+export function setInputHeight(model: Uint8Array, declared: number, height: number): void {
+  const shape = (rows: number): number[] => [3, rows].flatMap((size) => message(1, integer(1, size)));
+  const old = shape(declared);
+  const at = model.findLastIndex((_, start) => old.every((byte, i) => model[start + i] === byte));
+  if (at < 0) throw new Error(`The model has no input that is ${declared} high`);
+  model.set(shape(height), at);
+}
+
 /** The runtime's matrix product, which is some ten times as fast as a loop in JavaScript. */
 export async function createMultiply(ort: Ort, transposed?: 'A' | 'B'): Promise<Multiply> {
   const attribute = transposed

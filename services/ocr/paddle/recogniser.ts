@@ -1,7 +1,9 @@
+import type { Tensor } from 'onnxruntime-web';
 import { ALPHABET } from './ctc';
 import type { Ort } from './model-files';
-import { withOutputs } from './onnx';
-import { drawPlane, toTensor, type Plane } from './plane';
+import { setInputHeight, withOutputs } from './onnx';
+import { drawPlane, emptyPlane, toTensor, type Plane } from './plane';
+import { STRIP_HEIGHT } from './strip';
 
 /** What PP-OCR makes of a strip. Each plane has one row a frame. */
 export interface Frames {
@@ -14,12 +16,31 @@ export interface Frames {
 export type Recogniser = (strip: Plane) => Promise<Frames>;
 
 const PROBABILITIES = 'softmax_11.tmp_0';
-const SHAPES = 'p2o.AveragePool.1';
-const CONTEXT = 'swish_17.tmp_0';
+/** Inner tensors, from the strokes of a glyph to its place in the line. The early ones still tell O from 0. */
+const FEATURES = ['p2o.Add.127', 'p2o.Add.159', 'p2o.AveragePool.1', 'swish_17.tmp_0'];
+const DECLARED_HEIGHT = 48;
 
 /** The character that each of the model's outputs stands for. */
 export function classesOf(dictionary: Uint8Array): string[] {
   return ['', ...new TextDecoder().decode(dictionary).trimEnd().split(/\r?\n/), ' '];
+}
+
+/** Each channel of each tensor, summed over the cells of each frame. */
+function sumByFrame(tensors: Tensor[], frames: number): Plane {
+  const sums = emptyPlane(
+    tensors.reduce((total, { dims }) => total + dims[1]!, 0),
+    frames,
+  );
+  let feature = 0;
+  for (const tensor of tensors) {
+    const [, channels = 0, rows = 0, columns = 0] = tensor.dims;
+    const data = tensor.data as Float32Array;
+    for (let channel = 0, i = 0; channel < channels; channel++, feature++)
+      for (let row = 0; row < rows; row++)
+        for (let at = feature; at < sums.data.length; at += sums.width)
+          for (const end = i + columns / frames; i < end; i++) sums.data[at]! += data[i]!;
+  }
+  return sums;
 }
 
 // The `paddleocr` library's recogniser is not used: it gives only a mean confidence, and pads every line
@@ -29,7 +50,9 @@ export async function createRecogniser(
   model: Uint8Array,
   dictionary: Uint8Array,
 ): Promise<Recogniser> {
-  const session = await ort.InferenceSession.create(withOutputs(model, [SHAPES, CONTEXT]));
+  const adapted = withOutputs(model, FEATURES);
+  setInputHeight(adapted, DECLARED_HEIGHT, STRIP_HEIGHT);
+  const session = await ort.InferenceSession.create(adapted);
   const classes = classesOf(dictionary);
   // Full-width brackets and colons count as their ASCII twins.
   const plain = classes.map((character) => character.normalize('NFKC'));
@@ -39,19 +62,15 @@ export async function createRecogniser(
 
   return async (strip) => {
     const outputs = await session.run({ x: toTensor(ort, strip) });
-    const [all, shapes, context] = [PROBABILITIES, SHAPES, CONTEXT].map((name) => outputs[name]!.data) as [
-      Float32Array,
-      Float32Array,
-      Float32Array,
-    ];
+    const all = outputs[PROBABILITIES]!.data as Float32Array;
     const count = all.length / classes.length;
-    const shapeCount = shapes.length / count;
     return {
       probabilities: drawPlane(ALPHABET.length, count, (index, frame) =>
         sources[index]!.reduce((sum, source) => sum + all[frame * classes.length + source]!, 0),
       ),
-      features: drawPlane(shapeCount + context.length / count, count, (index, frame) =>
-        index < shapeCount ? shapes[index * count + frame]! : context[(index - shapeCount) * count + frame]!,
+      features: sumByFrame(
+        FEATURES.map((name) => outputs[name]!),
+        count,
       ),
     };
   };

@@ -2,7 +2,11 @@ import { drawPlane, emptyPlane, isLightOnDark, quantiles, type Plane } from './p
 import type { Pyramid } from './pyramid';
 import type { Region } from './regions';
 
-const STRIP_HEIGHT = 48;
+/** PP-OCR was trained on 48 rows. It reads as well from fewer, in less time, as long as there are more than 32. */
+export const STRIP_HEIGHT = 36;
+const MIDDLE = STRIP_HEIGHT / 2;
+/** A square as high as the region, in a strip's cells. The rows that do not fit are blank margin. */
+const SQUARE = { columns: 48, rows: 40 };
 /** The recogniser gives one frame for so many columns. */
 const FRAME_WIDTH = 8;
 /** Recognition time grows with width. This leaves a character the two frames that a doubled one needs. */
@@ -12,17 +16,16 @@ const MAX_SQUEEZE = 0.95;
 const MARGIN = 0.15;
 const MAX_WIDTH = 2400;
 
-/** The region laid flat at its natural proportions. */
+/** The region laid flat, at the width that PP-OCR was trained on. */
 function straighten(picture: Pyramid, { centre, direction, width, height, sag }: Region): Plane {
-  const step = height / STRIP_HEIGHT;
-  const columns = Math.min(MAX_WIDTH, Math.round((width + 2 * MARGIN * height) / step));
-  const columnStep = (width + 2 * MARGIN * height) / columns;
+  const length = width + 2 * MARGIN * height;
+  const columns = Math.min(MAX_WIDTH, Math.round((SQUARE.columns * length) / height));
   return picture({
     width: columns,
     height: STRIP_HEIGHT,
     centre,
     direction,
-    step: { x: columnStep, y: step },
+    step: { x: length / columns, y: height / SQUARE.rows },
     sag,
   });
 }
@@ -48,7 +51,7 @@ function evenOut({ width, height, data }: Plane): Plane {
   const ranges = Array.from({ length: blocks + 1 }, (_, block) => {
     const span = Math.min(width, 56);
     const from = Math.max(0, Math.min(width - span, Math.round((block * width) / blocks - span / 2)));
-    const window = drawPlane(span >> 1, 10, (x, y) => data[(10 + 3 * y) * width + from + 2 * x]!);
+    const window = drawPlane(span >> 1, 10, (x, y) => data[(MIDDLE - 14 + 3 * y) * width + from + 2 * x]!);
     return quantiles(window.data, 0.03, 0.95);
   });
   const least = Math.max(16, 0.3 * Math.max(...ranges.map(([dark, light]) => light - dark)));
@@ -71,7 +74,7 @@ function evenOut({ width, height, data }: Plane): Plane {
 
 /** How many strokes a line through the text crosses. It tells narrow type from wide before anything is read. */
 function countStrokes({ width, data }: Plane): number {
-  const rows = [16, 20, 24, 28, 32];
+  const rows = [-7, -3, 0, 3, 7].map((offset) => MIDDLE + offset);
   let turns = 0;
   for (const row of rows) {
     let extreme = 1;
