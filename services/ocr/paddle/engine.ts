@@ -2,7 +2,7 @@ import { countOf } from '@warehouse/core/ocr/characters';
 import { dot, mapQuad, pictureToView, quadAround } from '@warehouse/core/ocr/geometry';
 import type { OcrPicture, Point, Slot, TextBox, View } from '@warehouse/core/ocr/types';
 import { createDetector, isSideways } from './detector';
-import { covers } from './ink';
+import { covers, coversCrosswise } from './ink';
 import type { ModelBytes, Ort } from './model-files';
 import type { RgbaPixels } from './plane';
 import { createPyramid, type Pyramid } from './pyramid';
@@ -100,6 +100,7 @@ export async function createPaddleEngine(ort: Ort, models: ModelBytes): Promise<
 
     const boxes: TextBox[] = [];
     for (const line of lines) {
+      if (lines.some(({ region }) => coversCrosswise(region, line.region))) continue;
       const { text, slots, region } =
         subject === 'label' && isCramped(line) ? await readRegion(line.region, MORE_ROOM) : line;
       const quad = quadAround(region.centre, region.direction, region);

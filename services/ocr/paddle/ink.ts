@@ -104,6 +104,17 @@ export function covers(line: Region, other: Region): boolean {
   );
 }
 
+/** True when `other` is a piece of the line that was read crosswise, such as a colon on its side. */
+export function coversCrosswise(line: Region, other: Region): boolean {
+  const offset = minus(other.centre, line.centre);
+  return (
+    Math.abs(dot(line.direction, other.direction)) < 0.5 &&
+    other.width < Math.min(line.width, line.height) &&
+    Math.abs(dot(offset, line.direction)) < line.width / 2 &&
+    Math.abs(dot(offset, downFrom(line.direction))) < line.height / 2
+  );
+}
+
 /** Fits the detector's rough regions to the characters that are really there, so that no end of a code is cut off. */
 export function fitToInk(picture: Pyramid, regions: Region[], area: Rect): Region[] {
   const fitted = regions.map((region) => fitOne(picture, region, area)).sort((a, b) => b.width - a.width);
