@@ -1,7 +1,7 @@
 const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 
-const TESTS = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
+const TESTS = ['**/*.test.{ts,tsx}', '**/test/**', 'tools/e2e/**'];
 const SERVER = ['@warehouse/server/*', '@/server/*'];
 const REACT = ['react', 'react-native', 'react-native-*', 'expo', 'expo-*'];
 

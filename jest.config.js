@@ -3,11 +3,11 @@ module.exports = {
   resolver: 'react-native-worklets/jest/resolver.js',
   testMatch: ['**/*.test.tsx'],
   testTimeout: 60_000,
-  setupFilesAfterEnv: ['<rootDir>/test/native-setup.tsx'],
+  setupFilesAfterEnv: ['<rootDir>/tools/test/native-setup.tsx'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/dist'],
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/flash-list|@exodus|@hookform))',
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/flash-list|@exodus|p-limit|yocto-queue|react-error-boundary|@hookform))',
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],

@@ -1,8 +1,8 @@
 import { defineConfig } from '@playwright/test';
-import { chromiumPath } from './scripts/chromium';
+import { chromiumPath } from './tools/scripts/chromium';
 
 export default defineConfig({
-  testDir: 'e2e',
+  testDir: 'tools/e2e',
   fullyParallel: true,
   workers: 2,
   timeout: 120_000,

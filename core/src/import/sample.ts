@@ -1,6 +1,6 @@
 export const SAMPLE_NAME = 'sample.csv';
 
-/** After a change here, run scripts/barcode-sheet.ts. The barcodes are in the range for in-house use. */
+/** After a change here, run tools/scripts/barcode-sheet.ts. The barcodes are in the range for in-house use. */
 export const SAMPLE_CSV = `type,reference,sku,location,qty,destination,description,barcode,serial tracked
 picking,SAMPLE-PICK,TAPE-48,A2-B1,2,,Packing tape 48 mm,2001000001019,no
 picking,SAMPLE-PICK,GLOVE-L,A1-B3,2,,Work gloves size L,2001000001385,no

@@ -3,7 +3,7 @@ import { readLine } from '@warehouse/core/ocr/read-line';
 import bwipjs from 'bwip-js/node';
 import sharp from 'sharp';
 import { beforeAll, expect, test } from 'vitest';
-import { loadModels, loadPixels, ort } from '@/bench/ocr/load';
+import { loadModels, loadPixels, ort } from '@/tools/bench/ocr/load';
 import { createPaddleEngine } from './engine';
 
 const FONT = 'node_modules/@expo-google-fonts/jetbrains-mono/400Regular/JetBrainsMono_400Regular.ttf';

@@ -1,8 +1,8 @@
 import { join } from 'node:path';
 import { build } from 'esbuild';
-import { dependencies } from '../package.json';
+import { dependencies } from '@/package.json';
 
-const ROOT = join(__dirname, '..');
+const ROOT = join(__dirname, '../..');
 
 /** Bundles the server and core into one file, and gives its path. Only `dependencies` stay outside it. */
 export async function buildServer(): Promise<string> {

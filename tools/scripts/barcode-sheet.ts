@@ -1,4 +1,4 @@
-// Writes the printable sheets in docs/sample/. Run it with `npx tsx scripts/barcode-sheet.ts`.
+// Writes the printable sheets in docs/sample/. Run it with `npx tsx tools/scripts/barcode-sheet.ts`.
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { mapRows } from '@warehouse/core/import/map-rows';
 import { mappingFor } from '@warehouse/core/import/mapping';

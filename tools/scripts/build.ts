@@ -12,7 +12,7 @@ const FOLDERS = [
   'context',
   'core/src',
   'hooks',
-  'scripts',
+  'tools/scripts',
   'server/src',
   'services',
 ];

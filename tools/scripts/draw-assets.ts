@@ -1,4 +1,4 @@
-// Draws the icons and synthesises the sounds in assets/. Run with `npx tsx scripts/draw-assets.ts`.
+// Draws the icons and synthesises the sounds in assets/. Run with `npx tsx tools/scripts/draw-assets.ts`.
 import { writeFile } from 'node:fs/promises';
 import sharp, { type Sharp } from 'sharp';
 

@@ -18,7 +18,7 @@ const test = base.extend({
   ],
   server: [
     async ({ home }, provide) => {
-      const { startServer } = await import('../server/test/server-process');
+      const { startServer } = await import('../../server/test/server-process');
       const server = await startServer({ DATA_DIR: join(home, 'data'), WEB_DIR: await copyBuild(home) });
       await provide(server.origin);
       await server.stop();
