@@ -16,6 +16,7 @@ import { sendSecurityHeaders } from './http/security-headers';
 import { serveWebApp } from './http/web-app';
 import { importRoutes } from './import/routes';
 import { operationRoutes } from './operations/routes';
+import { pullRoutes } from './pull/routes';
 import { searchRoutes } from './search/routes';
 import type { Settings } from './settings';
 import { taskListRoutes } from './task-lists/routes';
@@ -28,6 +29,7 @@ const RESOURCES = [
   teamRoutes,
   taskListRoutes,
   taskRoutes,
+  pullRoutes,
   operationRoutes,
   searchRoutes,
   catalogueRoutes,

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { TaskLine } from '@warehouse/core/model/line';
 import type { TaskDetail } from '@warehouse/core/model/task';
-import type { ImportRow } from '@warehouse/core/wire/files';
+import type { ImportRow } from '@warehouse/core/wire/import';
 import type { Client } from './client';
 
 export function row(cells: ImportRow = {}): ImportRow {

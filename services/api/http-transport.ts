@@ -3,6 +3,10 @@ import type { z } from 'zod';
 import { Unreachable, type Connection } from './api-client';
 
 const TIMEOUT_MS = 10_000;
+export const FILE_TIMEOUT_MS = 120_000;
+
+/** A record's id as a part of a path. */
+export const id = encodeURIComponent;
 
 export type Answer = Pick<Response, 'ok' | 'status' | 'headers' | 'json' | 'arrayBuffer'>;
 export type Fetch = (url: string, init: RequestInit) => Promise<Answer>;

@@ -1,6 +1,7 @@
 import type { readLabel } from '@warehouse/core/ocr/read-label';
 import type { readLine } from '@warehouse/core/ocr/read-line';
-import type { LabelRequest, LineRequest, Size } from '@warehouse/core/ocr/types';
+import type { LabelRequest } from '@warehouse/core/ocr/page/types';
+import type { LineRequest, Size } from '@warehouse/core/ocr/types';
 import type { CameraView } from 'expo-camera';
 import type { ImageProps } from 'expo-image';
 

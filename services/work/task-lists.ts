@@ -1,6 +1,6 @@
 import type { Task } from '@warehouse/core/model/task';
 import { compareListed, matchesFilter, type TaskFilter } from '@warehouse/core/task/listing';
-import type { TaskPage } from '@warehouse/core/wire/tasks';
+import type { TaskPage } from '@warehouse/core/wire/task-lists';
 import { messageOf } from '@warehouse/core/text/words';
 import type { ApiClient } from '@/services/api/api-client';
 import type { Replica } from './replica';

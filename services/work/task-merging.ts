@@ -6,7 +6,7 @@ import type { Operation } from '@warehouse/core/wire/operations';
 import { Refusal } from '@warehouse/core/wire/refusal';
 import type { TaskUpdate } from './records';
 
-export function headerOf({ lines, items, locations, ...header }: TaskDetail): Task {
+export function headerOf({ lines, items, locations, links, ...header }: TaskDetail): Task {
   return header;
 }
 

@@ -27,6 +27,7 @@ function confirm(
     confirmedQty: random.below(4),
     exceptionReason: 'other: simulated',
     serials: random.chance(0.15) ? [`SN${random.below(3)}`] : [],
+    lots: [],
     capturedText: [],
     skipped: random.chance(0.1),
     scanEvents: [{ value: `${ledger.entries.length}`, mode: 'manual', result: 'match', at: task.createdAt }],

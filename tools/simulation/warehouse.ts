@@ -3,7 +3,7 @@ import type { SignedIn } from '@warehouse/core/wire/accounts';
 import { createMember, setPassword, startSession } from '@warehouse/server/accounts/queries';
 import { buildApp } from '@warehouse/server/app';
 import { openSqlite } from '@warehouse/server/database/sqlite';
-import type { OperationRow } from '@warehouse/server/database/tables';
+import type { OperationRow } from '@warehouse/server/operations/tables';
 import { readSettings } from '@warehouse/server/settings';
 import type { InjectOptions } from 'fastify';
 import { randomUUID } from 'node:crypto';

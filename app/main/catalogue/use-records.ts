@@ -7,7 +7,8 @@ import {
 } from '@tanstack/react-query';
 import type { Item, Location } from '@warehouse/core/model/catalogue';
 import { useSignedIn } from '@/context/session-context';
-import type { ApiClient, CatalogueQuery } from '@/services/api/api-client';
+import type { ApiClient } from '@/services/api/api-client';
+import type { CatalogueQuery } from '@/services/api/calls/catalogue';
 
 export type RecordKind = 'location' | 'item';
 export type CatalogueRecord = Location | Item;

@@ -1,6 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { counted } from '@warehouse/core/text/words';
-import type { ExportRequest } from '@warehouse/core/wire/files';
+import type { ExportRequest } from '@warehouse/core/wire/export';
 import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { Screen } from '@/components/screen';

@@ -1,5 +1,5 @@
 import { counted } from '@warehouse/core/text/words';
-import type { ExportTask } from '@warehouse/core/wire/files';
+import type { ExportTask } from '@warehouse/core/wire/export';
 import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

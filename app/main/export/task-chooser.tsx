@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
 import { instantsOf, type Days } from '@warehouse/core/export/period';
 import { counted } from '@warehouse/core/text/words';
-import type { ExportRequest } from '@warehouse/core/wire/files';
+import type { ExportRequest } from '@warehouse/core/wire/export';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Screen } from '@/components/screen';

@@ -1,4 +1,4 @@
-import type { ExportTask } from '@warehouse/core/wire/files';
+import type { ExportTask } from '@warehouse/core/wire/export';
 import { useState } from 'react';
 
 interface Selection {

@@ -1,7 +1,7 @@
 import { FIELD_LABELS, IMPORT_FIELDS } from '@warehouse/core/import/fields';
 import type { Mapping } from '@warehouse/core/import/mapping';
 import type { Table } from '@warehouse/core/import/read-table';
-import type { ImportField } from '@warehouse/core/wire/files';
+import type { ImportField } from '@warehouse/core/wire/import';
 import { useState, type ReactNode } from 'react';
 import { ChoiceSheet, type Choice } from '@/components/ui/choice-sheet';
 import { Icon } from '@/components/ui/icon';

@@ -1,4 +1,4 @@
-import type { ImportError } from '@warehouse/core/wire/files';
+import type { ImportError } from '@warehouse/core/wire/import';
 import type { ReactNode } from 'react';
 import { Row } from '@/components/ui/row';
 import { LongSection } from './long-section';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { counted } from '@warehouse/core/text/words';
-import type { ImportResult } from '@warehouse/core/wire/files';
+import type { ImportResult } from '@warehouse/core/wire/import';
 import type { ReactNode } from 'react';
 import { Screen } from '@/components/screen';
 import { Button } from '@/components/ui/button';

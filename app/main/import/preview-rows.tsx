@@ -1,7 +1,7 @@
 import type { Preview } from '@warehouse/core/import/preview';
 import { taskTypeOf } from '@warehouse/core/import/words';
 import { counted } from '@warehouse/core/text/words';
-import type { ImportRow } from '@warehouse/core/wire/files';
+import type { ImportRow } from '@warehouse/core/wire/import';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';

@@ -4,7 +4,7 @@ import { mappingFor, missingChoices, type Choices, type Mapping } from '@warehou
 import { previewImport, type Preview } from '@warehouse/core/import/preview';
 import { readTable, type Table } from '@warehouse/core/import/read-table';
 import type { TaskType } from '@warehouse/core/model/task';
-import type { DecimalMark, ImportField, ImportRequest } from '@warehouse/core/wire/files';
+import type { DecimalMark, ImportField, ImportRequest } from '@warehouse/core/wire/import';
 import { useMemo, useState } from 'react';
 import { useAction } from '@/hooks/use-action';
 import { useDebounced } from '@/hooks/use-debounced';

@@ -1,5 +1,6 @@
 import { heightOf } from '../ocr/geometry';
-import type { LabelLine, Point, Quad, Reading, Size } from '../ocr/types';
+import type { LabelLine } from '../ocr/page/types';
+import type { Point, Quad, Reading, Size } from '../ocr/types';
 
 /** A gap between two characters can be this wide, as a share of the text's height. */
 const GAP = 0.2;

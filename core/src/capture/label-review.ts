@@ -1,7 +1,8 @@
 import type { LineView } from '../loop/line-view';
 import type { LoopInput } from '../loop/loop';
 import { codeKey } from '../model/fields';
-import type { LabelField, LabelLine, Quad, Reading } from '../ocr/types';
+import type { LabelField, LabelLine } from '../ocr/page/types';
+import type { Quad, Reading } from '../ocr/types';
 import { matchesProduct } from '../scan/matching';
 import { serialFacts } from '../task/line-rules';
 import { objectionTo, serialsWanted } from './line-capture';

@@ -1,7 +1,8 @@
 import type { LineView } from '../loop/line-view';
 import type { Item, Location } from '../model/catalogue';
 import { codeKey } from '../model/fields';
-import type { LabelRequest, LineField, LineRequest } from '../ocr/types';
+import type { LabelRequest } from '../ocr/page/types';
+import type { LineField, LineRequest } from '../ocr/types';
 import { itemCodes, locationCodes } from '../scan/matching';
 
 /** Gives the same array for the same records, since the reader indexes each array once. */

@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import type { ExportTasksQuery } from '../wire/files';
+import type { ExportTasksQuery } from '../wire/export';
 
 /** Days on the supervisor's own calendar, as `YYYY-MM-DD`. An empty one leaves that end open. */
 export interface Days {

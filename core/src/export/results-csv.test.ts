@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { describe, expect, test } from 'vitest';
 import { makeTask } from '../../test/fixtures';
-import { exportQuerySchema } from '../wire/files';
+import { exportQuerySchema } from '../wire/export';
 import { resultsHeader, resultsRows } from './results-csv';
 
 const completedAt = '2027-01-04T09:00:00.000Z';

@@ -1,4 +1,4 @@
-import type { ImportField } from '../wire/files';
+import type { ImportField } from '../wire/import';
 
 export const FIELD_LABELS: Record<ImportField, string> = {
   type: 'Type',

@@ -1,4 +1,4 @@
-import type { ImportRow } from '../wire/files';
+import type { ImportRow } from '../wire/import';
 import type { Mapping } from './mapping';
 
 const CODE_FIELDS = ['sku', 'reference', 'location', 'destination'] as const;

@@ -1,4 +1,4 @@
-import type { ImportField } from '../wire/files';
+import type { ImportField } from '../wire/import';
 import { IMPORT_FIELDS } from './fields';
 import { wordKey, wordKeys } from './words';
 

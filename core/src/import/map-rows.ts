@@ -1,4 +1,4 @@
-import type { ImportRow } from '../wire/files';
+import type { ImportRow } from '../wire/import';
 import { IMPORT_FIELDS } from './fields';
 import { findFormattedCodes, type FormattedCode, withPlainCodes } from './formatted-codes';
 import { headerMeaning } from './headers';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { TASK_TYPES, type TaskType } from '../model/task';
-import type { ImportField } from '../wire/files';
+import type { ImportField } from '../wire/import';
 import { IMPORT_FIELDS } from './fields';
 import { headerMeaning } from './headers';
 import type { Table } from './read-table';

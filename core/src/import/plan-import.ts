@@ -2,7 +2,7 @@ import type { ItemInput, LocationInput } from '../model/catalogue';
 import { codeKey } from '../model/fields';
 import { TASK_TYPES, type TaskType } from '../model/task';
 import { hasPosition } from '../task/working-order';
-import type { DecimalMark, ImportError, ImportRow } from '../wire/files';
+import type { DecimalMark, ImportError, ImportRow } from '../wire/import';
 import type { TaskInput } from '../wire/tasks';
 import { fillItem } from './existing';
 import { IMPORT_FIELDS } from './fields';

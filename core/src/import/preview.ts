@@ -1,4 +1,4 @@
-import type { DecimalMark, ImportRow } from '../wire/files';
+import type { DecimalMark, ImportRow } from '../wire/import';
 import { IMPORT_FIELDS } from './fields';
 import { type MappedRows, mapRows } from './map-rows';
 import { type Mapping, missingChoices } from './mapping';

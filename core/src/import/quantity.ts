@@ -1,5 +1,5 @@
 import { MAX_QUANTITY } from '../model/fields';
-import type { DecimalMark } from '../wire/files';
+import type { DecimalMark } from '../wire/import';
 
 const SPELLINGS: Record<DecimalMark, RegExp> = {
   '.': /^([+-]?)(\d+|[1-9]\d{0,2}(?:[,'’\s]\d{3})+)(?:\.(\d+))?$/,

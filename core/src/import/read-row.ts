@@ -1,7 +1,7 @@
 import { type ItemInput, itemInputSchema, MAX_BARCODES } from '../model/catalogue';
 import { code, MAX_CODE_LENGTH, text } from '../model/fields';
 import type { TaskType } from '../model/task';
-import type { DecimalMark, ImportField, ImportRow } from '../wire/files';
+import type { DecimalMark, ImportField, ImportRow } from '../wire/import';
 import { type LineInput, lineInputSchema, taskInputSchema } from '../wire/tasks';
 import { FIELD_LABELS } from './fields';
 import { withoutNumberFormat } from './formatted-codes';
@@ -65,7 +65,7 @@ function readItem(row: ImportRow): ItemInput | Fault {
   const tracking = row.serialTracked ?? '';
   const serialTracked = yesOrNo(tracking);
   if (serialTracked === undefined) return fault('serialTracked', tracking, 'must be yes or no');
-  return { sku, description, barcodes, serialTracked };
+  return { sku, description, barcodes, client: '', packs: [], serialTracked };
 }
 
 /** The line and the item in a row of a task, or the first thing that is wrong with the row. */

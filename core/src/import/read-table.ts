@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { MAX_ROWS } from '../model/fields';
-import { TOO_MANY_ROWS } from '../wire/files';
+import { TOO_MANY_ROWS } from '../wire/import';
 import { invalid } from '../wire/refusal';
 import { decodeText, type Encoding } from './alphabets';
 import { namedFields } from './headers';

@@ -1,5 +1,5 @@
 import { codeKey } from '../model/fields';
-import type { ImportRow } from '../wire/files';
+import type { ImportRow } from '../wire/import';
 import { taskTypeOf } from './words';
 
 interface Movement {

@@ -40,7 +40,7 @@ export function amend(view: LineView, change: Partial<Draft>, message?: string):
 function leaveLine(view: LineView, exceptionReason: string | null, skipped: boolean): Outcome {
   const { task, state, line, draft } = view;
   const { quantity: confirmedQty, serials, capturedText, scanEvents } = draft;
-  const entry = { confirmedQty, serials, capturedText, scanEvents, exceptionReason, skipped };
+  const entry = { confirmedQty, serials, lots: [], capturedText, scanEvents, exceptionReason, skipped };
   const refusal = entryRefusal(line, entry, serialFacts(task, line));
   if (refusal) return refuse(view, refusal.message);
 

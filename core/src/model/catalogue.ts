@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { code, idSchema, MAX_CODE_LENGTH, text } from './fields';
+import { code, idSchema, MAX_CODE_LENGTH, MAX_QUANTITY, text } from './fields';
 
 export const MAX_BARCODES = 50;
 
@@ -22,13 +22,27 @@ export type Location = z.infer<typeof locationSchema>;
 /** All four are null for a location whose place in the warehouse is not known. */
 export type Position = Pick<Location, 'zoneOrder' | 'aisle' | 'bay' | 'level'>;
 
+const UNITS_RULE = 'A pack holds a whole number of units, from 1 to 99,999';
+
+/** A case or an inner: one scan of its barcode is this many units of its item. */
+export const packSchema = z.object({
+  barcode: code('Barcode'),
+  units: z.int(UNITS_RULE).min(1, UNITS_RULE).max(MAX_QUANTITY, UNITS_RULE),
+});
+export type Pack = z.infer<typeof packSchema>;
+
+/** Whose stock it is. Empty in a warehouse that has no clients. */
+export const clientSchema = text('Client', MAX_CODE_LENGTH).default('');
+
 export const itemInputSchema = z.object({
   sku: code('SKU'),
+  client: clientSchema,
   description: text('Description').default(''),
   barcodes: z
     .array(code('Barcode'))
     .max(MAX_BARCODES, `An item can have at most ${MAX_BARCODES} barcodes`)
     .default([]),
+  packs: z.array(packSchema).max(MAX_BARCODES, `An item can have at most ${MAX_BARCODES} packs`).default([]),
   serialTracked: z.boolean().default(false),
 });
 export type ItemInput = z.infer<typeof itemInputSchema>;

@@ -1,11 +1,20 @@
 import { z } from 'zod';
-import { idSchema, timestampSchema } from './fields';
+import { idSchema, MAX_CODE_LENGTH, quantitySchema, text, timestampSchema } from './fields';
+
+/** The units of a line that share a lot and an expiry. `lot` is empty where the label gives only an expiry. */
+export const lotSchema = z.object({
+  lot: text('Lot', MAX_CODE_LENGTH),
+  expiry: z.iso.date('Use a date such as 2028-03-31').nullable().default(null),
+  quantity: quantitySchema,
+});
+export type Lot = z.infer<typeof lotSchema>;
 
 /** The value that lost when two people changed a line without seeing each other's change. */
 export const conflictNoteSchema = z.object({
   confirmedQty: z.int(),
   exceptionReason: z.string().nullable(),
   serials: z.array(z.string()),
+  lots: z.array(lotSchema).default([]),
   capturedText: z.array(z.string()),
   /** The name of the member who entered it. */
   enteredBy: z.string(),
@@ -20,13 +29,23 @@ export const taskLineSchema = z.object({
   sku: z.string(),
   /** Empty when the line has no location. */
   locationCode: z.string(),
+  /** Where a put away's stock goes, or went. */
   destinationCode: z.string().nullable(),
+  /** The list's destination, when the stock went to another. */
+  plannedDestinationCode: z.string().nullable().default(null),
+  /** The lot that the list asks for. */
+  expectedLot: z.string().nullable().default(null),
+  /** An operator added the line. It was not on the list. */
+  added: z.boolean().default(false),
+  /** The put-away line whose rest this is. The two share the quantity that the list gave. */
+  splitFromId: idSchema.nullable().default(null),
   /** Null on a blind count. */
   expectedQty: z.int().nullable(),
   confirmedQty: z.int(),
   status: z.enum(['pending', 'done', 'short', 'over', 'skipped']),
   exceptionReason: z.string().nullable(),
   serials: z.array(z.string()),
+  lots: z.array(lotSchema).default([]),
   /** Entries of the form `field:value`. */
   capturedText: z.array(z.string()),
   /** The uid of the member whose confirmation stands. */
@@ -42,6 +61,10 @@ export type LineStatus = TaskLine['status'];
 
 export function isFinished({ status }: Pick<TaskLine, 'status'>): boolean {
   return status !== 'pending' && status !== 'skipped';
+}
+
+export function isException({ status }: Pick<TaskLine, 'status'>): boolean {
+  return status === 'short' || status === 'over';
 }
 
 export const SCAN_MODES = ['camera', 'bluetooth', 'ocr_single', 'ocr_multi', 'manual'] as const;

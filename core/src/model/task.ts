@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { itemSchema, locationSchema } from './catalogue';
-import { idSchema, timestampSchema } from './fields';
+import { clientSchema, itemSchema, locationSchema, packSchema } from './catalogue';
+import { code, idSchema, timestampSchema } from './fields';
 import { taskLineSchema } from './line';
 
 export const TASK_TYPES = ['receiving', 'putaway', 'count', 'picking'] as const;
@@ -33,13 +33,37 @@ export const taskSchema = z.object({
   finishedCount: z.int(),
   /** The file's rows that this task lost to import errors. */
   lostRows: z.array(z.int()),
+  client: clientSchema,
+  dueAt: timestampSchema.nullable().default(null),
+  /** When operators could first see it. Null on a draft, also after it is cancelled. */
+  publishedAt: timestampSchema.nullable().default(null),
+  /** When it was last claimed or a line was last confirmed. */
+  workedAt: timestampSchema.nullable().default(null),
+  /** The WMS has stopped the order, so it cannot be worked. */
+  onHold: z.boolean().default(false),
+  /** Operators are sent this count with no expected quantities. */
+  hidesExpected: z.boolean().default(false),
+  /** Lines that are short or over. */
+  exceptionCount: z.int().default(0),
+  /** The completed task that this one follows up or recounts. */
+  followsId: idSchema.nullable().default(null),
+  /** The barcode of the tote that a pick was gathered in. */
+  tote: z.string().nullable().default(null),
+  /** The file's other columns that the supervisor chose to show, such as the customer. */
+  details: z.array(z.object({ name: z.string(), value: z.string() })).default([]),
 });
 export type Task = z.infer<typeof taskSchema>;
+
+/** A barcode that an operator tied to an item. With more than one unit it is a pack. */
+export const linkSchema = packSchema.extend({ sku: code('SKU') });
+export type Link = z.infer<typeof linkSchema>;
 
 /** All that a device needs to work a task offline. `lines` are in working order. */
 export const taskDetailSchema = taskSchema.extend({
   lines: z.array(taskLineSchema),
   items: z.array(itemSchema),
   locations: z.array(locationSchema),
+  /** These verify on this task, whether or not a supervisor has approved them yet. */
+  links: z.array(linkSchema).default([]),
 });
 export type TaskDetail = z.infer<typeof taskDetailSchema>;

@@ -5,7 +5,7 @@ import { checkDigitOf } from './formats';
 import { judge } from './judge';
 import type { Cell } from './look';
 import { looksLikeCode } from './phrases';
-import { LABEL_FIELDS, type LabelRequest, type LabelValue } from './types';
+import { LABEL_FIELDS, type LabelRequest, type LabelValue } from './page/types';
 
 export type Mapping = Pick<LabelValue, 'field' | 'sure'>;
 

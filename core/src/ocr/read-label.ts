@@ -6,7 +6,8 @@ import { judge } from './judge';
 import { inReadingOrder } from './layout';
 import { firstLook, furtherViews, look, type Cell } from './look';
 import { mappingOf, type Mapping } from './mapping';
-import type { LabelLine, LabelRequest, OcrPicture } from './types';
+import type { LabelLine, LabelRequest } from './page/types';
+import type { OcrPicture } from './types';
 
 interface Item extends Entry, Mapping {
   reads: Cell[];

@@ -1,3 +1,5 @@
+import type { LabelField } from './page/types';
+
 export interface Point {
   x: number;
   y: number;
@@ -37,18 +39,25 @@ export interface TextBox {
   slots?: readonly Slot[];
 }
 
+/** A barcode that was decoded in a picture. */
+export interface PictureBarcode {
+  /** As a scanner would send it, with its separators. */
+  value: string;
+  /** In the pixels of the whole picture. Null from a decoder that does not say where it looked. */
+  quad: Quad | null;
+}
+
 /** All that an engine must offer. Core calls `read` one or more times for a capture, one call at a time. */
 export interface OcrPicture extends Size {
   /** True when one look finds text at any angle, so that core need not try other turns. */
   readsAnyTurn?: boolean;
   read(view: View): Promise<TextBox[]>;
+  /** The barcodes in the whole picture, where there is a decoder. */
+  readBarcodes?(): Promise<PictureBarcode[]>;
 }
 
 /** The active field of a single-line read. `sku` is the item step: a SKU or a product barcode's digits. */
 export type LineField = 'location' | 'destination' | 'sku' | 'serial' | 'lot' | 'tracking';
-
-export const LABEL_FIELDS = ['serial', 'lot', 'tracking', 'sku', 'quantity'] as const;
-export type LabelField = (typeof LABEL_FIELDS)[number];
 
 export type Field = LineField | LabelField;
 
@@ -65,12 +74,6 @@ export interface ReadContext {
 export interface LineRequest extends ReadContext {
   field: LineField;
   /** The part of the picture to read, from `frameToCrop`. The default is all of it. */
-  crop?: Rect;
-}
-
-export interface LabelRequest extends ReadContext {
-  /** Codes with no caption are then taken for serials. */
-  serialTracked?: boolean;
   crop?: Rect;
 }
 
@@ -98,20 +101,4 @@ export interface Reading {
 export interface LineReading extends Reading {
   /** Where it was read, in the pixels of the whole picture. */
   quad: Quad;
-}
-
-export interface LabelValue extends Reading {
-  /** The suggested field. */
-  field: LabelField | null;
-  /** True when the mapping is sure enough to tick. `confident` says the same of the characters. */
-  sure: boolean;
-}
-
-export interface LabelLine {
-  /** The whole line, with its caption. */
-  text: string;
-  /** In the pixels of the whole picture. */
-  quad: Quad;
-  /** Without captions. A bare caption has none, GS1 text can have several, and other text has one unmapped. */
-  values: LabelValue[];
 }

@@ -1,4 +1,4 @@
-import { isFinished, type ConflictNote, type TaskLine } from '../model/line';
+import { isException, isFinished, type ConflictNote, type TaskLine } from '../model/line';
 import type { Actor } from '../model/member';
 import type { Task } from '../model/task';
 import type { Confirmation, Confirmed } from '../wire/operations';
@@ -6,19 +6,20 @@ import { entryRefusal, varianceOf, type SerialFacts } from './line-rules';
 import { claimTask } from './task-state';
 
 function noteOf(line: TaskLine): ConflictNote {
-  const { confirmedQty, exceptionReason, serials, capturedText, updatedAt } = line;
+  const { confirmedQty, exceptionReason, serials, lots, capturedText, updatedAt } = line;
   return {
     confirmedQty,
     exceptionReason,
     serials,
+    lots,
     capturedText,
     enteredBy: line.scannedByName ?? '',
     updatedAt,
   };
 }
 
-function resultOf({ confirmedQty, status, exceptionReason, serials, capturedText }: TaskLine): string {
-  return JSON.stringify([confirmedQty, status, exceptionReason, serials, capturedText]);
+function resultOf({ confirmedQty, status, exceptionReason, serials, lots, capturedText }: TaskLine): string {
+  return JSON.stringify([confirmedQty, status, exceptionReason, serials, lots, capturedText]);
 }
 
 /** The operation's id covers a device's own earlier change, whose stamp the server may have capped. */
@@ -29,7 +30,7 @@ function sawCurrentValue(line: TaskLine, { baseUpdatedAt, baseOperationId }: Con
 
 /** A correction replaces the value that it saw. Between two that did not see each other, the later wins. */
 function merge(line: TaskLine, confirmation: Confirmation, actor: Actor, now: string): Confirmed {
-  const { confirmedQty, serials, capturedText, operationId, skipped } = confirmation;
+  const { confirmedQty, serials, lots, capturedText, operationId, skipped } = confirmation;
   const variance = skipped ? null : varianceOf(line, confirmedQty);
   const stamp = Math.min(Date.parse(confirmation.updatedAt), Date.parse(now));
   const standing = Date.parse(line.updatedAt);
@@ -37,6 +38,7 @@ function merge(line: TaskLine, confirmation: Confirmation, actor: Actor, now: st
     ...line,
     confirmedQty,
     serials,
+    lots,
     capturedText,
     operationId,
     status: skipped ? 'skipped' : (variance ?? 'done'),
@@ -74,6 +76,8 @@ export function confirmLine<T extends Task>(request: ConfirmRequest<T>): Confirm
 
   const confirmed = merge(line, confirmation, actor, now);
   task.finishedCount += Number(isFinished(confirmed.line)) - Number(isFinished(line));
+  task.exceptionCount += Number(isException(confirmed.line)) - Number(isException(line));
+  task.workedAt = now;
   if (task.status === 'open' && isFinished(confirmed.line)) {
     task.status = 'in_progress';
     task.startedAt = now;

@@ -72,5 +72,6 @@ export function moveTask<T extends Task>(task: T, to: TaskStatus, actor: Actor, 
   if (to === 'completed' && left > 0) {
     throw new Refusal(409, `${left} ${left === 1 ? 'line is' : 'lines are'} not finished`);
   }
-  return { ...task, status: to, completedAt: to === 'completed' ? now : null, exportedAt: null };
+  const publishedAt = to === 'open' ? now : task.publishedAt;
+  return { ...task, status: to, publishedAt, completedAt: to === 'completed' ? now : null, exportedAt: null };
 }

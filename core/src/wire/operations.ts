@@ -9,7 +9,7 @@ import {
   text,
   timestampSchema,
 } from '../model/fields';
-import { conflictNoteSchema, SCAN_MODES, taskLineSchema } from '../model/line';
+import { conflictNoteSchema, lotSchema, SCAN_MODES, taskLineSchema } from '../model/line';
 import { taskSchema } from '../model/task';
 
 export const MAX_SCAN_EVENTS = 500;
@@ -28,6 +28,7 @@ export const lineEntrySchema = z.object({
   confirmedQty: quantitySchema,
   exceptionReason: text('Reason').nullable().default(null),
   serials: z.array(code('Serial')).max(MAX_SERIALS, 'A line can have at most 5,000 serials').default([]),
+  lots: z.array(lotSchema).max(MAX_CAPTURED, `A line can have at most ${MAX_CAPTURED} lots`).default([]),
   capturedText: z
     .array(text('Captured text'))
     .max(MAX_CAPTURED, `A line can have at most ${MAX_CAPTURED} captured values`)

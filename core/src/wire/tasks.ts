@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { clientSchema } from '../model/catalogue';
 import {
   code,
   idSchema,
@@ -8,13 +9,14 @@ import {
   text,
   timestampSchema,
 } from '../model/fields';
-import { TASK_STATUSES, TASK_TYPES, taskSchema } from '../model/task';
+import { TASK_STATUSES, TASK_TYPES } from '../model/task';
 
 export const lineInputSchema = z.object({
   sku: code('SKU'),
   locationCode: text('Location', MAX_CODE_LENGTH).default(''),
   destinationCode: code('Destination').nullable().default(null),
   expectedQty: quantitySchema.nullable().default(null),
+  expectedLot: code('Lot').nullish(),
 });
 export type LineInput = z.infer<typeof lineInputSchema>;
 
@@ -23,6 +25,9 @@ export const taskInputSchema = z
   .object({
     type: z.enum(TASK_TYPES),
     reference: code('Reference'),
+    client: clientSchema.optional(),
+    dueAt: timestampSchema.nullish(),
+    hidesExpected: z.boolean().optional(),
     lines: z.array(lineInputSchema).max(MAX_ROWS, 'A task can have at most 5,000 lines').default([]),
   })
   .superRefine(({ type, lines }, context) => {
@@ -40,23 +45,3 @@ export const taskPatchSchema = z.object({
   assigneeUid: idSchema.nullable().optional(),
 });
 export type TaskPatch = z.infer<typeof taskPatchSchema>;
-
-/** `GET /tasks?since=`: what changed after a cursor, oldest change first. */
-export const taskChangesSchema = z.object({
-  tasks: z.array(taskSchema),
-  deletedIds: z.array(idSchema),
-  cursor: z.string(),
-  hasMore: z.boolean(),
-  serverTime: timestampSchema,
-});
-export type TaskChanges = z.infer<typeof taskChangesSchema>;
-
-/** `GET /task-list?type=&status=&mine=&after=`: one page, in the order of `compareListed`. */
-export const taskPageSchema = z.object({
-  tasks: z.array(taskSchema),
-  /** The `after` of the next page. */
-  next: z.string().nullable(),
-  /** A `since` cursor from just before the page was read, so that a device needs no history. */
-  cursor: z.string(),
-});
-export type TaskPage = z.infer<typeof taskPageSchema>;

@@ -4,7 +4,7 @@ import { TASK_STATUSES } from '@warehouse/core/model/task';
 import { itemCodes } from '@warehouse/core/scan/matching';
 import { itemPageSchema } from '@warehouse/core/wire/lookups';
 import type { Kind } from './kind';
-import type { ItemRow } from '../database/tables';
+import type { ItemRow } from './tables';
 import { searchText } from '../search/text';
 
 export const ITEMS: Kind<ItemInput> = {
@@ -16,20 +16,23 @@ export const ITEMS: Kind<ItemInput> = {
   keptBy: TASK_STATUSES.filter((status) => status !== 'cancelled'),
   schemas: { input: itemInputSchema, record: itemSchema, page: itemPageSchema },
   codeOf: ({ sku }) => sku,
-  fromCode: (sku) => ({ sku, description: '', barcodes: [], serialTracked: false }),
+  fromCode: (sku) => ({ sku, description: '', client: '', barcodes: [], packs: [], serialTracked: false }),
   toRow: (item) => ({
     key: codeKey(item.sku),
     searchText: searchText([item.description], itemCodes(item)),
     ...item,
     barcodes: JSON.stringify(item.barcodes),
+    packs: JSON.stringify(item.packs),
     serialTracked: Number(item.serialTracked),
   }),
-  fromRow: ({ id, workspaceId, sku, description, barcodes, serialTracked }: ItemRow) => ({
+  fromRow: ({ id, workspaceId, sku, client, description, barcodes, packs, serialTracked }: ItemRow) => ({
     id,
     workspaceId,
     sku,
     description,
+    client,
     barcodes: JSON.parse(barcodes),
+    packs: JSON.parse(packs),
     serialTracked: serialTracked === 1,
   }),
 };

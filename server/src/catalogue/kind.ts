@@ -1,6 +1,6 @@
 import type { TaskStatus } from '@warehouse/core/model/task';
 import type { z } from 'zod';
-import type { ItemRow, LocationRow } from '../database/tables';
+import type { ItemRow, LocationRow } from './tables';
 
 export type Stored<Input> = Input & { id: string; workspaceId: string };
 export type CatalogueRow = ItemRow | LocationRow;

@@ -4,7 +4,7 @@ import { codeKey } from '@warehouse/core/model/fields';
 import { locationCodes } from '@warehouse/core/scan/matching';
 import { locationPageSchema } from '@warehouse/core/wire/lookups';
 import type { Kind } from './kind';
-import type { LocationRow } from '../database/tables';
+import type { LocationRow } from './tables';
 import { searchText } from '../search/text';
 import { UNFINISHED } from '../tasks/store';
 

@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { resultsHeader, resultsRows, type ResultLine } from '@warehouse/core/export/results-csv';
 import { LIST_RANK } from '@warehouse/core/task/listing';
-import type { ExportRequest, ExportTask, ExportTasksQuery } from '@warehouse/core/wire/files';
+import type { ExportRequest, ExportTask, ExportTasksQuery } from '@warehouse/core/wire/export';
 import type { NotNull } from 'kysely';
 import { now } from '../clock';
 import { chunks, groupBy, selectEach } from '../database/bulk';

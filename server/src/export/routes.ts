@@ -5,7 +5,7 @@ import {
   exportTasksQuerySchema,
   exportTasksSchema,
   type ExportRequest,
-} from '@warehouse/core/wire/files';
+} from '@warehouse/core/wire/export';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import type { Engine } from '../database/engine';

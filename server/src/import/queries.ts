@@ -3,7 +3,7 @@ import { taskKey, type ImportPlan } from '@warehouse/core/import/plan-import';
 import { codeKey } from '@warehouse/core/model/fields';
 import type { Member } from '@warehouse/core/model/member';
 import { hasPosition } from '@warehouse/core/task/working-order';
-import type { ImportResult } from '@warehouse/core/wire/files';
+import type { ImportResult } from '@warehouse/core/wire/import';
 import { saveEdits } from '../catalogue/edits';
 import { ITEMS } from '../catalogue/items';
 import type { Kind, Stored } from '../catalogue/kind';

@@ -1,5 +1,5 @@
 import { planImport } from '@warehouse/core/import/plan-import';
-import { importRequestSchema, importResultSchema } from '@warehouse/core/wire/files';
+import { importRequestSchema, importResultSchema } from '@warehouse/core/wire/import';
 import type { Engine } from '../database/engine';
 import { writeWorkspace } from '../database/transactions';
 import { forSupervisors, type Api } from '../http/api';

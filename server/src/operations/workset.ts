@@ -2,7 +2,9 @@ import type { Member } from '@warehouse/core/model/member';
 import type { Task } from '@warehouse/core/model/task';
 import type { Confirmation, Operation } from '@warehouse/core/wire/operations';
 import { byId, insertRows, selectEach, upsertRows } from '../database/bulk';
-import type { Db, LineRow, OperationRow } from '../database/tables';
+import type { Db } from '../database/tables';
+import type { LineRow } from '../tasks/tables';
+import type { OperationRow } from './tables';
 import { findTasks } from '../tasks/queries';
 import { saveTasks } from '../tasks/store';
 import { findMembers } from '../team/queries';
@@ -81,6 +83,7 @@ const ENTERED: (keyof LineRow)[] = [
   'status',
   'exceptionReason',
   'serials',
+  'lots',
   'capturedText',
   'scannedBy',
   'scannedByName',

@@ -1,18 +1,11 @@
 import { TASK_STATUSES, TASK_TYPES, taskSchema } from '@warehouse/core/model/task';
-import { taskChangesSchema, taskPageSchema } from '@warehouse/core/wire/tasks';
+import { taskPageSchema } from '@warehouse/core/wire/task-lists';
 import { z } from 'zod';
 import { readRecord } from '../catalogue/queries';
 import type { Engine } from '../database/engine';
 import { forMembers, idParams, queryOf, type Api } from '../http/api';
 import { ITEMS } from '../catalogue/items';
-import { findItemTasks, readChanges, readTaskPage } from './queries';
-
-const changesQuery = z.object({
-  since: z
-    .string()
-    .regex(/^\d{1,15}$/, 'since must be the cursor of an earlier answer')
-    .default('0'),
-});
+import { findItemTasks, readTaskPage } from './queries';
 
 const pageQuery = z.object({
   type: z.enum(TASK_TYPES).optional(),
@@ -25,19 +18,6 @@ const pageQuery = z.object({
 });
 
 export function taskListRoutes(api: Api, { db }: Engine): void {
-  api.get(
-    '/tasks',
-    {
-      ...forMembers,
-      schema: {
-        summary: 'The tasks that changed after a cursor, oldest change first',
-        querystring: queryOf(changesQuery),
-        response: { 200: taskChangesSchema },
-      },
-    },
-    ({ member, query }) => readChanges(db, member, Number(query.since)),
-  );
-
   api.get(
     '/task-list',
     {

@@ -7,7 +7,8 @@ import { findOrCreate } from '../catalogue/queries';
 import { now } from '../clock';
 import { insertRows } from '../database/bulk';
 import { newId } from '../database/ids';
-import type { Db, LineRow } from '../database/tables';
+import type { Db } from '../database/tables';
+import type { LineRow } from './tables';
 import { reserve } from '../database/transactions';
 import { ITEMS } from '../catalogue/items';
 import { LOCATIONS } from '../catalogue/locations';
@@ -62,7 +63,12 @@ export async function addLines(
       destinationId: destination?.id ?? null,
       destinationCode: destination?.code ?? null,
       expectedQty: line.expectedQty,
+      plannedDestinationCode: null,
+      expectedLot: line.expectedLot ?? null,
+      added: 0,
+      splitFromId: null,
       confirmedQty: 0,
+      lots: '[]',
       status: 'pending',
       exceptionReason: null,
       serials: '[]',
@@ -95,7 +101,7 @@ export async function createTasks(
   const firstNumber = await reserve(trx, workspaceId, 'lastTaskNumber', inputs.length);
   const createdAt = now();
   const identified = inputs.map((input) => ({ id: newId(), ...input }));
-  const tasks = identified.map(({ id, type, reference, lines, lostRows = [] }, index): Task => ({
+  const tasks = identified.map(({ id, type, reference, lines, lostRows = [], ...input }, index): Task => ({
     id,
     workspaceId,
     type,
@@ -114,6 +120,16 @@ export async function createTasks(
     lineCount: lines.length,
     finishedCount: 0,
     lostRows,
+    client: input.client ?? '',
+    dueAt: input.dueAt ?? null,
+    publishedAt: source === 'import' ? createdAt : null,
+    workedAt: null,
+    onHold: false,
+    hidesExpected: input.hidesExpected ?? false,
+    exceptionCount: 0,
+    followsId: null,
+    tote: null,
+    details: [],
   }));
   await saveTasks(trx, workspaceId, tasks);
   await addLines(trx, workspaceId, identified, catalogue);

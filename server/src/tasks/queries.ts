@@ -4,7 +4,8 @@ import { workingOrder } from '@warehouse/core/task/working-order';
 import type { Selectable, SelectQueryBuilder } from 'kysely';
 import { findByIds } from '../catalogue/queries';
 import { selectEach } from '../database/bulk';
-import type { Db, LineRow, Tables } from '../database/tables';
+import type { Db, Tables } from '../database/tables';
+import type { LineRow } from './tables';
 import { missing } from '../http/errors';
 import { ITEMS } from '../catalogue/items';
 import { LOCATIONS } from '../catalogue/locations';
@@ -77,5 +78,11 @@ export async function readTaskDetail(db: Db, member: Member, id: string): Promis
     .filter((used) => used !== null);
   const items = await findByIds(db, ITEMS, task.workspaceId, itemIds);
   const locations = await findByIds(db, LOCATIONS, task.workspaceId, locationIds);
-  return { ...task, lines: workingOrder(task.type, rows.map(toLine), locations), items, locations };
+  return {
+    ...task,
+    lines: workingOrder(task.type, rows.map(toLine), locations),
+    items,
+    locations,
+    links: [],
+  };
 }

@@ -2,7 +2,7 @@ import { codeKey } from '@warehouse/core/model/fields';
 import type { TaskLine } from '@warehouse/core/model/line';
 import type { Task } from '@warehouse/core/model/task';
 import { LIST_RANK } from '@warehouse/core/task/listing';
-import type { LineRow, TaskRow } from '../database/tables';
+import type { LineRow, TaskRow } from './tables';
 import { searchText } from '../search/text';
 
 export function toTask(row: TaskRow): Task {
@@ -25,6 +25,16 @@ export function toTask(row: TaskRow): Task {
     lineCount: row.lineCount,
     finishedCount: row.finishedCount,
     lostRows: JSON.parse(row.lostRows),
+    client: row.client,
+    dueAt: row.dueAt,
+    publishedAt: row.publishedAt,
+    workedAt: row.workedAt,
+    exceptionCount: row.exceptionCount,
+    followsId: row.followsId,
+    tote: row.tote,
+    onHold: row.onHold === 1,
+    hidesExpected: row.hidesExpected === 1,
+    details: JSON.parse(row.details),
   };
 }
 
@@ -36,6 +46,9 @@ export function toTaskRow(task: Task, changeSeq: number): TaskRow {
     changeSeq,
     ...task,
     lostRows: JSON.stringify(task.lostRows),
+    details: JSON.stringify(task.details),
+    onHold: Number(task.onHold),
+    hidesExpected: Number(task.hidesExpected),
   };
 }
 
@@ -47,11 +60,16 @@ export function toLine(row: LineRow): TaskLine {
     sku: row.sku,
     locationCode: row.locationCode,
     destinationCode: row.destinationCode,
+    plannedDestinationCode: row.plannedDestinationCode,
+    expectedLot: row.expectedLot,
+    added: row.added === 1,
+    splitFromId: row.splitFromId,
     expectedQty: row.expectedQty,
     confirmedQty: row.confirmedQty,
     status: row.status,
     exceptionReason: row.exceptionReason,
     serials: JSON.parse(row.serials),
+    lots: JSON.parse(row.lots),
     capturedText: JSON.parse(row.capturedText),
     scannedBy: row.scannedBy,
     scannedByName: row.scannedByName,
@@ -67,6 +85,8 @@ export function withLine(row: LineRow, line: TaskLine): LineRow {
     ...row,
     ...line,
     serials: JSON.stringify(line.serials),
+    lots: JSON.stringify(line.lots),
+    added: Number(line.added),
     capturedText: JSON.stringify(line.capturedText),
     conflicts: JSON.stringify(line.conflicts),
   };

@@ -2,7 +2,8 @@ import type { Member } from '@warehouse/core/model/member';
 import type { Task, TaskStatus } from '@warehouse/core/model/task';
 import { sql } from 'kysely';
 import { chunks, upsertRows } from '../database/bulk';
-import type { Db, TaskRow } from '../database/tables';
+import type { Db } from '../database/tables';
+import type { TaskRow } from './tables';
 import { reserve } from '../database/transactions';
 import { toTaskRow } from './rows';
 
@@ -24,6 +25,15 @@ const CHANGING: (keyof TaskRow)[] = [
   'startedAt',
   'completedAt',
   'exportedAt',
+  'client',
+  'dueAt',
+  'publishedAt',
+  'workedAt',
+  'onHold',
+  'hidesExpected',
+  'exceptionCount',
+  'tote',
+  'details',
   'revision',
   'changeSeq',
 ];

@@ -1,4 +1,5 @@
-import type { LabelRequest, LineRequest } from '@warehouse/core/ocr/types';
+import type { LabelRequest } from '@warehouse/core/ocr/page/types';
+import type { LineRequest } from '@warehouse/core/ocr/types';
 import type { Photo } from '../ocr-engine';
 import type { RgbaPixels } from '../paddle/plane';
 

@@ -1,5 +1,5 @@
 import type { Flag, LabelRow } from '@warehouse/core/capture/label-review';
-import { LABEL_FIELDS } from '@warehouse/core/ocr/types';
+import { LABEL_FIELDS } from '@warehouse/core/ocr/page/types';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';

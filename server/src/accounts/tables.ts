@@ -1,0 +1,12 @@
+import type { Member } from '@warehouse/core/model/member';
+
+export interface MemberRow extends Omit<Member, 'active'> {
+  active: number;
+  passwordHash: string;
+  createdAt: string;
+}
+
+export interface AccountTables {
+  members: MemberRow;
+  tokens: { hash: string; uid: string; createdAt: string };
+}

@@ -1,0 +1,18 @@
+import type { Migration } from 'kysely';
+import type { EngineName } from '../../engine';
+import { upgradeAccounts } from './accounts';
+import { upgradeCatalogue } from './catalogue';
+import { upgradeImport } from './import';
+import { upgradePull } from './pull';
+import { upgradeTasks } from './tasks';
+import { upgradeOf } from './upgrade';
+
+const PARTS = [upgradeAccounts, upgradeTasks, upgradeCatalogue, upgradeImport, upgradePull];
+
+export function format2(engine: EngineName): Migration {
+  return {
+    async up(db) {
+      for (const part of PARTS) await part(upgradeOf(db, engine));
+    },
+  };
+}

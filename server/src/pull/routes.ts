@@ -1,0 +1,27 @@
+import { taskChangesSchema } from '@warehouse/core/wire/pull';
+import { z } from 'zod';
+import type { Engine } from '../database/engine';
+import { forMembers, queryOf, type Api } from '../http/api';
+import { readChanges } from './queries';
+
+const changesQuery = z.object({
+  since: z
+    .string()
+    .regex(/^\d{1,15}$/, 'since must be the cursor of an earlier answer')
+    .default('0'),
+});
+
+export function pullRoutes(api: Api, { db }: Engine): void {
+  api.get(
+    '/tasks',
+    {
+      ...forMembers,
+      schema: {
+        summary: 'The tasks that changed after a cursor, oldest change first',
+        querystring: queryOf(changesQuery),
+        response: { 200: taskChangesSchema },
+      },
+    },
+    ({ member, query }) => readChanges(db, member, Number(query.since)),
+  );
+}

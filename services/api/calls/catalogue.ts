@@ -1,0 +1,60 @@
+import {
+  itemSchema,
+  locationSchema,
+  type Item,
+  type ItemInput,
+  type Location,
+  type LocationInput,
+} from '@warehouse/core/model/catalogue';
+import type { Task } from '@warehouse/core/model/task';
+import {
+  itemPageSchema,
+  locationPageSchema,
+  searchResultsSchema,
+  type ItemPage,
+  type LocationPage,
+  type SearchResults,
+} from '@warehouse/core/wire/lookups';
+import { taskPageSchema } from '@warehouse/core/wire/task-lists';
+import { id, json, nothing, type Call } from '../http-transport';
+
+const tasks = json(taskPageSchema.pick({ tasks: true }).transform((page) => page.tasks));
+const item = json(itemSchema);
+const location = json(locationSchema);
+
+export interface CatalogueQuery {
+  q?: string;
+  after?: string | null;
+}
+
+export interface CatalogueCalls {
+  search(q: string): Promise<SearchResults>;
+
+  listItems(query: CatalogueQuery): Promise<ItemPage>;
+  listItemTasks(itemId: string): Promise<Task[]>;
+  createItem(input: ItemInput): Promise<Item>;
+  updateItem(itemId: string, input: ItemInput): Promise<Item>;
+  deleteItem(itemId: string): Promise<void>;
+
+  listLocations(query: CatalogueQuery): Promise<LocationPage>;
+  createLocation(input: LocationInput): Promise<Location>;
+  updateLocation(locationId: string, input: LocationInput): Promise<Location>;
+  deleteLocation(locationId: string): Promise<void>;
+}
+
+export function catalogueCalls(call: Call): CatalogueCalls {
+  return {
+    search: (q) => call('GET', '/search', json(searchResultsSchema), { query: { q } }),
+
+    listItems: (query) => call('GET', '/items', json(itemPageSchema), { query }),
+    listItemTasks: (itemId) => call('GET', `/items/${id(itemId)}/tasks`, tasks),
+    createItem: (body) => call('POST', '/items', item, { body }),
+    updateItem: (itemId, body) => call('PUT', `/items/${id(itemId)}`, item, { body }),
+    deleteItem: (itemId) => call('DELETE', `/items/${id(itemId)}`, nothing),
+
+    listLocations: (query) => call('GET', '/locations', json(locationPageSchema), { query }),
+    createLocation: (body) => call('POST', '/locations', location, { body }),
+    updateLocation: (locationId, body) => call('PUT', `/locations/${id(locationId)}`, location, { body }),
+    deleteLocation: (locationId) => call('DELETE', `/locations/${id(locationId)}`, nothing),
+  };
+}
