@@ -4,8 +4,8 @@ import type { Item, Location } from '@warehouse/core/model/catalogue';
 export type Routes = {
   Home: { screen: 'Tasks' | 'Search' | 'Manage' | 'Settings' } | undefined;
   TaskDetail: { taskId: string };
-  Execution: { taskId: string; lineId?: string };
-  Summary: { taskId: string };
+  Execution: { taskId: string; lineId?: string } | { walk: true };
+  Summary: { taskId: string } | { walk: true };
   Sync: undefined;
   Import: undefined;
   Export: undefined;

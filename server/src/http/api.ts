@@ -13,7 +13,7 @@ import { z } from 'zod';
 declare module 'fastify' {
   interface FastifyContextConfig {
     /** Who may call a route. One that does not say is for supervisors. */
-    access?: 'anyone' | 'member' | 'supervisor';
+    access?: 'anyone' | 'handIn' | 'member' | 'supervisor';
   }
   interface FastifyRequest {
     /** The caller, on every route that needs one. */
@@ -33,6 +33,8 @@ export type Api = FastifyInstance<
 export const MAX_BODY_BYTES = 10_000_000;
 
 export const forAnyone = { config: { access: 'anyone' }, bodyLimit: 10_000 } as const;
+/** Members, and for 7 days those who were removed, so that work which they had queued is not lost. */
+export const forHandIn = { config: { access: 'handIn' } } as const;
 export const forMembers = { config: { access: 'member' } } as const;
 export const forSupervisors = { config: { access: 'supervisor' } } as const;
 
