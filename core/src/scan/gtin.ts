@@ -1,11 +1,14 @@
-/** True when the last digit is the GS1 check digit of the others, as on a GTIN or an SSCC. */
-export function hasGs1CheckDigit(digits: string): boolean {
-  if (!/^\d{2,}$/.test(digits)) return false;
+/** The digits with GS1's check digit after them, as on a GTIN or an SSCC. */
+export function withGs1CheckDigit(digits: string): string {
   let sum = 0;
   for (let index = 0; index < digits.length; index++) {
-    sum += Number(digits[index]) * ((digits.length - index) % 2 === 0 ? 3 : 1);
+    sum += Number(digits[index]) * ((digits.length - index) % 2 === 1 ? 3 : 1);
   }
-  return sum % 10 === 0;
+  return `${digits}${(10 - (sum % 10)) % 10}`;
+}
+
+export function hasGs1CheckDigit(digits: string): boolean {
+  return /^\d{2,}$/.test(digits) && withGs1CheckDigit(digits.slice(0, -1)) === digits;
 }
 
 /** The UPC-A number that an 8-digit UPC-E abbreviates. Its seventh digit says where the zeros were. */
@@ -22,4 +25,11 @@ export function gtinForms(text: string): string[] {
   if (!/^(\d{8}|\d{12,14})$/.test(text)) return [];
   const readings = /^[01]\d{7}$/.test(text) ? [text, expandUpcE(text)] : [text];
   return readings.filter(hasGs1CheckDigit).map((digits) => digits.padStart(14, '0'));
+}
+
+/** A case's GTIN-14 is its item's number under a first digit from 1 to 9. Gives it under each other first digit. */
+export function otherPackagingLevels(code: string): string[] {
+  if (!/^[1-9]\d{13}$/.test(code) || !hasGs1CheckDigit(code)) return [];
+  const levels = Array.from({ length: 10 }, (_, level) => withGs1CheckDigit(`${level}${code.slice(1, -1)}`));
+  return levels.filter((gtin) => gtin !== code);
 }
