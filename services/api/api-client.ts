@@ -26,8 +26,11 @@ export type ApiFactory = (connection: Connection) => ApiClient;
 
 /** No usable answer came, so the server may or may not have acted on the request. */
 export class Unreachable extends Error {
-  constructor(message = 'The server cannot be reached. Check the connection and try again') {
-    super(message);
+  constructor(
+    message = 'The server cannot be reached. Check the connection and try again',
+    options?: ErrorOptions,
+  ) {
+    super(message, options);
     this.name = 'Unreachable';
   }
 }

@@ -16,6 +16,7 @@ type Reader<T> = (answer: Answer) => Promise<T>;
 
 interface CallOptions {
   query?: object;
+  /** Bytes go as they are, and anything else as JSON. */
   body?: unknown;
   timeoutMs?: number;
 }
@@ -65,15 +66,18 @@ export function createTransport({ serverUrl, token, onUnauthorized }: Connection
   return async (method, path, read, { query = {}, body, timeoutMs = TIMEOUT_MS } = {}) => {
     const timeout = new AbortController();
     const timer = setTimeout(() => timeout.abort(), timeoutMs);
+    const isFile = body instanceof Uint8Array;
     try {
       const answer = await send(`${serverUrl}${path}${queryString(query)}`, {
         method,
         signal: timeout.signal,
         headers: {
           ...(token && { authorization: `Bearer ${token}` }),
-          ...(body !== undefined && { 'content-type': 'application/json' }),
+          ...(body !== undefined && {
+            'content-type': isFile ? 'application/octet-stream' : 'application/json',
+          }),
         },
-        body: JSON.stringify(body),
+        body: isFile ? (body as Uint8Array<ArrayBuffer>) : JSON.stringify(body),
       });
       return await (answer.ok ? read(answer) : refuse(answer));
     } catch (error) {
@@ -81,6 +85,7 @@ export function createTransport({ serverUrl, token, onUnauthorized }: Connection
       if (error instanceof Refusal || error instanceof Unreachable) throw error;
       throw new Unreachable(
         timeout.signal.aborted ? 'The server took too long to answer. Try again' : undefined,
+        { cause: error },
       );
     } finally {
       clearTimeout(timer);
