@@ -42,11 +42,15 @@ export const taskLineSchema = z.object({
   /** Null on a blind count. */
   expectedQty: z.int().nullable(),
   confirmedQty: z.int(),
+  /** A pending line has a quantity when the list asked for more after it was confirmed. */
   status: z.enum(['pending', 'done', 'short', 'over', 'skipped']),
   exceptionReason: z.string().nullable(),
   serials: z.array(z.string()),
+  /** Units that carry no lot or expiry stand in none of these. */
   lots: z.array(lotSchema).default([]),
-  /** Entries of the form `field:value`. */
+  /** The pallet and carton numbers (SSCCs) that were counted on this line. */
+  containers: z.array(z.string()).default([]),
+  /** Entries of the form `field:value`, with one for each lot. */
   capturedText: z.array(z.string()),
   /** The uid of the member whose confirmation stands. */
   scannedBy: z.string().nullable(),

@@ -9,6 +9,10 @@ export type TaskType = (typeof TASK_TYPES)[number];
 export const TASK_STATUSES = ['draft', 'open', 'in_progress', 'completed', 'cancelled'] as const;
 export type TaskStatus = (typeof TASK_STATUSES)[number];
 
+/** A barcode that an operator tied to an item. With more than one unit it is a pack. */
+export const linkSchema = packSchema.extend({ sku: code('SKU') });
+export type Link = z.infer<typeof linkSchema>;
+
 export const taskSchema = z.object({
   id: idSchema,
   workspaceId: idSchema,
@@ -51,19 +55,19 @@ export const taskSchema = z.object({
   tote: z.string().nullable().default(null),
   /** The file's other columns that the supervisor chose to show, such as the customer. */
   details: z.array(z.object({ name: z.string(), value: z.string() })).default([]),
+  /** These verify on this task, whether or not a supervisor has approved them yet. */
+  links: z.array(linkSchema).default([]),
+  /** The uids of the members from whom a supervisor took the task. Only a claim gives it back to them. */
+  takenFrom: z.array(idSchema).default([]),
+  /** When an import last changed its lines. */
+  replannedAt: timestampSchema.nullable().default(null),
 });
 export type Task = z.infer<typeof taskSchema>;
-
-/** A barcode that an operator tied to an item. With more than one unit it is a pack. */
-export const linkSchema = packSchema.extend({ sku: code('SKU') });
-export type Link = z.infer<typeof linkSchema>;
 
 /** All that a device needs to work a task offline. `lines` are in working order. */
 export const taskDetailSchema = taskSchema.extend({
   lines: z.array(taskLineSchema),
   items: z.array(itemSchema),
   locations: z.array(locationSchema),
-  /** These verify on this task, whether or not a supervisor has approved them yet. */
-  links: z.array(linkSchema).default([]),
 });
 export type TaskDetail = z.infer<typeof taskDetailSchema>;

@@ -1,25 +1,22 @@
-import { isException, isFinished, type ConflictNote, type TaskLine } from '../model/line';
+import { deepEqual } from 'fast-equals';
+import { codeKey } from '../model/fields';
+import { isFinished, type ConflictNote, type TaskLine } from '../model/line';
 import type { Actor } from '../model/member';
 import type { Task } from '../model/task';
 import type { Confirmation, Confirmed } from '../wire/operations';
-import { entryRefusal, varianceOf, type SerialFacts } from './line-rules';
-import { claimTask } from './task-state';
+import { invalid } from '../wire/refusal';
+import { withExpected } from './changed-list';
+import { entryRefusal, impliedReason, varianceOf, type SerialFacts } from './line-rules';
+import { capturedWithLots, mergeLots } from './lots';
 
-function noteOf(line: TaskLine): ConflictNote {
-  const { confirmedQty, exceptionReason, serials, lots, capturedText, updatedAt } = line;
-  return {
-    confirmedQty,
-    exceptionReason,
-    serials,
-    lots,
-    capturedText,
-    enteredBy: line.scannedByName ?? '',
-    updatedAt,
-  };
+/** A device's clock may run ahead, and a stamp from the future would win every later conflict. */
+export function notAfter(stamp: string, now: string): string {
+  return new Date(Math.min(Date.parse(stamp), Date.parse(now))).toISOString();
 }
 
-function resultOf({ confirmedQty, status, exceptionReason, serials, lots, capturedText }: TaskLine): string {
-  return JSON.stringify([confirmedQty, status, exceptionReason, serials, lots, capturedText]);
+function valuesOf(line: TaskLine): Omit<ConflictNote, 'enteredBy' | 'updatedAt'> {
+  const { confirmedQty, exceptionReason, serials, lots, capturedText } = line;
+  return { confirmedQty, exceptionReason, serials, lots, capturedText };
 }
 
 /** The operation's id covers a device's own earlier change, whose stamp the server may have capped. */
@@ -28,38 +25,63 @@ function sawCurrentValue(line: TaskLine, { baseUpdatedAt, baseOperationId }: Con
   return baseUpdatedAt !== null && Date.parse(baseUpdatedAt) === Date.parse(line.updatedAt);
 }
 
-/** A correction replaces the value that it saw. Between two that did not see each other, the later wins. */
-function merge(line: TaskLine, confirmation: Confirmation, actor: Actor, now: string): Confirmed {
-  const { confirmedQty, serials, lots, capturedText, operationId, skipped } = confirmation;
-  const variance = skipped ? null : varianceOf(line, confirmedQty);
-  const stamp = Math.min(Date.parse(confirmation.updatedAt), Date.parse(now));
-  const standing = Date.parse(line.updatedAt);
-  const enteredAt = (time: number): TaskLine => ({
-    ...line,
+function isWorthNoting(winner: TaskLine, loser: TaskLine): boolean {
+  if (loser.status === 'skipped' && loser.confirmedQty === 0 && loser.capturedText.length === 0) return false;
+  // When two members enter the same quantity, the stock may have moved twice.
+  return winner.scannedBy !== loser.scannedBy || !deepEqual(valuesOf(winner), valuesOf(loser));
+}
+
+/**
+ * A correction replaces the value that it saw. Between two entries that did not see each other, a
+ * confirmed one beats a skip, and otherwise the later wins. A skip never replaces another member's finished line.
+ */
+function merge(standing: TaskLine, entered: TaskLine, isCorrection: boolean): Confirmed {
+  if (standing.operationId === null) return { line: entered, conflict: null };
+  const skips = entered.status === 'skipped';
+  const lead = Date.parse(entered.updatedAt) - Date.parse(standing.updatedAt);
+  if (isCorrection && !(skips && isFinished(standing) && standing.scannedBy !== entered.scannedBy)) {
+    const updatedAt = new Date(Date.parse(standing.updatedAt) + Math.max(lead, 1)).toISOString();
+    return { line: { ...entered, updatedAt }, conflict: null };
+  }
+
+  const wins = skips === (standing.status === 'skipped') ? lead >= 0 : !skips;
+  const [winner, loser] = wins ? [entered, standing] : [standing, entered];
+  if (!isWorthNoting(winner, loser)) return { line: winner, conflict: null };
+  const conflict = { ...valuesOf(loser), enteredBy: loser.scannedByName ?? '', updatedAt: loser.updatedAt };
+  return { line: { ...winner, conflicts: [...standing.conflicts, conflict] }, conflict };
+}
+
+function withDestination(line: TaskLine, destinationCode: string | null): TaskLine {
+  if (destinationCode === null) return line;
+  const planned = line.plannedDestinationCode ?? line.destinationCode;
+  return codeKey(destinationCode) === codeKey(planned ?? '')
+    ? { ...line, destinationCode: planned, plannedDestinationCode: null }
+    : { ...line, destinationCode, plannedDestinationCode: planned };
+}
+
+function enter(line: TaskLine, confirmation: Confirmation, actor: Actor, now: string): TaskLine {
+  const { confirmedQty, serials, containers, capturedText, operationId, skipped } = confirmation;
+  const status = skipped ? 'skipped' : (varianceOf(line, confirmedQty) ?? 'done');
+  const reason = confirmation.exceptionReason || (status === 'over' ? impliedReason(line) : null);
+  const lots = mergeLots(confirmation.lots);
+  return {
+    ...withDestination(line, confirmation.destinationCode),
     confirmedQty,
     serials,
     lots,
-    capturedText,
+    containers,
+    capturedText: capturedWithLots({ lots, capturedText }),
     operationId,
-    status: skipped ? 'skipped' : (variance ?? 'done'),
-    exceptionReason: variance ? confirmation.exceptionReason : null,
+    status,
+    exceptionReason: status === 'done' ? null : reason,
     scannedBy: actor.uid,
     scannedByName: actor.displayName,
-    updatedAt: new Date(time).toISOString(),
-  });
-
-  if (line.status === 'pending') return { line: enteredAt(stamp), conflict: null };
-  if (sawCurrentValue(line, confirmation))
-    return { line: enteredAt(Math.max(stamp, standing + 1)), conflict: null };
-
-  const [winner, loser] = stamp >= standing ? [enteredAt(stamp), line] : [line, enteredAt(stamp)];
-  if (resultOf(winner) === resultOf(loser)) return { line: winner, conflict: null };
-  const conflict = noteOf(loser);
-  return { line: { ...winner, conflicts: [...line.conflicts, conflict] }, conflict };
+    updatedAt: notAfter(confirmation.updatedAt, now),
+  };
 }
 
-export interface ConfirmRequest<T extends Task> {
-  task: T;
+export interface ConfirmRequest {
+  task: Pick<Task, 'type' | 'hidesExpected'>;
   line: TaskLine;
   confirmation: Confirmation;
   facts: SerialFacts;
@@ -67,20 +89,18 @@ export interface ConfirmRequest<T extends Task> {
   now: string;
 }
 
-/** The line and its task after a confirmation, which also takes a free task's lock. Throws a Refusal. */
-export function confirmLine<T extends Task>(request: ConfirmRequest<T>): Confirmed & { task: T } {
-  const { line, confirmation, facts, actor, now } = request;
-  const task = claimTask(request.task, actor);
-  const refusal = entryRefusal(line, confirmation, facts);
+/** The line after a confirmation. Throws a Refusal. */
+export function confirmLine({ task, line, confirmation, facts, actor, now }: ConfirmRequest): Confirmed {
+  if (confirmation.destinationCode !== null && task.type !== 'putaway') {
+    throw invalid('destinationCode', 'Only a put away has a destination');
+  }
+  // The list may have changed while the device was offline, so the entry answers to what it showed.
+  const { seen } = confirmation;
+  const shown = seen && !task.hidesExpected ? { ...line, expectedQty: seen.expectedQty } : line;
+  const checked = task.hidesExpected ? { ...line, expectedQty: null } : shown;
+  const refusal = entryRefusal(checked, confirmation, facts);
   if (refusal) throw refusal;
 
-  const confirmed = merge(line, confirmation, actor, now);
-  task.finishedCount += Number(isFinished(confirmed.line)) - Number(isFinished(line));
-  task.exceptionCount += Number(isException(confirmed.line)) - Number(isException(line));
-  task.workedAt = now;
-  if (task.status === 'open' && isFinished(confirmed.line)) {
-    task.status = 'in_progress';
-    task.startedAt = now;
-  }
-  return { ...confirmed, task };
+  const entered = withExpected(task.type, enter(shown, confirmation, actor, now), line.expectedQty);
+  return merge(line, entered, sawCurrentValue(line, confirmation));
 }

@@ -4,6 +4,7 @@ import type { TaskDetail } from '../model/task';
 import type { LineEntry } from '../wire/operations';
 import { invalid, type Refusal } from '../wire/refusal';
 import { findItem } from './lookup';
+import { unitsInLots } from './lots';
 
 export const REASONS = {
   short: ['damaged', 'not found', 'other'],
@@ -20,10 +21,51 @@ export function varianceOf(
   return quantity < expectedQty ? 'short' : 'over';
 }
 
+/** The longest note that still fits a reason, with its words and the figures of damage. */
+export const MAX_NOTE_LENGTH = 450;
+
+export interface Reason {
+  /** One of `REASONS`. */
+  words: string;
+  note?: string;
+  /** On receiving, the units that arrived damaged. They are not part of the confirmed quantity. */
+  damaged?: number;
+}
+
+/**
+ * `not found`, `other: wet carton`, or `damaged: 8 damaged, 4 missing (crushed)`.
+ * `shortBy` is the expected quantity less the confirmed one: what is not damaged of it is missing.
+ */
+export function formatReason({ words, note = '', damaged = 0 }: Reason, shortBy: number = 0): string {
+  const remark = note.trim();
+  if (damaged === 0) return remark ? `${words}: ${remark}` : words;
+  const missing = shortBy > damaged ? `, ${shortBy - damaged} missing` : '';
+  return `${words}: ${damaged} damaged${missing}${remark ? ` (${remark})` : ''}`;
+}
+
+export function parseReason(reason: string | null): Required<Reason> {
+  const [words = '', ...rest] = (reason ?? '').split(':');
+  const note = rest.join(':').trim();
+  const damage = /^(\d+) damaged(?:, \d+ missing)?(?: \((.*)\))?$/s.exec(note);
+  return {
+    words: codeKey(words),
+    note: damage ? (damage[2] ?? '') : note,
+    damaged: Number(damage?.[1] ?? 0),
+  };
+}
+
+/** The reason that needs no asking: stock on a line that the list did not have is extra stock. */
+export function impliedReason({
+  added,
+  splitFromId,
+}: Pick<TaskLine, 'added' | 'splitFromId'>): string | null {
+  return added && splitFromId === null ? 'extra stock' : null;
+}
+
 /** What the serial rules need to know beyond the line itself. */
 export interface SerialFacts {
   serialTracked: boolean;
-  /** The serials on the task's other lines. */
+  /** The serials on the task's other lines, or at least those of them that the entry repeats. */
   otherSerials: readonly string[];
 }
 
@@ -43,11 +85,18 @@ export function duplicateRefusal(serials: readonly string[], taken: readonly str
   return null;
 }
 
+type CheckedEntry = Pick<LineEntry, 'confirmedQty' | 'exceptionReason' | 'serials' | 'lots' | 'skipped'>;
+
 /** Why an entry cannot stand on a line, or null when it can. */
-export function entryRefusal(line: TaskLine, entry: LineEntry, facts: SerialFacts): Refusal | null {
+export function entryRefusal(line: TaskLine, entry: CheckedEntry, facts: SerialFacts): Refusal | null {
   const { confirmedQty, serials } = entry;
   const duplicate = duplicateRefusal(serials, facts.otherSerials);
-  if (duplicate || entry.skipped) return duplicate;
+  if (duplicate) return duplicate;
+  const inLots = unitsInLots(entry.lots);
+  if (inLots > confirmedQty) {
+    return invalid('lots', `The lots add up to ${inLots}, but the quantity is ${confirmedQty}`);
+  }
+  if (entry.skipped) return null;
   if (facts.serialTracked && serials.length !== confirmedQty) {
     return invalid(
       'serials',
@@ -55,8 +104,8 @@ export function entryRefusal(line: TaskLine, entry: LineEntry, facts: SerialFact
     );
   }
   const variance = varianceOf(line, confirmedQty);
-  const [reason = ''] = (entry.exceptionReason ?? '').split(':', 1);
-  if (variance && !REASONS[variance].some((known) => known === codeKey(reason))) {
+  const { words } = parseReason(entry.exceptionReason || impliedReason(line));
+  if (variance && !REASONS[variance].some((known) => known === words)) {
     const choices = REASONS[variance].join(', ');
     return invalid(
       'exceptionReason',

@@ -1,8 +1,7 @@
 import type { ConflictNote } from '@warehouse/core/model/line';
 import type { Member } from '@warehouse/core/model/member';
 import type { Task } from '@warehouse/core/model/task';
-import { applyTaskOperation } from '@warehouse/core/task/apply-operation';
-import { confirmLine } from '@warehouse/core/task/confirm-line';
+import { effectOf, type LineSource } from '@warehouse/core/task/apply-operation';
 import type { BatchResult } from '@warehouse/core/wire/operations';
 import { Refusal } from '@warehouse/core/wire/refusal';
 import { now } from '../clock';
@@ -55,21 +54,21 @@ function otherSerials(work: Workset, { id, taskId }: LineRow): string[] {
 /** Throws a Refusal before it changes anything. */
 function perform(work: Workset, actor: Member, step: Step, time: string): ConflictNote | null {
   const task = taskOf(work, actor, step);
-  if (step.kind !== 'confirm') {
-    if (!task) throw missing('task');
-    putTask(work, revisedIfChanged(task, applyTaskOperation(task, step.kind, actor, time)));
-    return null;
-  }
-  const row = work.lines.get(step.lineId);
-  if (!task || row?.taskId !== task.id) throw missing('line');
-  const facts = {
-    serialTracked: work.serialTrackedItems.has(row.itemId),
-    otherSerials: step.serials.length > 0 ? otherSerials(work, row) : [],
+  if (step.kind === 'addLine') throw new Refusal(422, 'This server cannot add a line');
+  const row = step.kind === 'confirm' ? work.lines.get(step.lineId) : undefined;
+  if (!task) throw missing(step.kind === 'confirm' ? 'line' : 'task');
+  const source: LineSource = {
+    find: () => (row?.taskId === task.id ? toLine(row) : undefined),
+    nextLineNo: () => task.lineCount + 1,
+    serialFacts: (_line, serials) => ({
+      serialTracked: work.serialTrackedItems.has(row!.itemId),
+      otherSerials: serials.length > 0 ? otherSerials(work, row!) : [],
+    }),
   };
-  const confirmed = confirmLine({ task, line: toLine(row), confirmation: step, facts, actor, now: time });
-  putTask(work, revised(confirmed.task));
-  putLine(work, withLine(row, confirmed.line));
-  return confirmed.conflict;
+  const effect = effectOf(task, source, { ...step, taskId: task.id }, actor, time);
+  putTask(work, row ? revised(effect.task) : revisedIfChanged(task, effect.task));
+  for (const line of effect.lines) putLine(work, withLine(row!, line));
+  return effect.conflict;
 }
 
 function attempt(work: Workset, actor: Member, step: Step, time: string): Outcome {
@@ -129,6 +128,8 @@ export function applySubmission(work: Workset, submission: Submission): Applied 
   const updates = [...before.values()].map((task) => ({
     task: work.tasks.get(task.id) ?? task,
     lines: lines.filter(({ taskId }) => taskId === task.id).map(toLine),
+    items: [],
+    locations: [],
     baseRevision: task.revision,
   }));
   return { outcomes, updates };

@@ -84,6 +84,7 @@ const ENTERED: (keyof LineRow)[] = [
   'exceptionReason',
   'serials',
   'lots',
+  'containers',
   'capturedText',
   'scannedBy',
   'scannedByName',

@@ -69,6 +69,7 @@ export async function addLines(
       splitFromId: null,
       confirmedQty: 0,
       lots: '[]',
+      containers: '[]',
       status: 'pending',
       exceptionReason: null,
       serials: '[]',
@@ -130,6 +131,9 @@ export async function createTasks(
     followsId: null,
     tote: null,
     details: [],
+    links: [],
+    takenFrom: [],
+    replannedAt: null,
   }));
   await saveTasks(trx, workspaceId, tasks);
   await addLines(trx, workspaceId, identified, catalogue);

@@ -83,6 +83,5 @@ export async function readTaskDetail(db: Db, member: Member, id: string): Promis
     lines: workingOrder(task.type, rows.map(toLine), locations),
     items,
     locations,
-    links: [],
   };
 }

@@ -35,6 +35,9 @@ export function toTask(row: TaskRow): Task {
     onHold: row.onHold === 1,
     hidesExpected: row.hidesExpected === 1,
     details: JSON.parse(row.details),
+    links: JSON.parse(row.links),
+    takenFrom: JSON.parse(row.takenFrom),
+    replannedAt: row.replannedAt,
   };
 }
 
@@ -47,6 +50,8 @@ export function toTaskRow(task: Task, changeSeq: number): TaskRow {
     ...task,
     lostRows: JSON.stringify(task.lostRows),
     details: JSON.stringify(task.details),
+    links: JSON.stringify(task.links),
+    takenFrom: JSON.stringify(task.takenFrom),
     onHold: Number(task.onHold),
     hidesExpected: Number(task.hidesExpected),
   };
@@ -70,6 +75,7 @@ export function toLine(row: LineRow): TaskLine {
     exceptionReason: row.exceptionReason,
     serials: JSON.parse(row.serials),
     lots: JSON.parse(row.lots),
+    containers: JSON.parse(row.containers),
     capturedText: JSON.parse(row.capturedText),
     scannedBy: row.scannedBy,
     scannedByName: row.scannedByName,
@@ -86,6 +92,7 @@ export function withLine(row: LineRow, line: TaskLine): LineRow {
     ...line,
     serials: JSON.stringify(line.serials),
     lots: JSON.stringify(line.lots),
+    containers: JSON.stringify(line.containers),
     added: Number(line.added),
     capturedText: JSON.stringify(line.capturedText),
     conflicts: JSON.stringify(line.conflicts),

@@ -55,5 +55,5 @@ export async function takeLock(trx: Db, member: Member, id: string): Promise<voi
   const [present] = await findMembers(trx, member.workspaceId, [member.uid]);
   if (!present) throw signedOut();
   const task = await readTask(trx, present, id);
-  await saveIfChanged(trx, task, claimTask(task, present));
+  await saveIfChanged(trx, task, claimTask(task, present, now()));
 }

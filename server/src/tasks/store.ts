@@ -1,5 +1,6 @@
 import type { Member } from '@warehouse/core/model/member';
 import type { Task, TaskStatus } from '@warehouse/core/model/task';
+import { deepEqual } from 'fast-equals';
 import { sql } from 'kysely';
 import { chunks, upsertRows } from '../database/bulk';
 import type { Db } from '../database/tables';
@@ -34,6 +35,10 @@ const CHANGING: (keyof TaskRow)[] = [
   'exceptionCount',
   'tote',
   'details',
+  'links',
+  'takenFrom',
+  'replannedAt',
+  'lostRows',
   'revision',
   'changeSeq',
 ];
@@ -44,8 +49,7 @@ export function revised(task: Task): Task {
 
 /** The task with its revision raised, or the very same task when no field differs. */
 export function revisedIfChanged(before: Task, after: Task): Task {
-  const fields = Object.keys(before) as (keyof Task)[];
-  return fields.every((field) => before[field] === after[field]) ? before : revised(after);
+  return deepEqual(before, after) ? before : revised(after);
 }
 
 /** Stores new and changed tasks as they are given. */

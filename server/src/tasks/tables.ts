@@ -2,9 +2,14 @@ import type { TaskLine } from '@warehouse/core/model/line';
 import type { Task } from '@warehouse/core/model/task';
 import type { Searchable } from '../database/tables';
 
-export interface TaskRow extends Omit<Task, 'lostRows' | 'details' | 'onHold' | 'hidesExpected'> {
+export interface TaskRow extends Omit<
+  Task,
+  'lostRows' | 'details' | 'links' | 'takenFrom' | 'onHold' | 'hidesExpected'
+> {
   lostRows: string;
   details: string;
+  links: string;
+  takenFrom: string;
   onHold: number;
   hidesExpected: number;
   referenceKey: string;
@@ -14,13 +19,17 @@ export interface TaskRow extends Omit<Task, 'lostRows' | 'details' | 'onHold' | 
 }
 
 /** A line keeps its codes as text, so that a finished task outlives a rename or a deletion. */
-export interface LineRow extends Omit<TaskLine, 'serials' | 'lots' | 'added' | 'capturedText' | 'conflicts'> {
+export interface LineRow extends Omit<
+  TaskLine,
+  'serials' | 'lots' | 'containers' | 'added' | 'capturedText' | 'conflicts'
+> {
   itemId: string;
   locationId: string | null;
   destinationId: string | null;
   added: number;
   serials: string;
   lots: string;
+  containers: string;
   capturedText: string;
   conflicts: string;
 }

@@ -13,9 +13,13 @@ export async function upgradeTasks({ run, text }: Upgrade): Promise<void> {
       `"followsId" ${text}`,
       `tote ${text}`,
       `details ${text} not null default '[]'`,
+      `links ${text} not null default '[]'`,
+      `"takenFrom" ${text} not null default '[]'`,
+      `"replannedAt" ${text}`,
     ].map((column) => `alter table tasks add column ${column}`),
     ...[
       `lots ${text} not null default '[]'`,
+      `containers ${text} not null default '[]'`,
       `"plannedDestinationCode" ${text}`,
       `"expectedLot" ${text}`,
       `added integer not null default 0`,
