@@ -1,21 +1,13 @@
 import type { Member } from '@warehouse/core/model/member';
 import type { TaskChanges } from '@warehouse/core/wire/pull';
-import { invalid } from '@warehouse/core/wire/refusal';
 import { now } from '../clock';
 import type { Db } from '../database/tables';
-import { seesDrafts, visibleTasks } from '../tasks/queries';
+import { canSee, seesDrafts } from '../tasks/queries';
 import { toTask } from '../tasks/rows';
+import { cursorAt, readCursor } from './cursors';
 
 const MAX_CHANGES = 500;
-
-async function latestChange(db: Db, workspaceId: string): Promise<number> {
-  const { changeSeq } = await db
-    .selectFrom('workspaces')
-    .select('changeSeq')
-    .where('id', '=', workspaceId)
-    .executeTakeFirstOrThrow();
-  return changeSeq;
-}
+const NO_CHANGES = { tasks: [], deletedIds: [], hasMore: false, catalogueChanged: false };
 
 async function deletedBetween(db: Db, member: Member, since: number, until: number): Promise<string[]> {
   if (!seesDrafts(member)) return [];
@@ -30,28 +22,39 @@ async function deletedBetween(db: Db, member: Member, since: number, until: numb
 }
 
 /** Reads up to the latest change only. A task that changes meanwhile moves past it, into the next answer. */
-export async function readChanges(db: Db, member: Member, since: number): Promise<TaskChanges> {
-  const latest = await latestChange(db, member.workspaceId);
-  if (since > latest)
-    throw invalid('since', 'This cursor is ahead of the server, as after a restore. Start again without it');
-  const rows = await visibleTasks(db, member)
+export async function readChanges(
+  db: Db,
+  member: Member,
+  cursor: string,
+  seen: string[],
+): Promise<TaskChanges> {
+  const { workspaceId } = member;
+  const { since, latest } = await readCursor(db, workspaceId, cursor, seen);
+  if (since === latest) return { ...NO_CHANGES, cursor, member, serverTime: now() };
+
+  const rows = await db
+    .selectFrom('tasks')
+    .selectAll()
+    .where('workspaceId', '=', workspaceId)
     .where('changeSeq', '>', since)
     .where('changeSeq', '<=', latest)
     .orderBy('changeSeq')
     .limit(MAX_CHANGES + 1)
     .execute();
   const [following] = rows.splice(MAX_CHANGES);
-  const cursor = following ? following.changeSeq - 1 : latest;
+  const until = following ? following.changeSeq - 1 : latest;
+  const tasks = rows.map(toTask);
+  // A task that was published, and is hidden now, may still be on the member's device.
+  const hidden = tasks.filter((task) => task.publishedAt !== null && !canSee(member, task));
   return {
-    tasks: rows.map(toTask),
-    deletedIds: await deletedBetween(db, member, since, cursor),
-    cursor: String(cursor),
+    tasks: tasks.filter((task) => canSee(member, task)),
+    deletedIds: [...hidden.map(({ id }) => id), ...(await deletedBetween(db, member, since, until))],
+    cursor: await cursorAt(db, workspaceId, until),
     hasMore: following !== undefined,
+    catalogueChanged: true,
+    member,
     serverTime: now(),
   };
 }
 
-/** The cursor from which a device that has read everything goes on. */
-export async function currentCursor(db: Db, workspaceId: string): Promise<string> {
-  return String(await latestChange(db, workspaceId));
-}
+export { currentCursor } from './cursors';

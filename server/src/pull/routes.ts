@@ -1,14 +1,12 @@
-import { taskChangesSchema } from '@warehouse/core/wire/pull';
+import { cursorSchema, seenSchema, taskChangesSchema } from '@warehouse/core/wire/pull';
 import { z } from 'zod';
 import type { Engine } from '../database/engine';
 import { forMembers, queryOf, type Api } from '../http/api';
 import { readChanges } from './queries';
 
 const changesQuery = z.object({
-  since: z
-    .string()
-    .regex(/^\d{1,15}$/, 'since must be the cursor of an earlier answer')
-    .default('0'),
+  since: cursorSchema.default('0'),
+  seen: z.preprocess((text) => (typeof text === 'string' ? text.split(',') : text), seenSchema).default([]),
 });
 
 export function pullRoutes(api: Api, { db }: Engine): void {
@@ -22,6 +20,6 @@ export function pullRoutes(api: Api, { db }: Engine): void {
         response: { 200: taskChangesSchema },
       },
     },
-    ({ member, query }) => readChanges(db, member, Number(query.since)),
+    ({ member, query }) => readChanges(db, member, query.since, query.seen),
   );
 }
