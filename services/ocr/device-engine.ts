@@ -1,10 +1,16 @@
 import { centredCrop } from '@warehouse/core/capture/centred-crop';
 import { readLabel } from '@warehouse/core/ocr/read-label';
 import { readLine } from '@warehouse/core/ocr/read-line';
+import { thumbnailSize, toThumbnail } from '@warehouse/core/ocr/steadiness';
 import type { Size, View } from '@warehouse/core/ocr/types';
-import { deleteStrayFiles, releasing, render } from './ml-kit/images';
+import type { CameraView } from 'expo-camera';
+import type { ImageRef } from 'expo-image-manipulator';
+import { Platform } from 'react-native';
+import { liveBarcodes, stillBarcodes } from './ml-kit/barcodes';
+import { deleteStrayFiles, pixelsOf, releasing, render } from './ml-kit/images';
 import { openPicture } from './ml-kit/picture';
-import type { Aim, OcrEngine } from './ocr-engine';
+import type { Aim, OcrEngine, Photo } from './ocr-engine';
+import { watchFrame } from './watch';
 
 const isWide = ({ width, height }: Size): boolean => width > height;
 const turned = ({ width, height }: Size): Size => ({ width: height, height: width });
@@ -18,24 +24,41 @@ function framedView({ frame, preview }: Aim, picture: Size): Omit<View, 'subject
   return { crop, size: crop, turn: sideways && crop.height > 2 * crop.width ? 90 : 0 };
 }
 
+const barcodes = Platform.OS === 'ios' ? liveBarcodes() : stillBarcodes;
+
+async function shoot(camera: CameraView, aim: Aim): Promise<Photo & { source: ImageRef }> {
+  const readBarcodes = barcodes.atShutter(aim);
+  const taken = await camera.takePictureAsync({ pictureRef: true, shutterSound: false });
+  // On iOS, a picture's size is the sensor's until it has been rendered upright.
+  const upright = await releasing(taken, () => render(taken));
+  const image = await releasing(upright, () => render(upright, framedView(aim, upright)));
+  const picture = { ...openPicture(image), readBarcodes: () => readBarcodes(image) };
+  return {
+    ...picture,
+    source: image,
+    readLine: (request) => readLine(picture, request),
+    readLabel: (request) => readLabel(picture, request),
+    release: () => image.release(),
+  };
+}
+
 /** ML Kit, on phones. */
 export const engine: OcrEngine = {
   load: async () => deleteStrayFiles(),
+  cameraProps: barcodes.cameraProps,
   // A phone takes pictures at its full resolution already.
   tuneCamera() {},
-  async shoot(camera, aim) {
-    const taken = await camera.takePictureAsync({ pictureRef: true, shutterSound: false });
-    // On iOS, a picture's size is the sensor's until it has been rendered upright.
-    const upright = await releasing(taken, () => render(taken));
-    const image = await releasing(upright, () => render(upright, framedView(aim, upright)));
-    const picture = openPicture(image);
-    return {
-      width: picture.width,
-      height: picture.height,
-      source: image,
-      readLine: (request) => readLine(picture, request),
-      readLabel: (request) => readLabel(picture, request),
-      release: () => image.release(),
-    };
-  },
+  shoot,
+  // expo-camera hands over no preview frames, so each glimpse is a silent photo.
+  watch: (camera, aim) =>
+    watchFrame(async () => {
+      const photo = await shoot(camera, aim);
+      try {
+        const thumbnail = toThumbnail(await pixelsOf(photo.source, thumbnailSize(photo)));
+        return { thumbnail, keep: async () => photo, discard: photo.release };
+      } catch (failure) {
+        photo.release();
+        throw failure;
+      }
+    }),
 };

@@ -1,9 +1,8 @@
+import type { OcrPicture, Size } from '@warehouse/core/ocr/types';
+import type { CameraView, CameraViewProps } from 'expo-camera';
+import type { ImageProps } from 'expo-image';
 import type { readLabel } from '@warehouse/core/ocr/read-label';
 import type { readLine } from '@warehouse/core/ocr/read-line';
-import type { LabelRequest } from '@warehouse/core/ocr/page/types';
-import type { LineRequest, Size } from '@warehouse/core/ocr/types';
-import type { CameraView } from 'expo-camera';
-import type { ImageProps } from 'expo-image';
 
 /** The frame lies in the middle of the preview, so it marks the same pixels in a mirrored or turned picture. */
 export interface Aim {
@@ -12,18 +11,28 @@ export interface Aim {
 }
 
 /** What was inside the frame. It is held in memory until it is released. */
-export interface Photo extends Size {
+export interface Photo extends OcrPicture {
   source: ImageProps['source'];
-  readLine(request: LineRequest): ReturnType<typeof readLine>;
-  readLabel(request: LabelRequest): ReturnType<typeof readLabel>;
+  readLine(request: Parameters<typeof readLine>[1]): ReturnType<typeof readLine>;
+  readLabel(request: Parameters<typeof readLabel>[1]): ReturnType<typeof readLabel>;
   release(): void;
+}
+
+/** Takes photos with no shutter. It uses the camera only while `next` is waiting. */
+export interface Watch {
+  /** Waits until the frame is steady and sharp, and differs from the last photo. Null once stopped. */
+  next(): Promise<Photo | null>;
+  stop(): void;
 }
 
 /** Reads text on the device, with no network. */
 export interface OcrEngine {
   /** Gets ready ahead of the first read. Progress runs from 0 to 1. After a failure, it can be called again. */
   load(onProgress: (share: number) => void): Promise<void>;
+  /** What the engine needs the camera to be given. */
+  cameraProps: CameraViewProps;
   /** Call it once the camera has started. */
   tuneCamera(): void;
   shoot(camera: CameraView, aim: Aim): Promise<Photo>;
+  watch(camera: CameraView, aim: Aim): Watch;
 }

@@ -2,7 +2,7 @@ import { build } from 'esbuild';
 import { cp, stat } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 import { MODEL_FILES } from '@/services/ocr/paddle/model-files';
-import { OCR_FOLDER, RUNTIME_FILE, WORKER_FILE } from '@/services/ocr/worker/protocol';
+import { DECODER_URL, OCR_FOLDER, RUNTIME_FILE, WORKER_FILE } from '@/services/ocr/worker/protocol';
 
 /** Puts the OCR worker, its runtime and its weights into a web build. */
 export async function buildOcr(webDir: string): Promise<void> {
@@ -12,11 +12,13 @@ export async function buildOcr(webDir: string): Promise<void> {
     require.resolve(`onnxruntime-web/${RUNTIME_FILE}`),
     ...Object.values(MODEL_FILES).map((name) => join(models, name)),
   ];
-  let bytes = 0;
+  const sizes: Record<string, number> = {};
   for (const source of sources) {
     await cp(source, join(folder, basename(source)));
-    bytes += (await stat(source)).size;
+    sizes[basename(source)] = (await stat(source)).size;
   }
+  // The camera's barcode decoder is in the build already, and the worker shares it.
+  sizes[DECODER_URL] = (await stat(require.resolve('zxing-wasm/reader/zxing_reader.wasm'))).size;
   await build({
     entryPoints: ['services/ocr/worker/worker.ts'],
     outfile: join(folder, WORKER_FILE),
@@ -24,6 +26,6 @@ export async function buildOcr(webDir: string): Promise<void> {
     minify: true,
     format: 'esm',
     target: 'es2022',
-    define: { ENGINE_BYTES: String(bytes) },
+    define: { FILE_SIZES: JSON.stringify(sizes) },
   });
 }

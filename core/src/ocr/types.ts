@@ -12,6 +12,10 @@ export interface Size {
 
 export interface Rect extends Point, Size {}
 
+export interface RgbaPixels extends Size {
+  data: Uint8Array | Uint8ClampedArray;
+}
+
 /** Corners as the text reads: top left, top right, bottom right, bottom left. */
 export type Quad = readonly [Point, Point, Point, Point];
 

@@ -1,6 +1,7 @@
-import type { View } from '@warehouse/core/ocr/types';
+import type { RgbaPixels, Size, View } from '@warehouse/core/ocr/types';
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
+import { decode } from 'jpeg-js';
 
 type Source = Parameters<typeof ImageManipulator.manipulate>[0];
 
@@ -37,6 +38,14 @@ export async function asFile<T>(image: ImageRef, work: (uri: string) => Promise<
     const file = new File(uri);
     if (file.exists) file.delete();
   }
+}
+
+/** A small copy of an image. No Expo module hands over pixels, so they are decoded from a JPEG. */
+export async function pixelsOf(image: ImageRef, size: Size): Promise<RgbaPixels> {
+  const crop = { x: 0, y: 0, width: image.width, height: image.height };
+  const small = await render(image, { crop, size, turn: 0 });
+  const jpeg = await releasing(small, () => asFile(small, (uri) => new File(uri).bytes()));
+  return decode(jpeg, { useTArray: true });
 }
 
 /** A file stays behind if the app is killed in the middle of a read. */

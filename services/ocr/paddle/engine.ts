@@ -1,10 +1,9 @@
 import { countOf } from '@warehouse/core/ocr/characters';
 import { dot, mapQuad, pictureToView, quadAround } from '@warehouse/core/ocr/geometry';
-import type { OcrPicture, Point, Slot, TextBox, View } from '@warehouse/core/ocr/types';
+import type { OcrPicture, Point, RgbaPixels, Slot, TextBox, View } from '@warehouse/core/ocr/types';
 import { createDetector, isSideways } from './detector';
 import { covers, coversCrosswise } from './ink';
 import type { ModelBytes, Ort } from './model-files';
-import type { RgbaPixels } from './plane';
 import { createPyramid, type Pyramid } from './pyramid';
 import { createRegionReader, type ReadRegion } from './region-reader';
 import type { Region } from './regions';

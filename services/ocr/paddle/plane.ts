@@ -2,10 +2,6 @@ import type { Point, Size } from '@warehouse/core/ocr/types';
 import type { Tensor } from 'onnxruntime-web';
 import type { Ort } from './model-files';
 
-export interface RgbaPixels extends Size {
-  data: Uint8Array | Uint8ClampedArray;
-}
-
 /** One value a pixel, row by row. */
 export interface Plane extends Size {
   data: Float32Array;

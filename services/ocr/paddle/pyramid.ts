@@ -1,5 +1,5 @@
-import type { Point, Rect, Size } from '@warehouse/core/ocr/types';
-import { emptyPlane, halve, interpolate, type Plane, type RgbaPixels } from './plane';
+import type { Point, Rect, RgbaPixels, Size } from '@warehouse/core/ocr/types';
+import { emptyPlane, halve, interpolate, type Plane } from './plane';
 
 /** Evenly spaced points on the picture, `width` of them along `direction` and `height` across it. */
 export interface Grid extends Size {

@@ -1,17 +1,17 @@
-import type { LabelRequest } from '@warehouse/core/ocr/page/types';
-import type { LineRequest } from '@warehouse/core/ocr/types';
-import type { Photo } from '../ocr-engine';
-import type { RgbaPixels } from '../paddle/plane';
+import type { PictureBarcode, RgbaPixels, TextBox, View } from '@warehouse/core/ocr/types';
 
 export const OCR_FOLDER = 'ocr';
 export const WORKER_FILE = 'worker.js';
 export const RUNTIME_FILE = 'ort-wasm-simd-threaded.wasm';
+export const DECODER_URL = '/decoder/zxing_reader.wasm';
 
-/** What the worker does. A read loads the engine if that has not happened yet. */
+/** What the worker does. It holds a picture from `open`, which loads the engines if need be, until `close`. */
 export interface Jobs {
   load(): Promise<void>;
-  readLine(pixels: RgbaPixels, request: LineRequest): ReturnType<Photo['readLine']>;
-  readLabel(pixels: RgbaPixels, request: LabelRequest): ReturnType<Photo['readLabel']>;
+  open(picture: number, pixels: RgbaPixels): Promise<void>;
+  read(picture: number, view: View): Promise<TextBox[]>;
+  readBarcodes(picture: number): Promise<PictureBarcode[]>;
+  close(picture: number): Promise<void>;
 }
 
 export interface Call<Name extends keyof Jobs = keyof Jobs> {
