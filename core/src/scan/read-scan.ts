@@ -5,7 +5,7 @@ import { possibleDivisions, readBracketed, readElementString, type Division } fr
 import { isDate, isNumberedKey, type Gs1Field } from './forms/gs1-identifiers';
 import { dataIdentifierContents, openEnvelope } from './forms/iso-15434';
 import { gtinForms } from './gtin';
-import { hasLabelValues, LABEL_VALUES, type ScanReading } from './reading';
+import { hasLabelValues, LABEL_VALUES, labelValues, type ScanReading } from './reading';
 import { GROUP_SEPARATOR, UNKNOWN_SCANNER, type ScannerProfile } from './scanner-profile';
 
 /** A symbology identifier such as `]C1`, and the separator that some scanners send for a leading FNC1. */
