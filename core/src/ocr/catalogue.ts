@@ -1,19 +1,44 @@
+import { codeKey } from '../model/fields';
+import type { CodeIndex } from '../scan/code-index';
+import { itemCodes, locationCodes } from '../scan/lookup-keys';
 import { alignTexts, editDistance } from './align';
 import { keyOf } from './characters';
-import type { NearMatch, ReadContext } from './types';
+import type { CodeLookup, NearMatch, ReadContext } from './types';
 
-const indexes = new WeakMap<readonly string[], Map<string, string>>();
-const NONE: readonly string[] = [];
+/** A product number is also known in its other forms, and then keeps the one that is printed. */
+const spelledAs = (text: string, codes: string[]): string =>
+  codes.find((code) => codeKey(code) === codeKey(text)) ?? text;
 
-function indexOf(codes = NONE): Map<string, string> {
-  const index = indexes.get(codes) ?? new Map(codes.map((code) => [keyOf(code), code]));
-  indexes.set(codes, index);
-  return index;
+export function itemLookup(index: CodeIndex, client?: string): CodeLookup {
+  return (text) => {
+    const match = index.findItem({ text, codes: [text] }, client);
+    if (!match) return undefined;
+    return spelledAs(text, (match.kind === 'clash' ? match.items : [match.item]).flatMap(itemCodes));
+  };
 }
 
-/** The known code that has this key, in its own spelling. */
-export function knownCode(key: string, { expected, catalogue }: ReadContext): string | undefined {
-  return indexOf(expected).get(key) ?? indexOf(catalogue).get(key);
+export function locationLookup(index: CodeIndex): CodeLookup {
+  return (text) => {
+    const match = index.findLocation({ text, codes: [text] });
+    if (!match) return undefined;
+    return spelledAs(
+      text,
+      (match.kind === 'clash' ? match.locations : [match.location]).flatMap(locationCodes),
+    );
+  };
+}
+
+const expectedCode = (key: string, { expected }: ReadContext): string | undefined =>
+  expected?.find((code) => keyOf(code) === key);
+
+/** The known code that a text is, with its spaces or without them, in its own spelling. */
+export function knownCode(text: string, context: ReadContext): string | undefined {
+  const key = keyOf(text);
+  return (
+    expectedCode(key, context) ??
+    context.lookUp?.(key) ??
+    (text.includes(' ') ? context.lookUp?.(text) : undefined)
+  );
 }
 
 /** The known codes that are one character away. Trying each edit costs the same in a catalogue of any size. */
@@ -33,7 +58,7 @@ export function neighboursOf(key: string, context: ReadContext): string[] {
 
 /** The known code that a read may stand for: an expected one that is close, or else the first of `others`. */
 export function nearMatchOf(key: string, others: readonly string[], context: ReadContext): NearMatch | null {
-  if (indexOf(context.expected).has(key)) return null;
+  if (expectedCode(key, context)) return null;
   const isClose = (code: string): boolean => editDistance(keyOf(code), key) <= Math.min(2, key.length / 3);
   const listed = knownCode(key, context) ? [] : others.filter((other) => knownCode(keyOf(other), context));
   const text = [...(context.expected ?? []), ...listed].find(isClose);

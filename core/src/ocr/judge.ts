@@ -92,7 +92,9 @@ export function judge(reads: readonly Evidence[], field: Field, context: ReadCon
       : twinsOf(chosen.text).filter((twin) => likeness(keyOf(twin)) >= likeness(chosen.key));
   const neighbours = isListable(field) && !chosen.listed ? neighboursOf(chosen.key, context) : [];
   const unsettled = twins.length > 0 || neighbours.length > 0 || (chosen.broken && !chosen.listed);
-  const confident = !unsettled && chosen.weight >= CONFIDENT * total;
+  const { cut } = reads[0]!;
+  const cutPlaces = [...(cut?.start ? [0] : []), ...(cut?.end ? [chosen.text.length - 1] : [])];
+  const confident = !unsettled && cutPlaces.length === 0 && chosen.weight >= CONFIDENT * total;
 
   const rivals = options.filter((option) => option !== chosen && option.key);
   const above = (share: number): string[] =>
@@ -104,7 +106,9 @@ export function judge(reads: readonly Evidence[], field: Field, context: ReadCon
   return {
     text: chosen.text,
     confident,
-    doubtful: confident ? [] : doubtfulPlaces(chosen.text, [...above(DOUBT), ...twins]),
+    doubtful: confident
+      ? []
+      : [...new Set([...doubtfulPlaces(chosen.text, [...above(DOUBT), ...twins]), ...cutPlaces])],
     alternatives: (confident ? above(DOUBT) : others).slice(0, 3),
     vouchedBy: chosen.vouchedBy ?? (chosen.listed ? known : null),
     nearMatch: isListable(field) ? nearMatchOf(chosen.key, [...others, ...neighbours], context) : null,

@@ -1,7 +1,7 @@
 import { findCaptions } from './captions';
 import { countOf, substanceOf } from './characters';
 import { clampToPicture } from './frame';
-import { heightOf, mapQuad, viewToPicture } from './geometry';
+import { centreOf, heightOf, mapQuad, minus, partOf, viewToPicture } from './geometry';
 import { inReadingOrder, mainDirection, rightOf } from './layout';
 import { evidenceOf, spell, type Evidence } from './slots';
 import type { OcrPicture, Quad, Rect, Turn, View } from './types';
@@ -34,6 +34,18 @@ function joinPieces(cells: Cell[]): Cell[] {
   return cells;
 }
 
+/** A gap between two characters can be this wide, as a share of the text's height. */
+const GAP = 0.2;
+
+/** The start of SKU-10 reads as a clear SKU-1, so only the room after it shows that a text is whole. */
+function cutEnds(quad: Quad, frame: Rect): Evidence['cut'] {
+  const isAtEdge = (share: number): boolean => {
+    const { x, y } = minus(centreOf(partOf(quad, share, share)), frame);
+    return Math.min(x, y, frame.width - x, frame.height - y) < GAP * heightOf(quad);
+  };
+  return { start: isAtEdge(0), end: isAtEdge(1) };
+}
+
 /** The text of one view, in reading order. */
 export async function look(picture: OcrPicture, view: View): Promise<Cell[]> {
   const cells = (await picture.read(view)).map((box) => {
@@ -45,7 +57,8 @@ export async function look(picture: OcrPicture, view: View): Promise<Cell[]> {
     };
   });
   const isBars = (text: string): boolean => /^[Il1i|!\s]{4,}$/.test(text) && !/^[1\s]+$/.test(text);
-  return inReadingOrder(joinPieces(cells.filter(({ text }) => substanceOf(text) > 0 && !isBars(text))));
+  const joined = joinPieces(cells.filter(({ text }) => substanceOf(text) > 0 && !isBars(text)));
+  return inReadingOrder(joined.map((cell) => ({ ...cell, line: cell, cut: cutEnds(cell.quad, view.crop) })));
 }
 
 /** The same view with its text drawn wider, which makes an engine err in other places. */

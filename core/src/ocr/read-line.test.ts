@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { frameToCrop } from './frame';
 import { readLine } from './read-line';
-import { box, pictureOf, turned } from './test/pictures';
+import { among, box, pictureOf, turned } from './test/pictures';
 
 const read = (texts, field, context = {}) => readLine(pictureOf(...[texts].flat()), { field, ...context });
 const UPS = '1Z999AA10123456784';
@@ -31,7 +31,7 @@ describe('captions', () => {
   });
 
   test('a known code keeps a start that looks like a caption, and its own spelling', async () => {
-    expect(await read('BIN 12', 'location', { catalogue: ['Bin 12'] })).toMatchObject({
+    expect(await read('BIN 12', 'location', { lookUp: among('Bin 12') })).toMatchObject({
       text: 'Bin 12',
       vouchedBy: 'Known location',
     });
@@ -73,7 +73,7 @@ describe('confidence', () => {
       doubtful: [],
       alternatives: [],
     });
-    expect(picture.views.map(({ size }) => size.width)).toEqual([1000, 1300]);
+    expect(picture.views.map(({ size, crop }) => size.width > crop.width)).toEqual([false, true]);
   });
 
   test('an outvoted read is marked and offered', async () => {
@@ -123,7 +123,7 @@ describe('confidence', () => {
 
   test('a read that is one character from a known code is looked at again', async () => {
     const picture = surely('MCK-537');
-    expect(await readLine(picture, { field: 'sku', catalogue: ['MCKK-537'] })).toMatchObject({
+    expect(await readLine(picture, { field: 'sku', lookUp: among('MCKK-537') })).toMatchObject({
       text: 'MCK-537',
       confident: false,
       nearMatch: { text: 'MCKK-537' },
@@ -164,7 +164,7 @@ describe('known codes', () => {
   });
 
   test('two known codes that look alike make either one doubtful', async () => {
-    const context = { expected: ['RT-40'], catalogue: ['RT-40', 'RT-4O'] };
+    const context = { expected: ['RT-40'], lookUp: among('RT-40', 'RT-4O') };
     expect(await read('RT-40', 'sku', context)).toMatchObject({
       text: 'RT-40',
       confident: false,
@@ -188,7 +188,9 @@ describe('known codes', () => {
         const neighbour = expected.slice(0, at) + other + expected.slice(at + 1);
         fc.pre(neighbour !== expected);
         const catalogue = listed ? [expected, neighbour] : [expected];
-        expect((await read(neighbour, 'sku', { expected: [expected], catalogue }))?.text).not.toBe(expected);
+        expect(
+          (await read(neighbour, 'sku', { expected: [expected], lookUp: among(...catalogue) }))?.text,
+        ).not.toBe(expected);
       },
     );
     await fc.assert(property, { seed: 3, numRuns: 200 });

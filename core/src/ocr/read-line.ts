@@ -1,11 +1,12 @@
-import { agree, isSameValue } from './agreement';
 import { keyOf, substanceOf } from './characters';
 import { entriesOf, type Entry } from './entries';
 import { centreOf, distance, heightOf } from './geometry';
 import { judge } from './judge';
-import { firstLook, furtherViews, look, type Cell } from './look';
+import { firstLook, type Cell } from './look';
 import { looksLikeCode } from './phrases';
 import { listedAs, plausibilityOf } from './plausibility';
+import { readsOf } from './settle';
+import { codeIn } from './trim';
 import type { LineReading, LineRequest, OcrPicture, Rect } from './types';
 
 /** The value that the operator most likely meant, of all that the frame caught. */
@@ -38,17 +39,11 @@ export async function readLine(picture: OcrPicture, request: LineRequest): Promi
   const first = aimedAt(cells, view.crop, request);
   if (!first) return null;
 
-  const reads = [first];
-  let reading = judge(reads, request.field, request);
-  for (const further of furtherViews(view)) {
-    if (reading.confident || agree(reads)) break;
-    const again = aimedAt(await look(picture, further), view.crop, request);
-    if (!again || !isSameValue(first, again)) continue;
-    reads.push(again);
-    reading = judge(reads, request.field, request);
-  }
+  const cell = codeIn(first, request.field, request);
+  const reads = await readsOf(picture, view, cell, request.field, request);
+  const reading = judge(reads, request.field, request);
   // What no second look finds again was a scratch or a pattern.
-  if (reads.length === 1 && !reading.confident && !reading.vouchedBy && substanceOf(first.text) < 6)
+  if (reads.length === 1 && !reading.confident && !reading.vouchedBy && substanceOf(cell.text) < 6)
     return null;
-  return { ...reading, quad: first.quad };
+  return { ...reading, quad: cell.quad };
 }

@@ -7,6 +7,11 @@ export interface Evidence {
   slots: readonly Slot[];
   /** True when the probabilities are the engine's own, and not only our table of look-alikes. */
   measured: boolean;
+  /** The ends at which the text runs up to the edge of the picture, and so may go on outside it. */
+  cut?: { start: boolean; end: boolean };
+  /** The printed line that it is a part of, and how many of that line's characters come before it. */
+  line?: Pick<TextBox, 'text' | 'quad'>;
+  offset?: number;
 }
 
 export interface Candidate {
@@ -63,7 +68,13 @@ export function slice(evidence: Evidence, from: number, to: number): Evidence {
     end += likeliest(slot).length;
     return start >= from && end <= to;
   });
-  return { ...evidence, slots };
+  const { cut, offset = 0 } = evidence;
+  return {
+    ...evidence,
+    slots,
+    offset: offset + from,
+    cut: cut && { start: cut.start && from === 0, end: cut.end && to >= end },
+  };
 }
 
 export function withoutSpaces(evidence: Evidence): Evidence {

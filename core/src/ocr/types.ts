@@ -29,6 +29,8 @@ export interface View {
   turn: Turn;
   /** What the operator aimed at. An engine may ignore it. */
   subject: 'line' | 'label';
+  /** On a further look, where the text was found before, in the pixels of the whole picture. An engine may ignore it. */
+  known?: Quad;
 }
 
 /** The probability of each character that one place in a text may hold. The key '' means none. */
@@ -65,12 +67,15 @@ export type LineField = 'location' | 'destination' | 'sku' | 'serial' | 'lot' | 
 
 export type Field = LineField | LabelField;
 
+/** The known code that a text is, in its own spelling. */
+export type CodeLookup = (text: string) => string | undefined;
+
 /** What the app knows that an engine does not. */
 export interface ReadContext {
-  /** The codes that would verify the step. They give suggestions, and count as no more than `catalogue`. */
+  /** The codes that would verify the step. They give suggestions, and count as no more than any known code. */
   expected?: readonly string[];
-  /** Known codes: locations for a location or destination, else SKUs and barcodes. Indexed once per array. */
-  catalogue?: readonly string[];
+  /** Among locations for a location or destination, else among SKUs and barcodes. */
+  lookUp?: CodeLookup;
   /** Serials of the same item that are already accepted. Their shape settles look-alikes. */
   otherSerials?: readonly string[];
 }

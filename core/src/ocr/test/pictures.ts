@@ -2,6 +2,12 @@ import { mapQuad, pictureToView, quadAround } from '../geometry';
 
 const SIDE = 1000;
 
+/** A `lookUp` that knows these codes. */
+export const among =
+  (...codes) =>
+  (text) =>
+    codes.find((code) => code.toUpperCase() === text.toUpperCase());
+
 /** A line of text whose left end is at `x`, in characters 12 pixels wide and 20 high. */
 export function box(text, x = 400, y = 500, slots = undefined) {
   const width = 12 * text.length;
