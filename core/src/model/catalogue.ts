@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { code, idSchema, MAX_CODE_LENGTH, MAX_QUANTITY, text } from './fields';
+import { code, codeKey, idSchema, MAX_CODE_LENGTH, MAX_QUANTITY, text } from './fields';
 
 export const MAX_BARCODES = 50;
 
@@ -49,3 +49,19 @@ export type ItemInput = z.infer<typeof itemInputSchema>;
 
 export const itemSchema = itemInputSchema.extend({ id: idSchema, workspaceId: idSchema });
 export type Item = z.infer<typeof itemSchema>;
+
+/**
+ * Equal for the same code, as `codeKey` is, and also sorts B3 before B10. Each number is written as a zero, a
+ * letter for how many digits it has, those digits, and last its leading zeros.
+ */
+export function naturalKey(value: string): string {
+  return codeKey(value).replace(
+    /(0*)(\d+)/g,
+    (_, zeros: string, digits: string) => `0${String.fromCharCode(96 + digits.length)}${digits}${zeros}`,
+  );
+}
+
+/** Items are the same when their keys are. No `naturalKey` holds a capital, so one parts the SKU from the client. */
+export function itemKey({ sku, client = '' }: { sku: string; client?: string }): string {
+  return client ? `${naturalKey(sku)} C${naturalKey(client)}` : naturalKey(sku);
+}

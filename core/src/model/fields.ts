@@ -8,13 +8,20 @@ export const MAX_ROWS = 5_000;
 export const MAX_SERIALS = 5_000;
 export const MAX_CAPTURED = 200;
 
-/** One line of users' text. PostgreSQL cannot store NUL, so no database takes it. */
+/** PostgreSQL cannot store NUL, and UTF-8 has no spelling for half of a surrogate pair. */
+const UNSTORABLE = /[\0\ud800-\udfff]/u;
+
+export function isStorable(value: string): boolean {
+  return !UNSTORABLE.test(value);
+}
+
+/** One line of users' text. */
 export function text(label: string, max: number = MAX_TEXT_LENGTH): z.ZodString {
   return z
     .string({ error: `${label} is required` })
     .trim()
     .max(max, `${label} can have at most ${max} characters`)
-    .refine((value) => !value.includes('\0'), `${label} holds a character that cannot be stored`);
+    .refine(isStorable, `${label} holds a character that cannot be stored`);
 }
 
 /** A short text that cannot be empty: a SKU, a location, a reference or a name. */

@@ -1,16 +1,15 @@
+import { naturalKey } from '@warehouse/core/model/catalogue';
 import { codeKey } from '@warehouse/core/model/fields';
-import { insertRows, selectEach } from '../database/bulk';
-import { holdsText, type Engine } from '../database/engine';
+import { lookupKeys } from '@warehouse/core/scan/lookup-keys';
+import { sql } from 'kysely';
+import { saveRecords } from './store';
+import { byId, selectEach } from '../database/bulk';
 import { newId } from '../database/ids';
 import type { Db } from '../database/tables';
 import { missing } from '../http/errors';
-import { termsOf } from '../search/text';
 import type { Kind, Stored } from './kind';
 
-const PAGE_SIZE = 100;
-/** Up to this many matches are sorted. With more, walking the list in order finds a page sooner. */
-const FEW_MATCHES = 500;
-
+/** In the order of `ids`. */
 export async function findByIds<Input extends object>(
   db: Db,
   kind: Kind<Input>,
@@ -20,7 +19,8 @@ export async function findByIds<Input extends object>(
   const rows = await selectEach(ids, (some) =>
     db.selectFrom(kind.table).selectAll().where('id', 'in', some).execute(),
   );
-  return rows.filter((row) => row.workspaceId === workspaceId).map(kind.fromRow);
+  const found = byId(rows.filter((row) => row.workspaceId === workspaceId).map(kind.fromRow));
+  return [...new Set(ids)].flatMap((id) => found.get(id) ?? []);
 }
 
 export function byCodeKey<Input extends object>(
@@ -30,24 +30,61 @@ export function byCodeKey<Input extends object>(
   return new Map(records.map((record) => [codeKey(kind.codeOf(record)), record]));
 }
 
-/** The records that have these codes, by their codes' keys. */
+/** The records with these keys, as `keyOf` gives them, by key. */
+export async function findByKeys<Input extends object>(
+  db: Db,
+  kind: Kind<Input>,
+  workspaceId: string,
+  keys: string[],
+): Promise<Map<string, Stored<Input>>> {
+  const rows = await selectEach(keys, (some) =>
+    db
+      .selectFrom(kind.table)
+      .selectAll()
+      .where('workspaceId', '=', workspaceId)
+      .where('key', 'in', some)
+      .execute(),
+  );
+  return new Map(rows.map((row) => [row.key, kind.fromRow(row)]));
+}
+
+/** A client's items with these SKUs, or the locations with these codes, by `codeKey`. */
 export async function findByCodes<Input extends object>(
   db: Db,
   kind: Kind<Input>,
   workspaceId: string,
   codes: string[],
+  client: string = '',
 ): Promise<Map<string, Stored<Input>>> {
-  const rows = await selectEach(codes.map(codeKey), (keys) =>
+  const keys = [...new Set(codes)].map((code) => kind.keyOf({ [kind.codeField]: code, client } as Input));
+  const records = await findByKeys(db, kind, workspaceId, keys);
+  return new Map([...records.values()].map((record) => [codeKey(kind.codeOf(record)), record]));
+}
+
+/** The records, of any client, that have one of these codes in any form: as SKU, code, barcode or pack. */
+export async function findAnyByCodes<Input extends object>(
+  db: Db,
+  kind: Kind<Input>,
+  workspaceId: string,
+  codes: string[],
+): Promise<Stored<Input>[]> {
+  const rows = await selectEach(codes.flatMap(lookupKeys), (keys) =>
     db
-      .selectFrom(kind.table)
-      .selectAll()
+      .selectFrom('codes')
+      .select('recordId')
       .where('workspaceId', '=', workspaceId)
       .where('key', 'in', keys)
       .execute(),
   );
-  return byCodeKey(kind, rows.map(kind.fromRow));
+  return findByIds(
+    db,
+    kind,
+    workspaceId,
+    rows.map(({ recordId }) => recordId),
+  );
 }
 
+export { findOrCreate } from './find-or-create';
 export async function insertRecords<Input extends object>(
   trx: Db,
   kind: Kind<Input>,
@@ -55,25 +92,13 @@ export async function insertRecords<Input extends object>(
   inputs: Input[],
 ): Promise<Stored<Input>[]> {
   const records = inputs.map((input) => ({ id: newId(), workspaceId, ...input }));
-  await insertRows(trx, kind.table, records.map(kind.toRow));
+  await saveRecords(
+    trx,
+    kind,
+    workspaceId,
+    records.map((record) => ({ record })),
+  );
   return records;
-}
-
-/** As `findByCodes`, after adding the codes that the catalogue lacks, each in its first spelling. */
-export async function findOrCreate<Input extends object>(
-  trx: Db,
-  kind: Kind<Input>,
-  workspaceId: string,
-  codes: string[],
-): Promise<Map<string, Stored<Input>>> {
-  const records = await findByCodes(trx, kind, workspaceId, codes);
-  const lacking = new Map<string, Input>();
-  for (const code of codes) {
-    const key = codeKey(code);
-    if (!records.has(key) && !lacking.has(key)) lacking.set(key, kind.fromCode(code));
-  }
-  const added = await insertRecords(trx, kind, workspaceId, [...lacking.values()]);
-  return byCodeKey(kind, [...records.values(), ...added]);
 }
 
 export async function readRecord<Input extends object>(
@@ -87,29 +112,15 @@ export async function readRecord<Input extends object>(
   return record;
 }
 
-export async function readPage<Input extends object>(
-  { db, findText }: Engine,
-  { table, fromRow }: Kind<Input>,
-  workspaceId: string,
-  { q, after }: { q: string; after: string },
-): Promise<{ records: Stored<Input>[]; next: string | null }> {
-  const following = db.selectFrom(table).selectAll().where('key', '>', after);
-  let query = following.where('workspaceId', '=', workspaceId);
-  const { part, products } = termsOf(q);
-  if (part) {
-    const terms = [part, ...products];
-    const found = terms.map((term) => findText({ table, term, workspaceId, limit: FEW_MATCHES }));
-    const ids = (await Promise.all(found)).flat();
-    if (ids.length === 0) return { records: [], next: null };
-    query =
-      ids.length < FEW_MATCHES
-        ? following.where('id', 'in', ids)
-        : query.where((eb) => eb.or(terms.map((term) => holdsText(term))));
-  }
-  const rows = await query
-    .orderBy('key')
-    .limit(PAGE_SIZE + 1)
+/** Each client that has items, in one spelling. */
+export async function listClients(db: Db, workspaceId: string): Promise<string[]> {
+  const rows = await db
+    .selectFrom('items')
+    .select('client')
+    .distinct()
+    .where('workspaceId', '=', workspaceId)
+    .where('client', '<>', sql.lit(''))
     .execute();
-  const last = rows.splice(PAGE_SIZE).length > 0 ? rows.at(-1) : undefined;
-  return { records: rows.map(fromRow), next: last?.key ?? null };
+  const clients = new Map(rows.map(({ client }) => [naturalKey(client), client]));
+  return [...clients.keys()].sort().map((key) => clients.get(key)!);
 }

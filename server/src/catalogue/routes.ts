@@ -1,18 +1,40 @@
 import { text } from '@warehouse/core/model/fields';
+import {
+  catalogueChangesSchema,
+  clashesSchema,
+  clientsSchema,
+  compactItem,
+  compactLocation,
+} from '@warehouse/core/wire/catalogue';
+import { cursorSchema } from '@warehouse/core/wire/pull';
 import { z } from 'zod';
 import type { Engine } from '../database/engine';
 import { writeWorkspace } from '../database/transactions';
-import { emptySchema, forMembers, forSupervisors, idParams, type Api } from '../http/api';
-import { createRecord, deleteRecord, updateRecord } from './edits';
+import { emptySchema, forMembers, forSupervisors, idParams, queryOf, type Api } from '../http/api';
+import { EARLY_PLACE, readCatalogueChanges } from './changes';
+import { listClashes } from './clashes';
+import { createRecord, deleteRecord, updateRecord, type Edit } from './edits';
 import { ITEMS } from './items';
 import type { Kind } from './kind';
 import { LOCATIONS } from './locations';
-import { readPage, readRecord } from './queries';
+import { readPage } from './pages';
+import { listClients, readRecord } from './queries';
+import { refreshAllWorkspaces, refreshTasks } from './refresh-tasks';
 
 const pageQuery = z.object({ q: text('A search').default(''), after: text('after').default('') });
 
+const changesQuery = z.object({
+  since: z
+    .string()
+    .refine(
+      (since) => cursorSchema.safeParse(since.replace(EARLY_PLACE, '')).success,
+      'Give the cursor of an earlier answer',
+    )
+    .optional(),
+});
+
 /** `partial()` alone would fill the fields that were left out with their defaults. */
-function patchOf({ shape }: z.ZodObject): z.ZodType {
+function patchOf({ shape }: z.ZodObject): z.ZodObject {
   const fields = Object.entries(shape).map(([name, field]) => [
     name,
     field instanceof z.ZodDefault ? field.unwrap() : field,
@@ -37,7 +59,7 @@ function kindRoutes<Input extends object>(api: Api, engine: Engine, kind: Kind<I
       },
     },
     async ({ member, query }) => {
-      const { records, next } = await readPage(engine, kind, member.workspaceId, query);
+      const { records, next } = await readPage(db, kind, member.workspaceId, query);
       return { [table]: records, next };
     },
   );
@@ -56,19 +78,22 @@ function kindRoutes<Input extends object>(api: Api, engine: Engine, kind: Kind<I
   );
 
   const updates = [
-    { method: 'PUT', summary: `Replace one ${name}`, body: input },
+    { method: 'PUT', summary: `Replace one ${name}`, body: schemas.replacement },
     { method: 'PATCH', summary: `Change some fields of one ${name}`, body: patchOf(schemas.input) },
   ];
-  for (const { method, ...schema } of updates) {
+  for (const { method, summary, body } of updates) {
     api.route({
       ...forSupervisors,
       method,
       url: `/${table}/:id`,
-      schema: { ...schema, params: idParams, response },
-      handler: ({ member: { workspaceId }, params, body }) =>
-        writeWorkspace(db, workspaceId, (trx) =>
-          updateRecord(trx, kind, workspaceId, params.id, body as Partial<Input>),
-        ),
+      schema: { summary, params: idParams, body: body.extend({ base: input.optional() }), response },
+      handler: async ({ member: { workspaceId }, params, body: { base, ...changes } }) => {
+        const record = await writeWorkspace(db, workspaceId, (trx) =>
+          updateRecord(trx, kind, workspaceId, params.id, { base, changes } as Edit<Input>),
+        );
+        await refreshTasks(db, workspaceId);
+        return record;
+      },
     });
   }
 
@@ -88,4 +113,47 @@ function kindRoutes<Input extends object>(api: Api, engine: Engine, kind: Kind<I
 export function catalogueRoutes(api: Api, engine: Engine): void {
   kindRoutes(api, engine, ITEMS);
   kindRoutes(api, engine, LOCATIONS);
+  const { db } = engine;
+  api.addHook('onReady', () => refreshAllWorkspaces(db));
+
+  api.get(
+    '/catalogue',
+    {
+      ...forMembers,
+      schema: {
+        summary: 'The items and locations that changed after a cursor, for a device to keep',
+        querystring: queryOf(changesQuery),
+        response: { 200: catalogueChangesSchema },
+      },
+    },
+    async ({ member, query }) => {
+      const { items, locations, formerCodes, ...page } = await readCatalogueChanges(
+        db,
+        member.workspaceId,
+        query.since,
+      );
+      const deletedIds = formerCodes.filter(({ deleted }) => deleted).map(({ recordId }) => recordId);
+      return {
+        items: items.map(compactItem),
+        locations: locations.map(compactLocation),
+        deletedIds,
+        ...page,
+      };
+    },
+  );
+
+  api.get(
+    '/clients',
+    { ...forMembers, schema: { summary: 'The clients that have items', response: { 200: clientsSchema } } },
+    async ({ member }) => ({ clients: await listClients(db, member.workspaceId) }),
+  );
+
+  api.get(
+    '/clashes',
+    {
+      ...forSupervisors,
+      schema: { summary: 'Codes that several items or locations share', response: { 200: clashesSchema } },
+    },
+    async ({ member }) => ({ clashes: await listClashes(db, member.workspaceId) }),
+  );
 }

@@ -4,26 +4,33 @@ import type { Db } from './tables';
 export type EngineName = 'sqlite' | 'postgres';
 
 export interface TextQuery {
-  table: 'items' | 'locations' | 'tasks' | 'taskContents';
+  table: 'taskTexts' | 'lineTexts';
   workspaceId: string;
-  /** Text that the row's `searchText` must hold. */
-  term: string;
+  /** Text that the row's `searchText` must all hold, the longest first. */
+  terms: string[];
   /** What else must be true of the row, which goes by the name `found`. */
-  where?: Expression<SqlBool>;
+  where: Expression<SqlBool>;
   limit: number;
 }
 
-/** An open database, with the two jobs that SQLite and PostgreSQL do differently. */
+export interface FoundText {
+  taskId: string;
+  searchText: string;
+}
+
+/** An open database, with what SQLite and PostgreSQL do differently. */
 export interface Engine {
   db: Db;
-  /** The ids of the matching rows, newest first. */
-  findText(query: TextQuery): Promise<string[]>;
+  /** The matching rows, newest first. */
+  findText(query: TextQuery): Promise<FoundText[]>;
+  /** The column of `lines` that rises with each new task and is the quickest to sort by. */
+  lineOrder?: 'rowid' | 'taskId';
   /** Writes a consistent copy to a file, while others go on writing. */
   backup(file: string): Promise<void>;
 }
 
-export function holdsText(term: string, column: string = 'searchText'): RawBuilder<SqlBool> {
-  return sql`${sql.ref(column)} like ${`%${term.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
+export function holdsText(term: string): RawBuilder<SqlBool> {
+  return sql`found."searchText" like ${`%${term.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
 }
 
 /** Both databases index runs of three characters. */
@@ -31,19 +38,19 @@ export function hasTrigram(term: string): boolean {
   return [...term].length >= 3;
 }
 
-export function inScope({ workspaceId, where = sql`true` }: TextQuery): RawBuilder<SqlBool> {
-  return sql`found."workspaceId" = ${workspaceId} and ${where}`;
+export function allOf(query: TextQuery, tests: Expression<SqlBool>[]): RawBuilder<unknown> {
+  return sql.join([...tests, sql`found."workspaceId" = ${query.workspaceId}`, query.where], sql` and `);
 }
 
-/** Answers a text query from the rows that pass a test, in place of its term. */
+/** Answers a text query from the rows that pass some tests, in place of its terms. */
 export async function findNewest(
   db: Db,
   query: TextQuery,
-  test: Expression<SqlBool>,
+  tests: Expression<SqlBool>[],
   planHint: RawBuilder<unknown> = sql``,
-): Promise<string[]> {
-  const { rows } = await sql<{ id: string }>`
-    select id from ${sql.table(query.table)} as found ${planHint}
-    where ${test} and ${inScope(query)} order by seq desc limit ${query.limit}`.execute(db);
-  return rows.map(({ id }) => id);
+): Promise<FoundText[]> {
+  const { rows } = await sql<FoundText>`
+    select "taskId", "searchText" from ${sql.table(query.table)} as found ${planHint}
+    where ${allOf(query, tests)} order by seq desc limit ${query.limit}`.execute(db);
+  return rows;
 }

@@ -43,7 +43,8 @@ export async function openPostgres(connectionString: string): Promise<Engine> {
   }
   return {
     db,
-    findText: (query) => findNewest(db, query, matches(query.term)),
+    findText: (query) => findNewest(db, query, query.terms.map(matches)),
+    lineOrder: 'taskId',
     backup: (file) => dump(connectionString, file),
   };
 }

@@ -26,7 +26,7 @@ test('any part of a reference, SKU, barcode, description or location finds the t
     '%',
     '0% B',
     'z9-y',
-    'ö',
+    'ß',
     'Y8',
     '8',
   ]) {

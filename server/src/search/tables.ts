@@ -1,6 +1,16 @@
-import type { Searchable } from '../database/tables';
+import type { Generated } from 'kysely';
+
+/** The search text of the task or line with this id. `seq` rises with each row and keys the text index. */
+export interface TextRow {
+  seq: Generated<number>;
+  id: string;
+  taskId: string;
+  workspaceId: string;
+  searchText: string;
+}
 
 export interface SearchTables {
-  /** The text of a task's items and locations, under the task's id. */
-  taskContents: Searchable;
+  taskTexts: TextRow;
+  /** Only lines with a serial, a lot or captured text have a row. */
+  lineTexts: TextRow;
 }

@@ -7,6 +7,7 @@ import {
   type LocationInput,
 } from '@warehouse/core/model/catalogue';
 import type { Task } from '@warehouse/core/model/task';
+import { catalogueChangesSchema, clientsSchema, type CatalogueChanges } from '@warehouse/core/wire/catalogue';
 import {
   itemPageSchema,
   locationPageSchema,
@@ -19,6 +20,7 @@ import { taskPageSchema } from '@warehouse/core/wire/task-lists';
 import { id, json, nothing, type Call } from '../http-transport';
 
 const tasks = json(taskPageSchema.pick({ tasks: true }).transform((page) => page.tasks));
+const clients = json(clientsSchema.transform((answer) => answer.clients));
 const item = json(itemSchema);
 const location = json(locationSchema);
 
@@ -29,6 +31,8 @@ export interface CatalogueQuery {
 
 export interface CatalogueCalls {
   search(q: string): Promise<SearchResults>;
+  getCatalogueChanges(since: string | null): Promise<CatalogueChanges>;
+  listClients(): Promise<string[]>;
 
   listItems(query: CatalogueQuery): Promise<ItemPage>;
   listItemTasks(itemId: string): Promise<Task[]>;
@@ -45,6 +49,9 @@ export interface CatalogueCalls {
 export function catalogueCalls(call: Call): CatalogueCalls {
   return {
     search: (q) => call('GET', '/search', json(searchResultsSchema), { query: { q } }),
+    getCatalogueChanges: (since) =>
+      call('GET', '/catalogue', json(catalogueChangesSchema), { query: { since } }),
+    listClients: () => call('GET', '/clients', clients),
 
     listItems: (query) => call('GET', '/items', json(itemPageSchema), { query }),
     listItemTasks: (itemId) => call('GET', `/items/${id(itemId)}/tasks`, tasks),

@@ -1,0 +1,16 @@
+import type { Item, Location } from '../model/catalogue';
+import type { CodeIndex } from '../scan/code-index';
+import type { ScanReading } from '../scan/reading';
+
+/** The item that a scan names, or all those that share its code. With no client, any client's. */
+export function itemsNamed(index: CodeIndex, reading: ScanReading, client?: string): Item[] {
+  const match = index.findItem(reading, client);
+  if (!match) return [];
+  return match.kind === 'clash' ? match.items : [match.item];
+}
+
+export function locationsNamed(index: CodeIndex, reading: ScanReading): Location[] {
+  const match = index.findLocation(reading);
+  if (!match) return [];
+  return match.kind === 'clash' ? match.locations : [match.location];
+}

@@ -1,0 +1,188 @@
+import { setImmediate } from 'node:timers/promises';
+import { MAX_BARCODES } from '@warehouse/core/model/catalogue';
+import { isSameCode } from '@warehouse/core/scan/lookup-keys';
+import { codesNotIn } from '@warehouse/core/catalogue/codes';
+import { deepEqual } from 'fast-equals';
+import { groupBy, selectEach } from '../database/bulk';
+import { newId } from '../database/ids';
+import type { Db, Tables } from '../database/tables';
+import { writeWorkspace } from '../database/transactions';
+import { CodeHolders, type CodeFault } from './code-holders';
+import type { Kind, Stored } from './kind';
+import { findByKeys } from './queries';
+import { refreshTasks } from './refresh-tasks';
+import { slicesOf } from './slices';
+import { saveRecords, type RecordChange } from './store';
+
+const CODES_PER_SLICE = 1_000;
+
+/** What became of one entry. `index` is its place among the entries. */
+export type Merged<Input> = { index: number } & (
+  | (RecordChange<Input> & {
+      outcome: 'added' | 'changed' | 'unchanged';
+      /** The entry's barcodes that a supervisor had removed from the record. */
+      leftOut: string[];
+    })
+  | ({ outcome: 'refused' } & Omit<CodeFault, 'path'>)
+);
+
+interface MergeOptions {
+  /** The entries' values replace ours. Otherwise they only fill gaps. */
+  overwrite?: boolean;
+  /** Gives the same outcomes, and stores nothing. */
+  dryRun?: boolean;
+}
+
+/** The record that an entry would make by itself. */
+function recordOf<Input extends object>(kind: Kind<Input>, entry: Partial<Input>): Input {
+  const blank = kind.fromCode(kind.codeOf(entry as Input), kind.clientOf(entry as Input));
+  return kind.merge(blank, entry, { overwrite: true, admits: () => true });
+}
+
+interface Entry<Input> {
+  index: number;
+  given: Partial<Input>;
+  alone: Input;
+  key: string;
+}
+
+function* prepare<Input extends object>(
+  kind: Kind<Input>,
+  entries: Iterable<Partial<Input>>,
+): Generator<Entry<Input>> {
+  let index = 0;
+  for (const given of entries) {
+    const alone = recordOf(kind, given);
+    yield { index: index++, given, alone, key: kind.keyOf(alone) };
+  }
+}
+
+/** Works out what entries do to the catalogue. Each builds on those before it, stored or not. */
+class MergePlan<Input extends object> {
+  /** By the record's key. */
+  readonly changes = new Map<string, RecordChange<Input>>();
+  private readonly holders: CodeHolders<Input>;
+
+  constructor(
+    private readonly kind: Kind<Input>,
+    private readonly workspaceId: string,
+    private readonly overwrite: boolean,
+  ) {
+    this.holders = new CodeHolders(kind, workspaceId);
+  }
+
+  async add(db: Db, entries: Entry<Input>[]): Promise<Merged<Input>[]> {
+    const { kind, workspaceId } = this;
+    const stored = await findByKeys(
+      db,
+      kind,
+      workspaceId,
+      entries.map(({ key }) => key),
+    );
+    const gains = entries.map(({ key, alone }) => {
+      const known = stored.get(key);
+      return { known, codes: codesNotIn(kind.codesOf(alone), known ? kind.codesOf(known) : []) };
+    });
+    await this.holders.load(
+      db,
+      gains.flatMap(({ codes }) => codes.map(({ code }) => code)),
+    );
+    const removals = await selectEach(
+      gains.flatMap(({ known, codes }) => (known && codes.length > 0 ? known.id : [])),
+      (ids) => db.selectFrom('removedBarcodes').selectAll().where('recordId', 'in', ids).execute(),
+    );
+    const removedFrom = groupBy(removals, ({ recordId }) => recordId);
+    return entries.map((entry) => {
+      const known = stored.get(entry.key);
+      return this.take(entry, known, (known && removedFrom.get(known.id)) ?? []);
+    });
+  }
+
+  private take(
+    { index, given, alone, key }: Entry<Input>,
+    stored: Stored<Input> | undefined,
+    removals: Tables['removedBarcodes'][],
+  ): Merged<Input> {
+    const { kind, workspaceId, overwrite } = this;
+    const leftOut: string[] = [];
+    function admits(field: string, barcode: string): boolean {
+      const removed = removals.some(
+        (removal) => removal.field === field && isSameCode(removal.barcode, barcode),
+      );
+      if (removed) leftOut.push(barcode);
+      return !removed;
+    }
+
+    const before = this.changes.get(key)?.record ?? stored;
+    const record = before
+      ? { ...before, ...kind.merge(before, given, { overwrite, admits }) }
+      : { id: newId(), workspaceId, ...alone };
+    if (deepEqual(before, record)) return { index, outcome: 'unchanged', before, record, leftOut };
+
+    const fault = this.overLimit(record) ?? this.holders.faultOf(record, before);
+    if (fault) return { index, outcome: 'refused', field: fault.field, message: fault.message };
+    this.holders.put(record);
+    this.changes.set(key, { before: stored, record });
+    return { index, outcome: before ? 'changed' : 'added', before, record, leftOut };
+  }
+
+  private overLimit(record: Input): Omit<CodeFault, 'path'> | undefined {
+    const codes = this.kind.codesOf(record);
+    if (codes.length <= MAX_BARCODES) return undefined;
+    const field = (['barcodes', 'packs'] as const).find(
+      (list) => codes.filter((code) => code.field === list).length > MAX_BARCODES,
+    );
+    return (
+      field && { field, message: `${this.kind.codeOf(record)} can have at most ${MAX_BARCODES} ${field}` }
+    );
+  }
+}
+
+async function storeSlice<Input extends object>(
+  trx: Db,
+  kind: Kind<Input>,
+  workspaceId: string,
+  entries: Entry<Input>[],
+  overwrite: boolean,
+): Promise<Merged<Input>[]> {
+  const plan = new MergePlan(kind, workspaceId, overwrite);
+  const outcomes = await plan.add(trx, entries);
+  await saveRecords(trx, kind, workspaceId, [...plan.changes.values()]);
+  return outcomes;
+}
+
+/** Merges a few entries in the caller's transaction. After the commit, call `refreshTasks`. */
+export function mergeSlice<Input extends object>(
+  trx: Db,
+  kind: Kind<Input>,
+  workspaceId: string,
+  entries: Partial<Input>[],
+  { overwrite = false }: Pick<MergeOptions, 'overwrite'> = {},
+): Promise<Merged<Input>[]> {
+  return storeSlice(trx, kind, workspaceId, [...prepare(kind, entries)], overwrite);
+}
+
+/**
+ * Merges a file's rows into the catalogue, in transactions short enough to hold nobody up, and gives the
+ * outcomes a slice at a time. Each entry has at least its SKU or code.
+ */
+export async function* mergeRecords<Input extends object>(
+  db: Db,
+  kind: Kind<Input>,
+  workspaceId: string,
+  entries: Iterable<Partial<Input>>,
+  { overwrite = false, dryRun = false }: MergeOptions = {},
+): AsyncGenerator<Merged<Input>[]> {
+  const unstored = new MergePlan(kind, workspaceId, overwrite);
+  for (const slice of slicesOf(
+    prepare(kind, entries),
+    ({ alone }) => kind.codesOf(alone).length,
+    CODES_PER_SLICE,
+  )) {
+    yield dryRun
+      ? await unstored.add(db, slice)
+      : await writeWorkspace(db, workspaceId, (trx) => storeSlice(trx, kind, workspaceId, slice, overwrite));
+    await setImmediate();
+  }
+  if (!dryRun) await refreshTasks(db, workspaceId);
+}

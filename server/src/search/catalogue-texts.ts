@@ -1,0 +1,78 @@
+import { setImmediate } from 'node:timers/promises';
+import { searchText } from '@warehouse/core/search/search-text';
+import { isRestored } from '@warehouse/core/wire/pull';
+import pLimit from 'p-limit';
+import { latestCatalogueChange, readCatalogueChanges } from '../catalogue/changes';
+import { ITEMS } from '../catalogue/items';
+import type { Kind, KindName, Stored } from '../catalogue/kind';
+import { LOCATIONS } from '../catalogue/locations';
+import type { FormerCodeRow } from '../catalogue/tables';
+import type { Db } from '../database/tables';
+import { TextList } from './text-list';
+
+const KEPT_UNUSED_MS = 12 * 3_600_000;
+
+/**
+ * The search texts of a workspace's items and locations, held in memory. Reading through 100,000 of them takes
+ * a few milliseconds and gives every match in list order, which a text index does not, and an import pays
+ * nothing for it. It follows the same changes as a device does, so it also sees other server processes' edits.
+ */
+export class CatalogueTexts {
+  readonly lists: Record<KindName, TextList> = { item: new TextList(), location: new TextList() };
+  readonly formerCodes: (FormerCodeRow & { text: string })[] = [];
+  private readonly oneAtATime = pLimit(1);
+  private cursor?: string;
+  private latestChange: number | null = null;
+
+  constructor(readonly workspaceId: string) {}
+
+  async catchUp(db: Db): Promise<void> {
+    const latestChange = await latestCatalogueChange(db, this.workspaceId);
+    await this.oneAtATime(async () => {
+      while (latestChange !== this.latestChange) {
+        const page = await readCatalogueChanges(db, this.workspaceId, this.cursor);
+        const deletedIds = page.formerCodes.filter(({ deleted }) => deleted).map(({ recordId }) => recordId);
+        this.update(ITEMS, page.items, deletedIds);
+        this.update(LOCATIONS, page.locations, deletedIds);
+        this.formerCodes.push(
+          ...page.formerCodes.map((former) => ({ ...former, text: searchText([former.code]) })),
+        );
+        this.cursor = page.cursor;
+        if (page.hasMore) await setImmediate();
+        else this.latestChange = latestChange;
+      }
+    });
+  }
+
+  private update<Input extends object>(
+    kind: Kind<Input>,
+    records: Stored<Input>[],
+    deletedIds: string[],
+  ): void {
+    const entries = records.map((record) => ({
+      id: record.id,
+      key: kind.keyOf(record),
+      text: kind.textOf(record),
+    }));
+    this.lists[kind.name].update(entries, deletedIds);
+  }
+}
+
+const held = new WeakMap<Db, Map<string, { texts: CatalogueTexts; usedAt: number }>>();
+
+/** A workspace's texts, as the database has them now. They are loaded by its first search. */
+export async function catalogueTexts(db: Db, workspaceId: string): Promise<CatalogueTexts> {
+  const workspaces = held.get(db) ?? new Map<string, { texts: CatalogueTexts; usedAt: number }>();
+  held.set(db, workspaces);
+  const texts = workspaces.get(workspaceId)?.texts ?? new CatalogueTexts(workspaceId);
+  workspaces.set(workspaceId, { texts, usedAt: Date.now() });
+  for (const [id, { usedAt }] of workspaces) if (Date.now() - usedAt > KEPT_UNUSED_MS) workspaces.delete(id);
+  try {
+    await texts.catchUp(db);
+    return texts;
+  } catch (error) {
+    if (!isRestored(error)) throw error;
+    workspaces.delete(workspaceId);
+    return catalogueTexts(db, workspaceId);
+  }
+}
