@@ -1,16 +1,28 @@
 import type { Task, TaskStatus, TaskType } from '../model/task';
 
+/** The `assignee` of a filter for tasks that have none. */
+export const NOBODY = 'nobody';
+
 export interface TaskFilter {
   type?: TaskType;
   status?: TaskStatus;
   mine?: boolean;
+  /** A member's uid, or `NOBODY`. */
+  assignee?: string;
+  client?: string;
+  /** Only tasks with a line that is short or over. */
+  exceptions?: boolean;
 }
 
-export function matchesFilter(task: Task, { type, status, mine }: TaskFilter, uid: string): boolean {
+export function matchesFilter(task: Task, filter: TaskFilter, uid: string): boolean {
+  const { type, status, mine, assignee, client, exceptions } = filter;
   return (
     (!type || task.type === type) &&
     (!status || task.status === status) &&
-    (!mine || task.assigneeUid === uid)
+    (!mine || task.assigneeUid === uid) &&
+    (!assignee || (task.assigneeUid ?? NOBODY) === assignee) &&
+    (!client || task.client === client) &&
+    (!exceptions || task.exceptionCount > 0)
   );
 }
 

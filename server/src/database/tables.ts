@@ -3,6 +3,7 @@ import type { AccountTables } from '../accounts/tables';
 import type { CatalogueTables } from '../catalogue/tables';
 import type { ImportTables } from '../import/tables';
 import type { OperationTables } from '../operations/tables';
+import type { PullTables } from '../pull/tables';
 import type { SearchTables } from '../search/tables';
 import type { TaskTables } from '../tasks/tables';
 
@@ -27,7 +28,14 @@ interface WorkspaceRow {
 }
 
 export interface Tables
-  extends AccountTables, CatalogueTables, ImportTables, OperationTables, SearchTables, TaskTables {
+  extends
+    AccountTables,
+    CatalogueTables,
+    ImportTables,
+    OperationTables,
+    PullTables,
+    SearchTables,
+    TaskTables {
   workspaces: WorkspaceRow;
 }
 

@@ -4,7 +4,7 @@ import { LIST_RANK, type TaskFilter } from '@warehouse/core/task/listing';
 import { MAX_RESULTS } from '@warehouse/core/wire/lookups';
 import type { TaskPage } from '@warehouse/core/wire/task-lists';
 import type { Db } from '../database/tables';
-import { currentCursor } from '../pull/queries';
+import { currentCursor } from '../pull/cursors';
 import { visibleTasks } from '../tasks/queries';
 import { toTask } from '../tasks/rows';
 
