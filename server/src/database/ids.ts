@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-/** The time comes first, so that new rows land together in every index. 80 random bits follow. */
+const IDS_PER_MILLISECOND = 36 ** 2;
+let lastTick = 0;
+
+/** Each id sorts after the one before, so that new rows land at the end of every index. 72 random bits follow. */
 export function newId(): string {
+  lastTick = Math.max(lastTick + 1, Date.now() * IDS_PER_MILLISECOND);
   const random = randomUUID();
-  return `${Date.now().toString(36)}${random.slice(0, 8)}${random.slice(-12)}`;
+  return `${lastTick.toString(36)}${random.slice(0, 6)}${random.slice(-12)}`;
 }
