@@ -43,5 +43,21 @@ export const passwordChangeSchema = z.object({
 });
 export type PasswordChange = z.infer<typeof passwordChangeSchema>;
 
-export const teamSchema = z.object({ inviteCode: z.string(), members: z.array(memberSchema) });
+/** How phones reach a server that makes its own certificates. */
+export const localNetworkSchema = z.object({
+  appUrl: z.string(),
+  /** The plain HTTP page from which a phone installs the root certificate. */
+  setupUrl: z.string(),
+  /** The root certificate's SHA-256. */
+  fingerprint: z.string(),
+});
+export type LocalNetwork = z.infer<typeof localNetworkSchema>;
+
+export const teamSchema = z.object({
+  inviteCode: z.string(),
+  members: z.array(memberSchema),
+  /** The workspace has one member, and no tasks, items or locations, so it can be left. */
+  empty: z.boolean(),
+  localNetwork: localNetworkSchema.optional(),
+});
 export type Team = z.infer<typeof teamSchema>;

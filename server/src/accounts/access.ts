@@ -1,7 +1,7 @@
 import type { Member } from '@warehouse/core/model/member';
 import { Refusal } from '@warehouse/core/wire/refusal';
+import DataLoader from 'dataloader';
 import type { FastifyRequest } from 'fastify';
-import { gather } from '../database/gather';
 import type { Db } from '../database/tables';
 import type { Api } from '../http/api';
 import { signedOut } from '../http/errors';
@@ -16,15 +16,19 @@ export function tokenHashOf({ headers }: FastifyRequest): string {
 
 /** Checks the token and the role on every route, before a body is read. */
 export function checkAccess(api: Api, db: Db): void {
-  const findHolder = gather<string, Member | undefined>(100, (hashes) => findTokenHolders(db, hashes));
+  const holders = new DataLoader<string, Member | undefined>((hashes) => findTokenHolders(db, hashes), {
+    cache: false,
+    maxBatchSize: 100,
+    batchScheduleFn: setImmediate,
+  });
   api.decorateRequest('member');
   api.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');
-    const { access } = request.routeOptions.config;
+    const { access = 'supervisor' } = request.routeOptions.config;
     if (access === 'anyone') return;
-    const member = await findHolder(tokenHashOf(request));
-    if (!member) throw signedOut();
-    if (access !== 'member' && member.role !== 'supervisor')
+    const member = await holders.load(tokenHashOf(request));
+    if (!member || (!member.active && access !== 'handIn')) throw signedOut();
+    if (access === 'supervisor' && member.role !== 'supervisor')
       throw new Refusal(403, 'Only a supervisor can do this');
     request.member = member;
   });

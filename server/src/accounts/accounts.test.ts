@@ -2,6 +2,8 @@ import { expect } from 'vitest';
 import { PASSWORD } from '../../test/test-app';
 import { importTask, times } from '../../test/work';
 import { test } from '../../test/workspace-test';
+import { setPassword } from './queries';
+import { hashPassword } from './secrets';
 
 const post = (server, url, payload, remoteAddress) =>
   server.app.inject({ method: 'POST', url, payload, remoteAddress });
@@ -106,7 +108,11 @@ test('right passwords are never limited, even all at once', async ({ server, ope
   expect(count(answers, 200)).toBe(25);
 });
 
-test('ten wrong passwords pause that account at that address only', async ({ server, operator, other }) => {
+test('ten wrong passwords pause that account at that address, until it is reset', async ({
+  server,
+  operator,
+  other,
+}) => {
   const login = ({ member }, password, address = '192.0.2.2') =>
     post(server, '/auth/login', { email: member.email, password }, address);
   const answers = await Promise.all(times(15, () => login(operator, 'wrong')));
@@ -117,6 +123,9 @@ test('ten wrong passwords pause that account at that address only', async ({ ser
   expect(Number(paused.headers['retry-after'])).toBeGreaterThan(0);
   expect((await login(other, PASSWORD)).statusCode).toBe(200);
   expect((await login(operator, PASSWORD, '192.0.2.3')).statusCode).toBe(200);
+
+  await setPassword(server.db, operator.member, await hashPassword('a reset password'));
+  expect((await login(operator, 'a reset password')).statusCode).toBe(200);
 });
 
 test('thirty wrong invite codes pause joining from that address', async ({ server }) => {

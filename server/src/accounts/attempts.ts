@@ -1,8 +1,10 @@
 import rateLimit from '@fastify/rate-limit';
 import { Refusal } from '@warehouse/core/wire/refusal';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { gather } from '../database/gather';
+import pLimit, { type LimitFunction } from 'p-limit';
+import type { Db } from '../database/tables';
 import type { Api } from '../http/api';
+import { findLogin } from './queries';
 
 type Limit = ReturnType<Api['createRateLimit']>;
 
@@ -22,28 +24,36 @@ async function refuseIfSpent(limit: Limit, reply: FastifyReply): Promise<void> {
 
 /** One address's attempts run in turn, so that a burst of guesses cannot slip past the count. */
 function limitedBy(limits: Limit[]): Attempt {
-  const inTurn = gather<() => Promise<unknown>, unknown>(1, (jobs) => Promise.all(jobs.map((job) => job())));
-  return <T>(reply: FastifyReply, check: () => Promise<T | undefined>) => {
-    const attempt = async (): Promise<T | undefined> => {
-      for (const limit of limits) await refuseIfSpent(limit, reply);
-      const result = await check();
-      if (result === undefined) for (const limit of limits) await limit(reply.request);
-      return result;
-    };
-    return inTurn(attempt, reply.request.ip) as ReturnType<typeof attempt>;
+  const queues = new Map<string, LimitFunction>();
+  return (reply, check) => {
+    const { ip } = reply.request;
+    const queue = queues.get(ip) ?? pLimit(1);
+    queues.set(ip, queue);
+    return queue(async () => {
+      try {
+        for (const limit of limits) await refuseIfSpent(limit, reply);
+        const result = await check();
+        if (result === undefined) for (const limit of limits) await limit(reply.request);
+        return result;
+      } finally {
+        if (queue.pendingCount === 0) queues.delete(ip);
+      }
+    });
   };
 }
 
-function accountAtAddress({ ip, member, body }: FastifyRequest): string {
-  return `${ip} ${member?.email ?? (body as { email: string }).email}`;
+/** Failures count against the password that was being guessed, so a reset one starts with none. */
+async function passwordAtAddress(db: Db, { ip, member, body }: FastifyRequest): Promise<string> {
+  const email = member?.email ?? (body as { email: string }).email;
+  return `${ip} ${email} ${(await findLogin(db, email))?.passwordHash}`;
 }
 
 /** Only failures count, since a whole warehouse shares one address. */
-export async function limitAttempts(api: Api): Promise<{ password: Attempt; inviteCode: Attempt }> {
+export async function limitAttempts(api: Api, db: Db): Promise<{ password: Attempt; inviteCode: Attempt }> {
   await api.register(rateLimit, { global: false, timeWindow: '5 minutes' });
   return {
     password: limitedBy([
-      api.createRateLimit({ max: 10, keyGenerator: accountAtAddress }),
+      api.createRateLimit({ max: 10, keyGenerator: (request) => passwordAtAddress(db, request) }),
       api.createRateLimit({ max: 200 }),
     ]),
     inviteCode: limitedBy([api.createRateLimit({ max: 30 })]),

@@ -11,6 +11,8 @@ import { signedOut } from '../http/errors';
 import { heldBy, touchTasks } from '../tasks/store';
 import { hashToken, newInviteCode, newToken } from './secrets';
 
+const HAND_IN_MS = 7 * 24 * 60 * 60 * 1_000;
+
 export interface Credentials {
   member: Member;
   passwordHash: string;
@@ -20,7 +22,12 @@ export function toMember({ uid, workspaceId, displayName, email, role, active }:
   return { uid, workspaceId, displayName, email, role, active: active === 1 };
 }
 
-export async function findTokenHolders(db: Db, hashes: string[]): Promise<(Member | undefined)[]> {
+function holdsTokens({ active, removedAt }: MemberRow): boolean {
+  return active === 1 || (removedAt !== null && Date.parse(now()) - Date.parse(removedAt) < HAND_IN_MS);
+}
+
+/** A removed member is found for as long as their device may hand in the work that it had queued. */
+export async function findTokenHolders(db: Db, hashes: readonly string[]): Promise<(Member | undefined)[]> {
   const rows = await db
     .selectFrom('tokens')
     .innerJoin('members', 'members.uid', 'tokens.uid')
@@ -28,7 +35,7 @@ export async function findTokenHolders(db: Db, hashes: string[]): Promise<(Membe
     .select('hash')
     .where('hash', 'in', hashes)
     .execute();
-  const holders = new Map(rows.filter(({ active }) => active).map((row) => [row.hash, toMember(row)]));
+  const holders = new Map(rows.filter(holdsTokens).map((row) => [row.hash, toMember(row)]));
   return hashes.map((hash) => holders.get(hash));
 }
 
@@ -118,16 +125,16 @@ export async function endSession(db: Db, tokenHash: string): Promise<void> {
   await db.deleteFrom('tokens').where('hash', '=', tokenHash).execute();
 }
 
+/** Signs the member out of every device, but for the one with the kept token. */
+export async function endSessions(trx: Db, uid: string, keptToken: string = ''): Promise<void> {
+  await trx.deleteFrom('tokens').where('uid', '=', uid).where('hash', '<>', keptToken).execute();
+}
+
 /** Also ends the member's sessions, but for the one that is named. */
-export function setPassword(
-  db: Db,
-  member: Member,
-  passwordHash: string,
-  keptToken: string = '',
-): Promise<void> {
+export function setPassword(db: Db, member: Member, passwordHash: string, keptToken?: string): Promise<void> {
   return writeWorkspace(db, member.workspaceId, async (trx) => {
     await trx.updateTable('members').set({ passwordHash }).where('uid', '=', member.uid).execute();
-    await trx.deleteFrom('tokens').where('uid', '=', member.uid).where('hash', '<>', keptToken).execute();
+    await endSessions(trx, member.uid, keptToken);
   });
 }
 

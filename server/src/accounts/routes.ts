@@ -5,11 +5,13 @@ import {
   profileSchema,
   signedInSchema,
   signupSchema,
+  type Login,
 } from '@warehouse/core/wire/accounts';
 import { invalid, Refusal } from '@warehouse/core/wire/refusal';
 import type { FastifyReply } from 'fastify';
 import type { Engine } from '../database/engine';
 import { emptySchema, forAnyone, forMembers, type Api } from '../http/api';
+import { leaveEmptyWorkspace } from '../team/queries';
 import { tokenHashOf } from './access';
 import { limitAttempts } from './attempts';
 import {
@@ -26,7 +28,7 @@ import {
 import { hashPassword, isPassword } from './secrets';
 
 export async function accountRoutes(api: Api, { db }: Engine): Promise<void> {
-  const attempt = await limitAttempts(api);
+  const attempt = await limitAttempts(api, db);
 
   function checkPassword(
     reply: FastifyReply,
@@ -46,6 +48,12 @@ export async function accountRoutes(api: Api, { db }: Engine): Promise<void> {
     return workspaceId;
   }
 
+  /** Someone who created a workspace by mistake can join the right one with the same email and password. */
+  async function freeEmail(reply: FastifyReply, { email, password }: Login): Promise<void> {
+    const login = (await findLogin(db, email)) && (await checkPassword(reply, email, password));
+    if (login) await leaveEmptyWorkspace(db, login.member);
+  }
+
   api.post(
     '/auth/signup',
     {
@@ -58,6 +66,7 @@ export async function accountRoutes(api: Api, { db }: Engine): Promise<void> {
     },
     async ({ body }, reply) => {
       const invitedTo = body.inviteCode && (await checkInviteCode(reply, body.inviteCode));
+      if (invitedTo) await freeEmail(reply, body);
       const passwordHash = await hashPassword(body.password);
       return startSession(db, {
         member: await createMember(db, body, passwordHash, invitedTo),
@@ -98,6 +107,18 @@ export async function accountRoutes(api: Api, { db }: Engine): Promise<void> {
       schema: { summary: 'Change your name', body: profileSchema, response: { 200: accountSchema } },
     },
     ({ member, body }) => renameMember(db, member, body.displayName),
+  );
+
+  api.delete(
+    '/me',
+    {
+      ...forMembers,
+      schema: { summary: 'Leave an empty workspace, which frees your email', response: { 200: emptySchema } },
+    },
+    async ({ member }) => {
+      if (await leaveEmptyWorkspace(db, member)) return {};
+      throw new Refusal(409, 'Only a workspace with no other members, tasks, items or locations can be left');
+    },
   );
 
   api.post(

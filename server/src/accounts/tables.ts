@@ -4,6 +4,7 @@ export interface MemberRow extends Omit<Member, 'active'> {
   active: number;
   passwordHash: string;
   createdAt: string;
+  removedAt: string | null;
 }
 
 export interface AccountTables {

@@ -1,3 +1,4 @@
+import type { Member } from '@warehouse/core/model/member';
 import {
   accountSchema,
   signedInSchema,
@@ -23,10 +24,13 @@ export interface AccountCalls {
   getAccount(): Promise<Account>;
   updateProfile(profile: Profile): Promise<Account>;
   changePassword(change: PasswordChange): Promise<void>;
+  leaveWorkspace(): Promise<void>;
 
   getTeam(): Promise<Team>;
   renewInviteCode(): Promise<Team>;
-  removeMember(uid: string): Promise<void>;
+  setRole(uid: string, role: Member['role']): Promise<Team>;
+  signOutMember(uid: string): Promise<Team>;
+  removeMember(uid: string): Promise<Team>;
 }
 
 export function accountCalls(call: Call): AccountCalls {
@@ -37,9 +41,12 @@ export function accountCalls(call: Call): AccountCalls {
     getAccount: () => call('GET', '/me', account),
     updateProfile: (body) => call('PATCH', '/me', account, { body }),
     changePassword: (body) => call('POST', '/me/password', nothing, { body }),
+    leaveWorkspace: () => call('DELETE', '/me', nothing),
 
     getTeam: () => call('GET', '/team', team),
     renewInviteCode: () => call('POST', '/team/invite-code', team, { body: {} }),
-    removeMember: (uid) => call('DELETE', `/team/${id(uid)}`, nothing),
+    setRole: (uid, role) => call('PATCH', `/team/${id(uid)}`, team, { body: { role } }),
+    signOutMember: (uid) => call('POST', `/team/${id(uid)}/sign-out`, team, { body: {} }),
+    removeMember: (uid) => call('DELETE', `/team/${id(uid)}`, team),
   };
 }

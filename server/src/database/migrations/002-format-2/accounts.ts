@@ -1,5 +1,5 @@
 import type { Upgrade } from './upgrade';
 
-export async function upgradeAccounts({ run }: Upgrade): Promise<void> {
-  await run();
+export async function upgradeAccounts({ run, text }: Upgrade): Promise<void> {
+  await run(`alter table members add column "removedAt" ${text}`);
 }
