@@ -35,7 +35,7 @@ export const taskLineSchema = z.object({
   plannedDestinationCode: z.string().nullable().default(null),
   /** The lot that the list asks for. */
   expectedLot: z.string().nullable().default(null),
-  /** An operator added the line. It was not on the list. */
+  /** The line is not on the list: an operator added it, or the list dropped it and it has work on it. */
   added: z.boolean().default(false),
   /** The put-away line whose rest this is. The two share the quantity that the list gave. */
   splitFromId: idSchema.nullable().default(null),

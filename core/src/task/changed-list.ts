@@ -51,7 +51,7 @@ export function toPutBack(task: Pick<TaskDetail, 'type' | 'status' | 'replannedA
   const { type, status, replannedAt, lines } = task;
   if (type !== 'picking') return [];
   return lines.flatMap((line) => {
-    const explained = line.status === 'over' && !line.exceptionReason?.endsWith(LIST_CHANGED);
+    const explained = line.status === 'over' && !line.added && !line.exceptionReason?.endsWith(LIST_CHANGED);
     if (status !== 'cancelled' && (replannedAt === null || explained)) return [];
     const quantity = line.confirmedQty - (status === 'cancelled' ? 0 : (line.expectedQty ?? 0));
     return quantity > 0 ? { line, quantity } : [];

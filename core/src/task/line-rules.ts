@@ -72,12 +72,15 @@ export interface SerialFacts {
 export function serialFacts(task: Pick<TaskDetail, 'lines' | 'items'>, line: TaskLine): SerialFacts {
   return {
     serialTracked: findItem(task.items, line.sku)?.serialTracked ?? false,
-    otherSerials: task.lines.flatMap((other) => (other.id === line.id ? [] : other.serials)),
+    // Gathered only when read, since most entries have no serials.
+    get otherSerials() {
+      return task.lines.flatMap((other) => (other.id === line.id ? [] : other.serials));
+    },
   };
 }
 
 export function duplicateRefusal(serials: readonly string[], taken: readonly string[]): Refusal | null {
-  const seen = new Set(serials.length > 0 ? taken.map(codeKey) : []);
+  const seen = new Set(taken.map(codeKey));
   for (const serial of serials) {
     if (seen.has(codeKey(serial))) return invalid('serials', `Serial ${serial} is already in this task`);
     seen.add(codeKey(serial));
@@ -87,10 +90,26 @@ export function duplicateRefusal(serials: readonly string[], taken: readonly str
 
 type CheckedEntry = Pick<LineEntry, 'confirmedQty' | 'exceptionReason' | 'serials' | 'lots' | 'skipped'>;
 
+/** A short or an over needs a reason of its own kind. */
+export function reasonRefusal(
+  line: TaskLine,
+  { confirmedQty, exceptionReason, skipped }: CheckedEntry,
+): Refusal | null {
+  const variance = skipped ? null : varianceOf(line, confirmedQty);
+  if (!variance) return null;
+  const { words } = parseReason(exceptionReason || impliedReason(line));
+  if (REASONS[variance].some((known) => known === words)) return null;
+  const choices = REASONS[variance].join(', ');
+  return invalid(
+    'exceptionReason',
+    `${confirmedQty} of ${line.expectedQty} is ${variance}, so a reason is required: ${choices}`,
+  );
+}
+
 /** Why an entry cannot stand on a line, or null when it can. */
 export function entryRefusal(line: TaskLine, entry: CheckedEntry, facts: SerialFacts): Refusal | null {
   const { confirmedQty, serials } = entry;
-  const duplicate = duplicateRefusal(serials, facts.otherSerials);
+  const duplicate = serials.length > 0 && duplicateRefusal(serials, facts.otherSerials);
   if (duplicate) return duplicate;
   const inLots = unitsInLots(entry.lots);
   if (inLots > confirmedQty) {
@@ -103,14 +122,5 @@ export function entryRefusal(line: TaskLine, entry: CheckedEntry, facts: SerialF
       `This item needs one serial per unit: ${serials.length} given for ${confirmedQty}`,
     );
   }
-  const variance = varianceOf(line, confirmedQty);
-  const { words } = parseReason(entry.exceptionReason || impliedReason(line));
-  if (variance && !REASONS[variance].some((known) => known === words)) {
-    const choices = REASONS[variance].join(', ');
-    return invalid(
-      'exceptionReason',
-      `${confirmedQty} of ${line.expectedQty} is ${variance}, so a reason is required: ${choices}`,
-    );
-  }
-  return null;
+  return reasonRefusal(line, entry);
 }

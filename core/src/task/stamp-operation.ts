@@ -10,7 +10,7 @@ function stampsOf(task: TaskDetail, operation: NewOperation, now: string): objec
     updatedAt: now,
     baseUpdatedAt: line?.updatedAt,
     baseOperationId: line?.operationId,
-    seen: line && { ...line, type: task.type, reference: task.reference },
+    seen: line && { ...line, type: task.type, reference: task.reference, client: task.client },
   };
 }
 

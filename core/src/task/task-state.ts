@@ -115,8 +115,23 @@ export function moveTask<T extends Task>(task: T, to: TaskStatus, actor: Actor, 
     // A reopened task is free, so that the supervisor or any operator can correct it.
     ...(to === 'in_progress' ? withHolder(task, null) : task),
     status: to,
+    onHold: task.onHold && to !== 'cancelled',
     publishedAt: to === 'open' ? now : task.publishedAt,
     completedAt: to === 'completed' ? now : null,
     exportedAt: null,
   };
+}
+
+type Terms = Partial<Pick<Task, 'dueAt' | 'onHold' | 'hidesExpected'>>;
+
+/** A supervisor sets when an unfinished task is due, holds it back, or hides a count's expected quantities. */
+export function setTaskTerms<T extends Task>(task: T, terms: Terms, actor: Actor): T {
+  if (Object.values(terms).every((value) => value === undefined)) return task;
+  if (actor.role !== 'supervisor') throw new Refusal(403, 'Only a supervisor can do this');
+  if (!isUnderWay(task) && task.status !== 'draft') throw new Refusal(409, STATE[task.status]);
+  const { dueAt = task.dueAt, onHold = task.onHold, hidesExpected = task.hidesExpected } = terms;
+  if (hidesExpected && task.type !== 'count') {
+    throw invalid('hidesExpected', 'Only a count can hide its expected quantities');
+  }
+  return { ...task, dueAt, onHold, hidesExpected };
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { itemSchema, locationSchema } from '../model/catalogue';
+import { clientSchema, itemSchema, locationSchema } from '../model/catalogue';
 import {
   code,
   idSchema,
@@ -54,6 +54,7 @@ export type LineEntry = z.infer<typeof lineEntrySchema>;
 export const seenSchema = z.object({
   type: z.enum(TASK_TYPES),
   reference: code('Reference'),
+  client: clientSchema,
   sku: code('SKU'),
   locationCode: text('Location', MAX_CODE_LENGTH),
   expectedQty: quantitySchema.nullable(),
@@ -128,6 +129,8 @@ export const batchResultSchema = z.object({
   results: z.array(z.object({ operationId: idSchema, refusal: z.string().nullable() })),
   /** One for each task that the batch named. */
   updates: z.array(taskUpdateSchema),
+  /** Sent back in `seen`, it lets a server that was restored from a backup say so. */
+  cursor: z.string(),
   serverTime: timestampSchema,
 });
 export type BatchResult = z.infer<typeof batchResultSchema>;

@@ -25,3 +25,13 @@ export class Refusal extends Error {
 export function invalid(field: string, message: string): Refusal {
   return new Refusal(422, message, { [field]: message });
 }
+
+/** Gives a Refusal that `act` throws as a value. Any other error is still thrown. */
+export function attempt<T>(act: () => T): T | Refusal {
+  try {
+    return act();
+  } catch (error) {
+    if (error instanceof Refusal) return error;
+    throw error;
+  }
+}

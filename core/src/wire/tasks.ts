@@ -9,7 +9,7 @@ import {
   text,
   timestampSchema,
 } from '../model/fields';
-import { TASK_STATUSES, TASK_TYPES } from '../model/task';
+import { TASK_STATUSES, TASK_TYPES, taskSchema } from '../model/task';
 
 export const lineInputSchema = z.object({
   sku: code('SKU'),
@@ -20,7 +20,6 @@ export const lineInputSchema = z.object({
 });
 export type LineInput = z.infer<typeof lineInputSchema>;
 
-/** A draft, as `POST /tasks` and `PUT /tasks/:id` take it. */
 export const taskInputSchema = z
   .object({
     type: z.enum(TASK_TYPES),
@@ -40,8 +39,22 @@ export const taskInputSchema = z
   });
 export type TaskInput = z.infer<typeof taskInputSchema>;
 
+/** The body of `POST /tasks` and `PUT /tasks/:id`. */
+export const taskSaveSchema = taskInputSchema.safeExtend({
+  /** A repeat saves to the same task while it is a draft, and only gives it once it is published. */
+  operationId: idSchema.optional(),
+  publish: z.boolean().optional(),
+});
+export type TaskSave = z.infer<typeof taskSaveSchema>;
+
 export const taskPatchSchema = z.object({
   status: z.enum(TASK_STATUSES).optional(),
   assigneeUid: idSchema.nullable().optional(),
+  dueAt: timestampSchema.nullable().optional(),
+  onHold: z.boolean().optional(),
+  hidesExpected: z.boolean().optional(),
 });
 export type TaskPatch = z.infer<typeof taskPatchSchema>;
+
+/** The follow-ups and recounts of a task, oldest first. */
+export const followUpsSchema = z.object({ tasks: z.array(taskSchema) });

@@ -52,6 +52,7 @@ export async function openSqlite(file: string): Promise<Engine> {
   return {
     db,
     findText: (query) => findSqliteText(db, query),
+    lineOrder: 'rowid',
     // Unlike the page-by-page backup, this reads one snapshot and never restarts under writes.
     backup: async (target) => void database.prepare('vacuum into ?').run(target),
   };

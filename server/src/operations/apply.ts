@@ -1,136 +1,154 @@
 import type { ConflictNote } from '@warehouse/core/model/line';
 import type { Member } from '@warehouse/core/model/member';
 import type { Task } from '@warehouse/core/model/task';
-import { effectOf, type LineSource } from '@warehouse/core/task/apply-operation';
-import type { BatchResult } from '@warehouse/core/wire/operations';
-import { Refusal } from '@warehouse/core/wire/refusal';
-import { now } from '../clock';
-import { byId } from '../database/bulk';
-import type { LineRow } from '../tasks/tables';
-import type { OperationRow } from './tables';
+import { effectOf } from '@warehouse/core/task/apply-operation';
+import type { TaskUpdate } from '@warehouse/core/wire/operations';
+import { attempt, Refusal } from '@warehouse/core/wire/refusal';
+import { insertRows } from '../database/bulk';
+import type { Db } from '../database/tables';
 import { missing } from '../http/errors';
-import { canSee } from '../tasks/queries';
-import { toLine, withLine } from '../tasks/rows';
-import { revised, revisedIfChanged } from '../tasks/store';
-import { receiptKey, type Step, type Submission, type Workset } from './workset';
+import { knowsOf } from '../tasks/visibility';
+import { findMembers } from '../team/queries';
+import { lineOf, perform } from './perform';
+import { findReceipts, newReceipt, receiptKey, reusedId } from './receipts';
+import { shareOfValues, type ReceivedOperation } from './received';
+import type { Receipt } from './tables';
+import { updatesFor, type Named } from './updates';
+import { loadWorkset, saveWorkset, type Workset } from './workset';
 
-interface Outcome {
+/** A run of one request's operations. */
+export interface Submission {
+  member: Member;
+  operations: ReceivedOperation[];
+  /**
+   * Queued work has already happened, so it is kept when it is refused, and a repeat of it is refused too.
+   * Other callers hear of a refusal at once, and may try again.
+   */
+  queued: boolean;
+}
+
+export interface Outcome {
   refusal: Refusal | null;
   conflict: ConflictNote | null;
 }
 
 export interface Applied {
-  /** One for each step. */
+  /** One for each operation from the first on. Those that the transaction had no time for must be submitted again. */
   outcomes: Outcome[];
-  updates: BatchResult['updates'];
+  updates: TaskUpdate[];
 }
 
-function targetOf(step: Step): string {
-  return step.kind === 'confirm' ? step.lineId : step.taskId;
+function targetOf(operation: ReceivedOperation): string {
+  return 'lineId' in operation ? operation.lineId : operation.taskId;
 }
 
-function taskOf(work: Workset, member: Member, step: Step): Task | undefined {
-  const task = work.tasks.get(step.taskId ?? work.lines.get(targetOf(step))?.taskId ?? '');
-  return task && canSee(member, task) ? task : undefined;
+function taskOf(work: Workset, member: Member, operation: ReceivedOperation): Task | undefined {
+  const task = work.tasks.get(operation.taskId ?? work.lines.get(targetOf(operation))?.line.taskId ?? '');
+  return task && knowsOf(member, task) ? task : undefined;
 }
 
-function putTask(work: Workset, task: Task): void {
-  if (work.tasks.get(task.id) === task) return;
-  work.tasks.set(task.id, task);
-  work.unsaved.tasks.set(task.id, task);
-}
-
-function putLine(work: Workset, row: LineRow): void {
-  work.lines.set(row.id, row);
-  work.unsaved.lines.set(row.id, row);
-}
-
-function otherSerials(work: Workset, { id, taskId }: LineRow): string[] {
-  return [...work.lines.values()]
-    .filter((other) => other.taskId === taskId && other.id !== id)
-    .flatMap((other): string[] => JSON.parse(other.serials));
-}
-
-/** Throws a Refusal before it changes anything. */
-function perform(work: Workset, actor: Member, step: Step, time: string): ConflictNote | null {
-  const task = taskOf(work, actor, step);
-  if (step.kind === 'addLine') throw new Refusal(422, 'This server cannot add a line');
-  const row = step.kind === 'confirm' ? work.lines.get(step.lineId) : undefined;
-  if (!task) throw missing(step.kind === 'confirm' ? 'line' : 'task');
-  const source: LineSource = {
-    find: () => (row?.taskId === task.id ? toLine(row) : undefined),
-    nextLineNo: () => task.lineCount + 1,
-    serialFacts: (_line, serials) => ({
-      serialTracked: work.serialTrackedItems.has(row!.itemId),
-      otherSerials: serials.length > 0 ? otherSerials(work, row!) : [],
-    }),
-  };
-  const effect = effectOf(task, source, { ...step, taskId: task.id }, actor, time);
-  putTask(work, row ? revised(effect.task) : revisedIfChanged(task, effect.task));
-  for (const line of effect.lines) putLine(work, withLine(row!, line));
-  return effect.conflict;
-}
-
-function attempt(work: Workset, actor: Member, step: Step, time: string): Outcome {
-  try {
-    return { refusal: null, conflict: perform(work, actor, step, time) };
-  } catch (error) {
-    if (error instanceof Refusal) return { refusal: error, conflict: null };
-    throw error;
-  }
-}
-
-function replay({ kind, targetId, refusalStatus, refusal, conflict }: OperationRow, step: Step): Outcome {
-  if (kind !== step.kind || targetId !== targetOf(step)) {
-    return {
-      refusal: new Refusal(409, 'This operationId was already used for another change'),
-      conflict: null,
-    };
-  }
+function replay(
+  { kind, targetId, refusalStatus, refusal, conflict }: Receipt,
+  operation: ReceivedOperation,
+): Outcome {
+  if (kind !== operation.kind || targetId !== targetOf(operation))
+    return { refusal: reusedId(), conflict: null };
   return {
     refusal: refusalStatus && refusal ? new Refusal(refusalStatus, refusal) : null,
     conflict: conflict ? JSON.parse(conflict) : null,
   };
 }
 
-function applyOnce(work: Workset, member: Member, step: Step, remembersRefusals: boolean): Outcome {
-  const key = receiptKey(member.uid, step.operationId);
-  const earlier = work.receipts.get(key);
-  if (earlier) return replay(earlier, step);
+function applyNew(
+  work: Workset,
+  { member, queued }: Submission,
+  operation: ReceivedOperation,
+  now: string,
+): Outcome {
+  const task = taskOf(work, member, operation);
+  const line = task && lineOf(work, task, targetOf(operation));
+  const result = attempt(() => {
+    if (!member.active) throw new Refusal(401, `${member.displayName} was removed from the workspace`);
+    if (operation.kind === 'confirm' && operation.fault) throw operation.fault;
+    if (!task) throw missing(operation.kind === 'confirm' ? 'line' : 'task');
+    return perform(work, effectOf, { ...operation, taskId: task.id }, member, now);
+  });
+  const [refusal, conflict] = result instanceof Refusal ? [result, null] : [null, result];
+  if (refusal && !queued) return { refusal, conflict };
 
-  const receivedAt = now();
-  const outcome = attempt(work, member, step, receivedAt);
-  if (outcome.refusal && !remembersRefusals) return outcome;
-  const receipt: OperationRow = {
-    uid: member.uid,
-    operationId: step.operationId,
-    kind: step.kind,
-    targetId: targetOf(step),
-    refusalStatus: outcome.refusal?.status ?? null,
-    refusal: outcome.refusal?.message ?? null,
-    conflict: outcome.conflict && JSON.stringify(outcome.conflict),
-    scanEvents: JSON.stringify(step.kind === 'confirm' ? step.scanEvents : []),
-    receivedAt,
-  };
-  work.receipts.set(key, receipt);
-  work.unsaved.receipts.push(receipt);
-  return outcome;
+  const { findings } = work;
+  // A link that was refused with its task is still worth approving for other tasks.
+  if (operation.kind === 'link' && task) findings.linked(task, member, operation);
+  if (operation.kind === 'confirm') {
+    if (!operation.fault) findings.corrected(member, operation, line);
+    if (refusal) findings.refused({ member, confirmation: operation, refusal, task, line });
+    if (conflict) findings.conflict(task!, lineOf(work, task!, operation.lineId)!, conflict);
+  }
+  return { refusal, conflict };
 }
 
-/** Applies a submission's steps in order. Null when its member was removed while it waited. */
-export function applySubmission(work: Workset, submission: Submission): Applied | null {
-  const member = work.members.get(submission.member.uid);
-  if (!member) return null;
-  const { steps, remembersRefusals } = submission;
-  const before = byId(steps.flatMap((step) => taskOf(work, member, step) ?? []));
-  const outcomes = steps.map((step) => applyOnce(work, member, step, remembersRefusals));
-  const lines = [...new Set(steps.map(targetOf))].flatMap((id) => work.lines.get(id) ?? []);
-  const updates = [...before.values()].map((task) => ({
-    task: work.tasks.get(task.id) ?? task,
-    lines: lines.filter(({ taskId }) => taskId === task.id).map(toLine),
-    items: [],
-    locations: [],
-    baseRevision: task.revision,
-  }));
-  return { outcomes, updates };
+function fillReceipt(receipt: Receipt, operation: ReceivedOperation, { refusal, conflict }: Outcome): void {
+  receipt.refusalStatus = refusal?.status ?? null;
+  receipt.refusal = refusal?.message ?? null;
+  receipt.conflict = conflict && JSON.stringify(conflict);
+  if (operation.kind === 'addLine') receipt.body = JSON.stringify(operation);
+  if (operation.kind !== 'confirm') return;
+  receipt.scanEvents = JSON.stringify(operation.scanEvents);
+  if (!operation.fault) receipt.body = JSON.stringify({ ...operation, scanEvents: [] });
+}
+
+/** Applies each submission's operations in order, each once. */
+export async function applySubmissions(
+  trx: Db,
+  workspaceId: string,
+  submissions: Submission[],
+): Promise<Applied[]> {
+  const all = submissions.flatMap(({ operations }) => operations);
+  const members = await findMembers(trx, workspaceId, [
+    ...new Set(submissions.map(({ member }) => member.uid)),
+  ]);
+  const present = new Map(members.map((member) => [member.uid, member]));
+  const receipts = await findReceipts(
+    trx,
+    all.map(({ operationId }) => operationId),
+  );
+  const work = await loadWorkset(trx, workspaceId, all);
+  const newReceipts: Receipt[] = [];
+
+  function applyOnce(submission: Submission, operation: ReceivedOperation): Outcome {
+    const { uid } = submission.member;
+    const key = receiptKey(uid, operation.operationId);
+    const earlier = receipts.get(key);
+    if (earlier) return replay(earlier, operation);
+
+    const receipt = newReceipt(uid, operation.operationId, operation.kind, targetOf(operation));
+    const outcome = applyNew(work, submission, operation, receipt.receivedAt);
+    if (outcome.refusal && !submission.queued) return outcome;
+    fillReceipt(receipt, operation, outcome);
+    receipts.set(key, receipt);
+    newReceipts.push(receipt);
+    return outcome;
+  }
+
+  const applied = submissions.map(({ member: caller, operations, queued }): Applied => {
+    // The member may have been renamed or removed while the request waited.
+    const member = present.get(caller.uid) ?? { ...caller, active: false };
+    const outcomes: Outcome[] = [];
+    const named: Named[] = [];
+    // A small operation can replace thousands of stored serials, which its own size did not show.
+    let replaced = 0;
+    for (const operation of operations) {
+      const task = taskOf(work, member, operation);
+      if (task) named.push({ task, operation });
+      replaced += work.lines.get(targetOf(operation))?.line.serials.length ?? 0;
+      outcomes.push(applyOnce({ member, operations, queued }, operation));
+      if (shareOfValues(replaced) >= 1) break;
+    }
+    return { outcomes, updates: member.active ? updatesFor(work, member, named) : [] };
+  });
+  if (newReceipts.length > 0) {
+    await saveWorkset(trx, workspaceId, work);
+    await insertRows(trx, 'operations', newReceipts);
+  }
+  return applied;
 }

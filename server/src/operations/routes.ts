@@ -1,43 +1,43 @@
-import { idSchema } from '@warehouse/core/model/fields';
+import { lineHistorySchema } from '@warehouse/core/wire/line-history';
 import {
   batchResultSchema,
   confirmationSchema,
   confirmedSchema,
   MAX_BATCH,
   operationSchema,
-  type Operation,
 } from '@warehouse/core/wire/operations';
+import { cursorSchema } from '@warehouse/core/wire/pull';
 import { z } from 'zod';
 import { now } from '../clock';
 import type { Engine } from '../database/engine';
-import { forMembers, idParams, type Api } from '../http/api';
-import { refusalOf } from '../http/json';
-import { createSubmitter } from './submit';
+import { forHandIn, forMembers, forSupervisors, idParams, MAX_BODY_BYTES, type Api } from '../http/api';
+import { missing } from '../http/errors';
+import { createHistory } from '../pull/cursors';
+import { noteFor } from '../tasks/visibility';
+import { readLineHistory } from './history';
+import { createSubmit, submitBatch } from './submit';
 
-const namedSchema = z.object({ operationId: idSchema }).catch({ operationId: 'unknown' });
+// Each operation is checked when its turn comes: checking a large batch at once would hold up every other
+// request. So the body's schema only describes them.
+const { $schema: _dialect, ...operationDescription } = z.toJSONSchema(operationSchema, { io: 'input' });
 
-/** Failing the whole batch for one bad operation would block the device's queue for good. */
-const malformedSchema = z
-  .unknown()
-  .describe('Anything else is refused alone')
-  .transform((given) => ({
-    operationId: namedSchema.parse(given).operationId,
-    refusal: refusalOf(operationSchema.safeParse(given).error!).message,
-  }));
-
-const tolerantBatchSchema = z.object({
+const batchSchema = z.object({
   operations: z
-    .array(z.union([operationSchema, malformedSchema]))
+    .array(z.unknown().meta(operationDescription))
     .max(MAX_BATCH, `A batch can have at most ${MAX_BATCH} operations`),
+  /** Cursors that the device was given. If a restore undid any, the batch is refused whole. */
+  seen: z.array(cursorSchema).max(20).default([]),
 });
 
 export function operationRoutes(api: Api, { db }: Engine): void {
-  const submit = createSubmitter(db);
+  const submit = createSubmit(db);
+  const history = createHistory(db);
 
   api.post(
     '/lines/:id/confirm',
     {
       ...forMembers,
+      bodyLimit: MAX_BODY_BYTES,
       schema: {
         summary: 'Confirm a line, once for each operationId',
         params: idParams,
@@ -46,33 +46,43 @@ export function operationRoutes(api: Api, { db }: Engine): void {
       },
     },
     async ({ member, params, body }) => {
-      const step = { kind: 'confirm' as const, lineId: params.id, ...body };
-      const { outcomes, updates } = await submit({ member, steps: [step], remembersRefusals: false });
+      const operation = { kind: 'confirm' as const, lineId: params.id, ...body };
+      const { outcomes, updates } = await submit({ member, operations: [operation], queued: false });
       const { refusal, conflict } = outcomes[0]!;
-      if (refusal) throw refusal;
-      return { line: updates[0]!.lines[0]!, conflict };
+      const [update] = updates;
+      if (refusal || !update?.lines[0]) throw refusal ?? missing('line');
+      return { line: update.lines[0], conflict: conflict && noteFor(member, update.task, conflict) };
     },
+  );
+
+  api.get(
+    '/lines/:id/history',
+    {
+      ...forSupervisors,
+      schema: {
+        summary: 'Who entered what on a line, with their scans',
+        params: idParams,
+        response: { 200: lineHistorySchema },
+      },
+    },
+    ({ member, params }) => readLineHistory(db, member, params.id),
   );
 
   api.post(
     '/sync',
     {
       ...forMembers,
+      bodyLimit: MAX_BODY_BYTES,
       schema: {
-        summary: "Apply a device's queued operations in order, each once",
-        body: tolerantBatchSchema,
+        summary: "Apply a device's queued operations in order, each once. A malformed one is refused alone",
+        body: batchSchema,
         response: { 200: batchResultSchema },
       },
     },
-    async ({ member, body: { operations } }) => {
-      const steps = operations.filter((operation): operation is Operation => 'kind' in operation);
-      const { outcomes, updates } = await submit({ member, steps, remembersRefusals: true });
-      const results = operations.map((operation) =>
-        'kind' in operation
-          ? { operationId: operation.operationId, refusal: outcomes.shift()?.refusal?.message ?? null }
-          : operation,
-      );
-      return { results, updates, serverTime: now() };
+    async ({ member, body }) => {
+      await history.check(member.workspaceId, body.seen);
+      const { results, updates } = await submitBatch(submit, member, body.operations);
+      return { results, updates, cursor: await history.latest(member.workspaceId), serverTime: now() };
     },
   );
 }

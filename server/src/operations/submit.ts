@@ -1,25 +1,58 @@
-import { gather } from '../database/gather';
+import { setImmediate } from 'node:timers/promises';
+import type { Member } from '@warehouse/core/model/member';
+import type { BatchResult, TaskUpdate } from '@warehouse/core/wire/operations';
+import { groupCommits } from '../database/group-commits';
 import type { Db } from '../database/tables';
-import { writeWorkspace } from '../database/transactions';
-import { signedOut } from '../http/errors';
-import { applySubmission, type Applied } from './apply';
-import { loadWorkset, saveWorkset, type Submission } from './workset';
+import { applySubmissions, type Applied, type Submission } from './apply';
+import { readOperation, shareOf, type ReceivedOperation } from './received';
+import { joinUpdates } from './updates';
 
-const SUBMISSIONS_PER_COMMIT = 64;
+/** Resolves after the commit. */
+export type Submit = (submission: Submission) => Promise<Applied>;
 
-/** Submissions that reach a workspace together share one transaction. Each is answered after its commit. */
-export function createSubmitter(db: Db): (submission: Submission) => Promise<Applied> {
-  const commit = gather<Submission, Applied | null>(SUBMISSIONS_PER_COMMIT, (submissions, workspaceId) =>
-    writeWorkspace(db, workspaceId, async (trx) => {
-      const work = await loadWorkset(trx, workspaceId, submissions);
-      const applied = submissions.map((submission) => applySubmission(work, submission));
-      await saveWorkset(trx, workspaceId, work);
-      return applied;
-    }),
-  );
-  return async (submission) => {
-    const applied = await commit(submission, submission.member.workspaceId);
-    if (!applied) throw signedOut();
-    return applied;
-  };
+export function createSubmit(db: Db): Submit {
+  const commit = groupCommits<Submission, Applied>(db, {
+    shareOf: ({ operations }) => operations.reduce((sum, operation) => sum + shareOf(operation), 0),
+    run: applySubmissions,
+  });
+  return (submission) => commit(submission.member.workspaceId, submission);
+}
+
+/** Reads and applies a device's batch in runs that each fill one short transaction, so that others never wait long. */
+export async function submitBatch(
+  submit: Submit,
+  member: Member,
+  batch: unknown[],
+): Promise<Pick<BatchResult, 'results' | 'updates'>> {
+  const results: BatchResult['results'] = [];
+  const updates: TaskUpdate[] = [];
+  let operations: ReceivedOperation[] = [];
+  let share = 0;
+
+  async function applyRun(): Promise<void> {
+    while (operations.length > 0) {
+      const applied = await submit({ member, operations, queued: true });
+      applied.outcomes.forEach(({ refusal }, index) => {
+        results.push({ operationId: operations[index]!.operationId, refusal: refusal?.message ?? null });
+      });
+      updates.push(...applied.updates);
+      operations = operations.slice(applied.outcomes.length);
+    }
+    share = 0;
+  }
+
+  for (const given of batch) {
+    const operation = readOperation(given);
+    if (operation.kind === 'unreadable') {
+      await applyRun();
+      results.push({ operationId: operation.operationId, refusal: operation.fault.message });
+      await setImmediate();
+      continue;
+    }
+    operations.push(operation);
+    share += shareOf(operation);
+    if (share >= 1) await applyRun();
+  }
+  await applyRun();
+  return { results, updates: joinUpdates(updates) };
 }

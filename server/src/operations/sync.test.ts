@@ -18,12 +18,16 @@ test('a task worked offline arrives in one batch, and its repeat changes nothing
   const first = await sync(operator, ...operations);
   const { lines, items: _items, locations: _locations, ...stored } = await operator.get(`/tasks/${task.id}`);
   expect(first.results).toEqual(operations.map(({ operationId }) => ({ operationId, refusal: null })));
-  expect(first.updates).toEqual([{ task: stored, lines, baseRevision: task.revision }]);
+  expect(first.updates).toEqual([
+    { task: stored, lines, items: [], locations: [], baseRevision: task.revision },
+  ]);
   expect(stored.status).toBe('completed');
 
   const again = await sync(operator, ...operations);
   expect(again.results).toEqual(first.results);
-  expect(again.updates).toEqual([{ task: stored, lines, baseRevision: stored.revision }]);
+  expect(again.updates).toEqual([
+    { task: stored, lines, items: [], locations: [], baseRevision: stored.revision },
+  ]);
 });
 
 test("a cancelled task does not block another task's work", async ({ supervisor, operator }) => {

@@ -1,19 +1,24 @@
 import type { Operation } from '@warehouse/core/wire/operations';
+import type { AttentionTables } from '../attention/tables';
 
-/** What became of an operation, with the scans that came with it. */
-export interface OperationRow {
+/** What became of an operation. */
+export interface Receipt {
   uid: string;
   operationId: string;
-  kind: Operation['kind'];
-  /** The line of a confirmation, else the task. */
+  kind: Operation['kind'] | 'saveDraft';
+  /** The line that was confirmed or added, else the task. */
   targetId: string;
   refusalStatus: number | null;
   refusal: string | null;
   conflict: string | null;
+  /** A confirmation or an added line as JSON, less its scans. Null if it was malformed, or stored in format 1. */
+  body: string | null;
   scanEvents: string;
   receivedAt: string;
 }
 
-export interface OperationTables {
-  operations: OperationRow;
+export interface OperationTables extends AttentionTables {
+  operations: Receipt;
+  /** The serials that stand on each line, by `codeKey`. */
+  lineSerials: { key: string; lineId: string };
 }

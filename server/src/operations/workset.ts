@@ -1,100 +1,80 @@
-import type { Member } from '@warehouse/core/model/member';
 import type { Task } from '@warehouse/core/model/task';
-import type { Confirmation, Operation } from '@warehouse/core/wire/operations';
-import { byId, insertRows, selectEach, upsertRows } from '../database/bulk';
+import { Findings } from '../attention/findings';
+import { findRefusedLines } from '../attention/refused-lines';
+import { byId, idsOf } from '../database/bulk';
 import type { Db } from '../database/tables';
-import type { LineRow } from '../tasks/tables';
-import type { OperationRow } from './tables';
+import { indexTasks } from '../search/indexing';
+import { findLastLineNos } from '../tasks/former-lines';
+import { findKnown, findRecords, type NamedRecords } from '../tasks/new-lines';
 import { findTasks } from '../tasks/queries';
-import { saveTasks } from '../tasks/store';
-import { findMembers } from '../team/queries';
+import { updateTasks } from '../tasks/store';
+import { LineSet } from './line-set';
+import { lineIdsOf, type ReceivedOperation } from './received';
+import { SerialRegister } from './serials';
 
-/** A queued operation, or a confirmation that names its line alone. */
-export type Step = Operation | (Confirmation & { kind: 'confirm'; lineId: string; taskId?: undefined });
-
-/** The operations of one request. */
-export interface Submission {
-  member: Member;
-  steps: Step[];
-  /** A device sets refused work aside, so a late duplicate of it must be refused too. */
-  remembersRefusals: boolean;
-}
-
-/** All that some submissions can read or change, loaded and stored with a fixed number of queries. */
+/** All that some operations can read or change. It is loaded and stored with a fixed number of queries. */
 export interface Workset {
-  members: Map<string, Member>;
+  storedTasks: Task[];
   tasks: Map<string, Task>;
-  /** The named lines, and the lines whose serials they must not repeat. */
-  lines: Map<string, LineRow>;
-  serialTrackedItems: Set<string>;
-  /** By `receiptKey`. */
-  receipts: Map<string, OperationRow>;
-  unsaved: { tasks: Map<string, Task>; lines: Map<string, LineRow>; receipts: OperationRow[] };
+  lines: LineSet;
+  /** For the tasks that gain a line. */
+  lastLineNos: Map<string, number>;
+  /** The items and locations that added lines and changed destinations name. */
+  records: NamedRecords;
+  serials: SerialRegister;
+  findings: Findings;
 }
 
-export function receiptKey(uid: string, operationId: string): string {
-  return `${uid} ${operationId}`;
-}
+export async function loadWorkset(
+  trx: Db,
+  workspaceId: string,
+  operations: ReceivedOperation[],
+): Promise<Workset> {
+  const confirmations = operations.filter((operation) => operation.kind === 'confirm');
+  const additions = operations.filter((operation) => operation.kind === 'addLine');
+  const completions = operations.filter((operation) => operation.kind === 'complete');
+  const taskIdsOf = (named: { taskId?: string }[]): string[] => named.flatMap(({ taskId }) => taskId ?? []);
 
-export async function loadWorkset(trx: Db, workspaceId: string, submissions: Submission[]): Promise<Workset> {
-  const steps = submissions.flatMap((submission) => submission.steps);
-  const confirmations = steps.filter((step) => step.kind === 'confirm');
-  const uids = new Set(submissions.map(({ member }) => member.uid));
-
-  const members = await findMembers(trx, workspaceId, [...uids]);
-  const receipts = await selectEach(
-    steps.map(({ operationId }) => operationId),
-    (ids) => trx.selectFrom('operations').selectAll().where('operationId', 'in', ids).execute(),
-  );
-  const named = await selectEach(
-    confirmations.map(({ lineId }) => lineId),
-    (ids) => trx.selectFrom('lines').selectAll().where('id', 'in', ids).execute(),
-  );
-  const lines = byId(named);
-  const withSerials = await selectEach(
-    confirmations.flatMap(({ lineId, serials }) => (serials.length > 0 && lines.get(lineId)?.taskId) || []),
-    (ids) =>
-      trx.selectFrom('lines').selectAll().where('taskId', 'in', ids).where('serials', '<>', '[]').execute(),
-  );
-  for (const line of withSerials) lines.set(line.id, line);
-  const tracked = await selectEach(
-    named.map(({ itemId }) => itemId),
-    (ids) =>
-      trx.selectFrom('items').select('id').where('id', 'in', ids).where('serialTracked', '=', 1).execute(),
-  );
-  const tasks = await findTasks(
+  const lines = await LineSet.load(trx, operations.flatMap(lineIdsOf));
+  const storedTasks = await findTasks(trx, workspaceId, taskIdsOf([...operations, ...lines.all()]));
+  const tasks = byId(storedTasks);
+  await lines.loadFormerQuantities(
     trx,
-    workspaceId,
-    [...steps, ...named].flatMap(({ taskId }) => taskId ?? []),
+    idsOf(lines.all().filter(({ taskId }) => tasks.get(taskId)?.replannedAt)),
   );
-
   return {
-    members: new Map(members.map((member) => [member.uid, member])),
-    tasks: byId(tasks),
+    storedTasks,
+    tasks,
     lines,
-    serialTrackedItems: new Set(tracked.map(({ id }) => id)),
-    receipts: new Map(receipts.map((receipt) => [receiptKey(receipt.uid, receipt.operationId), receipt])),
-    unsaved: { tasks: new Map(), lines: new Map(), receipts: [] },
+    lastLineNos: await findLastLineNos(trx, taskIdsOf(additions)),
+    records: await findRecords(trx, workspaceId, findKnown, {
+      skus: additions.map(({ taskId, sku }) => ({ client: tasks.get(taskId)?.client ?? '', sku })),
+      places: [
+        ...additions.map((added) => added.locationCode),
+        ...confirmations.map((entry) => entry.destinationCode),
+      ],
+    }),
+    serials: await SerialRegister.load(
+      trx,
+      workspaceId,
+      confirmations.flatMap(({ serials }) => serials),
+    ),
+    findings: new Findings(await findRefusedLines(trx, taskIdsOf(completions))),
   };
 }
 
-const ENTERED: (keyof LineRow)[] = [
-  'confirmedQty',
-  'status',
-  'exceptionReason',
-  'serials',
-  'lots',
-  'containers',
-  'capturedText',
-  'scannedBy',
-  'scannedByName',
-  'updatedAt',
-  'operationId',
-  'conflicts',
-];
-
-export async function saveWorkset(trx: Db, workspaceId: string, { unsaved }: Workset): Promise<void> {
-  await saveTasks(trx, workspaceId, [...unsaved.tasks.values()]);
-  await upsertRows(trx, 'lines', [...unsaved.lines.values()], ENTERED);
-  await insertRows(trx, 'operations', unsaved.receipts);
+export async function saveWorkset(trx: Db, workspaceId: string, work: Workset): Promise<void> {
+  const tasks = work.storedTasks.map((before) => ({ before, after: work.tasks.get(before.id)! }));
+  await updateTasks(
+    trx,
+    workspaceId,
+    tasks.filter(({ before, after }) => before !== after),
+  );
+  await indexTasks(
+    trx,
+    tasks.flatMap(({ before, after }) => (before.tote === after.tote ? [] : after)),
+  );
+  await work.lines.save(trx, workspaceId);
+  await work.serials.save(trx);
+  await work.findings.save(trx, workspaceId);
 }

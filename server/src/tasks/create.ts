@@ -1,141 +1,91 @@
-import type { Item, Location } from '@warehouse/core/model/catalogue';
-import { codeKey } from '@warehouse/core/model/fields';
 import type { Member } from '@warehouse/core/model/member';
 import type { Task } from '@warehouse/core/model/task';
-import type { LineInput, TaskInput } from '@warehouse/core/wire/tasks';
-import { findOrCreate } from '../catalogue/queries';
+import type { TaskInput } from '@warehouse/core/wire/tasks';
 import { now } from '../clock';
-import { insertRows } from '../database/bulk';
+import { groupBy, idsOf } from '../database/bulk';
 import { newId } from '../database/ids';
 import type { Db } from '../database/tables';
-import type { LineRow } from './tables';
 import { reserve } from '../database/transactions';
-import { ITEMS } from '../catalogue/items';
-import { LOCATIONS } from '../catalogue/locations';
-import { indexTaskContents } from '../search/task-contents';
+import { indexTasks } from '../search/indexing';
+import { insertLines, type ListedLine, type RecordFinder } from './new-lines';
+import { inUtc } from './rows';
 import { saveTasks } from './store';
 
-/** The SKU of each line, and the locations and destinations that the lines name. */
-export function codesOf(tasks: { lines: LineInput[] }[]): { skus: string[]; places: string[] } {
+export type NewTask = TaskInput & Partial<Pick<Task, 'lostRows' | 'onHold' | 'followsId' | 'details'>>;
+
+/** The fields of a task that its input decides. */
+export function fieldsOf(
+  input: TaskInput,
+): Pick<Task, 'type' | 'reference' | 'client' | 'dueAt' | 'hidesExpected' | 'lineCount'> {
+  return {
+    type: input.type,
+    reference: input.reference,
+    client: input.client ?? '',
+    dueAt: inUtc(input.dueAt ?? null),
+    hidesExpected: input.type === 'count' && input.hidesExpected === true,
+    lineCount: input.lines.length,
+  };
+}
+
+export function listOf(task: Task, { lines }: TaskInput): ListedLine[] {
+  return lines.map((input, index) => ({ task, lineNo: index + 1, input }));
+}
+
+/** A task made by hand is a draft, unless it follows another. The rest are open. Gives the ids in input order. */
+export async function createTasks(
+  trx: Db,
+  { uid, workspaceId }: Member,
+  source: Task['source'],
+  inputs: NewTask[],
+  find?: RecordFinder,
+): Promise<{ id: string; lineIds: string[] }[]> {
+  if (typeof find === 'object')
+    return idsOf(await createTasks(trx, { uid, workspaceId } as Member, source, inputs)) as never;
+  if (inputs.length === 0) return [];
+  const firstNumber = await reserve(trx, workspaceId, 'lastTaskNumber', inputs.length);
+  const createdAt = now();
+  const tasks = inputs.map((input, index): Task => {
+    const isDraft = source === 'manual' && !input.followsId;
+    return {
+      id: newId(),
+      workspaceId,
+      status: isDraft ? 'draft' : 'open',
+      assigneeUid: null,
+      assigneeName: null,
+      createdBy: uid,
+      createdAt,
+      publishedAt: isDraft ? null : createdAt,
+      startedAt: null,
+      workedAt: null,
+      replannedAt: null,
+      completedAt: null,
+      exportedAt: null,
+      source,
+      number: firstNumber + index,
+      revision: 1,
+      finishedCount: 0,
+      exceptionCount: 0,
+      lostRows: input.lostRows ?? [],
+      onHold: input.onHold ?? false,
+      followsId: input.followsId ?? null,
+      details: input.details ?? [],
+      tote: null,
+      links: [],
+      takenFrom: [],
+      ...fieldsOf(input),
+    };
+  });
+  await saveTasks(trx, workspaceId, tasks);
+  await indexTasks(trx, tasks);
+  const listed = tasks.flatMap((task, index) => listOf(task, inputs[index]!));
+  const lines = groupBy(await insertLines(trx, workspaceId, listed, find), ({ taskId }) => taskId);
+  return tasks.map(({ id }) => ({ id, lineIds: idsOf(lines.get(id) ?? []) }));
+}
+
+export function codesOf(tasks: TaskInput[]): { skus: string[]; places: string[] } {
   const lines = tasks.flatMap((task) => task.lines);
   return {
     skus: lines.map(({ sku }) => sku),
     places: lines.flatMap((line) => [line.locationCode, line.destinationCode ?? '']).filter(Boolean),
   };
-}
-
-/** The records that some lines name, by their codes' keys. */
-interface Catalogue {
-  items: Map<string, Item>;
-  locations: Map<string, Location>;
-}
-
-/** Adds the codes that the catalogue lacks. */
-export async function catalogueFor(trx: Db, workspaceId: string, task: TaskInput): Promise<Catalogue> {
-  const { skus, places } = codesOf([task]);
-  return {
-    items: await findOrCreate(trx, ITEMS, workspaceId, skus),
-    locations: await findOrCreate(trx, LOCATIONS, workspaceId, places),
-  };
-}
-
-/** Gives tasks their lines. A code takes the catalogue's spelling. */
-export async function addLines(
-  trx: Db,
-  workspaceId: string,
-  tasks: { id: string; lines: LineInput[] }[],
-  { items, locations }: Catalogue,
-): Promise<void> {
-  const updatedAt = now();
-
-  function toRow(taskId: string, line: LineInput, lineNo: number): LineRow {
-    const item = items.get(codeKey(line.sku))!;
-    const location = locations.get(codeKey(line.locationCode));
-    const destination = locations.get(codeKey(line.destinationCode ?? ''));
-    return {
-      id: newId(),
-      taskId,
-      lineNo,
-      itemId: item.id,
-      sku: item.sku,
-      locationId: location?.id ?? null,
-      locationCode: location?.code ?? '',
-      destinationId: destination?.id ?? null,
-      destinationCode: destination?.code ?? null,
-      expectedQty: line.expectedQty,
-      plannedDestinationCode: null,
-      expectedLot: line.expectedLot ?? null,
-      added: 0,
-      splitFromId: null,
-      confirmedQty: 0,
-      lots: '[]',
-      containers: '[]',
-      status: 'pending',
-      exceptionReason: null,
-      serials: '[]',
-      capturedText: '[]',
-      scannedBy: null,
-      scannedByName: null,
-      updatedAt,
-      operationId: null,
-      conflicts: '[]',
-    };
-  }
-
-  const rows = tasks.flatMap(({ id, lines }) => lines.map((line, index) => toRow(id, line, index + 1)));
-  await insertRows(trx, 'lines', rows);
-  await indexTaskContents(
-    trx,
-    workspaceId,
-    tasks.map(({ id }) => id),
-  );
-}
-
-/** Imported tasks are open, and tasks made by hand are drafts. Gives their ids. */
-export async function createTasks(
-  trx: Db,
-  { uid, workspaceId }: Member,
-  source: Task['source'],
-  inputs: (TaskInput & { lostRows?: number[] })[],
-  catalogue: Catalogue,
-): Promise<string[]> {
-  const firstNumber = await reserve(trx, workspaceId, 'lastTaskNumber', inputs.length);
-  const createdAt = now();
-  const identified = inputs.map((input) => ({ id: newId(), ...input }));
-  const tasks = identified.map(({ id, type, reference, lines, lostRows = [], ...input }, index): Task => ({
-    id,
-    workspaceId,
-    type,
-    reference,
-    status: source === 'import' ? 'open' : 'draft',
-    assigneeUid: null,
-    assigneeName: null,
-    createdBy: uid,
-    createdAt,
-    startedAt: null,
-    completedAt: null,
-    exportedAt: null,
-    source,
-    number: firstNumber + index,
-    revision: 1,
-    lineCount: lines.length,
-    finishedCount: 0,
-    lostRows,
-    client: input.client ?? '',
-    dueAt: input.dueAt ?? null,
-    publishedAt: source === 'import' ? createdAt : null,
-    workedAt: null,
-    onHold: false,
-    hidesExpected: input.hidesExpected ?? false,
-    exceptionCount: 0,
-    followsId: null,
-    tote: null,
-    details: [],
-    links: [],
-    takenFrom: [],
-    replannedAt: null,
-  }));
-  await saveTasks(trx, workspaceId, tasks);
-  await addLines(trx, workspaceId, identified, catalogue);
-  return tasks.map(({ id }) => id);
 }

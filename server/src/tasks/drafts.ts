@@ -2,48 +2,75 @@ import { codeKey } from '@warehouse/core/model/fields';
 import type { Member } from '@warehouse/core/model/member';
 import type { Task } from '@warehouse/core/model/task';
 import { invalid, Refusal } from '@warehouse/core/wire/refusal';
-import type { TaskInput } from '@warehouse/core/wire/tasks';
+import type { TaskInput, TaskSave } from '@warehouse/core/wire/tasks';
+import { insertRows } from '../database/bulk';
 import type { Db } from '../database/tables';
-import { addLines, catalogueFor, createTasks } from './create';
-import { findByReference, readTask } from './queries';
-import { deleteTask, revised, saveTasks } from './store';
+import { findReceipts, newReceipt, receiptKey, reusedId } from '../operations/receipts';
+import { indexTasks } from '../search/indexing';
+import { createTasks, fieldsOf, listOf } from './create';
+import { insertLines } from './new-lines';
+import { patchTask } from './patch';
+import { readTask } from './queries';
+import { deleteTask, revised, updateTasks } from './store';
 
-/** The WMS knows a task by its type and reference, so two tasks cannot share them. */
-async function refuseTwin(trx: Db, member: Member, input: TaskInput, ownId?: string): Promise<void> {
-  const others = await findByReference(trx, member.workspaceId, [codeKey(input.reference)]);
-  if (others.some(({ id, type }) => type === input.type && id !== ownId)) {
+/** The WMS knows a task by its type, client and reference. A cancelled task gives them up. */
+async function refuseTwin(trx: Db, workspaceId: string, input: TaskInput, ownId?: string): Promise<void> {
+  const namesakes = await trx
+    .selectFrom('tasks')
+    .select(['id', 'type', 'client', 'status'])
+    .where('workspaceId', '=', workspaceId)
+    .where('referenceKey', '=', codeKey(input.reference))
+    .execute();
+  const others = namesakes.filter(({ id, status }) => id !== ownId && status !== 'cancelled');
+  if (
+    others.some(({ type, client }) => type === input.type && codeKey(client) === codeKey(input.client ?? ''))
+  ) {
     throw invalid('reference', `A task of this type already has the reference ${input.reference}`);
   }
 }
 
-async function readDraft(trx: Db, member: Member, id: string, action: string): Promise<Task> {
-  const task = await readTask(trx, member, id);
+function requireDraft(task: Task, action: string): void {
   if (task.status !== 'draft') throw new Refusal(409, `Only a draft can be ${action}`);
-  return task;
 }
 
-/** Gives the draft's id. */
-export async function createDraft(trx: Db, member: Member, input: TaskInput): Promise<string> {
-  await refuseTwin(trx, member, input);
-  const catalogue = await catalogueFor(trx, member.workspaceId, input);
-  const [id] = await createTasks(trx, member, 'manual', [input], catalogue);
-  return id!;
+async function createDraft(trx: Db, member: Member, input: TaskInput): Promise<string> {
+  await refuseTwin(trx, member.workspaceId, input);
+  const [created] = await createTasks(trx, member, 'manual', [input]);
+  return created!.id;
 }
 
-export async function replaceDraft(trx: Db, member: Member, id: string, input: TaskInput): Promise<void> {
-  const { type, reference, lines } = input;
-  const task = await readDraft(trx, member, id, 'edited');
-  await refuseTwin(trx, member, input, id);
-  await saveTasks(trx, member.workspaceId, [revised({ ...task, type, reference, lineCount: lines.length })]);
+async function replaceDraft(trx: Db, before: Task, given: TaskInput): Promise<string> {
+  const { id, workspaceId, client, dueAt, hidesExpected } = before;
+  const input = { client, dueAt, hidesExpected, ...given };
+  requireDraft(before, 'edited');
+  await refuseTwin(trx, workspaceId, input, id);
+  const after = revised({ ...before, ...fieldsOf(input) });
+  await updateTasks(trx, workspaceId, [{ before, after }]);
+  await indexTasks(trx, [after]);
   await trx.deleteFrom('lines').where('taskId', '=', id).execute();
-  await addLines(
-    trx,
-    member.workspaceId,
-    [{ id, lines }],
-    await catalogueFor(trx, member.workspaceId, input),
-  );
+  await insertLines(trx, workspaceId, listOf(after, input));
+  return id;
+}
+
+/** Creates a draft, or with `taskId` replaces one, and publishes it if that is asked for. */
+export async function saveDraft(trx: Db, member: Member, save: TaskSave, taskId?: string): Promise<Task> {
+  const { operationId, publish, ...input } = save;
+  const receipts = await findReceipts(trx, operationId ? [operationId] : []);
+  const earlier = receipts.get(receiptKey(member.uid, operationId ?? ''));
+  const knownId = taskId ?? earlier?.targetId;
+  if (earlier && (earlier.kind !== 'saveDraft' || earlier.targetId !== knownId)) throw reusedId();
+
+  const known = knownId === undefined ? undefined : await readTask(trx, member, knownId);
+  if (earlier && known && known.status !== 'draft') return known;
+  const id = await (known ? replaceDraft(trx, known, input) : createDraft(trx, member, input));
+  if (operationId && !earlier) {
+    await insertRows(trx, 'operations', [newReceipt(member.uid, operationId, 'saveDraft', id)]);
+  }
+  return publish ? patchTask(trx, member, id, { status: 'open' }) : readTask(trx, member, id);
 }
 
 export async function deleteDraft(trx: Db, member: Member, id: string): Promise<void> {
-  await deleteTask(trx, await readDraft(trx, member, id, 'deleted'));
+  const task = await readTask(trx, member, id);
+  requireDraft(task, 'deleted');
+  await deleteTask(trx, task);
 }

@@ -1,5 +1,6 @@
 import type { Member } from '@warehouse/core/model/member';
 import type { Task, TaskDetail } from '@warehouse/core/model/task';
+import type { Moved } from '@warehouse/core/task/moved';
 import { workingOrder } from '@warehouse/core/task/working-order';
 import type { Selectable, SelectQueryBuilder } from 'kysely';
 import { findByIds } from '../catalogue/queries';
@@ -10,22 +11,20 @@ import { missing } from '../http/errors';
 import { ITEMS } from '../catalogue/items';
 import { LOCATIONS } from '../catalogue/locations';
 import { toLine, toTask } from './rows';
+import { canSee, lineFor, taskFor, visibleTo } from './visibility';
 
-export function seesDrafts({ role }: Member): boolean {
-  return role === 'supervisor';
-}
-
-export function canSee(member: Member, task: Task): boolean {
-  return task.workspaceId === member.workspaceId && (task.status !== 'draft' || seesDrafts(member));
-}
+export { canSee, seesDrafts } from './visibility';
 
 /** The start of every query that lists tasks for a member. */
 export function visibleTasks(
   db: Db,
   member: Member,
 ): SelectQueryBuilder<Tables, 'tasks', Selectable<Tables['tasks']>> {
-  const tasks = db.selectFrom('tasks').selectAll().where('workspaceId', '=', member.workspaceId);
-  return seesDrafts(member) ? tasks : tasks.where('status', '<>', 'draft');
+  return db
+    .selectFrom('tasks')
+    .selectAll()
+    .where('workspaceId', '=', member.workspaceId)
+    .where(visibleTo(member));
 }
 
 export async function findTasks(db: Db, workspaceId: string, ids: Iterable<string>): Promise<Task[]> {
@@ -69,19 +68,42 @@ export function findLineRows(db: Db, taskIds: string[]): Promise<LineRow[]> {
   );
 }
 
-export async function readTaskDetail(db: Db, member: Member, id: string): Promise<TaskDetail> {
-  const task = await readTask(db, member, id);
-  const rows = await findLineRows(db, [id]);
+/** The whole task, as the member may see it. */
+export async function detailOf(db: Db, member: Member, task: Task): Promise<TaskDetail> {
+  const rows = await findLineRows(db, [task.id]);
   const itemIds = rows.map((row) => row.itemId);
   const locationIds = rows
     .flatMap((row) => [row.locationId, row.destinationId])
     .filter((used) => used !== null);
   const items = await findByIds(db, ITEMS, task.workspaceId, itemIds);
   const locations = await findByIds(db, LOCATIONS, task.workspaceId, locationIds);
-  return {
-    ...task,
-    lines: workingOrder(task.type, rows.map(toLine), locations),
-    items,
-    locations,
-  };
+  const lines = rows.map((row) => lineFor(member, task, toLine(row)));
+  return { ...taskFor(member, task), lines: workingOrder(task.type, lines, locations), items, locations };
+}
+
+export async function findFollowUps(db: Db, member: Member, id: string): Promise<Task[]> {
+  const rows = await db
+    .selectFrom('tasks')
+    .selectAll()
+    .where('followsId', '=', id)
+    .orderBy('number')
+    .execute();
+  return rows.map(toTask).flatMap((task) => (canSee(member, task) ? taskFor(member, task) : []));
+}
+
+/** What has already moved, for those of the tasks where anything has. */
+export function findMoved(db: Db, taskIds: string[]): Promise<(Moved & { taskId: string })[]> {
+  return selectEach(taskIds, (some) =>
+    db
+      .selectFrom('lines')
+      .select(({ fn }) => [
+        'taskId',
+        fn.countAll<number>().as('lineCount'),
+        fn.sum<number>('confirmedQty').as('units'),
+      ])
+      .where('taskId', 'in', some)
+      .where('confirmedQty', '>', 0)
+      .groupBy('taskId')
+      .execute(),
+  );
 }

@@ -1,22 +1,20 @@
 import type { Member } from '@warehouse/core/model/member';
-import { taskDetailSchema, type TaskDetail } from '@warehouse/core/model/task';
-import { taskInputSchema, taskPatchSchema } from '@warehouse/core/wire/tasks';
+import { taskDetailSchema, type Task, type TaskDetail } from '@warehouse/core/model/task';
+import { followUpsSchema, taskPatchSchema, taskSaveSchema } from '@warehouse/core/wire/tasks';
 import type { Engine } from '../database/engine';
 import type { Db } from '../database/tables';
 import { readSnapshot, writeWorkspace } from '../database/transactions';
-import { emptySchema, forMembers, forSupervisors, idParams, type Api } from '../http/api';
-import { createDraft, deleteDraft, replaceDraft } from './drafts';
-import { readTaskDetail } from './queries';
-import { patchTask, takeLock } from './state';
+import { emptySchema, forMembers, forSupervisors, idParams, MAX_BODY_BYTES, type Api } from '../http/api';
+import { deleteDraft, saveDraft } from './drafts';
+import { patchTask, takeLock } from './patch';
+import { detailOf, findFollowUps, readTask } from './queries';
+import { recount } from './recount';
 
 const response = { 200: taskDetailSchema };
 
 export function taskRoutes(api: Api, { db }: Engine): void {
-  function changeTask(member: Member, id: string, change: (trx: Db) => Promise<void>): Promise<TaskDetail> {
-    return writeWorkspace(db, member.workspaceId, async (trx) => {
-      await change(trx);
-      return readTaskDetail(trx, member, id);
-    });
+  function changeTask(member: Member, change: (trx: Db) => Promise<Task>): Promise<TaskDetail> {
+    return writeWorkspace(db, member.workspaceId, async (trx) => detailOf(trx, member, await change(trx)));
   }
 
   api.get(
@@ -25,26 +23,49 @@ export function taskRoutes(api: Api, { db }: Engine): void {
       ...forMembers,
       schema: { summary: 'A task, with its lines in working order', params: idParams, response },
     },
-    ({ member, params }) => readSnapshot(db, (trx) => readTaskDetail(trx, member, params.id)),
+    ({ member, params }) =>
+      readSnapshot(db, async (trx) => detailOf(trx, member, await readTask(trx, member, params.id))),
+  );
+
+  api.get(
+    '/tasks/:id/follow-ups',
+    {
+      ...forMembers,
+      schema: {
+        summary: "A task's follow-ups and recounts",
+        params: idParams,
+        response: { 200: followUpsSchema },
+      },
+    },
+    async ({ member, params }) => {
+      const { id } = await readTask(db, member, params.id);
+      return { tasks: await findFollowUps(db, member, id) };
+    },
   );
 
   api.post(
     '/tasks',
-    { ...forSupervisors, schema: { summary: 'Create a draft', body: taskInputSchema, response } },
-    ({ member, body }) =>
-      writeWorkspace(db, member.workspaceId, async (trx) =>
-        readTaskDetail(trx, member, await createDraft(trx, member, body)),
-      ),
+    {
+      ...forSupervisors,
+      bodyLimit: MAX_BODY_BYTES,
+      schema: { summary: 'Create a draft, and perhaps publish it', body: taskSaveSchema, response },
+    },
+    ({ member, body }) => changeTask(member, (trx) => saveDraft(trx, member, body)),
   );
 
   api.put(
     '/tasks/:id',
     {
       ...forSupervisors,
-      schema: { summary: 'Replace a draft', params: idParams, body: taskInputSchema, response },
+      bodyLimit: MAX_BODY_BYTES,
+      schema: {
+        summary: 'Replace a draft, and perhaps publish it',
+        params: idParams,
+        body: taskSaveSchema,
+        response,
+      },
     },
-    ({ member, params: { id }, body }) =>
-      changeTask(member, id, (trx) => replaceDraft(trx, member, id, body)),
+    ({ member, params, body }) => changeTask(member, (trx) => saveDraft(trx, member, body, params.id)),
   );
 
   api.patch(
@@ -52,13 +73,13 @@ export function taskRoutes(api: Api, { db }: Engine): void {
     {
       ...forMembers,
       schema: {
-        summary: 'Publish, assign, release, complete, reopen or cancel a task',
+        summary: 'Publish, assign, release, hold, complete, reopen or cancel a task, or set when it is due',
         params: idParams,
         body: taskPatchSchema,
         response,
       },
     },
-    ({ member, params: { id }, body }) => changeTask(member, id, (trx) => patchTask(trx, member, id, body)),
+    ({ member, params, body }) => changeTask(member, (trx) => patchTask(trx, member, params.id, body)),
   );
 
   api.post(
@@ -67,7 +88,20 @@ export function taskRoutes(api: Api, { db }: Engine): void {
       ...forMembers,
       schema: { summary: 'Take the lock. A 409 names its holder', params: idParams, response },
     },
-    ({ member, params: { id } }) => changeTask(member, id, (trx) => takeLock(trx, member, id)),
+    ({ member, params }) => changeTask(member, (trx) => takeLock(trx, member, params.id)),
+  );
+
+  api.post(
+    '/tasks/:id/recount',
+    {
+      ...forSupervisors,
+      schema: {
+        summary: "Make a blind count of a completed count's lines that differ",
+        params: idParams,
+        response,
+      },
+    },
+    ({ member, params }) => changeTask(member, (trx) => recount(trx, member, params.id)),
   );
 
   api.delete(

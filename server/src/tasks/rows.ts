@@ -3,7 +3,6 @@ import type { TaskLine } from '@warehouse/core/model/line';
 import type { Task } from '@warehouse/core/model/task';
 import { LIST_RANK } from '@warehouse/core/task/listing';
 import type { LineRow, TaskRow } from './tables';
-import { searchText } from '../search/text';
 
 export function toTask(row: TaskRow): Task {
   return {
@@ -44,7 +43,6 @@ export function toTask(row: TaskRow): Task {
 export function toTaskRow(task: Task, changeSeq: number): TaskRow {
   return {
     referenceKey: codeKey(task.reference),
-    searchText: searchText([task.reference]),
     listRank: LIST_RANK[task.status],
     changeSeq,
     ...task,
@@ -85,16 +83,25 @@ export function toLine(row: LineRow): TaskLine {
   };
 }
 
-/** A stored line with new values. */
-export function withLine(row: LineRow, line: TaskLine): LineRow {
+/** The item and the locations that a line's codes name. */
+export type LineRecords = Pick<LineRow, 'itemId' | 'locationId' | 'destinationId'>;
+
+export function toLineRow(line: TaskLine, { itemId, locationId, destinationId }: LineRecords): LineRow {
   return {
-    ...row,
+    itemId,
+    locationId,
+    destinationId,
     ...line,
+    added: Number(line.added),
     serials: JSON.stringify(line.serials),
     lots: JSON.stringify(line.lots),
     containers: JSON.stringify(line.containers),
-    added: Number(line.added),
     capturedText: JSON.stringify(line.capturedText),
     conflicts: JSON.stringify(line.conflicts),
   };
+}
+
+/** Stored times are compared as text, so they must all be in one zone and form. */
+export function inUtc(time: string | null): string | null {
+  return time && new Date(time).toISOString();
 }

@@ -2,7 +2,7 @@ import type { Member } from '@warehouse/core/model/member';
 import type { Task, TaskStatus } from '@warehouse/core/model/task';
 import { deepEqual } from 'fast-equals';
 import { sql } from 'kysely';
-import { chunks, upsertRows } from '../database/bulk';
+import { chunks, updateRows, upsertRows } from '../database/bulk';
 import type { Db } from '../database/tables';
 import type { TaskRow } from './tables';
 import { reserve } from '../database/transactions';
@@ -16,7 +16,6 @@ const CHANGING: (keyof TaskRow)[] = [
   'type',
   'reference',
   'referenceKey',
-  'searchText',
   'lineCount',
   'finishedCount',
   'status',
@@ -43,6 +42,8 @@ const CHANGING: (keyof TaskRow)[] = [
   'changeSeq',
 ];
 
+export type TaskChange = Record<'before' | 'after', Task>;
+
 export function revised(task: Task): Task {
   return { ...task, revision: task.revision + 1 };
 }
@@ -58,6 +59,16 @@ export async function saveTasks(trx: Db, workspaceId: string, tasks: Task[]): Pr
   const first = await reserve(trx, workspaceId, 'changeSeq', tasks.length);
   const rows = tasks.map((task, index) => toTaskRow(task, first + index));
   await upsertRows(trx, 'tasks', rows, CHANGING);
+}
+
+/** Stores what differs in tasks that were read in this transaction. Takes a change number even for none. */
+export async function updateTasks(trx: Db, workspaceId: string, changes: TaskChange[]): Promise<void> {
+  const first = await reserve(trx, workspaceId, 'changeSeq', Math.max(1, changes.length));
+  const rows = changes.map(({ before, after }, index) => ({
+    before: toTaskRow(before, 0),
+    after: toTaskRow(after, first + index),
+  }));
+  await updateRows(trx, 'tasks', rows);
 }
 
 /** Raises the revision of many tasks, and gives them all the same values. */

@@ -1,6 +1,6 @@
 import type { TaskLine } from '@warehouse/core/model/line';
 import type { Task } from '@warehouse/core/model/task';
-import type { Searchable } from '../database/tables';
+import type { Generated } from 'kysely';
 
 export interface TaskRow extends Omit<
   Task,
@@ -15,7 +15,6 @@ export interface TaskRow extends Omit<
   referenceKey: string;
   listRank: number;
   changeSeq: number;
-  searchText: string;
 }
 
 /** A line keeps its codes as text, so that a finished task outlives a rename or a deletion. */
@@ -23,6 +22,7 @@ export interface LineRow extends Omit<
   TaskLine,
   'serials' | 'lots' | 'containers' | 'added' | 'capturedText' | 'conflicts'
 > {
+  /** Empty on a line that was added for a code that the catalogue does not know. */
   itemId: string;
   locationId: string | null;
   destinationId: string | null;
@@ -35,8 +35,9 @@ export interface LineRow extends Omit<
 }
 
 export interface TaskTables {
-  /** Found by reference. */
-  tasks: TaskRow & Searchable;
+  tasks: TaskRow & { seq: Generated<number> };
   lines: LineRow;
+  /** A line's row, as JSON, from before an import changed its quantity or dropped it. A device may still show it. */
+  formerLines: { seq: Generated<number>; lineId: string; taskId: string; lineNo: number; line: string };
   deletedTasks: { workspaceId: string; changeSeq: number; id: string };
 }
