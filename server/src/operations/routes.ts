@@ -71,7 +71,7 @@ export function operationRoutes(api: Api, { db }: Engine): void {
   api.post(
     '/sync',
     {
-      ...forMembers,
+      ...forHandIn,
       bodyLimit: MAX_BODY_BYTES,
       schema: {
         summary: "Apply a device's queued operations in order, each once. A malformed one is refused alone",
