@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import type { Badge } from '@/constants/labels';
 import { COLUMN, GUTTER } from '@/constants/layout';
 import { useColors } from '@/context/theme-context';
-import { useSyncStatus } from '@/hooks/use-sync-status';
-import type { SyncStatus } from '@/services/work/work';
+import { useLostTasks, useSyncStatus } from '@/hooks/use-sync-status';
+import type { LostTask, SyncStatus } from '@/services/work/work';
 import { Icon } from './ui/icon';
 import { Text } from './ui/text';
 import { Touchable } from './ui/touchable';
@@ -27,27 +27,31 @@ function useHasLasted(condition: boolean, ms: number): boolean {
   return condition && lasted;
 }
 
-function describe({ online, waiting, refused, storageError }: SyncStatus, slow: boolean): Badge | null {
+function describe(status: SyncStatus, lost: readonly LostTask[], slow: boolean): Badge | null {
+  const { online, waiting, refused, storageError } = status;
+  const lostWords = lost.length === 1 ? `${lost[0]?.reference} is` : `${lost.length} tasks are`;
   const label = [
     !online && 'Offline',
     storageError !== null && 'Storage problem',
+    lost.length > 0 && `${lostWords} no longer yours`,
     refused > 0 && `${counted(refused, 'change')} refused`,
     waiting > 0 && (!online || slow) && `${counted(waiting, 'change')} waiting`,
   ]
     .filter(Boolean)
     .join(' · ');
-  if (storageError !== null || refused > 0) return { label, icon: 'alert-circle', tone: 'bad' };
+  if (storageError !== null || refused > 0 || lost.length > 0)
+    return { label, icon: 'alert-circle', tone: 'bad' };
   if (!online) return { label, icon: 'cloud-offline', tone: 'caution' };
   return slow ? { label, icon: 'cloud-upload', tone: 'neutral' } : null;
 }
 
-/** One row that says when work is not reaching the server, and opens the details. */
+/** One row that says when work is not reaching the server or a task was lost, and opens the details. */
 export function SyncBanner(): ReactNode {
   const status = useSyncStatus();
   const colors = useColors();
   const navigation = useNavigation();
   const onDetails = useRoute().name === 'Sync';
-  const badge = describe(status, useHasLasted(status.waiting > 0, SLOW_MS));
+  const badge = describe(status, useLostTasks(), useHasLasted(status.waiting > 0, SLOW_MS));
   if (!badge || onDetails) return null;
   const { label, icon, tone } = badge;
   return (

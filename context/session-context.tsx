@@ -2,7 +2,7 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, use, useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
 import type { ApiFactory } from '@/services/api/api-client';
 import { createHttpClient } from '@/services/api/http-client';
-import { createDeviceSession, keepInSync } from '@/services/session/device-session';
+import { createDeviceSession, keepInSync, runSessions } from '@/services/session/device-session';
 import type { ActiveSession, SessionManager, SessionState } from '@/services/session/session-manager';
 
 export type Session = Omit<SessionState, 'active'> & Pick<SessionManager, 'signIn' | 'signUp' | 'signOut'>;
@@ -40,7 +40,7 @@ export function SessionProvider({ createApi = createHttpClient, children }: Sess
   const [manager] = useState(() => createDeviceSession(createApi));
   const { active, ...state } = useSyncExternalStore(manager.subscribe, manager.getState);
   const { signIn, signUp, signOut } = manager;
-  useEffect(() => manager.start(), [manager]);
+  useEffect(() => runSessions(manager), [manager]);
   return (
     <SessionContext value={{ ...state, signIn, signUp, signOut }}>
       <MemberScope key={active?.member.uid} active={active}>

@@ -1,7 +1,7 @@
 import type { TaskFilter } from '@warehouse/core/task/listing';
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useSignedIn } from '@/context/session-context';
-import type { TaskListState } from '@/services/work/task-lists';
+import { filterKey, type TaskListState } from '@/services/work/sync/task-lists';
 
 export interface TaskList extends TaskListState {
   loadMore(): void;
@@ -9,9 +9,11 @@ export interface TaskList extends TaskListState {
 }
 
 /** The member's unfinished work first, then the rest in the server's order. */
-export function useTaskList({ type, status, mine }: TaskFilter): TaskList {
+export function useTaskList(given: TaskFilter): TaskList {
   const { work } = useSignedIn();
-  const filter = useMemo(() => ({ type, status, mine }), [type, status, mine]);
+  // A screen may build its filter afresh with each render.
+  const key = filterKey(given);
+  const filter = useMemo((): TaskFilter => JSON.parse(key), [key]);
   const state = useSyncExternalStore(work.subscribe, () => work.getList(filter));
   useEffect(() => work.watchList(filter), [work, filter]);
   return { ...state, loadMore: () => void work.loadMore(filter), refresh: work.refresh };

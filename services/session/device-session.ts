@@ -2,11 +2,13 @@ import { getRandomValues } from 'expo-crypto';
 import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
 import type { ApiFactory } from '@/services/api/api-client';
-import { deviceStore } from '@/services/storage/device-store';
+import { bulkStore, deviceStore } from '@/services/storage/device-store';
 import type { Work } from '@/services/work/work';
-import { secretStore } from './secret-store';
+import { endedSecretStore, secretStore } from './secret-store';
 import { recallServerUrl, rememberServerUrl } from './server-address';
 import { SessionManager } from './session-manager';
+
+const RETRY_ENDED_MS = 4_000;
 
 /** Not `randomUUID`, which browsers withhold on plain HTTP. */
 function newId(): string {
@@ -20,12 +22,24 @@ export function createDeviceSession(createApi: ApiFactory): SessionManager {
   return new SessionManager({
     createApi,
     store: deviceStore,
+    bulkStore,
     secrets: secretStore,
+    endedSecrets: endedSecretStore,
     recallServerUrl,
     rememberServerUrl,
     now: () => Date.now(),
     newId,
   });
+}
+
+/** Resumes the stored session, and keeps trying to finish the ended ones, until the result is called. */
+export function runSessions(manager: SessionManager): () => void {
+  const stop = manager.start();
+  const timer = setInterval(manager.finishEnded, RETRY_ENDED_MS);
+  return () => {
+    clearInterval(timer);
+    stop();
+  };
 }
 
 /** Syncs while the app is in sight, and at once when the network changes, until the result is called. */

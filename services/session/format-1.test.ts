@@ -33,8 +33,8 @@ test('format 1 opens whole', async () => {
     },
     { status: 'pending' },
   ]);
-  expect(await work.loadDraft('task')).toEqual({ counted: 1 });
-  expect(work.getChanges().map(({ operation, refusal }) => [operation.kind, refusal])).toEqual([
+  expect(work.getDraft('task')).toEqual({ counted: 1 });
+  expect(work.getQueue().map(({ operation, refusal }) => [operation.kind, refusal])).toEqual([
     ['claim', 'This task was cancelled'],
     ['confirm', 'This task was cancelled'],
     ['confirm', null],
@@ -42,12 +42,12 @@ test('format 1 opens whole', async () => {
 
   // That device's clock was a day ahead.
   await work.release('task');
-  expect(work.getChanges().at(-1).madeAt).toMatch(/^2030-01-01T12:00/);
+  expect(work.getQueue().at(-1).madeAt).toMatch(/^2030-01-01T12:00/);
 });
 
 test('work in a later format is left untouched, and the operator is told', async () => {
   const key = Object.keys(stored).find((name) => name.includes('/change/'));
-  const later = '{"format":2,"value":{}}';
+  const later = '{"format":99,"value":{}}';
   const { store, work } = await open({ ...stored, [key]: later });
   expect(work.getStatus().storageError).toMatch(/Update the app/);
   expect(store.values.get(key)).toBe(later);

@@ -1,8 +1,6 @@
 import * as SecureStore from 'expo-secure-store';
 
-const KEY = 'session';
-
-/** Where the session, with its token, is kept. */
+/** Where a record with a token is kept. */
 export interface SecretStore {
   read(): Promise<string | null>;
   write(value: string): Promise<void>;
@@ -11,9 +9,14 @@ export interface SecretStore {
   watch(listener: () => void): () => void;
 }
 
-export const secretStore: SecretStore = {
-  read: () => SecureStore.getItemAsync(KEY),
-  write: (value) => SecureStore.setItemAsync(KEY, value),
-  clear: () => SecureStore.deleteItemAsync(KEY),
-  watch: () => () => {},
-};
+function inKeychain(key: string): SecretStore {
+  return {
+    read: () => SecureStore.getItemAsync(key),
+    write: (value) => SecureStore.setItemAsync(key, value),
+    clear: () => SecureStore.deleteItemAsync(key),
+    watch: () => () => {},
+  };
+}
+
+export const secretStore: SecretStore = inKeychain('session');
+export const endedSecretStore: SecretStore = inKeychain('ended-sessions');

@@ -1,19 +1,17 @@
 import type { KeyValueStore } from '@/services/storage/key-value-store';
-import { evictCaches } from '@/services/work/member-store';
+import { evictCaches } from '@/services/work/store/record-store';
 import type { SecretStore } from './secret-store';
 
-const KEY = 'session';
-
 /** Where there is no keychain, the session shares a store, and its room, with the cache. */
-export function secretsIn(store: KeyValueStore): SecretStore {
+export function secretsIn(store: KeyValueStore, key: string): SecretStore {
   return {
-    read: () => store.get(KEY),
+    read: () => store.get(key),
     write: (value) =>
-      store.set(KEY, value).catch(async () => {
+      store.set(key, value).catch(async () => {
         await evictCaches(store);
-        await store.set(KEY, value);
+        await store.set(key, value);
       }),
-    clear: () => store.remove([KEY]),
-    watch: (listener) => store.watch((key) => key === KEY && listener()),
+    clear: () => store.remove([key]),
+    watch: (listener) => store.watch((changed) => changed === key && listener()),
   };
 }

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { makeTask } from '@/core/test/fixtures';
 import { createMemoryServer, members, PASSWORD, SERVER_URL } from '@/services/api/test/memory-server';
 import { createMemoryStore } from '@/services/storage/test/memory-store';
-import { entry, MINE } from '@/services/work/test/device';
+import { confirm, MINE } from '@/services/work/test/device';
 import { serverUrlSchema } from './server-url';
 import { startManager } from './test/manager';
 
@@ -17,7 +17,7 @@ async function signedInWithWaitingWork() {
   const { active } = manager.getState();
   await active.work.refresh();
   server.offline = true;
-  await active.work.confirm('task', 'line-1', entry(2));
+  await confirm(active.work, 'task', 'line-1', 2);
   return { server, store, manager, active };
 }
 
@@ -74,7 +74,7 @@ test('a confirmation still being stored at sign-out is found by the next session
   const { set } = store;
   let finishWrite;
   store.set = (key, value) => new Promise((resolve) => (finishWrite = resolve)).then(() => set(key, value));
-  void active.work.confirm('task', 'line-1', entry(2));
+  void confirm(active.work, 'task', 'line-1', 2);
   await setImmediate();
   store.set = set;
   await manager.signOut();

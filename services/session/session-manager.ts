@@ -1,13 +1,16 @@
 import type { Member } from '@warehouse/core/model/member';
 import type { Account, Login, SignedIn, Signup } from '@warehouse/core/wire/accounts';
 import { invalid } from '@warehouse/core/wire/refusal';
-import type { ApiClient, ApiFactory } from '@/services/api/api-client';
-import { takeTurns } from '@/services/storage/in-turn';
+import { deepEqual } from 'fast-equals';
+import pLimit from 'p-limit';
+import { createStore } from 'zustand/vanilla';
+import type { ApiClient } from '@/services/api/api-client';
 import { decode, encode } from '@/services/storage/versioned';
 import { openWork } from '@/services/work/open-work';
-import type { ReplicaOptions } from '@/services/work/replica';
-import type { ClockReading } from '@/services/work/server-clock';
+import type { ClockReading } from '@/services/work/sync/server-clock';
 import type { Work } from '@/services/work/work';
+import { EndedSessions, type EndedOptions } from './ended-sessions';
+import { refusedNotice, removedNotice, signedOutNotice } from './notices';
 import type { SecretStore } from './secret-store';
 import { serverUrlSchema } from './server-url';
 import { storedSessionSchema, type StoredSession } from './stored-session';
@@ -29,45 +32,41 @@ export interface SessionState {
   active: ActiveSession | null;
 }
 
-interface SessionOptions extends Pick<ReplicaOptions, 'store' | 'now' | 'newId'> {
-  createApi: ApiFactory;
+interface SessionOptions extends EndedOptions {
   secrets: SecretStore;
   recallServerUrl(): Promise<string>;
   rememberServerUrl(serverUrl: string): Promise<void>;
 }
 
-function unsentNotice({ work, member }: ActiveSession): string | null {
-  const { waiting } = work.getStatus();
-  if (waiting === 0) return null;
-  const changes = waiting === 1 ? '1 change is' : `${waiting} changes are`;
-  return `${changes} saved on this device, to be sent when ${member.email} signs in here again.`;
-}
+const LOADING: SessionState = { status: 'loading', serverUrl: '', notice: null, active: null };
 
-/** Who is signed in on this device. Signing out, by choice or not, leaves their queued work stored. */
+/** Who is signed in on this device. Signing out, by choice or not, loses none of their queued work. */
 export class SessionManager {
-  private state: SessionState = { status: 'loading', serverUrl: '', notice: null, active: null };
+  private readonly state = createStore(() => LOADING);
+  private readonly oneAtATime = pLimit(1);
+  private readonly ended: EndedSessions;
   private session: StoredSession | undefined;
   private lastWork: Work | undefined;
-  private readonly listeners = new Set<() => void>();
-  private readonly inTurn = takeTurns();
+  private lastToken: string | undefined;
 
-  constructor(private readonly options: SessionOptions) {}
+  constructor(private readonly options: SessionOptions) {
+    this.ended = new EndedSessions(options, (session, wasRemoved) => {
+      if (session.token === this.lastToken)
+        this.state.setState({ notice: wasRemoved ? removedNotice(session) : null });
+    });
+  }
 
-  getState = (): SessionState => this.state;
-
-  subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  getState: () => SessionState = this.state.getState;
+  subscribe: (listener: () => void) => () => void = this.state.subscribe;
 
   /** Resumes the stored session with no need of the network, and follows other tabs until the result is called. */
   start(): () => void {
-    const restore = (): void => void this.inTurn(() => this.restore());
-    const stopWatching = this.options.secrets.watch(restore);
-    restore();
+    const resume = (): Promise<void> => this.oneAtATime(() => this.resume());
+    const stopWatching = this.options.secrets.watch(resume);
+    void resume().then(this.finishEnded);
     return () => {
       stopWatching();
-      void this.inTurn(async () => this.leave({ status: 'loading' }));
+      void this.oneAtATime(() => this.leave({ status: 'loading' }));
     };
   }
 
@@ -77,15 +76,11 @@ export class SessionManager {
   signUp = (serverUrl: string, signup: Signup): Promise<void> =>
     this.begin(serverUrl, (api) => api.signUp(signup));
 
-  /** Works offline too, so the server is told without waiting for its answer. */
-  signOut = (): Promise<void> =>
-    this.inTurn(async () => {
-      const { active } = this.state;
-      if (!active) return;
-      await this.options.secrets.clear();
-      this.leave({ notice: unsentNotice(active) });
-      active.api.signOut().catch(() => {});
-    });
+  /** Works offline too. What waits is sent, and the token is ended, at the next connection. */
+  signOut = (): Promise<void> => this.oneAtATime(() => this.end(true));
+
+  /** Sends the work of members who are no longer signed in, and ends their tokens. */
+  finishEnded = (): Promise<void> => this.ended.finishAll();
 
   private async begin(typedUrl: string, call: (api: ApiClient) => Promise<SignedIn>): Promise<void> {
     const { data: serverUrl, error } = serverUrlSchema.safeParse(typedUrl);
@@ -93,7 +88,7 @@ export class SessionManager {
     const sentAt = this.options.now();
     const { serverTime, ...signedIn } = await call(this.options.createApi({ serverUrl }));
     const session = { ...signedIn, serverUrl };
-    await this.inTurn(async () => {
+    await this.oneAtATime(async () => {
       await this.enter(session, { sentAt, serverTime });
       // A full device must still let its member in, since sending their queue is what frees it.
       await Promise.allSettled([
@@ -107,8 +102,8 @@ export class SessionManager {
     return decode(await this.options.secrets.read().catch(() => null), storedSessionSchema);
   }
 
-  private async restore(): Promise<void> {
-    const stored = await this.readStored();
+  private async resume(): Promise<void> {
+    const [stored] = await Promise.all([this.readStored(), this.ended.load()]);
     if (!stored) return this.leave({ serverUrl: await this.options.recallServerUrl().catch(() => '') });
     if (stored.token === this.session?.token) return this.show(stored);
     const { api, updateAccount } = await this.enter(stored);
@@ -117,52 +112,56 @@ export class SessionManager {
 
   private async enter(session: StoredSession, clockReading?: ClockReading): Promise<ActiveSession> {
     const { serverUrl, token, member, workspaceName } = session;
-    const { createApi, store, now, newId } = this.options;
     // An answer can come after its session has ended, and must not touch the next one.
-    const whileCurrent = (job: () => Promise<void>): void =>
-      void this.inTurn(async () => this.session?.token === token && job());
-
-    await this.lastWork?.close();
-    const api = createApi({ serverUrl, token, onUnauthorized: () => whileCurrent(() => this.expire(token)) });
-    const work = await openWork({ api, store, now, newId, serverUrl, member, clockReading });
+    const whileCurrent = (job: (current: StoredSession) => Promise<void>): void =>
+      void this.oneAtATime(async () => this.session?.token === token && job(this.session));
+    const onUnauthorized = (): void => whileCurrent(() => this.end(false));
+    const onMember = (latest: Member): void =>
+      whileCurrent((current) => this.update({ ...current, member: latest }));
     const updateAccount = (account: Account): void =>
       whileCurrent(() =>
         this.update({ ...session, member: account.member, workspaceName: account.workspaceName }),
       );
+
+    await Promise.all([this.lastWork?.close(), this.ended.setSignedIn(session)]);
+    const api = this.options.createApi({ serverUrl, token, onUnauthorized });
+    const work = await openWork({ ...this.options, api, serverUrl, member, clockReading, onMember });
     const active = { member, workspaceName, api, work, updateAccount };
-    this.session = session;
-    this.lastWork = work;
-    this.set({ status: 'signedIn', serverUrl, notice: null, active });
+    [this.session, this.lastWork, this.lastToken] = [session, work, token];
+    this.state.setState({ status: 'signedIn', serverUrl, notice: null, active });
     return active;
   }
 
   private async update(session: StoredSession): Promise<void> {
+    if (deepEqual(session, this.session)) return;
     this.show(session);
     if ((await this.readStored())?.token !== session.token) return;
     await this.options.secrets.write(encode(session)).catch(() => {});
   }
 
-  private show({ member, workspaceName }: StoredSession): void {
-    const { active } = this.state;
-    if (!active || encode([member, workspaceName]) === encode([active.member, active.workspaceName])) return;
+  private show(session: StoredSession): void {
+    const { active } = this.getState();
+    if (!active || deepEqual(session, this.session)) return;
+    const { member, workspaceName } = (this.session = session);
     active.work.setMember(member);
-    this.set({ active: { ...active, member, workspaceName } });
+    this.state.setState({ active: { ...active, member, workspaceName } });
   }
 
-  private async expire(token: string): Promise<void> {
-    if ((await this.readStored())?.token === token) await this.options.secrets.clear().catch(() => {});
-    const unsent = this.state.active && unsentNotice(this.state.active);
-    this.leave({ notice: `You were signed out. ${unsent ?? 'Sign in again to go on.'}` });
+  private async end(byChoice: boolean): Promise<void> {
+    const { session } = this;
+    if (!session) return;
+    const waiting = this.lastWork?.getStatus().waiting ?? 0;
+    await this.ended.add(session, byChoice);
+    // Another tab may have stored a newer session.
+    if (byChoice || (await this.readStored())?.token === session.token) await this.options.secrets.clear();
+    await this.leave({ notice: byChoice ? signedOutNotice(waiting) : refusedNotice(session, waiting) });
+    void this.finishEnded();
   }
 
-  private leave(changes: Partial<SessionState>): void {
-    void this.lastWork?.close();
+  private async leave(changes: Partial<SessionState>): Promise<void> {
     this.session = undefined;
-    this.set({ status: 'signedOut', active: null, ...changes });
-  }
-
-  private set(changes: Partial<SessionState>): void {
-    this.state = { ...this.state, ...changes };
-    for (const listener of this.listeners) listener();
+    this.state.setState({ status: 'signedOut', active: null, ...changes });
+    await this.lastWork?.close();
+    await this.ended.setSignedIn(undefined);
   }
 }

@@ -6,3 +6,6 @@ import { splitLongValues } from './split-long-values';
 const MAX_VALUE_LENGTH = 500_000;
 
 export const deviceStore: KeyValueStore = splitLongValues(asyncStore, MAX_VALUE_LENGTH);
+
+/** For the catalogue and the log of sent work. A phone's one store has room for them. */
+export const bulkStore: KeyValueStore = deviceStore;

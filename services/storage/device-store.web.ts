@@ -1,4 +1,5 @@
 import { asyncStore } from './async-store';
+import { openIndexedDbStore } from './indexed-db-store';
 import type { KeyValueStore } from './key-value-store';
 
 export const deviceStore: KeyValueStore = {
@@ -11,3 +12,6 @@ export const deviceStore: KeyValueStore = {
     return () => window.removeEventListener('storage', report);
   },
 };
+
+/** localStorage holds only about 5 million characters, and the queue must always find room there. */
+export const bulkStore: KeyValueStore = openIndexedDbStore('warehouse');

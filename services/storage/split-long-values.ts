@@ -1,4 +1,4 @@
-import { takeTurns } from './in-turn';
+import pLimit from 'p-limit';
 import type { KeyValueStore } from './key-value-store';
 
 const PART = 'part|';
@@ -9,7 +9,7 @@ const POINTER = 'parts|';
  * leaves the old value or the new one. The next write or removal of the key clears stray parts.
  */
 export function splitLongValues(store: KeyValueStore, maxLength: number): KeyValueStore {
-  const inTurn = takeTurns();
+  const oneAtATime = pLimit(1);
   let allParts: Set<string> | undefined;
 
   async function partsOf(keys: readonly string[]): Promise<string[]> {
@@ -61,8 +61,8 @@ export function splitLongValues(store: KeyValueStore, maxLength: number): KeyVal
   return {
     keys: async () => (await store.keys()).filter((key) => !key.startsWith(PART)),
     get,
-    set: (key, value) => inTurn(() => set(key, value)),
-    remove: (keys) => inTurn(() => remove(keys)),
+    set: (key, value) => oneAtATime(() => set(key, value)),
+    remove: (keys) => oneAtATime(() => remove(keys)),
     watch: store.watch,
   };
 }

@@ -1,120 +1,113 @@
-import type { ApiClient } from '@/services/api/api-client';
-import { Follower } from './follower';
-import { Recorder, type Intent } from './recorder';
-import { Repeater } from './repeater';
-import { Replica, type ReplicaOptions } from './replica';
-import { searchCache } from './search-cache';
-import { Sender } from './sender';
-import type { ClockReading } from './server-clock';
-import { TaskDownloads } from './task-downloads';
-import { TaskLists } from './task-lists';
-import { isSame } from './task-merging';
+import type { TaskDetail } from '@warehouse/core/model/task';
+import { searchRecords } from '@warehouse/core/search/search-records';
+import type { NewOperation } from '@warehouse/core/wire/operations';
+import { shallowEqual } from 'fast-equals';
+import { LocalWork, type LocalWorkOptions } from './local-work';
+import { idOf } from './queue/queue';
+import { countHalfCounted, record, saveDraft } from './queue/record';
+import type { ClockReading } from './sync/server-clock';
+import { Sync, type SyncOptions } from './sync/sync';
+import { acceptTask, forgetTask } from './sync/task-answers';
 import type { SyncStatus, Work } from './work';
 
-interface WorkOptions extends ReplicaOptions {
-  api: ApiClient;
-  /** From signing in, so that even the first change has a corrected stamp. */
+interface WorkOptions extends LocalWorkOptions, SyncOptions {
+  /** From signing in, so that even the first operation has a corrected stamp. */
   clockReading?: ClockReading;
 }
 
 /** Loads a member's work from the store. It asks the server for nothing until it is used or resumed. */
-export async function openWork({ api, clockReading, ...options }: WorkOptions): Promise<Work> {
-  const replica = new Replica(options);
-  const stopFollowingTabs = replica.followOtherTabs();
-  await replica.load();
-  if (clockReading) await replica.clock.learn(clockReading);
+export async function openWork(options: WorkOptions): Promise<Work> {
+  const local = new LocalWork(options);
+  await local.open();
+  if (options.clockReading) await local.clock.learn(options.clockReading);
 
-  const recorder = new Recorder(replica, options.newId);
-  const sender = new Sender(replica, api);
-  const lists = new TaskLists(replica, api);
-  const downloads = new TaskDownloads(replica, api, options.now);
-  const follower = new Follower(replica, api, lists);
-  let closed = false;
+  const sync = new Sync(local, options);
+  const { pushing, pulling, lists, downloads } = sync;
   let status: SyncStatus | undefined;
 
-  // Sending and receiving run apart, so that a long download never holds up a confirmation.
-  const sending: Repeater = new Repeater(
-    async () => !closed && sender.step(),
-    () => reportConnection(sending, receiving),
-  );
-  const receiving: Repeater = new Repeater(
-    async () => !closed && receive(),
-    () => reportConnection(receiving, sending),
-  );
-
-  async function receive(): Promise<boolean> {
-    if (await follower.step()) return true;
-    const [more] = await Promise.all([downloads.step(), lists.step().then(() => replica.index.save())]);
-    return more;
-  }
-
-  function reportConnection(changed: Repeater, other: Repeater): void {
-    replica.changed();
-    if (changed.failure === null && other.failure !== null) void other.run();
-  }
-
-  async function record(taskId: string, intent: Intent): Promise<void> {
-    await recorder.record(taskId, intent);
-    if (sending.failure === null) sending.runSoon();
+  async function recordAndPush(operations: readonly NewOperation[]): Promise<void> {
+    await record(local, operations);
+    if (pushing.failure === null) pushing.runSoon();
   }
 
   function getStatus(): SyncStatus {
-    const waiting = replica.queue.waiting().length;
-    const latest = {
-      online: sending.failure === null && receiving.failure === null,
-      waiting,
-      refused: replica.queue.all().length - waiting,
-      storageError: recorder.storageError(),
-    };
-    return status && isSame(status, latest) ? status : (status = latest);
+    const waiting = local.queue.waiting().length;
+    const refused = local.queue.size - waiting;
+    const latest = { online: sync.isOnline(), waiting, refused, storageError: local.storageError() };
+    return status && shallowEqual(status, latest) ? status : (status = latest);
+  }
+
+  function getCachedTasks(): TaskDetail[] {
+    return local.views(local.cache.all().map(({ id }) => id));
+  }
+
+  function dismiss(taskId: string): Promise<void> {
+    const ofTask = local.queue.all().filter(({ operation }) => operation.taskId === taskId);
+    return local.showWhile(Promise.all([local.lost.remove([taskId]), local.queue.dismiss(ofTask.map(idOf))]));
   }
 
   return {
-    claim: (taskId) => record(taskId, { kind: 'claim' }),
-    release: (taskId) => record(taskId, { kind: 'release' }),
-    confirm: (taskId, lineId, entry) => record(taskId, { ...entry, kind: 'confirm', lineId }),
-    complete: (taskId) => record(taskId, { kind: 'complete' }),
-    loadDraft: async (taskId) => replica.drafts.get(taskId),
-    saveDraft: (taskId, draft) => recorder.saveDraft(taskId, draft),
+    record: recordAndPush,
+    claim: (taskId) => recordAndPush([{ kind: 'claim', taskId }]),
+    release: (taskId) => recordAndPush([{ kind: 'release', taskId }]),
+    complete: (taskId) => recordAndPush([{ kind: 'complete', taskId }]),
+    confirm: (taskId, lineId, entry) => recordAndPush([{ ...entry, kind: 'confirm', taskId, lineId }]),
+    newId: local.newId,
 
-    getTask: (taskId) => replica.view(taskId),
-    getTaskError: (taskId) => (replica.cache.get(taskId) ? null : downloads.errorOf(taskId)),
-    getList: (filter) => lists.state(filter, receiving.failure),
+    getDraft: (taskId) => local.drafts.get(taskId)?.content ?? null,
+    loadDraft: async (taskId) => local.drafts.get(taskId)?.content ?? null,
+    saveDraft: (taskId, draft) => saveDraft(local, taskId, draft ?? null),
+    countHalfCounted: () => countHalfCounted(local),
+    saveWalk: (walk) => local.saveWalk(walk),
+
+    getTask: (taskId) => local.view(taskId),
+    getTaskError: (taskId) => (local.cache.get(taskId) ? null : downloads.errorOf(taskId)),
+    getList: (filter) => lists.state(filter, pulling.failure),
+    getWalk: () => local.walk(),
     getStatus,
-    getChanges: () => replica.queue.all(),
-    subscribe: (listener) => replica.subscribe(listener),
+    getQueue: () => local.queue.all(),
+    getLostTasks: () => local.lost.all(),
+    subscribe: local.subscribe,
+
+    getCachedTasks,
+    getCodes: () => local.catalogue.codes,
+    getCatalogue: () => local.catalogue,
 
     watchTask: (taskId) => downloads.watch(taskId),
     retryTask: (taskId) => downloads.retry(taskId),
     watchList: (filter) => lists.watch(filter),
     loadMore: (filter) => lists.loadMore(filter),
-    searchCache: async (query) => searchCache(replica, query),
-
-    accept: (task) => void replica.accept(task),
-    forget: (taskId) => void replica.forget(taskId),
-    async dismiss(operationIds) {
-      await replica.queue.dismiss(operationIds);
-      replica.changed();
+    async searchCache(query) {
+      const { codes, items } = local.catalogue;
+      await local.catalogue.load();
+      return searchRecords(
+        { tasks: local.headers(), details: getCachedTasks(), items: items.values(), codes },
+        query,
+      );
     },
+
+    accept: (task) => void acceptTask(local, task, local.index.run),
+    forget: (taskId) => void forgetTask(local, taskId),
+    dismiss,
     setMember(member) {
-      replica.member = member;
+      // The server shows each role other tasks, and other figures of a count.
+      if (member.role !== local.member.role) local.outdate();
+      local.member = member;
     },
 
     async refresh() {
-      await Promise.all([sending.run(), receiving.run()]);
+      await Promise.all([pushing.run(), pulling.run()]);
     },
     resume() {
-      sending.start();
-      receiving.start();
+      pushing.start();
+      pulling.start();
+      void local.catalogue.load();
     },
-    pause: () => receiving.stop(),
-    async close() {
-      closed = true;
-      sending.stop();
-      receiving.stop();
-      stopFollowingTabs();
-      await recorder.settled();
-      await replica.store.close();
+    pause: () => pulling.stop(),
+    close() {
+      pushing.stop();
+      pulling.stop();
+      return local.close();
     },
   };
 }

@@ -1,47 +1,70 @@
-import type { Actor } from '@warehouse/core/model/member';
+import type { Member } from '@warehouse/core/model/member';
 import type { TaskDetail } from '@warehouse/core/model/task';
+import type { CodeIndex } from '@warehouse/core/scan/code-index';
 import type { TaskFilter } from '@warehouse/core/task/listing';
 import type { SearchResults } from '@warehouse/core/wire/lookups';
-import type { LineEntry } from '@warehouse/core/wire/operations';
-import type { Change } from './records';
-import type { TaskListState } from './task-lists';
+import type { LineEntry, NewOperation } from '@warehouse/core/wire/operations';
+import type { Catalogue } from './cache/catalogue-cache';
+import type { LostTask, QueuedOperation, Walk } from './store/records';
+import type { TaskListState } from './sync/task-lists';
+
+export type { Catalogue, LostTask, QueuedOperation, TaskListState, Walk };
 
 export interface SyncStatus {
   online: boolean;
-  /** Changes that are stored on the device and not yet on the server. */
+  /** Operations that are stored on the device and not yet on the server. */
   waiting: number;
-  /** Changes that the server turned down, and that the member has not dismissed. */
+  /** Operations that the server turned down, and that the member has not dismissed. */
   refused: number;
   storageError: string | null;
 }
 
-/** One member's tasks on this device: the cache, the queue, and their exchange with the server. */
+/** One member's tasks on this device: the queue, the cache, and their sync with the server. */
 export interface Work {
-  // These resolve once the change is stored on the device, and never wait for the network. They reject,
-  // with a message to show, when the rules refuse the change or it cannot be stored.
+  /**
+   * Queues all of the operations, in order, or none. It resolves once they are stored on the device, and never
+   * waits for the network. It rejects, with a message to show, when the rules refuse one or it does not fit.
+   * Releasing a task first hands over its half-counted lines. Releasing or completing it removes its draft.
+   */
+  record(operations: readonly NewOperation[]): Promise<void>;
   claim(taskId: string): Promise<void>;
   release(taskId: string): Promise<void>;
-  confirm(taskId: string, lineId: string, entry: LineEntry): Promise<void>;
   complete(taskId: string): Promise<void>;
+  confirm(taskId: string, lineId: string, entry: LineEntry): Promise<void>;
+  /** For a line that is added, or a call that must act only once. */
+  newId(): string;
 
-  /** A task's half-counted lines, or null. */
+  /** A task's half-counted lines, or null. When the member loses the task, they are queued and this is null. */
+  getDraft(taskId: string): unknown;
   loadDraft(taskId: string): Promise<unknown>;
   /** Stores any JSON value, or removes the draft for null. Rejects when it cannot be stored. */
   saveDraft(taskId: string, draft: unknown): Promise<void>;
+  /** Over all tasks. It changes with each scan, so `subscribe` does not report it. */
+  countHalfCounted(): number;
+  saveWalk(walk: Walk | null): Promise<void>;
 
   // Each of these gives the same object until it changes, which `subscribe` reports.
-  /** The cached task with queued work applied. */
+  /** The cached task with waiting operations applied. */
   getTask(taskId: string): TaskDetail | null;
   /** Why a task that is not cached could not be fetched. */
   getTaskError(taskId: string): string | null;
   getList(filter: TaskFilter): TaskListState;
+  /** Its tasks stay cached. */
+  getWalk(): Walk | null;
   getStatus(): SyncStatus;
-  /** Waiting and refused changes, oldest first. */
-  getChanges(): readonly Change[];
+  /** Waiting and refused operations, oldest first. */
+  getQueue(): readonly QueuedOperation[];
+  getLostTasks(): readonly LostTask[];
   subscribe(listener: () => void): () => void;
+
+  getCachedTasks(): TaskDetail[];
+  // These two always give the same object. It fills in the background, and changes without notice.
+  getCodes(): CodeIndex;
+  getCatalogue(): Catalogue;
 
   /** Keeps a task fetched and up to date, until the result is called. */
   watchTask(taskId: string): () => void;
+  /** Fetches a task now. It never rejects: see `getTaskError`. */
   retryTask(taskId: string): Promise<void>;
   watchList(filter: TaskFilter): () => void;
   loadMore(filter: TaskFilter): Promise<void>;
@@ -50,15 +73,15 @@ export interface Work {
   /** Shows the result of an online call at once. */
   accept(task: TaskDetail): void;
   forget(taskId: string): void;
-  /** Discards refused changes. Waiting ones cannot be discarded. */
-  dismiss(operationIds: readonly string[]): Promise<void>;
-  setMember(member: Actor): void;
+  /** Stops showing that a task was lost, and its refused operations. Waiting ones stay. */
+  dismiss(taskId: string): Promise<void>;
+  setMember(member: Member): void;
 
-  /** Sends what waits and reads what changed, now. It never rejects: a failure shows in the status. */
+  /** Pushes and pulls now. It never rejects: a failure shows in the status. */
   refresh(): Promise<void>;
-  /** Exchanges with the server by the clock. */
+  /** Pushes and pulls by the clock. */
   resume(): void;
-  /** Stops asking for changes while the app is out of sight. Queued work is still sent. */
+  /** Stops pulling while the app is out of sight. The queue is still pushed. */
   pause(): void;
   /** Stops at once, and resolves when the store will change no more. */
   close(): Promise<void>;

@@ -1,9 +1,10 @@
 import type { Member } from '@warehouse/core/model/member';
 import type { TaskChanges } from '@warehouse/core/wire/pull';
+import { catalogueChangedAfter } from '../catalogue/changes';
 import { now } from '../clock';
 import type { Db } from '../database/tables';
-import { canSee, seesDrafts } from '../tasks/queries';
 import { toTask } from '../tasks/rows';
+import { canSee, seesDrafts, taskFor } from '../tasks/visibility';
 import { cursorAt, readCursor } from './cursors';
 
 const MAX_CHANGES = 500;
@@ -47,14 +48,12 @@ export async function readChanges(
   // A task that was published, and is hidden now, may still be on the member's device.
   const hidden = tasks.filter((task) => task.publishedAt !== null && !canSee(member, task));
   return {
-    tasks: tasks.filter((task) => canSee(member, task)),
+    tasks: tasks.filter((task) => canSee(member, task)).map((task) => taskFor(member, task)),
     deletedIds: [...hidden.map(({ id }) => id), ...(await deletedBetween(db, member, since, until))],
     cursor: await cursorAt(db, workspaceId, until),
     hasMore: following !== undefined,
-    catalogueChanged: true,
+    catalogueChanged: await catalogueChangedAfter(db, workspaceId, since),
     member,
     serverTime: now(),
   };
 }
-
-export { currentCursor } from './cursors';

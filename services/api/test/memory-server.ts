@@ -2,9 +2,11 @@ import { applyOperation } from '@warehouse/core/task/apply-operation';
 import { compareListed, matchesFilter } from '@warehouse/core/task/listing';
 import { assignTask, moveTask } from '@warehouse/core/task/task-state';
 import { workingOrder } from '@warehouse/core/task/working-order';
+import { compactItem } from '@warehouse/core/wire/catalogue';
+import { restored } from '@warehouse/core/wire/pull';
 import { Refusal } from '@warehouse/core/wire/refusal';
 import { operator, otherOperator, supervisor } from '@/core/test/fixtures';
-import { headerOf } from '@/services/work/task-merging';
+import { headerOf } from '@/services/work/cache/task-merging';
 import { Unreachable } from '../api-client';
 
 export const SERVER_URL = 'https://warehouse.example.com';
@@ -26,11 +28,22 @@ const account = (me) => ({ member: me, workspaceName: 'Test warehouse', serverTi
  * that it needs in `calls`. Set `offline` to cut the connection.
  */
 export function createMemoryServer(initialTasks = [], { pageSize = 50, calls = {} } = {}) {
-  const tasks = new Map();
-  const changedAt = new Map();
-  const results = new Map();
   const sessions = new Map();
-  let counter = 0;
+  const removed = new Set();
+  let [tasks, changedAt, results] = [new Map(), new Map(), new Map()];
+  /** Each change to an item, in order. A deleted one has only its id. */
+  let itemChanges = [];
+  let cursors = new Set();
+  let [counter, restores, tokens] = [0, 0, 0];
+
+  function cursorAt(position) {
+    cursors.add(`${position}.${restores}`);
+    return `${position}.${restores}`;
+  }
+
+  function checkCursors(given) {
+    if (!given.every((cursor) => cursors.has(cursor))) throw restored();
+  }
 
   function find(taskId) {
     if (!tasks.has(taskId)) throw new Refusal(404, 'This task no longer exists');
@@ -45,11 +58,12 @@ export function createMemoryServer(initialTasks = [], { pageSize = 50, calls = {
   }
 
   function tokenFor(me) {
-    sessions.set(`token-${++counter}`, me);
-    return `token-${counter}`;
+    sessions.set(`token-${++tokens}`, me);
+    return `token-${tokens}`;
   }
 
   function refusalOf(operation, me) {
+    if (removed.has(me.uid)) return 'You were removed from the team';
     try {
       put(applyOperation(find(operation.taskId), operation, me, now()));
       server.applied.push(operation);
@@ -81,19 +95,34 @@ export function createMemoryServer(initialTasks = [], { pageSize = 50, calls = {
       return {
         tasks: page,
         next: listed.length > pageSize ? JSON.stringify(page.at(-1)) : null,
-        cursor: `${counter}`,
+        cursor: cursorAt(counter),
       };
     },
-    getChanges(since) {
-      if (Number(since) > counter) throw new Refusal(422, 'Unknown cursor');
-      const changed = [...changedAt].filter(([, at]) => at > Number(since)).sort((a, b) => a[1] - b[1]);
+    getChanges(cursor, seen) {
+      checkCursors([cursor, ...seen]);
+      const since = parseInt(cursor);
+      const changed = [...changedAt].filter(([, at]) => at > since).sort((a, b) => a[1] - b[1]);
       const ids = changed.slice(0, pageSize).map(([id]) => id);
       return {
         tasks: ids.filter((id) => tasks.has(id)).map((id) => headerOf(find(id))),
         deletedIds: ids.filter((id) => !tasks.has(id)),
-        cursor: `${changedAt.get(ids.at(-1)) ?? since}`,
+        cursor: cursorAt(changed.length > pageSize ? changedAt.get(ids.at(-1)) : counter),
         hasMore: changed.length > pageSize,
+        catalogueChanged: itemChanges.some(({ at }) => at > since),
+        member: me,
         serverTime: now(),
+      };
+    },
+    getCatalogueChanges(cursor) {
+      checkCursors(cursor ? [cursor] : []);
+      const changed = itemChanges.filter(({ at }) => at > parseInt(cursor ?? '0'));
+      const page = changed.slice(0, pageSize);
+      return {
+        items: page.filter(({ sku }) => sku).map(compactItem),
+        locations: [],
+        deletedIds: page.filter(({ sku }) => !sku).map(({ id }) => id),
+        cursor: cursorAt(changed.length > pageSize ? page.at(-1).at : counter),
+        hasMore: changed.length > pageSize,
       };
     },
     patchTask(taskId, { status, assigneeUid }) {
@@ -105,18 +134,24 @@ export function createMemoryServer(initialTasks = [], { pageSize = 50, calls = {
       tasks.delete(taskId);
       changedAt.set(taskId, ++counter);
     },
-    sync(operations) {
+    sync(operations, seen) {
+      checkCursors(seen ?? []);
       const before = [...tasks.values()].filter(({ id }) => operations.some(({ taskId }) => taskId === id));
       for (const operation of operations) {
-        if (!results.has(operation.operationId)) results.set(operation.operationId, refusalOf(operation, me));
+        if (results.has(operation.operationId)) continue;
+        results.set(operation.operationId, refusalOf(operation, me));
+        if (results.get(operation.operationId) !== null) server.refused.push(operation);
       }
       return {
         results: operations.map(({ operationId }) => ({ operationId, refusal: results.get(operationId) })),
         updates: before.map(({ id, revision }) => ({
           task: headerOf(find(id)),
           lines: find(id).lines.filter((line) => operations.some(({ lineId }) => lineId === line.id)),
+          items: [],
+          locations: [],
           baseRevision: revision,
         })),
+        cursor: cursorAt(++counter),
         serverTime: now(),
       };
     },
@@ -127,25 +162,38 @@ export function createMemoryServer(initialTasks = [], { pageSize = 50, calls = {
     async function call(name, ...args) {
       server.requests.push(name);
       if (server.offline) throw new Unreachable();
-      if (token && !sessions.has(token)) {
+      const holder = sessions.get(token);
+      if (token && (!holder || (removed.has(holder.uid) && name !== 'sync'))) {
         onUnauthorized?.();
         throw new Refusal(401, 'Sign in again');
       }
-      return overWire(await callsOf(sessions.get(token), token)[name](...overWire(args)));
+      return overWire(await callsOf(holder, token)[name](...overWire(args)));
     }
     return Object.fromEntries(Object.keys(callsOf()).map((name) => [name, call.bind(null, name)]));
   }
 
   const server = {
     offline: false,
-    /** The operations that took effect, and the names of the calls that were tried. */
+    /** The operations that took effect, those that did not, and the names of the calls that were tried. */
     applied: [],
+    refused: [],
     requests: [],
     createApi,
     apiFor: (me) => createApi({ token: tokenFor(me) }),
     task: find,
     put,
+    sessions,
     revokeTokens: () => sessions.clear(),
+    removeMember: ({ uid }) => removed.add(uid),
+    putItem: (item) => itemChanges.push({ ...item, at: ++counter }),
+    /** Takes a backup, and gives the function that restores it. */
+    backUp() {
+      const backup = structuredClone([tasks, changedAt, results, itemChanges, cursors, counter]);
+      return () => {
+        [tasks, changedAt, results, itemChanges, cursors, counter] = structuredClone(backup);
+        restores++;
+      };
+    },
   };
   initialTasks.forEach(put);
   return server;

@@ -8,7 +8,9 @@ export async function startManager(server, store, now = () => Date.now()) {
   const manager = new SessionManager({
     createApi: server.createApi,
     store,
-    secrets: secretsIn(store),
+    bulkStore: store,
+    secrets: secretsIn(store, 'session'),
+    endedSecrets: secretsIn(store, 'ended-sessions'),
     recallServerUrl: async () => '',
     rememberServerUrl: async () => {},
     now,

@@ -1,4 +1,3 @@
-import { lineEntrySchema } from '@warehouse/core/wire/operations';
 import { randomUUID } from 'node:crypto';
 import { makeTask, operator } from '@/core/test/fixtures';
 import { createMemoryServer, members, SERVER_URL } from '@/services/api/test/memory-server';
@@ -7,7 +6,8 @@ import { openWork } from '../open-work';
 
 export const MINE = { assigneeUid: operator.uid, assigneeName: operator.displayName };
 
-export const entry = (confirmedQty, fields = {}) => lineEntrySchema.parse({ confirmedQty, ...fields });
+export const confirm = (work, taskId, lineId, confirmedQty, fields = {}) =>
+  work.record([{ kind: 'confirm', taskId, lineId, confirmedQty, ...fields }]);
 export const lines = (count) => Array.from({ length: count }, () => ({}));
 export const statuses = (task) => task.lines.map(({ status }) => status);
 
@@ -22,11 +22,12 @@ export function manyTasks(count, fields = {}, first = 1) {
 /** An operator's device that has synced once. `start` opens the same storage again, as a restart does. */
 export async function createDevice(tasks = [makeTask(lines(3), MINE)], options = {}) {
   const server = createMemoryServer(tasks);
-  const store = createMemoryStore();
+  const [store, bulkStore] = [createMemoryStore(), createMemoryStore()];
   const start = ({ member = members.operator, ...changes } = {}) =>
     openWork({
       api: server.apiFor(member),
       store,
+      bulkStore,
       member,
       serverUrl: SERVER_URL,
       now: () => Date.now(),
@@ -36,5 +37,5 @@ export async function createDevice(tasks = [makeTask(lines(3), MINE)], options =
     });
   const work = await start();
   await work.refresh();
-  return { server, store, work, start, desk: server.apiFor(members.supervisor) };
+  return { server, store, bulkStore, work, start, desk: server.apiFor(members.supervisor) };
 }

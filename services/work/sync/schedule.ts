@@ -8,7 +8,7 @@ const LONGEST_RETRY_MS = 4_000;
 const SOON_MS = 150;
 
 /** Runs a job that uses the network, one run at a time: on request, and by the clock once started. */
-export class Repeater {
+export class Schedule {
   /** Why the last run failed. */
   failure: string | null = null;
   private failures = 0;
@@ -39,7 +39,7 @@ export class Repeater {
     return (this.running ??= this.runWhileWanted());
   }
 
-  /** Runs once the screen has answered. With no clock started, that is at once. */
+  /** Runs after the screen has had time to redraw, or at once if the schedule is not started. */
   runSoon(): void {
     if (this.started) setTimeout(() => void this.run(), SOON_MS);
     else void this.run();

@@ -1,10 +1,10 @@
 import type { Task } from '@warehouse/core/model/task';
 import { compareListed, matchesFilter, type TaskFilter } from '@warehouse/core/task/listing';
-import type { TaskPage } from '@warehouse/core/wire/task-lists';
 import { messageOf } from '@warehouse/core/text/words';
+import type { TaskPage } from '@warehouse/core/wire/task-lists';
+import { shallowEqual } from 'fast-equals';
 import type { ApiClient } from '@/services/api/api-client';
-import type { Replica } from './replica';
-import { hasSameElements, isSame } from './task-merging';
+import type { LocalWork } from '../local-work';
 
 /** A list that changes have thinned to fewer tasks than this takes its next page unasked. */
 const SCREENFUL = 10;
@@ -27,12 +27,18 @@ interface Listing {
   shown?: { version: number; state: TaskListState };
 }
 
+/** The same text for filters that mean the same. */
+export function filterKey(filter: TaskFilter): string {
+  const given = Object.entries(filter).filter(([, value]) => value !== undefined && value !== false);
+  return JSON.stringify(Object.fromEntries(given.sort()));
+}
+
 /** The task lists on screen, read from the server a page at a time. */
 export class TaskLists {
   private readonly listings = new Map<string, Listing>();
 
   constructor(
-    private readonly replica: Replica,
+    private readonly local: LocalWork,
     private readonly api: ApiClient,
   ) {}
 
@@ -40,20 +46,16 @@ export class TaskLists {
   state(filter: TaskFilter, failure: string | null): TaskListState {
     const listing = this.listing(filter);
     const { read, shown } = listing;
-    const { version } = this.replica;
+    const { version } = this.local;
     if (shown?.version === version) return shown.state;
 
-    const found = this.tasksUpTo(filter, failure === null && read?.next ? read.last : undefined);
-    const tasks = shown && hasSameElements(shown.state.tasks, found) ? shown.state.tasks : found;
+    const hasMore = failure === null && Boolean(read?.next);
+    const found = this.tasksUpTo(filter, hasMore ? read?.last : undefined);
+    const tasks = shown && shallowEqual(shown.state.tasks, found) ? shown.state.tasks : found;
     const unknown = !read && tasks.length === 0;
     const error = unknown ? (listing.error ?? failure) : null;
-    const rest = {
-      loading: unknown && error === null,
-      error,
-      hasMore: failure === null && Boolean(read?.next),
-    };
-    const unchanged = shown?.state.tasks === tasks && isSame({ ...shown.state, tasks: undefined }, rest);
-    listing.shown = { version, state: unchanged ? shown.state : { tasks, ...rest } };
+    const state = { tasks, loading: unknown && error === null, error, hasMore };
+    listing.shown = { version, state: shown && shallowEqual(shown.state, state) ? shown.state : state };
     return listing.shown.state;
   }
 
@@ -61,7 +63,7 @@ export class TaskLists {
   watch(filter: TaskFilter): () => void {
     const listing = this.listing(filter);
     listing.watchers++;
-    if (this.listing({}).read && this.isDue(listing)) void this.readNext(listing);
+    if (this.listing({}).read && this.needsPage(listing)) void this.readNext(listing);
     return () => void listing.watchers--;
   }
 
@@ -71,20 +73,24 @@ export class TaskLists {
   }
 
   async step(): Promise<void> {
-    const due = [...this.listings.values()].filter((listing) => listing.watchers > 0 && this.isDue(listing));
+    const due = [...this.listings.values()].filter(
+      (listing) => listing.watchers > 0 && this.needsPage(listing),
+    );
     await Promise.all(due.map((listing) => this.readNext(listing)));
   }
 
   /** Takes a page that was asked for during `run`. */
   addPage(filter: TaskFilter, { tasks, next }: TaskPage, run: number): void {
-    if (run !== this.replica.index.run) return;
-    this.replica.index.noteListed(tasks, run);
-    Object.assign(this.listing(filter), { read: { run, last: tasks.at(-1), next }, error: undefined });
-    this.replica.changed();
+    if (run !== this.local.index.run) return;
+    this.local.index.noteListed(tasks, run);
+    const listing = this.listing(filter);
+    listing.read = { run, last: tasks.at(-1), next };
+    listing.error = undefined;
+    this.local.changed();
   }
 
   private listing(filter: TaskFilter): Listing {
-    const key = [filter.type, filter.status, Boolean(filter.mine)].join();
+    const key = filterKey(filter);
     const listing = this.listings.get(key) ?? { filter, watchers: 0 };
     this.listings.set(key, listing);
     return listing;
@@ -92,27 +98,27 @@ export class TaskLists {
 
   /** Known tasks past the last page are left out, as there are unknown ones before them. */
   private tasksUpTo(filter: TaskFilter, last: Task | undefined): Task[] {
-    const { replica } = this;
-    return replica
+    const { local } = this;
+    return local
       .headers()
-      .filter((task) => matchesFilter(task, filter, replica.member.uid))
-      .filter((task) => !last || replica.isMyWork(task) || compareListed(task, last) <= 0)
-      .sort((a, b) => Number(replica.isMyWork(b)) - Number(replica.isMyWork(a)) || compareListed(a, b));
+      .filter((task) => matchesFilter(task, filter, local.member.uid))
+      .filter((task) => !last || local.isMyWork(task) || compareListed(task, last) <= 0)
+      .sort((a, b) => Number(local.isMyWork(b)) - Number(local.isMyWork(a)) || compareListed(a, b));
   }
 
-  private isDue({ filter, read }: Listing): boolean {
-    if (read?.run !== this.replica.index.run) return true;
+  private needsPage({ filter, read }: Listing): boolean {
+    if (read?.run !== this.local.index.run) return true;
     return read.next !== null && this.tasksUpTo(filter, read.last).length < SCREENFUL;
   }
 
   private readNext(listing: Listing): Promise<void> {
-    const { run } = this.replica.index;
+    const { run } = this.local.index;
     return (listing.reading ??= this.api
       .listTasks(listing.filter, listing.read?.run === run ? listing.read.next : null)
       .then((page) => this.addPage(listing.filter, page, run))
       .catch((error: unknown) => {
         listing.error = messageOf(error);
-        this.replica.changed();
+        this.local.changed();
       })
       .finally(() => (listing.reading = undefined)));
   }

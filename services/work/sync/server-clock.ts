@@ -1,4 +1,4 @@
-import type { MemberStore } from './member-store';
+import type { MakeRoom, RecordStore } from '../store/record-store';
 
 const CLOCK_ID = 'offset';
 const WORTH_STORING_MS = 1_000;
@@ -15,8 +15,9 @@ export class ServerClock {
   private storedOffset = 0;
 
   constructor(
-    private readonly store: MemberStore,
+    private readonly store: RecordStore,
     private readonly deviceNow: () => number,
+    private readonly makeRoom: MakeRoom,
   ) {}
 
   async load(): Promise<void> {
@@ -43,6 +44,7 @@ export class ServerClock {
     const time = Date.parse(serverTime);
     this.offset = Math.max(time - this.deviceNow(), Math.min(this.offset, time - sentAt));
     if (Math.abs(this.offset - this.storedOffset) < WORTH_STORING_MS) return;
-    if (await this.store.write('clock', CLOCK_ID, this.offset)) this.storedOffset = this.offset;
+    if (await this.store.write('clock', CLOCK_ID, this.offset, this.makeRoom))
+      this.storedOffset = this.offset;
   }
 }

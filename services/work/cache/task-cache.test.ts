@@ -1,13 +1,13 @@
 import { expect, test, vi } from 'vitest';
 import { makeItem, makeTask } from '@/core/test/fixtures';
 import { members } from '@/services/api/test/memory-server';
-import { createDevice, entry, lines, manyTasks, MINE, statuses } from './test/device';
+import { confirm, createDevice, lines, manyTasks, MINE, statuses } from '../test/device';
 
 test('a confirmation neither fetches nor writes its long task again, and touches one line', async () => {
   const { server, store, work, start } = await createDevice([makeTask(lines(500), MINE)]);
   const before = work.getTask('task');
   store.writes.length = server.requests.length = 0;
-  await work.confirm('task', 'line-1', entry(2));
+  await confirm(work, 'task', 'line-1', 2);
   expect(work.getTask('task').lines[0].status).toBe('done');
   await work.refresh();
   const after = work.getTask('task');
@@ -33,7 +33,7 @@ test('a task that is fetched again keeps the objects that did not change', async
 test('stored updates are folded into their task in time, and skipped lines stay last', async () => {
   const { server, store, work, start } = await createDevice([makeTask(lines(120), MINE)]);
   for (let line = 1; line <= 110; line++) {
-    await work.confirm('task', `line-${line}`, entry(2, { skipped: line % 35 === 0 }));
+    await confirm(work, 'task', `line-${line}`, 2, { skipped: line % 35 === 0 });
     await work.refresh();
   }
   expect(store.values.size).toBeLessThan(15);
@@ -43,7 +43,7 @@ test('stored updates are folded into their task in time, and skipped lines stay 
 test('a late answer does not undo a newer one', async () => {
   const { work } = await createDevice();
   const old = work.getTask('task');
-  await work.confirm('task', 'line-1', entry(2));
+  await confirm(work, 'task', 'line-1', 2);
   await work.refresh();
   work.accept(old);
   expect(statuses(work.getTask('task'))[0]).toBe('done');
@@ -58,7 +58,7 @@ test.each([
 ])('a slow download does not undo a confirmation whose task %s', async (_, squeeze) => {
   const { server, store, work, start } = await createDevice();
   server.offline = true;
-  await work.confirm('task', 'line-1', entry(2));
+  await confirm(work, 'task', 'line-1', 2);
   await work.refresh();
   await work.close();
   server.offline = false;
@@ -97,7 +97,7 @@ test('full storage gives up others’ cache, then mine, and never queued work', 
   const colleague = await start({ member: members.otherOperator });
   await Promise.all([work.retryTask('task-1'), colleague.retryTask('task-1')]);
   server.offline = true;
-  await colleague.confirm('task-1', 'line-1', entry(2));
+  await confirm(colleague, 'task-1', 'line-1', 2);
   await work.saveDraft('task', { counted: 1 });
   store.capacity = store.used();
 
@@ -109,7 +109,7 @@ test('full storage gives up others’ cache, then mine, and never queued work', 
   let saved = 0;
   await expect(async () => {
     for (; saved < 100; saved++) {
-      await work.confirm('task', 'line-1', entry(2));
+      await confirm(work, 'task', 'line-1', 2);
       stages.add(cached().sort().join(', '));
     }
   }).rejects.toThrow(/Not saved/);
@@ -120,7 +120,7 @@ test('full storage gives up others’ cache, then mine, and never queued work', 
     storageError: expect.stringMatching(/Not saved/),
   });
   expect((await start()).getStatus().waiting).toBe(saved);
-  expect(await (await start()).loadDraft('task')).toEqual({ counted: 1 });
+  expect((await start()).getDraft('task')).toEqual({ counted: 1 });
   expect((await start({ member: members.otherOperator })).getStatus().waiting).toBe(1);
 
   server.offline = false;
@@ -134,7 +134,7 @@ test('a task too large to store can still be worked, with a warning', async () =
   store.capacity = 10_000;
   server.put(makeTask(lines(100), MINE));
   await work.refresh();
-  await work.confirm('task', 'line-1', entry(2));
+  await confirm(work, 'task', 'line-1', 2);
   await work.refresh();
   expect(server.applied).toHaveLength(1);
   expect(work.getStatus().storageError).toMatch(/keep the app open/);

@@ -1,32 +1,54 @@
-import type { LineEntry } from '@warehouse/core/wire/operations';
+import { capturedBeyondLots } from '@warehouse/core/task/lots';
+import type { LineEntry, Operation } from '@warehouse/core/wire/operations';
 import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { themedStyles } from '@/context/theme-context';
-import type { Change } from '@/services/work/records';
+import type { QueuedOperation } from '@/services/work/work';
 
-const KIND_WORDS = {
-  claim: 'Start task',
-  release: 'Release task',
-  complete: 'Complete task',
-  confirm: 'Confirm line',
-};
+function titleOf(operation: Operation): string {
+  switch (operation.kind) {
+    case 'claim':
+      return 'Start task';
+    case 'release':
+      return 'Release task';
+    case 'complete':
+      return 'Complete task';
+    case 'confirm':
+      return 'Confirm line';
+    case 'addLine':
+      return `Add a line for ${operation.sku}`;
+    case 'link':
+      return `Link ${operation.barcode} to ${operation.sku}`;
+    case 'tote':
+      return operation.tote === null ? 'Untie the tote' : `Tote ${operation.tote}`;
+  }
+}
 
-function notesOf({ skipped, exceptionReason, serials, capturedText }: LineEntry): string {
+function notesOf(entry: LineEntry): string {
+  const { skipped, exceptionReason, destinationCode, serials, lots } = entry;
   return [
-    skipped && 'Skipped',
+    skipped && (entry.confirmedQty > 0 ? 'Half counted' : 'Skipped'),
     exceptionReason,
+    destinationCode && `To ${destinationCode}`,
     serials.length > 0 && `Serials ${serials.join(', ')}`,
-    ...capturedText,
+    ...lots.map(({ lot, expiry, quantity }) => [`${quantity} ×`, lot, expiry].filter(Boolean).join(' ')),
+    ...capturedBeyondLots(entry),
   ]
     .filter(Boolean)
     .join(' · ');
 }
 
-/** A change with all that was entered, so that refused work can be entered again. */
-export function ChangeRow({ change, withReason }: { change: Change; withReason: boolean }): ReactNode {
-  const { operation, line, madeAt, refusal } = change;
+/** An operation with all that was entered. */
+export function OperationRow({
+  queued,
+  withReason,
+}: {
+  queued: QueuedOperation;
+  withReason: boolean;
+}): ReactNode {
+  const { operation, line, madeAt, refusal } = queued;
   const styles = useStyles();
   const entry = operation.kind === 'confirm' ? operation : null;
   const notes = entry ? notesOf(entry) : '';
@@ -34,7 +56,7 @@ export function ChangeRow({ change, withReason }: { change: Change; withReason: 
   return (
     <View style={styles.row}>
       <View style={styles.words}>
-        <Text variant={line ? 'code' : 'strong'}>{line?.sku ?? KIND_WORDS[operation.kind]}</Text>
+        <Text variant={line ? 'code' : 'strong'}>{line?.sku ?? titleOf(operation)}</Text>
         <Text variant="small" ink="quiet">
           {[line?.locationCode, dayjs(madeAt).format('D MMM, HH:mm')].filter(Boolean).join(' · ')}
         </Text>

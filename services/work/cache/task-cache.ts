@@ -1,9 +1,10 @@
 import type { TaskDetail } from '@warehouse/core/model/task';
 import { isWorkable } from '@warehouse/core/task/task-state';
-import { takeTurns } from '@/services/storage/in-turn';
-import type { MemberStore } from './member-store';
-import type { Records, TaskUpdate } from './records';
-import { reuseUnchanged, withUpdate } from './task-merging';
+import type { TaskUpdate } from '@warehouse/core/wire/operations';
+import pLimit from 'p-limit';
+import type { RecordStore } from '../store/record-store';
+import type { Records } from '../store/records';
+import { OUTDATED, reuseUnchanged, withUpdate } from './task-merging';
 
 /** Limits on the tasks that were only looked at. Those that the member needs are kept besides. */
 const MAX_SPARE_TASKS = 100;
@@ -21,7 +22,7 @@ interface Entry {
 }
 
 interface CacheOptions {
-  store: MemberStore;
+  store: RecordStore;
   now: () => number;
   newId: () => string;
   /** Whether the member has work on a task, or has it on screen. */
@@ -38,7 +39,7 @@ function inOrder(updates: Iterable<[string, TaskUpdate]>): [string, TaskUpdate][
  */
 export class TaskCache {
   private readonly entries = new Map<string, Entry>();
-  private readonly inTurn = takeTurns();
+  private readonly oneAtATime = pLimit(1);
 
   constructor(private readonly options: CacheOptions) {}
 
@@ -69,29 +70,36 @@ export class TaskCache {
     if (entry) entry.usedAt = this.options.now();
   }
 
-  /**
-   * Takes a whole task at once, and resolves when it is stored. A copy older than the cached one is ignored,
-   * unless it `replaces` exactly that one: then the server itself went back, to a backup.
-   */
-  async put(task: TaskDetail, replaces?: TaskDetail): Promise<void> {
+  /** Takes a whole task at once, and resolves when it is stored. A copy older than the cached one is ignored. */
+  async put(task: TaskDetail): Promise<void> {
     const known = this.entries.get(task.id);
-    const raced = known !== undefined && known.detail !== replaces;
-    if (raced && task.revision < known.detail.revision) return;
-    const later = raced ? inOrder(known.updates).map(([, update]) => update) : [];
-    const detail = reuseUnchanged(known?.detail, later.reduce(withUpdate, task));
+    if (known && task.revision < known.detail.revision) return;
+    // The answer to a confirmation can overtake a download that does not have it yet.
+    const updates = inOrder(known?.updates ?? []).map(([, update]) => update);
+    const detail = reuseUnchanged(known?.detail, updates.reduce(withUpdate, task));
     if (known?.stored && detail === known.detail) return;
 
     const entry = known ?? { detail, usedAt: this.options.now(), updates: new Map(), stored: true };
-    const undone = raced
-      ? []
-      : [...entry.updates].filter(([, update]) => update.task.revision > task.revision);
     entry.detail = detail;
     this.entries.set(task.id, entry);
-    await this.inTurn(async () => {
-      await this.removeUpdates(entry, undone);
+    await this.oneAtATime(async () => {
       await this.writeWhole(entry);
       if (!known) await this.trim();
     });
+  }
+
+  /** Has every task fetched again, whatever the server's revision. Until then they can still be worked on. */
+  outdate(): void {
+    for (const entry of this.entries.values()) {
+      entry.detail = { ...entry.detail, revision: OUTDATED };
+      entry.updates.forEach((update, id) =>
+        entry.updates.set(id, { ...update, task: { ...update.task, revision: OUTDATED } }),
+      );
+    }
+  }
+
+  async storeAll(): Promise<void> {
+    for (const entry of [...this.entries.values()]) await this.oneAtATime(() => this.writeWhole(entry));
   }
 
   /** Once this resolves, the store holds the task with this update, or does not hold the task. */
@@ -100,7 +108,7 @@ export class TaskCache {
     const entry = this.entries.get(update.task.id);
     const isNew = entry !== undefined && update.task.revision > entry.detail.revision;
     if (isNew) this.adoptUpdate(id, update);
-    await this.inTurn(async () => {
+    await this.oneAtATime(async () => {
       if (!isNew || !entry.stored) return;
       if (!(await this.options.store.write('update', id, update, () => this.evictFor(entry)))) {
         await this.unstore(entry);
@@ -113,7 +121,7 @@ export class TaskCache {
   async remove(taskId: string): Promise<void> {
     const entry = this.entries.get(taskId);
     this.entries.delete(taskId);
-    if (entry) await this.inTurn(() => this.unstore(entry));
+    if (entry) await this.oneAtATime(() => this.unstore(entry));
   }
 
   /** Frees the room of the least useful task. It stays in memory, so that work on it can go on. */
@@ -125,7 +133,7 @@ export class TaskCache {
 
   /** Tries again to store the needed tasks that found no room. */
   async storeMissing(): Promise<void> {
-    for (const entry of this.unstored()) await this.inTurn(() => this.writeWhole(entry));
+    for (const entry of this.unstored()) await this.oneAtATime(() => this.writeWhole(entry));
   }
 
   /** Takes on a task that is in the store, or no longer is. */

@@ -1,7 +1,7 @@
 import { afterEach, expect, test, vi } from 'vitest';
 import { members } from '@/services/api/test/memory-server';
 import { createMemoryStore } from '@/services/storage/test/memory-store';
-import { createDevice, entry, manyTasks, MINE, statuses } from './test/device';
+import { confirm, createDevice, manyTasks, MINE, statuses } from '../test/device';
 
 const numbers = (work, filter = {}) => work.getList(filter).tasks.map(({ number }) => number);
 const downFrom = (top, count) => Array.from({ length: count }, (_, index) => top - index);
@@ -84,7 +84,7 @@ test('a server that went back to a backup is believed', async () => {
   const [live, backup] = [await createDevice(), await createDevice()];
   const api = live.server.apiFor(members.operator);
   const work = await live.start({ api });
-  await work.confirm('task', 'line-1', entry(2));
+  await confirm(work, 'task', 'line-1', 2);
   await work.refresh();
 
   Object.assign(api, backup.server.apiFor(members.operator));
@@ -104,7 +104,7 @@ test('by the clock, changes show within 2 s and a queue leaves within 4 s of a s
   expect(work.getTask('task-1').status).toBe('cancelled');
 
   server.offline = true;
-  await work.confirm('task-2', 'line-1', entry(2));
+  await confirm(work, 'task-2', 'line-1', 2);
   await vi.advanceTimersByTimeAsync(600_000);
   server.offline = false;
   await vi.advanceTimersByTimeAsync(4_000);

@@ -2,23 +2,23 @@ import { expect, test } from 'vitest';
 import { makeTask, otherOperator } from '@/core/test/fixtures';
 import { Unreachable } from '@/services/api/api-client';
 import { members } from '@/services/api/test/memory-server';
-import { createDevice, entry, lines, manyTasks, MINE, statuses } from './test/device';
+import { confirm, createDevice, lines, manyTasks, MINE, statuses } from '../test/device';
 
 const DAY_MS = 86_400_000;
-const idsOf = (work) => work.getChanges().map(({ operation }) => operation.operationId);
+const idsOf = (work) => work.getQueue().map(({ operation }) => operation.operationId);
 
 test('a task is started and completed offline, across a restart, and arrives once and in order', async () => {
   const { server, work, start } = await createDevice([makeTask(lines(2))]);
   await work.retryTask('task');
   server.offline = true;
   await work.claim('task');
-  await work.confirm('task', 'line-1', entry(2));
+  await confirm(work, 'task', 'line-1', 2);
   await work.saveDraft('task', { counted: 1 });
 
   const restarted = await start();
   expect(statuses(restarted.getTask('task'))).toEqual(['done', 'pending']);
-  expect(await restarted.loadDraft('task')).toEqual({ counted: 1 });
-  await restarted.confirm('task', 'line-2', entry(1, { exceptionReason: 'damaged' }));
+  expect(restarted.getDraft('task')).toEqual({ counted: 1 });
+  await confirm(restarted, 'task', 'line-2', 1, { exceptionReason: 'damaged' });
   await restarted.complete('task');
   await restarted.refresh();
   expect(restarted.getStatus()).toMatchObject({ online: false, waiting: 4 });
@@ -38,15 +38,15 @@ test.each([
   [{ serials: ['SN1', 'sn1'] }, /already in this task/],
 ])('%o is refused on the device, and nothing is queued', async (fields, message) => {
   const { work } = await createDevice();
-  await expect(work.confirm('task', 'line-1', { ...entry(2), ...fields })).rejects.toThrow(message);
-  expect(work.getChanges()).toEqual([]);
+  await expect(confirm(work, 'task', 'line-1', 2, fields)).rejects.toThrow(message);
+  expect(work.getQueue()).toEqual([]);
 });
 
 test('a double tap on Start or Complete queues it once', async () => {
   const { server, work } = await createDevice([makeTask(lines(1))]);
   await work.retryTask('task');
   server.offline = true;
-  await Promise.all([work.claim('task'), work.claim('task'), work.confirm('task', 'line-1', entry(2))]);
+  await Promise.all([work.claim('task'), work.claim('task'), confirm(work, 'task', 'line-1', 2)]);
   await Promise.all([work.complete('task'), work.complete('task')]);
   expect(work.getStatus().waiting).toBe(3);
 });
@@ -55,9 +55,9 @@ test('refused work is kept with its reason until dismissed, and blocks no other 
   const { server, work, start, desk } = await createDevice(manyTasks(2, MINE));
   await desk.patchTask('task-1', { assigneeUid: otherOperator.uid });
   server.offline = true;
-  await work.confirm('task-1', 'line-1', entry(2));
-  await work.confirm('task-2', 'line-1', entry(2));
-  await work.dismiss(idsOf(work));
+  await confirm(work, 'task-1', 'line-1', 2);
+  await confirm(work, 'task-2', 'line-1', 2);
+  await work.dismiss('task-1');
   expect(work.getStatus().waiting).toBe(2);
 
   server.offline = false;
@@ -65,11 +65,11 @@ test('refused work is kept with its reason until dismissed, and blocks no other 
   expect(server.applied.map(({ taskId }) => taskId)).toEqual(['task-2']);
   const restarted = await start();
   expect(statuses(restarted.getTask('task-1'))).toEqual(['pending']);
-  expect(restarted.getChanges()).toMatchObject([
+  expect(restarted.getQueue()).toMatchObject([
     { refusal: 'In progress by Operator 2', line: { sku: 'SKU-1' }, operation: { confirmedQty: 2 } },
   ]);
-  await restarted.dismiss(idsOf(restarted));
-  expect((await start()).getChanges()).toEqual([]);
+  await restarted.dismiss('task-1');
+  expect((await start()).getQueue()).toEqual([]);
 });
 
 test('a change that keeps failing on the server is kept, and other tasks’ work gets past it', async () => {
@@ -78,8 +78,8 @@ test('a change that keeps failing on the server is kept, and other tasks’ work
   const sync = (batch) =>
     batch.some(({ taskId }) => taskId === 'task-1') ? Promise.reject(new Unreachable()) : api.sync(batch);
   const work = await start({ api: { ...api, sync } });
-  await work.confirm('task-1', 'line-1', entry(2));
-  await work.confirm('task-2', 'line-1', entry(2));
+  await confirm(work, 'task-1', 'line-1', 2);
+  await confirm(work, 'task-2', 'line-1', 2);
   for (let tries = 0; tries < 5; tries++) await work.refresh();
 
   expect(server.applied.map(({ taskId }) => taskId)).toEqual(['task-2']);
@@ -89,17 +89,13 @@ test('a change that keeps failing on the server is kept, and other tasks’ work
 test('the queue is not seen or sent by another member, or on another server', async () => {
   const { server, work, start } = await createDevice();
   server.offline = true;
-  await work.confirm('task', 'line-1', entry(2));
+  await confirm(work, 'task', 'line-1', 2);
   await work.saveDraft('task', { counted: 1 });
   server.offline = false;
 
   for (const change of [{ member: members.otherOperator }, { serverUrl: 'https://other.example.com' }]) {
     const other = await start(change);
-    expect([other.getChanges(), other.getTask('task'), await other.loadDraft('task')]).toEqual([
-      [],
-      null,
-      null,
-    ]);
+    expect([other.getQueue(), other.getTask('task'), other.getDraft('task')]).toEqual([[], null, null]);
     await other.refresh();
   }
   expect(server.applied).toEqual([]);
@@ -111,8 +107,8 @@ test.each([DAY_MS, -DAY_MS])(
     const { server, start } = await createDevice(undefined, { now: () => Date.now() + error });
     server.offline = true;
     const work = await start();
-    await work.confirm('task', 'line-1', entry(2));
-    expect(Math.abs(Date.parse(work.getChanges()[0].operation.updatedAt) - Date.now())).toBeLessThan(60_000);
+    await confirm(work, 'task', 'line-1', 2);
+    expect(Math.abs(Date.parse(work.getQueue()[0].operation.updatedAt) - Date.now())).toBeLessThan(60_000);
   },
 );
 
@@ -120,7 +116,7 @@ test('two tabs share one queue', async () => {
   const { server, store, work, start } = await createDevice();
   const otherTab = await start({ store: store.otherTab() });
   server.offline = true;
-  await Promise.all([work.confirm('task', 'line-1', entry(2)), otherTab.confirm('task', 'line-2', entry(2))]);
+  await Promise.all([confirm(work, 'task', 'line-1', 2), confirm(otherTab, 'task', 'line-2', 2)]);
   expect(statuses(work.getTask('task'))).toEqual(['done', 'done', 'pending']);
   expect(idsOf(otherTab)).toEqual(idsOf(work));
 
@@ -135,8 +131,8 @@ test('a burst of drafts is one write, of the last', async () => {
   store.writes.length = 0;
   await Promise.all([1, 2, 3, 4].map((counted) => work.saveDraft('task', { counted })));
   expect(store.writes).toHaveLength(1);
-  expect(await (await start()).loadDraft('task')).toEqual({ counted: 4 });
+  expect((await start()).getDraft('task')).toEqual({ counted: 4 });
 
   await work.saveDraft('task', null);
-  expect(await (await start()).loadDraft('task')).toBeNull();
+  expect((await start()).getDraft('task')).toBeNull();
 });

@@ -1,22 +1,27 @@
 import type { Task } from '@warehouse/core/model/task';
-import { Refusal } from '@warehouse/core/wire/refusal';
 import { messageOf } from '@warehouse/core/text/words';
+import { Refusal } from '@warehouse/core/wire/refusal';
+import { deepEqual } from 'fast-equals';
 import type { ApiClient } from '@/services/api/api-client';
-import type { Replica } from './replica';
+import { headerOf } from '../cache/task-merging';
+import type { LocalWork } from '../local-work';
+import type { Restore } from './restore';
+import { acceptTask, forgetTask } from './task-answers';
 
 const AT_ONCE = 4;
 /** How often someone else's progress is fetched for a task that is not on screen. */
 const BACKGROUND_MS = 60_000;
 
-/** Fetches whole tasks: those on screen, the member's own, and cached ones that changed. */
+/** Fetches whole tasks: those in use, the member's own, and cached ones that changed. */
 export class TaskDownloads {
   private readonly running = new Map<string, Promise<void>>();
   private readonly errors = new Map<string, string>();
   private readonly triedAt = new Map<string, number>();
 
   constructor(
-    private readonly replica: Replica,
+    private readonly local: LocalWork,
     private readonly api: ApiClient,
+    private readonly restore: Restore,
     private readonly now: () => number,
   ) {}
 
@@ -27,7 +32,7 @@ export class TaskDownloads {
 
   /** Keeps a task fetched and up to date, until the result is called. */
   watch(taskId: string): () => void {
-    const { watched, cache } = this.replica;
+    const { watched, cache } = this.local;
     watched.push(taskId);
     cache.touch(taskId);
     if (this.isDue(taskId)) void this.fetch(taskId);
@@ -36,15 +41,15 @@ export class TaskDownloads {
 
   retry(taskId: string): Promise<void> {
     this.errors.delete(taskId);
-    this.replica.changed();
+    this.local.changed();
     return this.fetch(taskId);
   }
 
   /** Fetches the few that are most due, and tells whether to go on at once. */
   async step(): Promise<boolean> {
-    const { watched, index, cache } = this.replica;
-    const mine = index.all().filter((task) => this.replica.isMyWork(task));
-    const wanted = new Set([...watched, ...[...mine, ...cache.all()].map(({ id }) => id)]);
+    const { local } = this;
+    const mine = local.index.all().filter((task) => local.isMyWork(task));
+    const wanted = new Set([...local.inUse(), ...[...mine, ...local.cache.all()].map(({ id }) => id)]);
     const failedAt = (id: string): number => (this.errors.has(id) ? (this.triedAt.get(id) ?? 0) : 0);
     const due = [...wanted].filter((id) => this.isDue(id)).sort((a, b) => failedAt(a) - failedAt(b));
     const next = due.slice(0, AT_ONCE);
@@ -53,19 +58,20 @@ export class TaskDownloads {
   }
 
   private isDue(taskId: string): boolean {
-    const { index, cache } = this.replica;
+    const { index, cache } = this.local;
+    if (index.isGone(taskId)) return !this.errors.has(taskId);
     const [cached, latest] = [cache.get(taskId), index.get(taskId)];
     if (!cached || !latest) return true;
-    // The answer to the waiting changes brings the copy up to date, without fetching it whole.
-    if (this.replica.hasWaiting(taskId)) return false;
+    // The answer to the waiting operations brings the copy up to date, without fetching it whole.
+    if (this.local.hasWaiting(taskId)) return false;
     if (!index.isCurrent(taskId)) return true;
-    return cached.revision !== latest.revision && !this.canWait(cached, latest);
+    return !deepEqual(headerOf(cached), latest) && !this.canWait(cached, latest);
   }
 
   private canWait(cached: Task, latest: Task): boolean {
     const heldBySame = latest.assigneeUid !== null && latest.assigneeUid === cached.assigneeUid;
     const recent = Math.abs(this.now() - (this.triedAt.get(cached.id) ?? 0)) < BACKGROUND_MS;
-    return heldBySame && latest.status === cached.status && recent && !this.replica.isNeeded(latest);
+    return heldBySame && latest.status === cached.status && recent && !this.local.isNeeded(latest);
   }
 
   private fetch(taskId: string): Promise<void> {
@@ -76,22 +82,28 @@ export class TaskDownloads {
   }
 
   private async download(taskId: string): Promise<void> {
-    const { replica } = this;
-    const [run, cached] = [replica.index.run, replica.cache.get(taskId)];
-    const [header, hadWaiting] = [replica.index.get(taskId), replica.hasWaiting(taskId)];
+    const { local } = this;
+    const { index, cache } = local;
+    const [run, header, hadWaiting] = [index.run, index.get(taskId), local.hasWaiting(taskId)];
+    const knownRevision = Math.max(header?.revision ?? 0, cache.get(taskId)?.revision ?? 0);
+    const wasGone = index.isGone(taskId);
     this.triedAt.set(taskId, this.now());
     try {
       const task = await this.api.getTask(taskId);
-      const latest = replica.index.get(taskId) ?? task;
-      const overtaken = latest !== header && latest.revision > task.revision;
-      // No cached copy took the answer to the changes that were sent meanwhile, and this one lacks them.
-      if (overtaken && hadWaiting && !replica.cache.get(taskId)) return await this.download(taskId);
+      // A revision never falls, unless the server has gone back to a backup.
+      if (task.revision < knownRevision) return this.restore.begin();
+      // Operations were answered meanwhile with no cached copy to take the answer, and this copy lacks them.
+      const overtaken = (index.get(taskId) ?? task).revision > task.revision;
+      if (overtaken && hadWaiting && !cache.get(taskId)) return await this.download(taskId);
+      if (wasGone) index.noteBack(taskId);
       this.errors.delete(taskId);
-      await replica.accept(task, run, cached);
+      await acceptTask(local, task, run);
     } catch (error) {
       this.errors.set(taskId, messageOf(error));
-      if (error instanceof Refusal && error.status === 404) await replica.forget(taskId);
-      else replica.changed();
+      // If the pull has brought a newer header meanwhile, the task is back from hold.
+      const isGone = error instanceof Refusal && error.status === 404 && index.get(taskId) === header;
+      if (isGone) await forgetTask(local, taskId);
+      else local.changed();
     }
   }
 }

@@ -1,0 +1,19 @@
+import type { TaskDetail } from '@warehouse/core/model/task';
+import { headerOf } from '../cache/task-merging';
+import type { LocalWork } from '../local-work';
+import { handOverGone, handOverLost } from '../queue/lost-tasks';
+
+/** Takes a whole task from the server. It shows at once, and the result resolves when it is stored. */
+export async function acceptTask(local: LocalWork, task: TaskDetail, run: number): Promise<void> {
+  if (local.index.isGone(task.id)) return;
+  const before = local.views([task.id]);
+  local.index.note(headerOf(task), run);
+  await local.showWhile(Promise.all([local.cache.put(task), handOverLost(local, before)]));
+}
+
+/** For a task that the server no longer has, or no longer shows to this member. */
+export async function forgetTask(local: LocalWork, taskId: string): Promise<void> {
+  local.index.noteGone(taskId);
+  await local.showWhile(handOverGone(local, taskId));
+  if (local.index.isGone(taskId)) await local.showWhile(local.cache.remove(taskId));
+}
