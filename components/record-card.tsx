@@ -41,7 +41,7 @@ export function RecordCard({ icon, code, detail, onPress, children }: Props): Re
 /** Opens the item's detail screen. */
 export function ItemCard({ item }: { item: Item }): ReactNode {
   const navigation = useNavigation();
-  const { sku, description, barcodes, serialTracked } = item;
+  const { sku, client, description, barcodes, packs, serialTracked } = item;
   const codes = barcodes.length > 1 ? counted(barcodes.length, 'barcode') : barcodes[0];
   return (
     <RecordCard
@@ -50,7 +50,9 @@ export function ItemCard({ item }: { item: Item }): ReactNode {
       detail={description}
       onPress={() => navigation.navigate('ItemDetail', { item })}
     >
+      {client !== '' && <Pill icon="business" label={client} />}
       {codes !== undefined && <Pill icon="barcode-outline" label={codes} />}
+      {packs.length > 0 && <Pill icon="layers" label={counted(packs.length, 'pack')} />}
       {serialTracked && <Pill icon="finger-print" tone="accent" label="Serial tracked" />}
     </RecordCard>
   );

@@ -1,19 +1,21 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ItemCard } from '@/components/record-card';
 import { Screen } from '@/components/screen';
 import { SearchBox } from '@/components/search-box';
 import { IconButton } from '@/components/ui/button';
-import { Segmented, type Segment } from '@/components/ui/segmented';
+import { Segmented } from '@/components/ui/segmented';
 import { GUTTER } from '@/constants/layout';
 import type { ScreenProps } from '@/constants/routes';
 import { useDebounced } from '@/hooks/use-debounced';
+import { Clashes } from './clashes';
+import { LocationCard } from './location-card';
 import { RecordList } from './record-list';
-import type { RecordKind } from './use-records';
+import { RECORD_KINDS, SEARCHED_BY, type CatalogueRecord, type RecordKind } from './use-records';
 
-const KINDS: Segment<RecordKind>[] = [
-  { value: 'location', label: 'Locations' },
-  { value: 'item', label: 'Items' },
-];
+function renderRecord(record: CatalogueRecord): ReactElement {
+  return 'sku' in record ? <ItemCard item={record} /> : <LocationCard location={record} />;
+}
 
 export function CatalogueScreen({ navigation }: ScreenProps<'Catalogue'>): ReactNode {
   const [kind, setKind] = useState<RecordKind>('location');
@@ -27,15 +29,16 @@ export function CatalogueScreen({ navigation }: ScreenProps<'Catalogue'>): React
       actions={<IconButton label={`New ${kind}`} icon="add" onPress={add} />}
     >
       <View style={styles.controls}>
-        <Segmented label="List" options={KINDS} value={kind} onChange={setKind} />
+        <Clashes />
+        <Segmented label="List" options={RECORD_KINDS} value={kind} onChange={setKind} />
         <SearchBox
           label={`Search ${kind}s`}
-          placeholder={kind === 'item' ? 'SKU, barcode or description' : 'Code or barcode'}
+          placeholder={SEARCHED_BY[kind]}
           value={text}
           onChange={setText}
         />
       </View>
-      <RecordList key={kind} kind={kind} query={query} onAdd={add} />
+      <RecordList key={kind} kind={kind} query={query} renderRecord={renderRecord} onAdd={add} />
     </Screen>
   );
 }

@@ -1,6 +1,5 @@
 import type { Item } from '@warehouse/core/model/catalogue';
 import type { Task } from '@warehouse/core/model/task';
-import { findItem } from '@warehouse/core/task/lookup';
 import { MAX_RESULTS } from '@warehouse/core/wire/lookups';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -20,7 +19,7 @@ import { CACHE_ONLY, useLookup } from '@/hooks/use-lookup';
 import type { Work } from '@/services/work/work';
 
 function ItemFacts({ item }: { item: Item }): ReactNode {
-  const { sku, description, barcodes, serialTracked } = item;
+  const { sku, client, description, barcodes, packs, serialTracked } = item;
   return (
     <>
       <Card>
@@ -29,6 +28,7 @@ function ItemFacts({ item }: { item: Item }): ReactNode {
         </Text>
         <Text ink={description ? 'text' : 'quiet'}>{description || 'No description'}</Text>
         <PillRow>
+          {client !== '' && <Pill icon="business" label={client} />}
           <Pill
             icon="finger-print"
             tone={serialTracked ? 'accent' : 'neutral'}
@@ -45,13 +45,28 @@ function ItemFacts({ item }: { item: Item }): ReactNode {
           </Text>
         ))}
       </Card>
+      {packs.length > 0 && (
+        <>
+          <ListHeading>Packs</ListHeading>
+          <Card>
+            {packs.map(({ barcode, units }, index) => (
+              <View key={index} style={styles.pack}>
+                <Text selectable variant="code" style={styles.packCode}>
+                  {barcode}
+                </Text>
+                <Pill tone="accent" label={`Case of ${units}`} />
+              </View>
+            ))}
+          </Card>
+        </>
+      )}
     </>
   );
 }
 
-async function cachedTasksOf(work: Work, sku: string): Promise<Task[]> {
-  const { tasks } = await work.searchCache(sku);
-  return tasks.filter(({ id }) => findItem(work.getTask(id)?.items ?? [], sku));
+async function cachedTasksOf(work: Work, item: Item): Promise<Task[]> {
+  const users = work.getCachedTasks().filter(({ items }) => items.some(({ id }) => id === item.id));
+  return users.sort((a, b) => b.number - a.number).slice(0, MAX_RESULTS);
 }
 
 export function ItemDetailScreen({ route, navigation }: ScreenProps<'ItemDetail'>): ReactNode {
@@ -59,7 +74,7 @@ export function ItemDetailScreen({ route, navigation }: ScreenProps<'ItemDetail'
   const { api, work, member } = useSignedIn();
   const lookup = useLookup(['item-tasks', item.id], {
     server: () => api.listItemTasks(item.id),
-    cache: () => cachedTasksOf(work, item.sku),
+    cache: () => cachedTasksOf(work, item),
   });
   const { found: tasks = [], fromCache } = lookup.data ?? {};
 
@@ -96,4 +111,9 @@ export function ItemDetailScreen({ route, navigation }: ScreenProps<'ItemDetail'
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: 10, paddingBottom: 10 }, sku: { fontSize: 22 } });
+const styles = StyleSheet.create({
+  header: { gap: 10, paddingBottom: 10 },
+  sku: { fontSize: 22 },
+  pack: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  packCode: { flex: 1 },
+});

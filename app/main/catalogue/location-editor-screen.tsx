@@ -3,8 +3,8 @@ import { positionFromCode } from '@warehouse/core/import/position';
 import { hasPosition } from '@warehouse/core/task/working-order';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 import { ScanButton } from '@/components/camera/scan-button';
+import { FieldRow } from '@/components/form/field-row';
 import { Notice } from '@/components/ui/notice';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
@@ -30,9 +30,10 @@ export function LocationEditorScreen({ route }: ScreenProps<'LocationEditor'>): 
   return (
     <RecordEditor
       kind="location"
-      id={location?.id}
+      opened={location}
       form={form}
       create={(input) => api.createLocation(guessed ? { ...input, ...spelled } : input)}
+      read={api.getLocation}
       update={api.updateLocation}
       remove={api.deleteLocation}
     >
@@ -48,19 +49,18 @@ export function LocationEditorScreen({ route }: ScreenProps<'LocationEditor'>): 
         />
       </Section>
       <Section padded title="Position">
-        <View style={styles.grid}>
+        <FieldRow>
           {POSITION_PARTS.map(({ name, label }) => (
-            <View key={name} style={styles.cell}>
-              <FormField
-                control={control}
-                name={name}
-                label={label}
-                inputMode="numeric"
-                placeholder={guessed ? String(spelled[name] ?? '') : undefined}
-              />
-            </View>
+            <FormField
+              key={name}
+              control={control}
+              name={name}
+              label={label}
+              inputMode="numeric"
+              placeholder={guessed ? String(spelled[name] ?? '') : undefined}
+            />
           ))}
-        </View>
+        </FieldRow>
         <Notice tone="neutral">{guessed && 'Left blank, the position is read from the code.'}</Notice>
         <Text variant="small" ink="quiet">
           Pickers walk zone by zone, up the odd aisles and down the even ones. Locations with no position come
@@ -70,8 +70,3 @@ export function LocationEditorScreen({ route }: ScreenProps<'LocationEditor'>): 
     </RecordEditor>
   );
 }
-
-const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
-  cell: { flexGrow: 1, flexBasis: '40%' },
-});

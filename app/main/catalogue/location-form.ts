@@ -1,6 +1,8 @@
 import { locationInputSchema, positionPartSchema, type Location } from '@warehouse/core/model/catalogue';
+import { readScan } from '@warehouse/core/scan/read-scan';
 import { z } from 'zod';
 import { blankAsNull } from '@/components/form/blank-as-null';
+import { typedNumber } from '@/components/form/typed-number';
 
 export const POSITION_PARTS = [
   { name: 'zoneOrder', label: 'Zone order' },
@@ -9,11 +11,14 @@ export const POSITION_PARTS = [
   { name: 'level', label: 'Level' },
 ] as const;
 
-// `Number` alone would also take 1e3 and 0x10.
-const digits = z.string().transform((text) => (/^\d+$/.test(text) ? Number(text) : NaN));
-const part = blankAsNull(digits.pipe(positionPartSchema));
+const part = blankAsNull(typedNumber(positionPartSchema));
 
 export const locationFormSchema = locationInputSchema.extend({
+  // Without the prefix that one scanner adds, so that the camera and other scanners match it too.
+  barcode: z
+    .string()
+    .transform((scan) => readScan(scan).text)
+    .pipe(locationInputSchema.shape.barcode.unwrap()),
   zoneOrder: part,
   aisle: part,
   bay: part,

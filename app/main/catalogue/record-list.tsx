@@ -1,7 +1,6 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { QueryState } from '@/components/query-state';
-import { ItemCard } from '@/components/record-card';
 import { Button } from '@/components/ui/button';
 import { CardList } from '@/components/ui/card-list';
 import { EmptyState, LoadFailure } from '@/components/ui/empty-state';
@@ -9,16 +8,16 @@ import { GUTTER } from '@/constants/layout';
 import { useColors } from '@/context/theme-context';
 import { useAction } from '@/hooks/use-action';
 import { useKeepFresh } from '@/hooks/use-keep-fresh';
-import { LocationCard } from './location-card';
-import { useRecords, type RecordKind } from './use-records';
+import { useRecords, type CatalogueRecord, type RecordKind } from './use-records';
 
 interface Props {
   kind: RecordKind;
   query: string;
-  onAdd(): void;
+  renderRecord(record: CatalogueRecord): ReactElement;
+  onAdd?(): void;
 }
 
-export function RecordList({ kind, query, onAdd }: Props): ReactNode {
+export function RecordList({ kind, query, renderRecord, onAdd }: Props): ReactNode {
   const { quiet } = useColors();
   const list = useRecords(kind, query);
   const {
@@ -46,7 +45,7 @@ export function RecordList({ kind, query, onAdd }: Props): ReactNode {
       title={`No ${kind}s yet`}
       message={`An import adds the ${kind}s that it names. You can also add them by hand.`}
     >
-      <Button label={`Add the first ${kind}`} icon="add" onPress={onAdd} />
+      {onAdd && <Button label={`Add the first ${kind}`} icon="add" onPress={onAdd} />}
     </EmptyState>
   );
   const end = error ? (
@@ -61,7 +60,7 @@ export function RecordList({ kind, query, onAdd }: Props): ReactNode {
       key={query}
       data={records}
       keyExtractor={(record) => record.id}
-      renderItem={({ item }) => ('sku' in item ? <ItemCard item={item} /> : <LocationCard location={item} />)}
+      renderItem={({ item }) => renderRecord(item)}
       keyboardDismissMode="on-drag"
       ListEmptyComponent={<QueryState query={list}>{empty}</QueryState>}
       ListFooterComponent={<>{records.length > 0 && end}</>}

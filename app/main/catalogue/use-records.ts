@@ -13,6 +13,17 @@ import type { CatalogueQuery } from '@/services/api/calls/catalogue';
 export type RecordKind = 'location' | 'item';
 export type CatalogueRecord = Location | Item;
 
+export const RECORD_KINDS = [
+  { value: 'location', label: 'Locations' },
+  { value: 'item', label: 'Items' },
+] as const;
+
+export const SEARCHED_BY = { location: 'Code or barcode', item: 'SKU, barcode or description' };
+
+export function codeOf(record: CatalogueRecord): string {
+  return 'sku' in record ? record.sku : record.code;
+}
+
 interface Page {
   records: CatalogueRecord[];
   next: string | null;
@@ -20,7 +31,7 @@ interface Page {
 
 const KEY = 'catalogue';
 
-async function readPage(api: ApiClient, kind: RecordKind, query: CatalogueQuery): Promise<Page> {
+export async function readPage(api: ApiClient, kind: RecordKind, query: CatalogueQuery): Promise<Page> {
   const page = await (kind === 'item' ? api.listItems(query) : api.listLocations(query));
   return { records: 'items' in page ? page.items : page.locations, next: page.next };
 }
@@ -39,7 +50,7 @@ export function useRecords(kind: RecordKind, q: string): UseInfiniteQueryResult<
     getNextPageParam: (page) => page.next,
     select: joinPages,
     placeholderData: keepPreviousData,
-    // An editor opened from an old list would save old values.
+    // A list that was left is not kept, so that it never comes back with old values.
     gcTime: 0,
   });
 }

@@ -20,7 +20,7 @@ export function SearchScreen(): ReactNode {
           <EmptyState
             icon="barcode"
             title="Find a task or an item"
-            message="Any part of a reference, SKU, barcode, description or location will do."
+            message="Any part of a reference, SKU, barcode, description, location, serial, lot, tracking number or tote will do."
           />
         </ScrollView>
       ) : (

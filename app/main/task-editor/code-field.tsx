@@ -6,10 +6,28 @@ import { FormField } from '@/components/ui/text-field';
 import { useDebounced } from '@/hooks/use-debounced';
 import { CodeMatches } from './code-matches';
 import type { LineValues } from './task-form';
+import type { CodeLookup } from './use-code-lookup';
 
-interface Props {
+const KINDS = { sku: 'item', locationCode: 'location', destinationCode: 'location' } as const;
+export const CODE_FIELDS = Object.keys(KINDS) as (keyof typeof KINDS)[];
+
+interface LineField {
   form: UseFormReturn<LineValues, unknown, LineInput>;
-  name: 'sku' | 'locationCode' | 'destinationCode';
+  lookup: CodeLookup;
+  name: keyof typeof KINDS;
+}
+
+/** Puts the SKU or code in place of a barcode in the field. False when the supervisor must choose one. */
+export async function replaceBarcode({ form, lookup, name }: LineField): Promise<boolean> {
+  const text = form.getValues(name) ?? '';
+  const code = await lookup.codeFor(KINDS[name], text);
+  if (code === null)
+    form.setError(name, { message: `Several ${KINDS[name]}s share this barcode. Choose one` });
+  else if (form.getValues(name) === text) form.setValue(name, code, { shouldDirty: true });
+  return code !== null;
+}
+
+interface Props extends LineField {
   label: string;
   /** Where Enter leads, so that a scanner can fill one field after another. */
   next: keyof LineValues;
@@ -17,12 +35,16 @@ interface Props {
 }
 
 /** A line's SKU, location or destination, looked up as it is typed. */
-export function CodeField({ form, name, next, ...field }: Props): ReactNode {
+export function CodeField({ form, lookup, name, next, ...field }: Props): ReactNode {
   const { control } = form;
   const text = useDebounced(useWatch({ control, name })?.trim() ?? '');
-  const goOn = (): void => form.setFocus(next);
-  const choose = (code: string): void => {
-    form.setValue(name, code, { shouldDirty: true, shouldValidate: true });
+  const goOn = (): void => {
+    void replaceBarcode({ form, lookup, name });
+    form.setFocus(next);
+  };
+  const enter = (code: string): void => {
+    form.clearErrors(name);
+    form.setValue(name, code, { shouldDirty: true });
     goOn();
   };
   return (
@@ -37,9 +59,7 @@ export function CodeField({ form, name, next, ...field }: Props): ReactNode {
         blurOnSubmit={false}
         onSubmitEditing={goOn}
       />
-      {text !== '' && (
-        <CodeMatches kind={name === 'sku' ? 'item' : 'location'} text={text} onChoose={choose} />
-      )}
+      {text !== '' && <CodeMatches kind={KINDS[name]} text={text} lookup={lookup} onChoose={enter} />}
     </View>
   );
 }

@@ -2,12 +2,14 @@ import { TASK_TYPES } from '@warehouse/core/model/task';
 import { counted } from '@warehouse/core/text/words';
 import type { TaskInput } from '@warehouse/core/wire/tasks';
 import { useState, type ReactNode } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController, useWatch, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { ClientField } from '@/components/form/client-field';
 import { ListHeading } from '@/components/list-heading';
 import { Button } from '@/components/ui/button';
 import { CardList } from '@/components/ui/card-list';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { SwitchRow } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
 import { Segmented } from '@/components/ui/segmented';
 import { Text } from '@/components/ui/text';
@@ -27,6 +29,8 @@ export function DraftFields({ control }: { control: Control<TaskValues, unknown,
     rules: { deps: 'lines' },
   }).field;
   const { value: lines = [], onChange: setLines } = useController({ control, name: 'lines' }).field;
+  const { value: hides, onChange: setHides } = useController({ control, name: 'hidesExpected' }).field;
+  const client = useWatch({ control, name: 'client' }) ?? '';
   const [editing, setEditing] = useState<number | null>(null);
   const [deleting, setDeleting] = useState<number | null>(null);
   const replace = (index: number, ...put: DraftLine[]): void =>
@@ -43,7 +47,19 @@ export function DraftFields({ control }: { control: Control<TaskValues, unknown,
           label="Reference"
           hint="The order or document number in your WMS."
         />
+        <ClientField control={control} />
       </Section>
+      {type === 'count' && (
+        <Section>
+          <SwitchRow
+            icon="eye-off"
+            label="Hide expected quantities"
+            detail="Operators count blind. You see the differences"
+            value={hides === true}
+            onChange={setHides}
+          />
+        </Section>
+      )}
       <ListHeading>{lines.length === 0 ? 'No lines yet' : counted(lines.length, 'line')}</ListHeading>
     </View>
   );
@@ -79,6 +95,7 @@ export function DraftFields({ control }: { control: Control<TaskValues, unknown,
       {editing !== null && (
         <LineSheet
           type={type}
+          client={client}
           lineNo={editing + 1}
           line={lines[editing]}
           onSave={(line) => replace(editing, line)}

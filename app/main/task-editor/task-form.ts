@@ -13,20 +13,26 @@ export type TaskValues = z.input<typeof taskInputSchema>;
 export type DraftLine = z.input<typeof lineInputSchema>;
 
 export function taskValues(draft: TaskDetail | undefined): TaskValues {
-  if (!draft) return { type: 'picking', reference: '', lines: [] };
+  if (!draft) return { type: 'picking', reference: '', client: '', hidesExpected: false, lines: [] };
   // Saving numbers the lines afresh, so walking order must not become their order.
   const lines = [...draft.lines].sort((a, b) => a.lineNo - b.lineNo);
   return {
     type: draft.type,
     reference: draft.reference,
+    client: draft.client,
+    dueAt: draft.dueAt,
+    hidesExpected: draft.hidesExpected,
     lines: lines.map((line) => lineInputSchema.parse(line)),
   };
 }
 
-/** The form keeps destinations through a change of type, but only a put away stores them. */
-export function withoutHiddenFields(input: TaskInput): TaskInput {
-  if (input.type === 'putaway') return input;
-  return { ...input, lines: input.lines.map((line) => ({ ...line, destinationCode: null })) };
+/** The form keeps every field through a change of type, but a task stores only those of its own type. */
+export function withoutHiddenFields({ lines, hidesExpected, ...input }: TaskInput): TaskInput {
+  return {
+    ...input,
+    hidesExpected: input.type === 'count' && hidesExpected,
+    lines: input.type === 'putaway' ? lines : lines.map((line) => ({ ...line, destinationCode: null })),
+  };
 }
 
 const typedLine = lineInputSchema.extend({
@@ -46,5 +52,6 @@ export function lineValues(line: DraftLine | undefined): LineValues {
     locationCode: line?.locationCode ?? '',
     destinationCode: line?.destinationCode ?? '',
     expectedQty: String(line?.expectedQty ?? ''),
+    expectedLot: line?.expectedLot,
   };
 }

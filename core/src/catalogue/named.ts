@@ -1,11 +1,12 @@
 import type { Item, Location } from '../model/catalogue';
 import type { CodeIndex } from '../scan/code-index';
+import { readScan } from '../scan/read-scan';
 import type { ScanReading } from '../scan/reading';
 
 /** The item that a scan names, or all those that share its code. With no client, any client's. */
 export function itemsNamed(index: CodeIndex, reading: ScanReading, client?: string): Item[] {
   const match = index.findItem(reading, client);
-  if (!match) return [];
+  if (!match || match.kind === 'case') return [];
   return match.kind === 'clash' ? match.items : [match.item];
 }
 
@@ -13,4 +14,10 @@ export function locationsNamed(index: CodeIndex, reading: ScanReading): Location
   const match = index.findLocation(reading);
   if (!match) return [];
   return match.kind === 'clash' ? match.locations : [match.location];
+}
+
+/** The part of a scan that every unit of a product shares: no scanner's prefix, and no lot, date or serial. */
+export function barcodeIn(scan: string): string {
+  const { text, codes } = readScan(scan);
+  return codes.find((code) => !code.endsWith(text)) ?? text;
 }

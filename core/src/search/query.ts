@@ -1,3 +1,4 @@
+import { barcodeIn } from '../catalogue/named';
 import { readScan } from '../scan/read-scan';
 import type { ScanReading } from '../scan/reading';
 import { fold } from './search-text';
@@ -15,9 +16,9 @@ export interface Query {
 
 export function parseQuery(typed: string): Query {
   const reading = readScan(typed);
-  const { text, codes, serial, container, lot } = reading;
+  const { text, serial, container, lot } = reading;
   // Lots repeat from one product to the next, so a label that names its product is searched by that.
-  const namesProduct = codes.some((code) => !code.endsWith(text));
+  const namesProduct = barcodeIn(typed) !== text;
   const asValue = (value: string): string => `\n${fold(value)}\n`;
   return {
     reading,
