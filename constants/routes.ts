@@ -16,6 +16,8 @@ export type Routes = {
   LocationEditor: { location: Location } | undefined;
   Team: undefined;
   ScannerSetup: undefined;
+  Attention: undefined;
+  LineHistory: { taskId: string; lineId: string };
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

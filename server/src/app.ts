@@ -3,6 +3,7 @@ import compress from '@fastify/compress';
 import fastify, { type FastifyInstance } from 'fastify';
 import { checkAccess } from './accounts/access';
 import { accountRoutes } from './accounts/routes';
+import { attentionRoutes } from './attention/routes';
 import { catalogueRoutes } from './catalogue/routes';
 import type { Engine } from './database/engine';
 import { exportRoutes } from './export/routes';
@@ -35,6 +36,7 @@ const RESOURCES = [
   catalogueRoutes,
   importRoutes,
   exportRoutes,
+  attentionRoutes,
 ];
 
 async function serveApi(api: Api, engine: Engine): Promise<void> {

@@ -1,4 +1,5 @@
 import type { AccountCalls } from './calls/accounts';
+import type { AttentionCalls } from './calls/attention';
 import type { CatalogueCalls } from './calls/catalogue';
 import type { ExportCalls } from './calls/export';
 import type { ImportCalls } from './calls/import';
@@ -8,6 +9,7 @@ import type { TaskCalls } from './calls/tasks';
 
 /** The server, as the app sees it. Each call rejects with a `Refusal` or with `Unreachable`. */
 export type ApiClient = AccountCalls &
+  AttentionCalls &
   CatalogueCalls &
   ExportCalls &
   ImportCalls &

@@ -1,5 +1,6 @@
 import type { ApiClient, Connection } from './api-client';
 import { accountCalls } from './calls/accounts';
+import { attentionCalls } from './calls/attention';
 import { catalogueCalls } from './calls/catalogue';
 import { exportCalls } from './calls/export';
 import { importCalls } from './calls/import';
@@ -21,5 +22,6 @@ export function createHttpClient(
     ...syncCalls(call),
     ...taskListCalls(call),
     ...taskCalls(call),
+    ...attentionCalls(call),
   };
 }

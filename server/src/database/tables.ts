@@ -1,5 +1,6 @@
 import type { Generated, Kysely } from 'kysely';
 import type { AccountTables } from '../accounts/tables';
+import type { AttentionTables } from '../attention/tables';
 import type { CatalogueTables } from '../catalogue/tables';
 import type { ImportTables } from '../import/tables';
 import type { OperationTables } from '../operations/tables';
@@ -35,7 +36,8 @@ export interface Tables
     OperationTables,
     PullTables,
     SearchTables,
-    TaskTables {
+    TaskTables,
+    AttentionTables {
   workspaces: WorkspaceRow;
 }
 
