@@ -9,6 +9,8 @@ export type Routes = {
   Sync: undefined;
   Import: undefined;
   Export: undefined;
+  ExportLayout: undefined;
+  PastExports: undefined;
   TaskEditor: { taskId: string } | undefined;
   Catalogue: undefined;
   ItemDetail: { item: Item };
@@ -18,6 +20,7 @@ export type Routes = {
   ScannerSetup: undefined;
   Attention: undefined;
   LineHistory: { taskId: string; lineId: string };
+  Labels: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

@@ -9,8 +9,11 @@ import { ItemDetailScreen } from './catalogue/item-detail-screen';
 import { ItemEditorScreen } from './catalogue/item-editor-screen';
 import { LocationEditorScreen } from './catalogue/location-editor-screen';
 import { ExecutionScreen } from './execution/execution-screen';
+import { ExportLayoutScreen } from './export/export-layout-screen';
 import { ExportScreen } from './export/export-screen';
+import { PastExportsScreen } from './export/past-exports-screen';
 import { ImportScreen } from './import/import-screen';
+import { LabelsScreen } from './labels/labels-screen';
 import { screenLayout } from './screen-layout';
 import { ScannerSetupScreen } from './settings/scanner-setup-screen';
 import { SummaryScreen } from './summary/summary-screen';
@@ -54,6 +57,8 @@ export function Navigator(): ReactNode {
         <Stack.Screen name="Sync" component={SyncScreen} />
         <Stack.Screen name="Import" component={ImportScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />
+        <Stack.Screen name="ExportLayout" component={ExportLayoutScreen} />
+        <Stack.Screen name="PastExports" component={PastExportsScreen} />
         <Stack.Screen name="TaskEditor" component={TaskEditorScreen} />
         <Stack.Screen name="Catalogue" component={CatalogueScreen} />
         <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
@@ -61,6 +66,7 @@ export function Navigator(): ReactNode {
         <Stack.Screen name="LocationEditor" component={LocationEditorScreen} />
         <Stack.Screen name="Team" component={TeamScreen} />
         <Stack.Screen name="ScannerSetup" component={ScannerSetupScreen} />
+        <Stack.Screen name="Labels" component={LabelsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -46,7 +46,9 @@ test.each([
   const { api, onUnauthorized } = clientAnswering(answer);
   await expect(api.sync([])).rejects.toBeInstanceOf(Unreachable);
   await expect(api.deleteTask('task')).rejects.toBeInstanceOf(Unreachable);
-  await expect(api.exportResults({})).rejects.toBeInstanceOf(Unreachable);
+  await expect(api.downloadExport({ id: 'export', format: 'csv', size: 4 })).rejects.toBeInstanceOf(
+    Unreachable,
+  );
   expect(onUnauthorized).not.toHaveBeenCalled();
 });
 
@@ -69,7 +71,9 @@ test('a call gives up after 10 s, while an import may take longer', async () => 
   expect(importFailed).not.toHaveBeenCalled();
 });
 
-test('an export keeps its byte order mark', async () => {
+test('an export keeps its byte order mark, and one that was cut short is not taken', async () => {
   const { api } = clientAnswering(() => new Response('\uFEFFa', { headers: { 'content-type': 'text/csv' } }));
-  expect([...(await api.exportResults({}))]).toEqual([0xef, 0xbb, 0xbf, 0x61]);
+  const file = { id: 'export', format: 'csv', size: 4 };
+  expect([...(await api.downloadExport(file))]).toEqual([0xef, 0xbb, 0xbf, 0x61]);
+  await expect(api.downloadExport({ ...file, size: 5 })).rejects.toThrow('Only a part');
 });

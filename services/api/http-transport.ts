@@ -45,9 +45,14 @@ export async function nothing(answer: Answer): Promise<void> {
   if (answer.status !== 204 && !hasType(answer, 'application/json')) throw strangeAnswer();
 }
 
-export async function csv(answer: Answer): Promise<Uint8Array<ArrayBuffer>> {
-  if (!hasType(answer, 'text/csv')) throw strangeAnswer();
-  return new Uint8Array(await answer.arrayBuffer());
+/** Android's fetch can give a body that was cut short as if it were complete, so the size is checked. */
+export function wholeFile(type: string, size: number): Reader<Uint8Array<ArrayBuffer>> {
+  return async (answer) => {
+    if (!hasType(answer, type)) throw strangeAnswer();
+    const bytes = new Uint8Array(await answer.arrayBuffer());
+    if (bytes.length !== size) throw new Unreachable('Only a part of the file arrived. Try again');
+    return bytes;
+  };
 }
 
 /** Only the server's own error body is a refusal: a proxy's 401 or 404 page says nothing of our work. */

@@ -2,7 +2,7 @@ import { readTable } from '@warehouse/core/import/read-table';
 import picker from 'expo-document-picker/build/ExpoDocumentPicker';
 import { File, Paths } from 'expo-file-system';
 import sharing from 'expo-sharing/build/SharingNativeModule';
-import { deliverCsv } from './device-files';
+import { deliverFile } from './device-files';
 import { pickFile } from './pick-file';
 
 // Only the native halves are replaced. The file system's is the in-memory one that its package ships.
@@ -43,7 +43,7 @@ test('closing the picker gives no file', async () => {
 
 test('results are shared as a CSV file, byte for byte', async () => {
   const bytes = [0xef, 0xbb, 0xbf, 0x61];
-  await deliverCsv('results.csv', Uint8Array.from(bytes));
+  await deliverFile('results.csv', 'csv', Uint8Array.from(bytes));
   const [uri, options] = sharing.shareAsync.mock.lastCall;
   expect(uri).toMatch(/^file:.*\/results\.csv$/);
   expect(options.mimeType).toBe('text/csv');

@@ -1,9 +1,15 @@
+import { FILE_TYPES, type FileFormat } from '@warehouse/core/wire/export';
 import type { DocumentPickerAsset } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-/** What `deliverCsv` does, as a button would say it. */
+/** What `deliverFile` does, as a button would say it. */
 export const DELIVERY: string = 'Share';
+
+const APPLE_TYPES: Record<FileFormat, string> = {
+  csv: 'public.comma-separated-values-text',
+  xlsx: 'org.openxmlformats.spreadsheetml.sheet',
+};
 
 export async function readPicked(
   { uri }: DocumentPickerAsset,
@@ -19,9 +25,13 @@ export async function readPicked(
   }
 }
 
-export async function deliverCsv(name: string, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
+export async function deliverFile(
+  name: string,
+  format: FileFormat,
+  bytes: Uint8Array<ArrayBuffer>,
+): Promise<void> {
   // The file stays in the cache, since the app that receives it may read it after the sheet has closed.
   const file = new File(Paths.cache, name);
   file.write(bytes);
-  await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
+  await shareAsync(file.uri, { mimeType: FILE_TYPES[format], UTI: APPLE_TYPES[format] });
 }

@@ -1,3 +1,4 @@
+import { FILE_TYPES, type FileFormat } from '@warehouse/core/wire/export';
 import type { DocumentPickerAsset } from 'expo-document-picker';
 
 export const DELIVERY: string = 'Download';
@@ -14,9 +15,13 @@ export async function readPicked(
   return new Uint8Array(await file.arrayBuffer());
 }
 
-export async function deliverCsv(name: string, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
+export async function deliverFile(
+  name: string,
+  format: FileFormat,
+  bytes: Uint8Array<ArrayBuffer>,
+): Promise<void> {
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([bytes], { type: 'text/csv' }));
+  link.href = URL.createObjectURL(new Blob([bytes], { type: FILE_TYPES[format] }));
   link.download = name;
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), LINK_LIFE_MS);

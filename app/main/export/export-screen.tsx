@@ -1,47 +1,38 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { counted } from '@warehouse/core/text/words';
 import type { ExportRequest } from '@warehouse/core/wire/export';
-import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { Screen } from '@/components/screen';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
 import { useSignedIn } from '@/context/session-context';
-import { deliverCsv, DELIVERY } from '@/services/files/device-files';
-import type { NamedFile } from '@/services/files/pick-file';
+import { ExportCard } from './export-card';
 import { TaskChooser } from './task-chooser';
+import { useDownload } from './use-download';
 
 export function ExportScreen(): ReactNode {
   const { api, work } = useSignedIn();
-  const queries = useQueryClient();
-  const delivery = useMutation({
-    mutationFn: ({ name, bytes }: NamedFile) => deliverCsv(name, bytes),
-    gcTime: 0,
-  });
+  const download = useDownload();
   const exporting = useMutation({
-    mutationFn: async (request: ExportRequest): Promise<NamedFile> => ({
-      name: `results-${dayjs().format('YYYY-MM-DD-HHmmss')}.csv`,
-      bytes: await api.exportResults(request),
-    }),
-    onSuccess: (file) => {
-      delivery.mutate(file);
+    mutationFn: (request: ExportRequest) => api.exportTasks(request),
+    onSuccess: ([file, another]) => {
+      if (file && !another) download.mutate({ file, asScanned: false });
       void work.refresh();
-      void queries.invalidateQueries();
     },
     gcTime: 0,
   });
-  const tasks = counted(exporting.variables?.taskIds?.length ?? 0, 'task');
+  const asked = exporting.variables?.taskIds?.length ?? 0;
   const backToList = <Button label="Back to the list" kind="tinted" onPress={exporting.reset} />;
 
-  // The server may have marked the tasks before its answer was lost, so a retry names the same ones.
+  // The server may have made the file before its answer was lost. The same operationId asks for that file.
   if (exporting.isError) {
     return (
       <Screen title="Export">
         <EmptyState
           icon="alert-circle"
           tone="bad"
-          title={`No file for ${tasks}`}
+          title={`No file for ${counted(asked, 'task')}`}
           message={exporting.error.message}
         >
           <Button label="Try again" icon="refresh" onPress={() => exporting.mutate(exporting.variables)} />
@@ -50,19 +41,29 @@ export function ExportScreen(): ReactNode {
       </Screen>
     );
   }
-  if (!exporting.isSuccess) return <TaskChooser busy={exporting.isPending} onExport={exporting.mutate} />;
+  if (!exporting.isSuccess) {
+    return (
+      <TaskChooser
+        busy={exporting.isPending}
+        onExport={(choice) => exporting.mutate({ ...choice, operationId: work.newId() })}
+      />
+    );
+  }
 
+  const files = exporting.data;
+  const exported = files.reduce((sum, file) => sum + file.taskCount, 0);
   return (
-    <Screen title="Export">
-      <Notice>{delivery.error && `The file did not leave the app: ${delivery.error.message}`}</Notice>
-      <EmptyState icon="checkmark" tone="good" title={`${tasks} exported`} message={exporting.data.name}>
-        <Button
-          label={`${DELIVERY} again`}
-          busy={delivery.isPending}
-          onPress={() => delivery.mutate(exporting.data)}
-        />
-        {backToList}
-      </EmptyState>
+    <Screen title="Export" footer={backToList}>
+      <Notice tone="good">
+        {exported > 0 &&
+          `${counted(exported, 'task')} exported${files.length > 1 ? `, in ${files.length} files. Save each one` : ''}`}
+      </Notice>
+      <Notice tone="caution">
+        {exported < asked && `${counted(asked - exported, 'task')} left out: reopened or exported meanwhile`}
+      </Notice>
+      {files.map((file) => (
+        <ExportCard key={file.id} file={file} download={download} />
+      ))}
     </Screen>
   );
 }

@@ -50,7 +50,7 @@ export function PeriodPicker({ days, onChange }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  picker: { gap: 12, paddingVertical: 8 },
+  picker: { gap: 12 },
   ends: { flexDirection: 'row', gap: 8 },
   end: { flex: 1, gap: 6 },
 });

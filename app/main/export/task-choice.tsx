@@ -2,10 +2,10 @@ import { counted } from '@warehouse/core/text/words';
 import type { ExportTask } from '@warehouse/core/wire/export';
 import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { CheckRow } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
 import { TASK_TYPE } from '@/constants/labels';
+import { DAY_AND_TIME } from '@/constants/times';
 
 interface Props {
   task: ExportTask;
@@ -13,27 +13,25 @@ interface Props {
   onChange(chosen: boolean): void;
 }
 
-const TIME = 'D MMM, HH:mm';
+const when = (time: string): string => dayjs(time).format(DAY_AND_TIME);
 
 export function TaskChoice({ task, chosen, onChange }: Props): ReactNode {
   const badge = TASK_TYPE[task.type];
-  const facts = [badge.label, counted(task.lineCount, 'line'), dayjs(task.completedAt).format(TIME)].join(
-    ' · ',
-  );
-  const exported = task.exportedAt ? `\nExported ${dayjs(task.exportedAt).format(TIME)}` : '';
+  const facts = [badge.label, task.client, counted(task.lineCount, 'line'), when(task.completedAt)];
+  const detail = [
+    facts.filter(Boolean).join(' · '),
+    task.exportedAt && `Exported ${when(task.exportedAt)}`,
+    task.correctsExportAt && `Corrects the file of ${when(task.correctsExportAt)}`,
+  ];
   return (
-    <View style={styles.choice}>
-      <Section>
-        <CheckRow
-          {...badge}
-          label={task.reference}
-          detail={facts + exported}
-          value={chosen}
-          onChange={onChange}
-        />
-      </Section>
-    </View>
+    <Section>
+      <CheckRow
+        {...badge}
+        label={task.reference}
+        detail={detail.filter(Boolean).join('\n')}
+        value={chosen}
+        onChange={onChange}
+      />
+    </Section>
   );
 }
-
-const styles = StyleSheet.create({ choice: { paddingBottom: 8 } });

@@ -1,23 +1,25 @@
-import { FlashList } from '@shopify/flash-list';
+import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { instantsOf, type Days } from '@warehouse/core/export/period';
 import { counted } from '@warehouse/core/text/words';
 import type { ExportRequest } from '@warehouse/core/wire/export';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ClientMenu } from '@/components/filter-menu';
 import { Screen } from '@/components/screen';
 import { Button } from '@/components/ui/button';
+import { CardList } from '@/components/ui/card-list';
 import { EmptyState, LoadFailure } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
+import { PillRow } from '@/components/ui/pill';
 import { SwitchRow } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
-import { GUTTER } from '@/constants/layout';
 import { useSignedIn } from '@/context/session-context';
 import { PeriodPicker } from './period-picker';
 import { TaskChoice } from './task-choice';
-import { useCapturedSwitch } from './use-captured-switch';
+import { useExportSetup } from './use-export-setup';
 import { useSelection } from './use-selection';
 
 interface Props {
@@ -27,6 +29,8 @@ interface Props {
 
 export function TaskChooser({ busy, onExport }: Props): ReactNode {
   const { api } = useSignedIn();
+  const { navigate } = useNavigation();
+  const [client, setClient] = useState<string>();
   const [days, setDays] = useState<Days | null>(null);
   const backwards = days !== null && days.to !== '' && days.from > days.to;
   const list = useQuery({
@@ -36,9 +40,10 @@ export function TaskChooser({ busy, onExport }: Props): ReactNode {
     // An old list would tick tasks that have been exported since.
     gcTime: 0,
   });
-  const tasks = list.isSuccess ? list.data.tasks : [];
+  const tasks = list.isSuccess ? list.data.tasks.filter((task) => !client || task.client === client) : [];
   const { chosen, isChosen, choose } = useSelection(tasks);
-  const [captured, setCaptured] = useCapturedSwitch();
+  const { setup, change, saving, error } = useExportSetup();
+  const corrected = chosen.filter((task) => task.correctsExportAt).length;
   const again = chosen.filter((task) => task.exportedAt).length;
   const all = chosen.length === tasks.length;
 
@@ -53,16 +58,20 @@ export function TaskChooser({ busy, onExport }: Props): ReactNode {
   }
 
   const header = (
-    <>
+    <View style={styles.header}>
       <PeriodPicker days={days} onChange={setDays} />
-      {/* While it is on it stays in view, so that a WMS gets the same columns in every file. */}
-      {(chosen.some((task) => task.hasCapturedText) || (captured && tasks.length > 0)) && (
+      <PillRow>
+        <ClientMenu value={client} onChoose={setClient} />
+        <Button label="Layout" icon="options" kind="tinted" onPress={() => navigate('ExportLayout')} />
+        <Button label="Past exports" icon="archive" kind="tinted" onPress={() => navigate('PastExports')} />
+      </PillRow>
+      {setup && chosen.some((task) => task.hasCapturedText) && (
         <Section>
           <SwitchRow
             label="Add lot and tracking"
-            detail="Two more columns, from captured text"
-            value={captured}
-            onChange={setCaptured}
+            detail="With expiry and each lot's quantity, after the standard columns"
+            value={setup.lots}
+            onChange={(lots) => change({ lots })}
           />
         </Section>
       )}
@@ -78,24 +87,28 @@ export function TaskChooser({ busy, onExport }: Props): ReactNode {
           />
         </View>
       )}
-    </>
+    </View>
   );
 
   const footer = tasks.length > 0 && (
     <>
+      <Notice>{error}</Notice>
+      <Notice tone="caution">
+        {corrected > 0 && `Corrects an earlier file for ${counted(corrected, 'reopened task')}`}
+      </Notice>
       <Notice tone="caution">{again > 0 && `Includes ${counted(again, 'task')} exported before`}</Notice>
       <Button
         label={chosen.length > 0 ? `Export ${counted(chosen.length, 'task')}` : 'Choose tasks to export'}
-        busy={busy}
+        busy={busy || saving}
         disabled={chosen.length === 0}
-        onPress={() => onExport({ taskIds: chosen.map((task) => task.id), captured })}
+        onPress={() => onExport({ taskIds: chosen.map((task) => task.id), unexported: days === null })}
       />
     </>
   );
 
   return (
     <Screen title="Export" scroll={false} footer={footer}>
-      <FlashList
+      <CardList
         data={tasks}
         keyExtractor={(task) => task.id}
         renderItem={({ item }) => (
@@ -103,17 +116,15 @@ export function TaskChooser({ busy, onExport }: Props): ReactNode {
         )}
         ListHeaderComponent={header}
         ListEmptyComponent={<>{emptyState()}</>}
-        maintainVisibleContentPosition={{ disabled: true }}
         refreshing={false}
         onRefresh={list.refetch}
-        contentContainerStyle={styles.list}
       />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: GUTTER },
+  header: { gap: 8 },
   count: { flexDirection: 'row', alignItems: 'center', paddingLeft: 4 },
   countLabel: { flex: 1 },
 });

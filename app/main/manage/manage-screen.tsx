@@ -32,6 +32,12 @@ export function ManageScreen(): ReactNode {
           detail="Positions, barcodes and serials"
           onPress={() => navigate('Catalogue')}
         />
+        <Row
+          icon="print"
+          label="Print labels"
+          detail="Barcodes for bins, items and totes"
+          onPress={() => navigate('Labels')}
+        />
         <Row icon="people" label="Team" detail="Invite code and members" onPress={() => navigate('Team')} />
       </Section>
     </Screen>

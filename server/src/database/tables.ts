@@ -2,6 +2,7 @@ import type { Generated, Kysely } from 'kysely';
 import type { AccountTables } from '../accounts/tables';
 import type { AttentionTables } from '../attention/tables';
 import type { CatalogueTables } from '../catalogue/tables';
+import type { ExportTables } from '../export/tables';
 import type { ImportTables } from '../import/tables';
 import type { OperationTables } from '../operations/tables';
 import type { PullTables } from '../pull/tables';
@@ -32,6 +33,7 @@ export interface Tables
   extends
     AccountTables,
     CatalogueTables,
+    ExportTables,
     ImportTables,
     OperationTables,
     PullTables,

@@ -30,6 +30,10 @@ export type Api = FastifyInstance<
   ZodTypeProvider
 >;
 
+export const USUAL_BODY_BYTES = 100_000;
+/** For routes that take up to 50,000 ids. */
+export const MAX_ID_LIST_BYTES = 2_500_000;
+/** For routes that take a file's rows, a task's lines or a device's queue. */
 export const MAX_BODY_BYTES = 10_000_000;
 
 export const forAnyone = { config: { access: 'anyone' }, bodyLimit: 10_000 } as const;

@@ -2,7 +2,7 @@ import { Refusal } from '@warehouse/core/wire/refusal';
 import type { FastifyError, FastifyInstance } from 'fastify';
 
 /** Also the answer for another workspace's record, so that ids give nothing away. */
-export function missing(what: 'task' | 'line' | 'item' | 'location' | 'member'): Refusal {
+export function missing(what: string): Refusal {
   return new Refusal(404, `This ${what} does not exist`);
 }
 

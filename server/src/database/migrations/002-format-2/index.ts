@@ -2,12 +2,13 @@ import type { Migration } from 'kysely';
 import type { EngineName } from '../../engine';
 import { upgradeAccounts } from './accounts';
 import { upgradeCatalogue } from './catalogue';
+import { upgradeExport } from './export';
 import { upgradeImport } from './import';
 import { upgradePull } from './pull';
 import { upgradeTasks } from './tasks';
 import { upgradeOf } from './upgrade';
 
-const PARTS = [upgradeAccounts, upgradeTasks, upgradeCatalogue, upgradeImport, upgradePull];
+const PARTS = [upgradeAccounts, upgradeTasks, upgradeCatalogue, upgradeImport, upgradeExport, upgradePull];
 
 export function format2(engine: EngineName): Migration {
   return {

@@ -1,0 +1,43 @@
+import { counted, firstFew } from '@warehouse/core/text/words';
+import type { PastExport } from '@warehouse/core/wire/export';
+import dayjs from 'dayjs';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Notice } from '@/components/ui/notice';
+import { Text } from '@/components/ui/text';
+import { DAY_AND_TIME } from '@/constants/times';
+import { DELIVERY } from '@/services/files/device-files';
+import type { Download } from './use-download';
+
+export function ExportCard({ file, download }: { file: PastExport; download: Download }): ReactNode {
+  const asked = download.variables?.file.id === file.id ? download.variables : undefined;
+  const fetching = (asScanned: boolean) => ({
+    busy: download.isPending && asked?.asScanned === asScanned,
+    onPress: () => download.mutate({ file, asScanned }),
+  });
+  const facts = [counted(file.taskCount, 'task'), file.client, file.format.toUpperCase(), file.createdBy];
+  return (
+    <Card>
+      <Text variant="heading">{dayjs(file.createdAt).format(DAY_AND_TIME)}</Text>
+      <Text variant="small" ink="quiet">
+        {facts.filter(Boolean).join(' · ')}
+      </Text>
+      <Notice tone="caution">
+        {file.corrections.length > 0 &&
+          `Corrects an earlier file for ${firstFew(file.corrections)}. In the WMS, these rows replace the earlier ones`}
+      </Notice>
+      <Notice>{asked && download.error?.message}</Notice>
+      <Button label={DELIVERY} icon="download" kind="tinted" {...fetching(false)} />
+      {file.asScannedSize !== null && (
+        <>
+          <Text variant="small" ink="quiet">
+            That file is safe in a spreadsheet: codes such as +H123 have an apostrophe in front. Give the WMS
+            this one, and do not open it.
+          </Text>
+          <Button label={`${DELIVERY} as scanned`} kind="tinted" tone="neutral" {...fetching(true)} />
+        </>
+      )}
+    </Card>
+  );
+}
