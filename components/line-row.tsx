@@ -1,43 +1,41 @@
-import type { ConflictNote, TaskLine } from '@warehouse/core/model/line';
+import { isFinished, type ConflictNote, type TaskLine } from '@warehouse/core/model/line';
 import type { TaskDetail } from '@warehouse/core/model/task';
-import { parseCaptured } from '@warehouse/core/task/captured-text';
 import { findItem, findLocation } from '@warehouse/core/task/lookup';
-import dayjs from 'dayjs';
-import type { ReactNode } from 'react';
+import { formatMoment } from '@warehouse/core/text/times';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LINE_STATUS } from '@/constants/labels';
+import { describeValues, EnteredValues } from './entered-values';
 import { Card } from './ui/card';
 import { Notice } from './ui/notice';
 import { Pill, PillRow } from './ui/pill';
 import { Text } from './ui/text';
 import { Touchable } from './ui/touchable';
 
-export function describeConflict({
-  confirmedQty,
-  exceptionReason,
-  serials,
-  capturedText,
-  enteredBy,
-  updatedAt,
-}: ConflictNote): string {
-  const details = [exceptionReason, ...serials, ...capturedText].filter(Boolean).join(', ');
-  const when = dayjs(updatedAt).format('D MMM HH:mm');
-  return `Conflict: ${enteredBy} entered ${confirmedQty}${details && ` (${details})`} on ${when}. A later entry replaced it.`;
+const VALUES_NAMED = 12;
+
+export function describeConflict(note: ConflictNote): string {
+  const { confirmedQty, exceptionReason, serials, enteredBy, updatedAt } = note;
+  const values = [exceptionReason, ...serials, ...describeValues(note)].filter(Boolean);
+  const details =
+    values.slice(0, VALUES_NAMED).join(', ') + (values.length > VALUES_NAMED ? ' and more' : '');
+  const when = formatMoment(updatedAt);
+  return `Conflict: ${enteredBy} entered ${confirmedQty}${details && ` (${details})`} on ${when}. Another entry stands.`;
 }
 
-interface Props {
+interface Props extends PropsWithChildren {
   task: TaskDetail;
   line: TaskLine;
   onPress?(line: TaskLine): void;
 }
 
 /** A line in a list, with all that was recorded on it. */
-export function LineRow({ task, line, onPress }: Props): ReactNode {
+export function LineRow({ task, line, onPress, children }: Props): ReactNode {
   const description = findItem(task.items, line.sku)?.description;
   const place = [line.locationCode, line.destinationCode && `→ ${line.destinationCode}`]
     .filter(Boolean)
     .join(' ');
-  const figures = [line.status === 'pending' ? null : line.confirmedQty, line.expectedQty];
+  const figures = [isFinished(line) || line.confirmedQty > 0 ? line.confirmedQty : null, line.expectedQty];
   const card = (
     <Card testID="line-row">
       <View style={styles.row}>
@@ -62,6 +60,7 @@ export function LineRow({ task, line, onPress }: Props): ReactNode {
         </View>
       </View>
       <Remarks task={task} line={line} />
+      {children}
     </Card>
   );
   return onPress ? <Touchable onPress={() => onPress(line)}>{card}</Touchable> : card;
@@ -69,22 +68,23 @@ export function LineRow({ task, line, onPress }: Props): ReactNode {
 
 function Remarks({ task, line }: Props): ReactNode {
   const unplaced = !findLocation(task.locations, line.locationCode);
+  const { added, splitFromId, expectedLot, plannedDestinationCode } = line;
+  const facts = [
+    added && (splitFromId ? 'Split' : 'Not on the list'),
+    expectedLot && `Lot ${expectedLot} listed`,
+    plannedDestinationCode && `Planned for ${plannedDestinationCode}`,
+  ].flatMap((fact) => fact || []);
   return (
     <>
-      {(unplaced || line.exceptionReason !== null || line.capturedText.length > 0) && (
+      {(unplaced || facts.length > 0) && (
         <PillRow>
           {unplaced && <Pill tone="caution" icon="help-circle" label="No location" />}
-          {line.exceptionReason !== null && <Pill tone="caution" icon="flag" label={line.exceptionReason} />}
-          {line.capturedText.map(parseCaptured).map(({ field, value }, index) => (
-            <Pill key={index} label={`${field} ${value}`} />
+          {facts.map((fact) => (
+            <Pill key={fact} label={fact} />
           ))}
         </PillRow>
       )}
-      {line.serials.length > 0 && (
-        <Text variant="code" ink="quiet" numberOfLines={4} style={styles.serials}>
-          {line.serials.join(', ')}
-        </Text>
-      )}
+      <EnteredValues entered={line} brief />
       {line.conflicts.map((note, index) => (
         <Notice key={index} tone="caution">
           {describeConflict(note)}
@@ -99,5 +99,4 @@ const styles = StyleSheet.create({
   words: { flex: 1, gap: 2 },
   place: { fontSize: 20 },
   result: { alignItems: 'flex-end', gap: 4 },
-  serials: { fontSize: 13 },
 });

@@ -8,6 +8,12 @@ import { useAction } from '@/hooks/use-action';
 import { useSyncStatus } from '@/hooks/use-sync-status';
 import { ACTIONS, type ActionName } from './offered-actions';
 
+const DETAILS: Partial<Record<ActionName, string>> = {
+  release: 'Let someone else take it',
+  hide: 'Operators count blind',
+  recount: 'Count the lines that differ again',
+};
+
 interface Props {
   names: ActionName[];
   onChoose(name: ActionName): Promise<void>;
@@ -29,7 +35,7 @@ export function ActionsSheet({ names, onChoose, onClose }: Props): ReactNode {
           <Row
             key={name}
             {...ACTIONS[name]}
-            detail={name === 'release' ? 'Let someone else take it' : undefined}
+            detail={DETAILS[name]}
             disabled={busy}
             onPress={() => run(() => onChoose(name))}
           />

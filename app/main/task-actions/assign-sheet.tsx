@@ -1,5 +1,5 @@
-import type { Task } from '@warehouse/core/model/task';
-import { isWorkable } from '@warehouse/core/task/task-state';
+import type { TaskDetail } from '@warehouse/core/model/task';
+import { isUnderWay } from '@warehouse/core/task/task-state';
 import type { ReactNode } from 'react';
 import { QueryState } from '@/components/query-state';
 import { Notice } from '@/components/ui/notice';
@@ -9,12 +9,12 @@ import { Sheet } from '@/components/ui/sheet';
 import { useSignedIn } from '@/context/session-context';
 import { useAction } from '@/hooks/use-action';
 import { useTeam } from '@/hooks/use-team';
-import { takeOverWarning } from './questions';
+import { movedSentence, takeOverWarning } from './questions';
 import { useTaskCalls } from './use-task-calls';
 
 const NOBODY = { uid: null, label: 'Unassigned', detail: 'Anyone can take it' };
 
-export function AssignSheet({ task, onClose }: { task: Task; onClose(): void }): ReactNode {
+export function AssignSheet({ task, onClose }: { task: TaskDetail; onClose(): void }): ReactNode {
   const { member } = useSignedIn();
   const team = useTeam();
   const { patch } = useTaskCalls();
@@ -24,10 +24,10 @@ export function AssignSheet({ task, onClose }: { task: Task; onClose(): void }):
     label: displayName,
     detail: email,
   }));
-  const heldByOther = isWorkable(task) && task.assigneeUid !== null && task.assigneeUid !== member.uid;
+  const heldByOther = isUnderWay(task) && task.assigneeUid !== null && task.assigneeUid !== member.uid;
   return (
     <Sheet title="Assign to" onClose={onClose}>
-      <Notice tone="caution">{heldByOther && !busy && takeOverWarning(task)}</Notice>
+      <Notice tone="caution">{!busy && (heldByOther ? takeOverWarning(task) : movedSentence(task))}</Notice>
       <Notice tone="neutral">{busy && 'Saving…'}</Notice>
       <Notice>{error}</Notice>
       {members ? (

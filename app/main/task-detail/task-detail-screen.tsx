@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { TaskLine } from '@warehouse/core/model/line';
 import type { TaskDetail } from '@warehouse/core/model/task';
-import { isWorkable, workRefusal } from '@warehouse/core/task/task-state';
+import { claimRefusal, isUnderWay } from '@warehouse/core/task/task-state';
 import type { ReactNode } from 'react';
 import { LineRow } from '@/components/line-row';
 import { Screen } from '@/components/screen';
@@ -16,20 +16,26 @@ import { useAction } from '@/hooks/use-action';
 import { PublishButton } from '../task-actions/publish-button';
 import { TaskActions } from '../task-actions/task-actions';
 import { TaskHeader } from './task-header';
+import { useRelatedTasks } from './use-related-tasks';
 
 function Detail({ task }: { task: TaskDetail }): ReactNode {
   const navigation = useNavigation();
   const { member, work } = useSignedIn();
   const starting = useAction();
+  const related = useRelatedTasks(task);
   const taskId = task.id;
-  const refusal = workRefusal(task, member.uid);
+  const supervises = member.role === 'supervisor';
+  const refusal = claimRefusal(task, member.uid);
   const mine = !refusal && task.assigneeUid === member.uid;
 
   const start = async (): Promise<void> => {
     if (!mine) await work.claim(taskId);
     navigation.navigate(task.finishedCount === task.lineCount ? 'Summary' : 'Execution', { taskId });
   };
-  const openLine = (line: TaskLine): void => navigation.navigate('Execution', { taskId, lineId: line.id });
+  const openLine = ({ id: lineId, operationId }: TaskLine): void => {
+    const toHistory = supervises && (operationId !== null || !mine);
+    navigation.navigate(toHistory ? 'LineHistory' : 'Execution', { taskId, lineId });
+  };
 
   const footer = refusal ? (
     <Notice tone="caution" icon="lock-closed">
@@ -53,13 +59,20 @@ function Detail({ task }: { task: TaskDetail }): ReactNode {
       caption={TASK_TYPE[task.type].label}
       captionInk={task.type}
       actions={<TaskActions task={task} />}
-      footer={task.status === 'draft' ? <PublishButton task={task} /> : isWorkable(task) && footer}
+      footer={task.status === 'draft' ? <PublishButton task={task} /> : isUnderWay(task) && footer}
     >
       <CardList
         data={task.lines}
+        extraData={related}
         keyExtractor={(line) => line.id}
-        ListHeaderComponent={<TaskHeader task={task} />}
-        renderItem={({ item }) => <LineRow task={task} line={item} onPress={mine ? openLine : undefined} />}
+        ListHeaderComponent={<TaskHeader task={task} related={related.tasks} />}
+        renderItem={({ item }) => (
+          <LineRow task={task} line={item} onPress={mine || supervises ? openLine : undefined}>
+            <Notice tone="neutral" icon="calculator">
+              {related.otherCount(item)}
+            </Notice>
+          </LineRow>
+        )}
       />
     </Screen>
   );

@@ -1,0 +1,78 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
+import type { TaskDetail } from '@warehouse/core/model/task';
+import { counted } from '@warehouse/core/text/words';
+import type { Settlement } from '@warehouse/core/wire/attention';
+import type { ReactNode } from 'react';
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { useSignedIn } from '@/context/session-context';
+import { KINDS } from './kinds';
+import { useSettle, type Group } from './use-attention';
+
+export interface Choice {
+  entries: Group;
+  action: Settlement['action'];
+}
+
+const LINES_NAMED = 5;
+
+function describeApplying(entries: Group, task: TaskDetail | undefined): string {
+  const lineIds = new Set(entries.flatMap(({ lines }) => lines.map(({ lineId }) => lineId)));
+  const standing = (task?.lines ?? [])
+    .filter(({ id, operationId }) => lineIds.has(id) && operationId !== null)
+    .map(({ confirmedQty, sku, scannedByName }) => `${confirmedQty} × ${sku} by ${scannedByName}`);
+  const replaced =
+    standing.slice(0, LINES_NAMED).join(', ') + (standing.length > LINES_NAMED ? ' and more' : '');
+  return [
+    `The work goes on the task in the name of ${entries[0].member?.displayName}.`,
+    replaced && `It replaces ${replaced}, and is not added to it.`,
+    task?.status === 'cancelled' && 'The task stays cancelled.',
+    task?.exportedAt && 'The task has been exported, so its next export corrects that file.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+function wordsOf(
+  { entries, action }: Choice,
+  task: TaskDetail | undefined,
+): { title: string; message: string } {
+  const { link } = entries[0];
+  if (link) {
+    return action === 'apply'
+      ? { title: 'Approve this barcode?', message: `${link.barcode} will verify ${link.sku} on every task.` }
+      : {
+          title: 'Reject this barcode?',
+          message: `${link.barcode} will no longer verify ${link.sku}. What was counted with it stays on the task.`,
+        };
+  }
+  const lines = counted(entries.length, 'line');
+  return action === 'apply'
+    ? { title: `Apply ${lines}?`, message: describeApplying(entries, task) }
+    : {
+        title: `Discard ${lines}?`,
+        message:
+          'The task stays as it is, so make sure that this stock is put back or counted there. This cannot be undone.',
+      };
+}
+
+/** Says what settling will do, and then does it. */
+export function SettleSheet({ choice, onClose }: { choice: Choice; onClose(): void }): ReactNode {
+  const { api } = useSignedIn();
+  const settle = useSettle();
+  const { entries, action } = choice;
+  const taskId = entries[0].task?.id;
+  const { data: task } = useQuery({
+    queryKey: ['task', taskId],
+    queryFn: taskId ? () => api.getTask(taskId) : skipToken,
+    gcTime: 0,
+  });
+  return (
+    <ConfirmSheet
+      {...wordsOf(choice, task)}
+      action={KINDS[entries[0].kind][action] ?? ''}
+      tone={action === 'apply' ? 'accent' : 'bad'}
+      onConfirm={() => settle(entries, action)}
+      onClose={onClose}
+    />
+  );
+}
