@@ -10,14 +10,17 @@ import { useLeaveGuard } from '@/components/form/use-leave-guard';
 import { Screen } from '@/components/screen';
 import { TaskGate } from '@/components/task-gate';
 import { Button } from '@/components/ui/button';
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Notice } from '@/components/ui/notice';
 import type { ScreenProps } from '@/constants/routes';
-import { useSignedIn } from '@/context/session-context';
 import { useSubmit } from '@/hooks/use-submit';
 import { questionOf } from '../task-actions/questions';
 import { useTaskCalls } from '../task-actions/use-task-calls';
 import { DraftFields } from './draft-fields';
 import { taskValues, withoutHiddenFields, type TaskValues } from './task-form';
+import { useSaveTask } from './use-save-task';
+
+type Way = 'save' | 'publish';
 
 /** The first fault in the lines, which may have scrolled out of sight. */
 function lineFault({ lines }: FieldErrors<TaskValues>): string | undefined {
@@ -27,38 +30,29 @@ function lineFault({ lines }: FieldErrors<TaskValues>): string | undefined {
 }
 
 function Editor({ draft }: { draft?: TaskDetail }): ReactNode {
-  const { api, work } = useSignedIn();
-  const { publish, remove } = useTaskCalls();
+  const { remove } = useTaskCalls();
   const [defaultValues] = useState(() => taskValues(draft));
   const form = useForm({ resolver: zodResolver(taskInputSchema), defaultValues });
   const { control } = form;
   const { isDirty, errors } = useFormState({ control });
   const lines = useWatch({ control, name: 'lines' });
   const { question, leave } = useLeaveGuard(isDirty);
-  // Publishing can fail after the draft was stored. The next try then goes on from there.
-  const [stored, setStored] = useState(draft && { id: draft.id, json: '' });
-  const [pressed, setPressed] = useState<'save' | 'publish'>();
+  const [pressed, setPressed] = useState<Way>('save');
+  const [overtaken, setOvertaken] = useState<string>();
+  const saveTask = useSaveTask(draft?.id);
 
-  const store = async (values: TaskInput): Promise<string> => {
-    const input = withoutHiddenFields(values);
-    const json = JSON.stringify(input);
-    if (stored?.json === json) return stored.id;
-    const task = await (stored ? api.replaceTask(stored.id, input) : api.createTask(input));
-    work.accept(task);
-    setStored({ id: task.id, json });
-    return task.id;
-  };
   const show = (taskId: string): void => leave(StackActions.popTo('TaskDetail', { taskId }));
+  const save = async (values: TaskInput, way: Way): Promise<void> => {
+    const { taskId, hasChanges } = await saveTask(withoutHiddenFields(values), way === 'publish');
+    if (hasChanges) show(taskId);
+    else setOvertaken(taskId);
+  };
   const ways = {
-    save: useSubmit(form, (values) => store(values).then(show)),
-    publish: useSubmit(form, async (values) => {
-      const taskId = await store(values);
-      await publish(taskId);
-      show(taskId);
-    }),
+    save: useSubmit(form, (values) => save(values, 'save')),
+    publish: useSubmit(form, (values) => save(values, 'publish')),
   };
   const { busy, error } = ways.save;
-  const press = (way: keyof typeof ways): void => {
+  const press = (way: Way): void => {
     setPressed(way);
     ways[way].submit();
   };
@@ -96,6 +90,16 @@ function Editor({ draft }: { draft?: TaskDetail }): ReactNode {
     <Screen scroll={false} title={draft ? 'Edit draft' : 'New task'} actions={deleteButton} footer={footer}>
       <DraftFields control={control} />
       {question}
+      {overtaken !== undefined && (
+        <ConfirmSheet
+          title="Already published"
+          message="Your earlier Publish did reach the server, so the task lacks what you changed after it. To change the task, cancel it and make a new one."
+          action="Open the task"
+          tone="accent"
+          onConfirm={() => show(overtaken)}
+          onClose={() => setOvertaken(undefined)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,6 +1,10 @@
 import { expect } from 'vitest';
-import { confirm, finish, importTask, references, times } from '../../test/work';
+import { confirm, finish, importTask, references, row, times } from '../../test/work';
 import { test } from '../../test/workspace-test';
+import { writeWorkspace } from '../database/transactions';
+import { updateRecord } from './edits';
+import { LOCATIONS } from './locations';
+import { refreshAllWorkspaces } from './refresh-tasks';
 
 test('PATCH keeps the fields that it leaves out, and PUT resets them', async ({ supervisor }) => {
   const item = await supervisor.post('/items', {
@@ -105,4 +109,58 @@ test('a location is kept by unfinished tasks, and an item by completed ones too'
   expect(await supervisor.get('/export')).toContain('BOLT,DOCK,A1-B1');
   const reopened = await supervisor.patch(`/tasks/${task.id}`, { status: 'in_progress' });
   expect(reopened.locations.map(({ code }) => code).sort()).toEqual(['A1-B1', 'DOCK']);
+});
+
+test('a PUT that names no client or packs keeps them', async ({ supervisor }) => {
+  const kept = { client: 'Acme', packs: [{ barcode: 'CASE', units: 12 }] };
+  const { id } = await supervisor.post('/items', { sku: 'PEN', ...kept });
+  expect(await supervisor.put(`/items/${id}`, { sku: 'PEN', barcodes: ['1'] })).toMatchObject(kept);
+  expect(await supervisor.put(`/items/${id}`, { sku: 'PEN', client: '', packs: [] })).toMatchObject({
+    client: '',
+    packs: [],
+  });
+});
+
+test('a save keeps what others changed since its base, and refuses to choose between two values', async ({
+  supervisor,
+}) => {
+  const base = await supervisor.post('/items', { sku: 'PEN', barcodes: ['OLD', 'KEPT'] });
+  const path = `/items/${base.id}`;
+  await supervisor.patch(path, { barcodes: ['OLD', 'KEPT', 'THEIRS'], serialTracked: true });
+  const edit = { ...base, description: 'Mine', barcodes: ['KEPT', 'MINE'], base };
+  const merged = { ...base, description: 'Mine', barcodes: ['KEPT', 'THEIRS', 'MINE'], serialTracked: true };
+  expect(await supervisor.put(path, edit)).toEqual(merged);
+  expect(await supervisor.put(path, edit)).toEqual(merged);
+  expect((await supervisor.send('PUT', path, { ...base, description: 'Other', base })).status).toBe(409);
+  expect(await supervisor.get(path)).toEqual(merged);
+});
+
+test('locations list by the numbers in their codes', async ({ supervisor }) => {
+  const codes = ['A1-B3', 'A1-B03', 'A1-B10', 'a2-b1', 'A10-B1', 'DOCK'];
+  for (const code of [...codes].reverse()) await supervisor.post('/locations', { code });
+  const list = async (q) => (await supervisor.get(`/locations?q=${q}`)).locations.map(({ code }) => code);
+  expect(await list('')).toEqual(codes);
+  expect(await list('-b')).toEqual(codes.slice(0, -1));
+});
+
+test('an edit reaches all its tasks, also when the server stopped before it had', async ({
+  server,
+  supervisor,
+}) => {
+  const { taskIds } = await supervisor.post('/import', {
+    rows: times(400, (n) => row({ reference: `SO-${n}` })),
+  });
+  const { cursor } = await supervisor.get('/tasks');
+  const [{ id, workspaceId }] = (await supervisor.get('/locations')).locations;
+  await writeWorkspace(server.db, workspaceId, (trx) =>
+    updateRecord(trx, LOCATIONS, workspaceId, id, { changes: { code: 'NEW', barcode: 'L-1' } }),
+  );
+
+  await refreshAllWorkspaces(server.db);
+  expect((await supervisor.get(`/tasks?since=${cursor}`)).tasks).toHaveLength(400);
+  expect(await supervisor.get(`/tasks/${taskIds[399]}`)).toMatchObject({
+    lines: [{ locationCode: 'NEW' }],
+    locations: [{ barcode: 'L-1' }],
+  });
+  expect(references(await supervisor.get('/search?q=l-1'))).toHaveLength(50);
 });

@@ -45,7 +45,8 @@ export class CodeHolders<Input extends object> {
     const { codesOf, codeOf, name } = this.kind;
     const codes = codesOf(record);
     const kept = before && this.isSameClient(before, record) ? codesOf(before) : [];
-    for (const { code, field, path, units } of codesNotIn(codes, kept)) {
+    // Packs come last, and are the likelier slip when one repeats a unit's barcode.
+    for (const { code, field, path, units } of [...codesNotIn(codes, kept)].reverse()) {
       const holder = this.otherHolder(code, record);
       if (holder) return { field, path, message: `${code} already belongs to the ${name} ${codeOf(holder)}` };
       const own = codes.find((other) => other.units !== units && isSameCode(other.code, code));

@@ -84,7 +84,6 @@ export async function findAnyByCodes<Input extends object>(
   );
 }
 
-export { findOrCreate } from './find-or-create';
 export async function insertRecords<Input extends object>(
   trx: Db,
   kind: Kind<Input>,

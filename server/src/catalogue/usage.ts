@@ -55,4 +55,3 @@ export async function refreshLineCodes(
     }
   }
 }
-export { relinkLocations } from './find-or-create';

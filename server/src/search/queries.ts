@@ -9,8 +9,8 @@ import { findByIds } from '../catalogue/queries';
 import { byId } from '../database/bulk';
 import type { Engine, FoundText } from '../database/engine';
 import { findTasks } from '../tasks/queries';
+import { taskFor, visibleTo } from '../tasks/visibility';
 import { catalogueTexts } from './catalogue-texts';
-import { isFindable } from './findable';
 import { closest, matchRecords } from './match-records';
 import { tasksByRecord } from './tasks-by-record';
 
@@ -23,7 +23,7 @@ async function textHits(
   query: Query,
 ): Promise<TaskHit[]> {
   const scope = { table: TEXT_TABLES[source], workspaceId: member.workspaceId, limit: MAX_RESULTS };
-  const findable = sql<SqlBool>`(select ${isFindable(member)} from tasks where tasks.id = found."taskId")`;
+  const findable = sql<SqlBool>`(select ${visibleTo(member)} from tasks where tasks.id = found."taskId")`;
 
   /** One task can have any number of matching lines, so this reads on past the tasks that it has. */
   async function find(terms: string[], earlier: FoundText[] = []): Promise<FoundText[]> {
@@ -79,5 +79,8 @@ export async function search(engine: Engine, member: Member, typed: string): Pro
     findTasks(db, workspaceId, taskIds).then(byId),
     findByIds(db, ITEMS, workspaceId, closest(items, query)),
   ]);
-  return { tasks: taskIds.flatMap((id) => tasks.get(id) ?? []), items: closestItems };
+  return {
+    tasks: taskIds.flatMap((id) => tasks.get(id) ?? []).map((task) => taskFor(member, task)),
+    items: closestItems,
+  };
 }

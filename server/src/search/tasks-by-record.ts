@@ -5,8 +5,8 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 import { LINE_LINKS, type KindName, type LineLink } from '../catalogue/kind';
 import { chunks } from '../database/bulk';
 import type { Engine } from '../database/engine';
+import { visibleTo } from '../tasks/visibility';
 import type { CatalogueTexts } from './catalogue-texts';
-import { isFindable } from './findable';
 import type { TextEntry } from './text-list';
 
 /** Up to this many records, their lines are looked up. With more, reading the newest lines is quicker. */
@@ -36,7 +36,7 @@ interface LineFilter {
 
 /** The ids of the tasks with a line that passes the filter, the newest first. */
 async function* newestTaskIds(
-  { db, lineOrder = 'rowid' }: Engine,
+  { db, lineOrder }: Engine,
   { link }: LineLink,
   { where, uses }: LineFilter,
 ): AsyncGenerator<string[]> {
@@ -105,7 +105,7 @@ async function collect(
       )) {
         for (const id of ids) seen.add(id);
         const tasks = engine.db.selectFrom('tasks').select(['id', 'number']).where('id', 'in', ids);
-        found.push(...(await tasks.where(isFindable(member)).execute()));
+        found.push(...(await tasks.where(visibleTo(member)).execute()));
         if (found.length >= MAX_RESULTS) return found;
       }
     }

@@ -63,7 +63,6 @@ function tables(upgrade: Upgrade): string[] {
   return [
     ...['items', 'locations', 'tasks', 'taskContents'].flatMap((table) => dropTextIndex(upgrade, table)),
     ...['items', 'locations', 'tasks'].map((table) => `alter table ${table} drop column "searchText"`),
-    `alter table tasks add column "searchText" ${text} not null default ''`,
     `drop table "taskContents"`,
     ...textTable(upgrade, 'taskTexts', 'tasks'),
     ...textTable(upgrade, 'lineTexts', 'lines'),

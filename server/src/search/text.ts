@@ -1,1 +1,0 @@
-export { searchText } from '@warehouse/core/search/search-text';
