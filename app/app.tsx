@@ -10,6 +10,7 @@ import { SessionProvider, useSession } from '@/context/session-context';
 import { SettingsProvider } from '@/context/settings-context';
 import { ThemeProvider } from '@/context/theme-context';
 import { AuthScreen } from './auth/auth-screen';
+import { CrashGuard } from './crash/crash-guard';
 import { Navigator } from './main/navigator';
 
 void preventAutoHideAsync();
@@ -21,7 +22,7 @@ function Content({ fontsSettled }: { fontsSettled: boolean }): ReactNode {
     if (ready) hide();
   }, [ready]);
   if (!ready) return null;
-  return status === 'signedIn' ? <Navigator /> : <AuthScreen />;
+  return <CrashGuard>{status === 'signedIn' ? <Navigator /> : <AuthScreen />}</CrashGuard>;
 }
 
 export function App(session: Omit<ComponentProps<typeof SessionProvider>, 'children'>): ReactNode {

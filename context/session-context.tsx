@@ -4,8 +4,11 @@ import type { ApiFactory } from '@/services/api/api-client';
 import { createHttpClient } from '@/services/api/http-client';
 import { createDeviceSession, keepInSync, runSessions } from '@/services/session/device-session';
 import type { ActiveSession, SessionManager, SessionState } from '@/services/session/session-manager';
+import type { Work } from '@/services/work/work';
 
-export type Session = Omit<SessionState, 'active'> & Pick<SessionManager, 'signIn' | 'signUp' | 'signOut'>;
+export type Session = Omit<SessionState, 'active'> &
+  Pick<SessionManager, 'signIn' | 'signUp' | 'signOut'> &
+  Partial<Pick<Work, 'reportError'>>;
 
 const SessionContext = createContext<Session | null>(null);
 const SignedInContext = createContext<ActiveSession | null>(null);
@@ -42,7 +45,7 @@ export function SessionProvider({ createApi = createHttpClient, children }: Sess
   const { signIn, signUp, signOut } = manager;
   useEffect(() => runSessions(manager), [manager]);
   return (
-    <SessionContext value={{ ...state, signIn, signUp, signOut }}>
+    <SessionContext value={{ ...state, signIn, signUp, signOut, reportError: active?.work.reportError }}>
       <MemberScope key={active?.member.uid} active={active}>
         {children}
       </MemberScope>

@@ -44,6 +44,8 @@ function keepDownloading(): void {
 
 /** Starts the app, and lets it start with no network. Browsers allow that on HTTPS and on localhost only. */
 export function registerOffline(startApp: () => void): void {
+  // Otherwise a browser that is short of room may clear the site's storage, and a waiting queue with it.
+  navigator.storage?.persist?.().catch(() => {});
   if (!('serviceWorker' in navigator) || __DEV__) return startApp();
   void switchToNewRelease().then(startApp, startApp).finally(keepDownloading);
 }

@@ -20,9 +20,27 @@ declare const RELEASE: Release;
 const OCR_PREFIX = 'ocr-';
 const OCR_CACHE = OCR_PREFIX + RELEASE.ocr.version;
 
+/** A Wi-Fi sign-in page or a proxy can answer 200 with something else, which must not be kept as the file. */
+async function isOcrFile({ url }: Request, response: Response): Promise<boolean> {
+  return (
+    response.ok && (await response.clone().blob()).size === RELEASE.ocr.bytesByUrl[new URL(url).pathname]
+  );
+}
+
 precacheAndRoute(RELEASE.shell, { ignoreURLParametersMatching: [/./] });
 cleanupOutdatedCaches();
-registerRoute(({ url }) => RELEASE.ocr.urls.includes(url.pathname), new CacheFirst({ cacheName: OCR_CACHE }));
+registerRoute(
+  ({ url }) => url.pathname in RELEASE.ocr.bytesByUrl,
+  new CacheFirst({
+    cacheName: OCR_CACHE,
+    plugins: [
+      {
+        cacheWillUpdate: async ({ request, response }) =>
+          (await isOcrFile(request, response)) ? response : null,
+      },
+    ],
+  }),
+);
 registerRoute(
   new NavigationRoute(
     new NetworkOnly({ plugins: [new PrecacheFallbackPlugin({ fallbackURL: '/index.html' })] }),
@@ -32,9 +50,12 @@ registerRoute(
 /** A file at a time, so that a lost connection costs one file. The page asks again later. */
 async function keepOcr(): Promise<void> {
   const cache = await caches.open(OCR_CACHE);
-  for (const url of RELEASE.ocr.urls) {
+  for (const url of Object.keys(RELEASE.ocr.bytesByUrl)) {
     if (await cache.match(url)) continue;
-    await cache.add(new Request(url, { cache: 'no-store', priority: 'low' })).catch(() => {});
+    const request = new Request(url, { cache: 'no-store', priority: 'low' });
+    await fetch(request)
+      .then(async (response) => (await isOcrFile(request, response)) && cache.put(url, response))
+      .catch(() => {});
   }
 }
 

@@ -59,9 +59,11 @@ export class EndedSessions {
     for (const session of await this.read()) this.ended.set(session.token, session);
   }
 
-  add(session: StoredSession, byChoice: boolean): Promise<void> {
+  /** False when the device has no room to store it yet. */
+  async add(session: StoredSession, byChoice: boolean): Promise<boolean> {
     this.ended.set(session.token, { ...session, byChoice, endedAt: this.options.now() });
-    return this.store();
+    await this.store();
+    return !this.unstored;
   }
 
   /** Leaves a member's records to their new session, and resolves when it is safe for that to read them. */

@@ -1,3 +1,4 @@
+import { errorReportSchema } from '@warehouse/core/wire/error-report';
 import { setImmediate } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { makeTask } from '@/core/test/fixtures';
@@ -50,12 +51,104 @@ test('a 401 returns to sign-in, and the queue waits for its own member', async (
   expect(server.task('task').lines[0]).toMatchObject({ status: 'done', scannedBy: members.operator.uid });
 });
 
-test('signing out works offline, forgets the token, and says that work waits', async () => {
+test('after signing out with no signal, the next connection sends what waits and ends the token', async () => {
   const { server, store, manager } = await signedInWithWaitingWork();
   await manager.signOut();
-  expect(manager.getState().notice).toMatch(/when picker@example.com signs in/);
-  expect([...store.values.values()].join()).not.toContain('token');
+  expect(manager.getState().notice).toMatch(/1 change is saved on this device/);
+  await manager.finishEnded();
+  expect(server.sessions.size).toBe(1);
+
+  server.offline = false;
   expect((await startManager(server, store)).getState().status).toBe('signedOut');
+  await setImmediate();
+  expect(server.task('task').lines[0]).toMatchObject({ status: 'done', scannedBy: members.operator.uid });
+  expect(server.sessions.size).toBe(0);
+  expect([...store.values.values()].join()).not.toContain('token');
+});
+
+test('a removed member’s queue is handed in, also after the 401 and a restart, and again after a restore', async () => {
+  const { server, store, manager, active } = await signedInWithWaitingWork();
+  server.removeMember(members.operator);
+  const restore = server.backUp();
+  server.offline = false;
+  const refused = active.api.getAccount();
+  server.offline = true;
+  await expect(refused).rejects.toMatchObject({ status: 401 });
+  await setImmediate();
+  expect([manager.getState().status, server.refused]).toEqual(['signedOut', []]);
+
+  server.offline = false;
+  for (const times of [1, 2]) {
+    await startManager(server, store);
+    await setImmediate();
+    expect(server.refused.map(({ confirmedQty }) => confirmedQty)).toEqual(Array(times).fill(2));
+    restore();
+  }
+});
+
+test('a removed member is told that their work has arrived', async () => {
+  const { server, manager, active } = await signedInWithWaitingWork();
+  server.removeMember(members.operator);
+  server.offline = false;
+  await active.work.refresh();
+  await setImmediate();
+  expect(manager.getState().notice).toMatch(/You were removed from Test warehouse/);
+});
+
+test('the session follows a change of role, and reads the list afresh', async () => {
+  const { server, store, manager, active } = await signedInWithWaitingWork();
+  server.offline = false;
+  for (const [token, member] of server.sessions)
+    server.sessions.set(token, { ...member, role: 'supervisor' });
+  await active.work.refresh();
+  await setImmediate();
+  expect(manager.getState().active.member.role).toBe('supervisor');
+  await active.work.refresh();
+  expect(server.requests.filter((name) => name === 'listTasks')).toHaveLength(2);
+
+  server.offline = true;
+  expect((await startManager(server, store)).getState().active.member.role).toBe('supervisor');
+});
+
+test.each([
+  ['a restore erased', false, ['rejoined']],
+  ['the server still has', true, []],
+])('joining again with the email of an account that %s', async (_, known, senders) => {
+  const { server, store } = await signedInWithWaitingWork();
+  const member = { ...members.operator, uid: 'rejoined' };
+  server.put({ ...server.task('task'), assigneeUid: null });
+  server.revokeTokens();
+  server.sessions.set('new', member);
+  server.offline = false;
+  const signUp = async () => ({
+    member,
+    token: 'new',
+    workspaceName: '',
+    serverTime: new Date().toISOString(),
+  });
+  const createApi = (connection) => ({
+    ...server.createApi(connection),
+    signUp,
+    knowsMember: async () => known,
+  });
+
+  const manager = await startManager({ createApi }, store);
+  await manager.signUp(SERVER_URL, {});
+  await manager.getState().active.work.refresh();
+  expect(server.task('task').lines.flatMap(({ scannedBy }) => scannedBy ?? [])).toEqual(senders);
+});
+
+test('a screen’s error is sent once there is a signal, and only a few are kept', async () => {
+  const { server, store, active } = await signedInWithWaitingWork();
+  for (let count = 0; count < 20; count++) active.work.reportError(new Error('x'.repeat(9_000)), 'at Screen');
+  await setImmediate();
+  server.offline = false;
+  const { work } = (await startManager(server, store)).getState().active;
+  await work.refresh();
+  await work.refresh();
+  expect(server.errors.map((report) => errorReportSchema.parse(report).componentStack)).toEqual(
+    Array(5).fill('at Screen'),
+  );
 });
 
 test('late answers to an ended session do not touch the next one', async () => {
@@ -63,6 +156,7 @@ test('late answers to an ended session do not touch the next one', async () => {
   server.offline = false;
   await manager.signOut();
   await signIn(manager, members.otherOperator);
+  await setImmediate();
   await expect(active.api.getAccount()).rejects.toMatchObject({ status: 401 });
   active.updateAccount({ member: members.operator, workspaceName: 'Old' });
   await setImmediate();
@@ -77,10 +171,11 @@ test('a confirmation still being stored at sign-out is found by the next session
   void confirm(active.work, 'task', 'line-1', 2);
   await setImmediate();
   store.set = set;
-  await manager.signOut();
+  void manager.signOut();
   server.offline = false;
   const signingIn = signIn(manager);
   await setImmediate();
+  server.offline = true;
   finishWrite();
   await signingIn;
   expect(manager.getState().active.work.getStatus().waiting).toBe(2);

@@ -11,6 +11,7 @@ import type { ClockReading } from '@/services/work/sync/server-clock';
 import type { Work } from '@/services/work/work';
 import { EndedSessions, type EndedOptions } from './ended-sessions';
 import { refusedNotice, removedNotice, signedOutNotice } from './notices';
+import { adoptErasedAccounts } from './rejoin';
 import type { SecretStore } from './secret-store';
 import { serverUrlSchema } from './server-url';
 import { storedSessionSchema, type StoredSession } from './stored-session';
@@ -89,6 +90,9 @@ export class SessionManager {
     const { serverTime, ...signedIn } = await call(this.options.createApi({ serverUrl }));
     const session = { ...signedIn, serverUrl };
     await this.oneAtATime(async () => {
+      const api = this.options.createApi({ serverUrl, token: session.token });
+      // If this fails, the work stays where it is until the next sign-in.
+      await adoptErasedAccounts(this.options, api, session).catch(() => {});
       await this.enter(session, { sentAt, serverTime });
       // A full device must still let its member in, since sending their queue is what frees it.
       await Promise.allSettled([
@@ -151,9 +155,10 @@ export class SessionManager {
     const { session } = this;
     if (!session) return;
     const waiting = this.lastWork?.getStatus().waiting ?? 0;
-    await this.ended.add(session, byChoice);
+    // A refused token may be the only way to hand in the queue, so on a full device it stays where it is.
+    const mayClear = (await this.ended.add(session, byChoice)) || byChoice;
     // Another tab may have stored a newer session.
-    if (byChoice || (await this.readStored())?.token === session.token) await this.options.secrets.clear();
+    if (mayClear && (await this.readStored())?.token === session.token) await this.options.secrets.clear();
     await this.leave({ notice: byChoice ? signedOutNotice(waiting) : refusedNotice(session, waiting) });
     void this.finishEnded();
   }

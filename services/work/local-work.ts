@@ -52,6 +52,7 @@ export class LocalWork {
   readonly lost: StoredMap<'lost'>;
   /** The cursors of the latest answers. A server that does not know them all was restored from a backup. */
   readonly seen: StoredMap<'seen'>;
+  readonly errors: StoredMap<'error'>;
   readonly cache: TaskCache;
   readonly index: TaskIndex;
   readonly catalogue: CatalogueCache;
@@ -84,6 +85,7 @@ export class LocalWork {
     this.drafts = new StoredMap(this.store, 'draft', makeRoom);
     this.lost = new StoredMap(this.store, 'lost', makeRoom);
     this.seen = new StoredMap(this.store, 'seen', makeRoom);
+    this.errors = new StoredMap(this.store, 'error');
     this.walks = new StoredMap(this.store, 'walk', makeRoom);
     this.cache = new TaskCache({ store: this.store, now, newId, isNeeded });
     this.index = new TaskIndex(this.store);
@@ -92,7 +94,7 @@ export class LocalWork {
 
   /** Reads what the first screen needs, and from then on keeps up with what other tabs store. */
   async open(): Promise<void> {
-    const { store, clock, queue, drafts, lost, seen, walks, cache, index, changed } = this;
+    const { store, clock, queue, drafts, lost, seen, errors, walks, cache, index, changed } = this;
     this.stopWatching = [
       ...[drafts, seen].map((part) => part.watch()),
       ...[queue, lost, walks].map((part) => part.watch(changed)),
@@ -108,7 +110,9 @@ export class LocalWork {
         changed();
       }),
     ];
-    await Promise.all([clock, queue, drafts, lost, seen, walks, cache, index].map((part) => part.load()));
+    await Promise.all(
+      [clock, queue, drafts, lost, seen, errors, walks, cache, index].map((part) => part.load()),
+    );
     for (const task of cache.all()) index.note(headerOf(task), FROM_STORE);
   }
 

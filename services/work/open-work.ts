@@ -5,6 +5,7 @@ import { shallowEqual } from 'fast-equals';
 import { LocalWork, type LocalWorkOptions } from './local-work';
 import { idOf } from './queue/queue';
 import { countHalfCounted, record, saveDraft } from './queue/record';
+import { keepError } from './sync/error-reports';
 import type { ClockReading } from './sync/server-clock';
 import { Sync, type SyncOptions } from './sync/sync';
 import { acceptTask, forgetTask } from './sync/task-answers';
@@ -94,6 +95,7 @@ export async function openWork(options: WorkOptions): Promise<Work> {
       if (member.role !== local.member.role) local.outdate();
       local.member = member;
     },
+    reportError: (error, componentStack) => keepError(local, error, componentStack),
 
     async refresh() {
       await Promise.all([pushing.run(), pulling.run()]);

@@ -76,6 +76,8 @@ export interface Work {
   /** Stops showing that a task was lost, and its refused operations. Waiting ones stay. */
   dismiss(taskId: string): Promise<void>;
   setMember(member: Member): void;
+  /** Has a screen's error written to the server's log, at the next connection. */
+  reportError(error: unknown, componentStack: string): void;
 
   /** Pushes and pulls now. It never rejects: a failure shows in the status. */
   refresh(): Promise<void>;

@@ -1,10 +1,16 @@
 import { build } from 'esbuild';
 import { createHash } from 'node:crypto';
+import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { getManifest } from 'workbox-build';
 import { SERVICE_WORKER_FILE, type Release } from '@/services/offline/messages';
 
 const isOcr = ({ url }: { url: string }): boolean => url.startsWith('/ocr/');
+
+/** With this a browser refuses any other answer for the file, such as a Wi-Fi sign-in page. */
+function integrityOf(file: string): string {
+  return `sha256-${createHash('sha256').update(readFileSync(file)).digest('base64')}`;
+}
 
 async function describeRelease(webDir: string): Promise<Release> {
   const { manifestEntries = [], warnings } = await getManifest({
@@ -20,7 +26,11 @@ async function describeRelease(webDir: string): Promise<Release> {
     .sort((a, b) => a.url.localeCompare(b.url));
   const ocr = files.filter(isOcr);
   const version = createHash('sha256').update(JSON.stringify(ocr)).digest('hex').slice(0, 16);
-  return { shell: files.filter((file) => !isOcr(file)), ocr: { version, urls: ocr.map(({ url }) => url) } };
+  const bytesByUrl = Object.fromEntries(ocr.map(({ url }) => [url, statSync(path.join(webDir, url)).size]));
+  const shell = files
+    .filter((file) => !isOcr(file))
+    .map((file) => ({ ...file, integrity: integrityOf(path.join(webDir, file.url)) }));
+  return { shell, ocr: { version, bytesByUrl } };
 }
 
 /** Writes the service worker into a finished web build. It lists the build's files, so it comes last. */

@@ -1,4 +1,4 @@
-// Draws the icons and synthesises the sounds in assets/. Run with `npx tsx tools/scripts/draw-assets.ts`.
+// Draws the icons and synthesises the sounds in assets/ and public/. Run with `npx tsx tools/scripts/draw-assets.ts`.
 import { writeFile } from 'node:fs/promises';
 import sharp, { type Sharp } from 'sharp';
 
@@ -38,6 +38,13 @@ void Promise.all([
   picture('172 172 680 680', GROUND + MARK)
     .removeAlpha()
     .toFile('assets/icons/icon.png'),
+  // A home screen may cut the web app's icon to a circle, so the mark stands smaller on it.
+  ...[192, 512].map((size) =>
+    picture('112 112 800 800', GROUND + MARK)
+      .resize(size)
+      .removeAlpha()
+      .toFile(`public/icon-${size}.png`),
+  ),
   writeFile('assets/sounds/right.wav', wav([[1760, 0.09]], 1.5)),
   writeFile(
     'assets/sounds/wrong.wav',

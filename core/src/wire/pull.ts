@@ -37,3 +37,6 @@ export const taskChangesSchema = z.object({
   serverTime: timestampSchema,
 });
 export type TaskChanges = z.infer<typeof taskChangesSchema>;
+
+/** `GET /known-member?uid=`: whether the workspace has a member, present or removed. A restore can erase one. */
+export const knownMemberSchema = z.object({ known: z.boolean() });

@@ -2,8 +2,11 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Engine } from '../database/engine';
 import { forAnyone, type Api } from '../http/api';
+import { errorReportRoutes } from './error-reports';
 
 export function healthRoutes(api: Api, { db }: Engine): void {
+  api.register(errorReportRoutes);
+
   api.get(
     '/health',
     {

@@ -57,3 +57,8 @@ export async function readChanges(
     serverTime: now(),
   };
 }
+
+export async function knowsMember(db: Db, workspaceId: string, uid: string): Promise<boolean> {
+  const row = await db.selectFrom('members').select('workspaceId').where('uid', '=', uid).executeTakeFirst();
+  return row?.workspaceId === workspaceId;
+}

@@ -1,8 +1,9 @@
-import { cursorSchema, seenSchema, taskChangesSchema } from '@warehouse/core/wire/pull';
+import { idSchema } from '@warehouse/core/model/fields';
+import { cursorSchema, knownMemberSchema, seenSchema, taskChangesSchema } from '@warehouse/core/wire/pull';
 import { z } from 'zod';
 import type { Engine } from '../database/engine';
 import { forMembers, queryOf, type Api } from '../http/api';
-import { readChanges } from './queries';
+import { knowsMember, readChanges } from './queries';
 
 const changesQuery = z.object({
   since: cursorSchema.default('0'),
@@ -21,5 +22,18 @@ export function pullRoutes(api: Api, { db }: Engine): void {
       },
     },
     ({ member, query }) => readChanges(db, member, query.since, query.seen),
+  );
+
+  api.get(
+    '/known-member',
+    {
+      ...forMembers,
+      schema: {
+        summary: 'Whether the workspace has a member, present or removed',
+        querystring: z.object({ uid: idSchema }),
+        response: { 200: knownMemberSchema },
+      },
+    },
+    async ({ member, query }) => ({ known: await knowsMember(db, member.workspaceId, query.uid) }),
   );
 }

@@ -1,12 +1,15 @@
+import type { ErrorReport } from '@warehouse/core/wire/error-report';
 import { batchResultSchema, type BatchResult, type Operation } from '@warehouse/core/wire/operations';
-import { taskChangesSchema, type TaskChanges } from '@warehouse/core/wire/pull';
-import { json, type Call } from '../http-transport';
+import { knownMemberSchema, taskChangesSchema, type TaskChanges } from '@warehouse/core/wire/pull';
+import { json, nothing, type Call } from '../http-transport';
 
 /** `seen` has the cursors of earlier answers. The server refuses the call if a restore has undone one. */
 export interface SyncCalls {
   getChanges(since: string, seen?: string[]): Promise<TaskChanges>;
   /** Operations reach the server this way alone, from the queue. */
   sync(operations: Operation[], seen?: string[]): Promise<BatchResult>;
+  knowsMember(uid: string): Promise<boolean>;
+  reportError(report: ErrorReport): Promise<void>;
 }
 
 export function syncCalls(call: Call): SyncCalls {
@@ -15,5 +18,8 @@ export function syncCalls(call: Call): SyncCalls {
       call('GET', '/tasks', json(taskChangesSchema), { query: { since, seen: seen?.join() } }),
     sync: (operations, seen) =>
       call('POST', '/sync', json(batchResultSchema), { body: { operations, seen } }),
+    knowsMember: async (uid) =>
+      (await call('GET', '/known-member', json(knownMemberSchema), { query: { uid } })).known,
+    reportError: (body) => call('POST', '/errors', nothing, { body }),
   };
 }

@@ -83,6 +83,8 @@ export function createMemoryServer(initialTasks = [], { pageSize = 50, calls = {
     signOut: () => void sessions.delete(token),
     getAccount: () => account(me),
     getTeam: () => ({ inviteCode: 'ABCD2345', members: Object.values(members) }),
+    knowsMember: (uid) => Object.values(members).some((other) => other.uid === uid),
+    reportError: (report) => void server.errors.push(report),
     getTask: find,
     listTasks(filter, after) {
       const listed = [...tasks.values()]
@@ -178,6 +180,7 @@ export function createMemoryServer(initialTasks = [], { pageSize = 50, calls = {
     applied: [],
     refused: [],
     requests: [],
+    errors: [],
     createApi,
     apiFor: (me) => createApi({ token: tokenFor(me) }),
     task: find,

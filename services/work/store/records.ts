@@ -1,7 +1,9 @@
 import { idSchema, timestampSchema } from '@warehouse/core/model/fields';
 import { taskLineSchema } from '@warehouse/core/model/line';
+import { memberSchema } from '@warehouse/core/model/member';
 import { taskDetailSchema, taskSchema } from '@warehouse/core/model/task';
 import { catalogueChangesSchema } from '@warehouse/core/wire/catalogue';
+import { errorReportSchema } from '@warehouse/core/wire/error-report';
 import { operationSchema, taskUpdateSchema } from '@warehouse/core/wire/operations';
 import { z } from 'zod';
 import { decode, type Upgrades } from '@/services/storage/versioned';
@@ -43,6 +45,8 @@ const schemas = {
   seen: z.string(),
   restore: z.string(),
   clock: z.number(),
+  member: memberSchema,
+  error: errorReportSchema,
   task: z.object({ detail: taskDetailSchema, usedAt: z.number() }),
   update: taskUpdateSchema,
   list: z.array(taskSchema),

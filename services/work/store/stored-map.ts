@@ -12,7 +12,7 @@ export class StoredMap<K extends Kind> {
   constructor(
     private readonly store: RecordStore,
     private readonly kind: K,
-    private readonly makeRoom: MakeRoom,
+    private readonly makeRoom?: MakeRoom,
   ) {}
 
   async load(): Promise<void> {

@@ -2,6 +2,7 @@ import type { Member } from '@warehouse/core/model/member';
 import { isRestored } from '@warehouse/core/wire/pull';
 import type { ApiClient } from '@/services/api/api-client';
 import type { LocalWork } from '../local-work';
+import { sendErrors } from './error-reports';
 import { Pull } from './pull';
 import { Push } from './push';
 import { Restore } from './restore';
@@ -79,6 +80,7 @@ export class Sync {
     ]);
     // Losing a task queues its half-counted lines.
     if (this.push.hasWork() && pushing.failure === null) pushing.runSoon();
+    await sendErrors(local, this.api);
     return more || restore.isUnderWay;
   }
 
