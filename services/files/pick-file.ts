@@ -1,4 +1,4 @@
-import { checkFileSize } from '@warehouse/core/import/read-table';
+import { checkFileSize } from '@warehouse/core/wire/import';
 import { getDocumentAsync } from 'expo-document-picker';
 import { readPicked } from './device-files';
 

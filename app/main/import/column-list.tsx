@@ -1,59 +1,72 @@
-import { FIELD_LABELS, IMPORT_FIELDS } from '@warehouse/core/import/fields';
-import type { Mapping } from '@warehouse/core/import/mapping';
-import type { Table } from '@warehouse/core/import/read-table';
+import { FIELD_LABELS, FIELDS_OF } from '@warehouse/core/import/fields';
 import type { ImportField } from '@warehouse/core/wire/import';
+import type { FileKind } from '@warehouse/core/wire/import-preview';
 import { useState, type ReactNode } from 'react';
 import { ChoiceSheet, type Choice } from '@/components/ui/choice-sheet';
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
-
-interface Props {
-  table: Table;
-  mapping: Mapping;
-  onChange(field: ImportField, column: number | null): void;
-}
+import { ShownColumnsSheet } from './shown-columns-sheet';
+import type { Previewing } from './use-preview';
 
 /** The fields that are always listed, and what it means when one has no column. */
-const MAIN_FIELDS: Partial<Record<ImportField, string>> = {
-  type: 'One type for the whole file',
-  reference: 'One reference for the whole file',
-  sku: 'Not chosen',
-  location: 'No location',
-  qty: 'None, for a blind count',
+const MAIN_FIELDS: Record<FileKind, Partial<Record<ImportField, string>>> = {
+  tasks: {
+    type: 'One type for the whole file',
+    reference: 'One reference for the whole file',
+    sku: 'Not chosen',
+    location: 'No location',
+    qty: 'None, for a blind count',
+  },
+  items: { sku: 'Not chosen', description: 'None', barcode: 'None' },
+  locations: { location: 'Not chosen', barcode: 'None', sequence: 'None' },
 };
 
-function columnChoices({ headers, rows }: Table): Choice<number | null>[] {
-  return headers.map((header, value) => ({
-    value,
-    label: header || `Column ${value + 1}`,
-    detail: rows.find((row) => row.cells[value])?.cells[value]?.slice(0, 60) ?? 'Empty',
-  }));
-}
-
-function noColumn(field: ImportField): Choice<null> {
-  return { value: null, label: MAIN_FIELDS[field] ?? 'None' };
-}
-
 /** Which column gives each field, with a sheet to change it. */
-export function ColumnList({ table, mapping: { columns }, onChange }: Props): ReactNode {
-  const [editing, setEditing] = useState<ImportField | null>(null);
+export function ColumnList({
+  preview,
+  choices,
+  choose,
+}: Pick<Previewing, 'preview' | 'choices' | 'choose'>): ReactNode {
+  const [editing, setEditing] = useState<ImportField | 'shown' | null>(null);
   const [showsAll, setShowsAll] = useState(false);
-  const choices = columnChoices(table);
-  const hidden = IMPORT_FIELDS.filter(
-    (field) => !showsAll && !MAIN_FIELDS[field] && columns[field] === undefined,
+  const { kind, columns, headers } = preview;
+  const options = headers.map(({ name, example }, value) => ({
+    value,
+    label: name,
+    detail: example || 'Empty',
+  }));
+  const noColumn = (field: ImportField): Choice<null> => ({
+    value: null,
+    label: MAIN_FIELDS[kind][field] ?? 'None',
+  });
+  const hidden = FIELDS_OF[kind].filter(
+    (field) => !showsAll && !MAIN_FIELDS[kind][field] && columns[field] === undefined,
+  );
+  const { shown = [] } = choices;
+  const others = options.filter(
+    ({ value }) => shown.includes(value) || !Object.values(columns).includes(value),
   );
   return (
     <>
       <Section title="Columns">
-        {IMPORT_FIELDS.filter((field) => !hidden.includes(field)).map((field) => (
+        {FIELDS_OF[kind]
+          .filter((field) => !hidden.includes(field))
+          .map((field) => (
+            <Row
+              key={field}
+              label={FIELD_LABELS[field]}
+              detail={(options[columns[field] ?? -1] ?? noColumn(field)).label}
+              onPress={() => setEditing(field)}
+            />
+          ))}
+        {kind === 'tasks' && others.length > 0 && (
           <Row
-            key={field}
-            label={FIELD_LABELS[field]}
-            detail={(choices[columns[field] ?? -1] ?? noColumn(field)).label}
-            onPress={() => setEditing(field)}
+            label="Show on the task"
+            detail={shown.map((column) => headers[column]?.name).join(', ') || 'No other column'}
+            onPress={() => setEditing('shown')}
           />
-        ))}
+        )}
         {hidden.length > 0 && (
           <Row
             label="More columns"
@@ -63,12 +76,20 @@ export function ColumnList({ table, mapping: { columns }, onChange }: Props): Re
           />
         )}
       </Section>
-      {editing && (
+      {editing === 'shown' && (
+        <ShownColumnsSheet
+          columns={others}
+          shown={shown}
+          onChange={(next) => choose({ shown: next })}
+          onClose={() => setEditing(null)}
+        />
+      )}
+      {editing && editing !== 'shown' && (
         <ChoiceSheet
           title={`${FIELD_LABELS[editing]} column`}
-          choices={[noColumn(editing), ...choices]}
+          choices={[noColumn(editing), ...options]}
           value={columns[editing] ?? null}
-          onChoose={(column) => onChange(editing, column)}
+          onChoose={(column) => choose({ columns: { [editing]: column } })}
           onClose={() => setEditing(null)}
         />
       )}

@@ -1,97 +1,86 @@
-import { FIELD_LABELS } from '@warehouse/core/import/fields';
-import { missingChoices } from '@warehouse/core/import/mapping';
 import { MAX_CODE_LENGTH } from '@warehouse/core/model/fields';
 import { TASK_TYPES, type TaskType } from '@warehouse/core/model/task';
-import type { ReactNode } from 'react';
+import { type FileKind, isChosen } from '@warehouse/core/wire/import-preview';
+import { useState, type ReactNode } from 'react';
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
 import { CheckRow } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
-import { Segmented } from '@/components/ui/segmented';
+import { type Segment, Segmented } from '@/components/ui/segmented';
 import { TextField } from '@/components/ui/text-field';
 import { TASK_TYPE } from '@/constants/labels';
-import type { Review } from './use-review';
+import type { Previewing } from './use-preview';
 
 const TYPE_OPTIONS = TASK_TYPES.map((value) => ({ value, ...TASK_TYPE[value] }));
-const NO_ALPHABET = {
-  encoding: 'utf-8',
-  sample: 'None of these',
-  name: 'Skip the rows that have such letters',
-} as const;
+const KIND_OPTIONS: Segment<FileKind>[] = [
+  { value: 'tasks', label: 'Tasks' },
+  { value: 'items', label: 'Items' },
+  { value: 'locations', label: 'Locations' },
+];
 
-/** What the file does not say for itself. A file with all five columns, in Unicode, raises none of these. */
-export function FileQuestions({ review }: { review: Review }): ReactNode {
-  const { mapping, alphabets } = review;
-  const { unclearQuantity: unclear, formattedCode } = review.preview;
+/** What the file does not say for itself. */
+export function FileQuestions({
+  preview,
+  choices,
+  choose,
+}: Pick<Previewing, 'preview' | 'choices' | 'choose'>): ReactNode {
+  const [showsEarlier, setShowsEarlier] = useState(false);
+  const { kind, columns, headers, questions, earlierQuestions } = preview;
+  const isRead = headers.length > 0;
+  const hasTasks = isRead && kind === 'tasks';
   return (
     <>
-      {alphabets.length > 0 && (
-        <Section title="The file is not UTF-8. Which spelling is right?">
-          {[...alphabets, NO_ALPHABET].map(({ encoding, sample, name }) => (
-            <CheckRow
-              key={encoding}
-              role="radio"
-              label={sample}
-              detail={name}
-              value={review.encoding === encoding}
-              onChange={() => review.setEncoding(encoding)}
-            />
-          ))}
+      <Notice tone="neutral">{preview.remembered && 'Set up like the last file with these headers'}</Notice>
+      {earlierQuestions.length > 0 && !showsEarlier && (
+        <Button kind="plain" label="Change the earlier answers" onPress={() => setShowsEarlier(true)} />
+      )}
+      {isRead && columns.qty === undefined && columns.reference === undefined && (
+        <Section title="The file holds" padded>
+          <Segmented
+            label="The file holds"
+            options={KIND_OPTIONS}
+            value={choices.kind ?? kind}
+            onChange={(next) => choose({ kind: next })}
+          />
         </Section>
       )}
-      {mapping.columns.type === undefined && (
+      {hasTasks && columns.type === undefined && (
         <Section title="Type of task" padded>
           <Segmented<TaskType | ''>
             label="Type of task"
             options={TYPE_OPTIONS}
-            value={mapping.type ?? ''}
-            onChange={(type) => type && review.setType(type)}
+            value={choices.type ?? ''}
+            onChange={(type) => type && choose({ type })}
           />
         </Section>
       )}
-      {mapping.columns.reference === undefined && (
+      {hasTasks && columns.reference === undefined && (
         <Section padded>
           <TextField
             code
             label="Reference for the whole file"
             hint="If the file holds several orders, choose their column below."
-            error={missingChoices(mapping).reference}
+            error={preview.reference ? undefined : 'Enter a reference'}
             maxLength={MAX_CODE_LENGTH}
-            defaultValue={mapping.reference}
-            onChangeText={review.setReference}
+            value={choices.reference ?? preview.reference}
+            onChangeText={(reference) => choose({ reference })}
           />
         </Section>
       )}
-      {unclear && (
-        <Section title={`What is the quantity ${unclear.row.qty} in row ${unclear.row.row}?`}>
-          {(['.', ','] as const).map((mark) => (
+      {[...(showsEarlier ? earlierQuestions : []), ...questions].map(({ title, options }) => (
+        <Section key={title} title={title}>
+          {options.map(({ label, detail, choices: answer }, index) => (
             <CheckRow
-              key={mark}
+              key={index}
               role="radio"
-              label={String(unclear.meanings[mark])}
-              detail={
-                unclear.row.qty?.includes(mark)
-                  ? 'The last three digits are decimals'
-                  : 'It is in the thousands'
-              }
-              value={review.decimalMark === mark}
-              onChange={() => review.setDecimalMark(mark)}
+              label={label}
+              detail={detail}
+              value={isChosen(answer, choices)}
+              onChange={() => choose(answer)}
             />
           ))}
         </Section>
-      )}
-      {formattedCode && (
-        <Section title={`${FIELD_LABELS[formattedCode.field]}: how does your WMS write it?`}>
-          {[true, false].map((plain) => (
-            <CheckRow
-              key={String(plain)}
-              role="radio"
-              label={plain ? formattedCode.digits : formattedCode.written}
-              detail={plain ? 'The file has codes formatted as numbers' : 'Keep the codes as they are'}
-              value={mapping.plainCodes === plain}
-              onChange={() => review.setPlainCodes(plain)}
-            />
-          ))}
-        </Section>
-      )}
+      ))}
     </>
   );
 }

@@ -1,103 +1,174 @@
-import type { ItemInput, LocationInput } from '../model/catalogue';
 import { codeKey } from '../model/fields';
-import { TASK_TYPES, type TaskType } from '../model/task';
-import { hasPosition } from '../task/working-order';
-import type { DecimalMark, ImportError, ImportRow } from '../wire/import';
-import type { TaskInput } from '../wire/tasks';
-import { fillItem } from './existing';
+import { type Task, TASK_TYPES, type TaskType } from '../model/task';
+import type { CellRules, ImportError, ImportRow } from '../wire/import';
+import type { LineInput } from '../wire/tasks';
+import { dueReader, provenDateOrder } from './cells/due';
+import { type Fault, fault, optionalFault, textFault } from './cells/faults';
+import { provenDecimalMark } from './cells/quantity';
+import { codesIn, readLine } from './cells/read-line';
+import { type ItemEntry, type LocationEntry, readItem, valueIn } from './cells/read-records';
+import { statusReader, taskTypeOf } from './cells/words';
 import { IMPORT_FIELDS } from './fields';
-import { positionOf } from './position';
-import { provenDecimalMark } from './quantity';
-import { readRow } from './read-row';
-import { taskTypeOf } from './words';
+import { POSITION_FIELDS, positionOf } from './position';
+import type { Steps } from './steps';
 
-export interface PlannedTask extends TaskInput {
-  /** The rows of this task that were skipped as errors. */
-  lostRows: number[];
+export interface PlannedLine extends LineInput {
+  row: number;
+  /** The file's row, whole. */
+  cells?: string[];
 }
 
-/** All in the file's order. Each item and location stands once, and lines spell their codes as they do. */
+/** One order as a file has it. A field that is left out is one of which the file says nothing. */
+export interface PlannedTask extends Pick<Task, 'type' | 'reference' | 'client' | 'lostRows'> {
+  /** Its first row. */
+  row: number;
+  lines: PlannedLine[];
+  /** The lines whose status is cancelled, with no quantities. */
+  cancelled: LineInput[];
+  /** Some of its rows were skipped, so a stored line that the file lacks may still be wanted. */
+  partial: boolean;
+  dueAt?: string;
+  onHold?: boolean;
+  details?: Task['details'];
+}
+
+export interface OnRow<Entry> {
+  row: number;
+  entry: Entry;
+}
+
+/** All in the file's order. An item or a location stands once for each row that names it. */
 export interface ImportPlan {
   tasks: PlannedTask[];
-  items: ItemInput[];
-  locations: LocationInput[];
+  items: OnRow<ItemEntry>[];
+  locations: OnRow<LocationEntry>[];
   errors: ImportError[];
 }
 
+/** The cells that an order's first row may give for the rows under it. */
 interface Heading {
   type: TaskType | undefined;
   reference: string;
+  client: string;
+  status: string | undefined;
 }
 
 /** Tasks are the same when their keys are. */
-export function taskKey({ type, reference }: Pick<TaskInput, 'type' | 'reference'>): string {
-  return `${type}:${codeKey(reference)}`;
+export function taskKey({ type, reference, client }: Pick<Task, 'type' | 'reference' | 'client'>): string {
+  return [type, codeKey(reference), codeKey(client)].join('\0');
 }
 
 /** A blank reference continues the task above, and within a task the type need not be repeated. */
 function headingOf(row: ImportRow, above: Heading): Heading {
-  const reference = row.reference?.trim() || above.reference;
-  if (row.type?.trim()) return { type: taskTypeOf(row.type), reference };
-  return { type: codeKey(reference) === codeKey(above.reference) ? above.type : undefined, reference };
+  const reference = row.reference?.trim();
+  const isSameOrder = !reference || codeKey(reference) === codeKey(above.reference);
+  const typeAbove = isSameOrder ? above.type : undefined;
+  const type = row.type?.trim() ? taskTypeOf(row.type) : typeAbove;
+  const client = row.client?.trim() ?? '';
+  return reference
+    ? { type, reference, client, status: row.status }
+    : { ...above, type, client: client || above.client };
 }
 
-/** What a file's rows ask for. The preview shows this, and the server stores it. */
-export function planImport(rows: readonly ImportRow[], decimalMark?: DecimalMark): ImportPlan {
-  const mark = decimalMark ?? provenDecimalMark(rows.map((row) => row.qty?.trim() ?? ''));
-  const tasks = new Map<string, PlannedTask>();
-  const items = new Map<string, ItemInput>();
-  const locations = new Map<string, LocationInput>();
-  const errors: ImportError[] = [];
+export function quantityCells(rows: readonly ImportRow[]): string[] {
+  return rows
+    .flatMap(({ qty = '', caseBarcode, caseQty = '' }) => (caseBarcode ? [qty, caseQty] : qty))
+    .map((cell) => cell.trim());
+}
 
-  function taskOf(type: TaskType, reference: string): PlannedTask {
-    const key = taskKey({ type, reference });
-    const task = tasks.get(key) ?? { type, reference, lines: [], lostRows: [] };
+export function dueCells(rows: readonly ImportRow[]): string[] {
+  return rows.flatMap(({ due }) => (due ? due.trim() : []));
+}
+
+/** What a file's rows ask for. `refused` has the rows, by number, that the catalogue cannot take. */
+export function* planImport(
+  rows: readonly ImportRow[],
+  rules: CellRules = {},
+  refused: ReadonlyMap<number, Fault> = new Map(),
+): Steps<ImportPlan> {
+  const mark = rules.decimalMark ?? provenDecimalMark(quantityCells(rows));
+  const readDue = dueReader(rules.dateOrder ?? provenDateOrder(dueCells(rows)), rules.timeZone);
+  const statusOf = statusReader(rules.statuses);
+  const tasks = new Map<string, PlannedTask>();
+  const plan: ImportPlan = { tasks: [], items: [], locations: [], errors: [] };
+
+  function taskOf(type: TaskType, { reference, client }: Heading, row: number): PlannedTask {
+    const key = taskKey({ type, reference, client });
+    const task = tasks.get(key) ?? {
+      type,
+      reference,
+      client,
+      row,
+      lines: [],
+      cancelled: [],
+      lostRows: [],
+      partial: false,
+    };
     tasks.set(key, task);
     return task;
   }
 
-  function addItem(item: ItemInput): string {
-    const key = codeKey(item.sku);
-    const filled = fillItem(items.get(key) ?? { ...item, barcodes: [] }, item);
-    items.set(key, filled);
-    return filled.sku;
+  function addLine(task: PlannedTask, cells: ImportRow, row: number): Fault | undefined {
+    const item = readItem(cells, task.client, mark);
+    if ('message' in item) return item;
+    const line = readLine(cells, task.type, mark);
+    if ('message' in line) return line;
+    const dueCell = valueIn(cells.due);
+    const due = dueCell ? readDue(dueCell) : undefined;
+    if (typeof due === 'string') return fault('due', dueCell, due);
+    if (refused.has(row)) return refused.get(row);
+
+    // A task is due when its earliest line is.
+    if (due && (!task.dueAt || due.toISOString() < task.dueAt)) task.dueAt = due.toISOString();
+    task.lines.push({ ...line, row });
+    plan.items.push({ row, entry: item });
+    // The position columns are about the row's location, or about its destination if it has only that.
+    const isPlaced = POSITION_FIELDS.some((field) => cells[field]);
+    const [placed, other] = [line.locationCode, line.destinationCode].filter(Boolean);
+    if (placed)
+      plan.locations.push({ row, entry: { code: placed, ...(isPlaced && positionOf(placed, cells)) } });
+    if (other) plan.locations.push({ row, entry: { code: other } });
+    return undefined;
   }
 
-  function addLocation(spelling: string, cells: ImportRow): string {
-    const key = codeKey(spelling);
-    const known = locations.get(key);
-    const code = known?.code ?? spelling;
-    if (!known || !hasPosition(known)) locations.set(key, { code, barcode: '', ...positionOf(code, cells) });
-    return code;
-  }
+  function addRow(heading: Heading, cells: ImportRow, row: number): Fault | undefined {
+    const { type, reference, client } = heading;
+    if (!type)
+      return fault('type', cells.type?.trim() ?? '', 'must be receiving, put away, count or picking');
+    const found = textFault('reference', reference) ?? optionalFault('client', client);
+    if (found) return found;
+    const statusCell = cells.status?.trim() || heading.status?.trim();
+    const status = statusOf(statusCell ?? '');
+    if (!status) return fault('status', statusCell!, 'is not known. Use open, on hold or cancelled');
 
-  let heading: Heading = { type: undefined, reference: '' };
-  rows.forEach((row, index) => {
-    if (IMPORT_FIELDS.every((field) => !row[field]?.trim())) return;
-    heading = headingOf(row, heading);
-    const read = readRow(row, heading, mark);
-    if ('message' in read) {
-      const error = { row: row.row ?? index + 1, ...read };
-      errors.push(error);
-      // With no type to go by, any task of this reference may have lost the row.
-      for (const type of heading.type ? [heading.type] : TASK_TYPES) {
-        taskOf(type, heading.reference).lostRows.push(error.row);
-      }
-      return;
+    const task = taskOf(type, heading, row);
+    if (status === 'ignored') task.partial = true;
+    else if (status === 'cancelled') task.cancelled.push(codesIn(cells, type));
+    else {
+      if (statusCell !== undefined) task.onHold = task.onHold || status === 'onHold';
+      return addLine(task, cells, row);
     }
-    const { locationCode, destinationCode, expectedQty } = read.line;
-    taskOf(read.type, heading.reference).lines.push({
-      sku: addItem(read.item),
-      locationCode: locationCode && addLocation(locationCode, row),
-      destinationCode: destinationCode && addLocation(destinationCode, locationCode ? {} : row),
-      expectedQty,
-    });
-  });
+    return undefined;
+  }
 
+  let heading: Heading = { type: undefined, reference: '', client: '', status: undefined };
+  for (const [index, cells] of rows.entries()) {
+    yield;
+    if (IMPORT_FIELDS.every((field) => !cells[field]?.trim())) continue;
+    const row = cells.row ?? index + 1;
+    heading = headingOf(cells, heading);
+    const found = addRow(heading, cells, row);
+    if (!found) continue;
+    plan.errors.push({ row, ...found });
+    // With no type to go by, any task of this reference may have lost the row.
+    for (const type of heading.type ? [heading.type] : TASK_TYPES) {
+      const task = taskOf(type, heading, row);
+      task.lostRows.push(row);
+      task.partial = true;
+    }
+  }
   return {
-    tasks: [...tasks.values()].filter((task) => task.lines.length > 0),
-    items: [...items.values()],
-    locations: [...locations.values()],
-    errors,
+    ...plan,
+    tasks: [...tasks.values()].filter(({ lines, cancelled }) => lines.length + cancelled.length > 0),
   };
 }

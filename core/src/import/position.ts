@@ -1,5 +1,7 @@
 import type { Position } from '../model/catalogue';
 
+export const POSITION_FIELDS = ['zoneOrder', 'aisle', 'bay', 'level', 'sequence'] as const;
+
 const NO_POSITION: Position = { zoneOrder: null, aisle: null, bay: null, level: null };
 
 const ZONE_WORDS = 'Z|ZN|ZONE|RM|ROOM|AREA|HALL|FLOOR|WH';
@@ -23,7 +25,7 @@ function letterValue(letters: string): number {
 }
 
 /** A zone, aisle, bay or level as a file's column gives it: `7`, `7.0`, `A11` (11) or `C` (3). */
-function positionPart(cell: string): number | null {
+export function positionPart(cell = ''): number | null {
   const [, digits, letters] =
     /^(?:(?:[A-Z]+[ _.-]*)?(\d{1,6})(?:[.,]0{1,2})?|([A-Z]{1,2}))$/.exec(cell.trim().toUpperCase()) ?? [];
   if (digits) return Number(digits);
@@ -71,16 +73,22 @@ export function positionFromCode(code: string): Position {
 }
 
 /** The file's columns come first. The code fills what they leave out, unless it contradicts them. */
-export function positionOf(code: string, cells: Partial<Record<keyof Position, string>>): Position {
-  const aisle = positionPart(cells.aisle ?? '');
-  const bay = positionPart(cells.bay ?? '');
+export function positionOf(
+  code: string,
+  cells: Partial<Record<(typeof POSITION_FIELDS)[number], string>>,
+): Position {
+  // A site's own sequence is one path through the warehouse, which is how the bays of an odd aisle are walked.
+  const sequence = positionPart(cells.sequence);
+  if (sequence !== null) return { ...NO_POSITION, aisle: 1, bay: sequence };
+  const aisle = positionPart(cells.aisle);
+  const bay = positionPart(cells.bay);
   const spelled = positionFromCode(code);
   const agrees = (aisle ?? spelled.aisle) === spelled.aisle && (bay ?? spelled.bay) === spelled.bay;
   const rest = agrees ? spelled : NO_POSITION;
   return {
-    zoneOrder: positionPart(cells.zoneOrder ?? '') ?? rest.zoneOrder,
+    zoneOrder: positionPart(cells.zoneOrder) ?? rest.zoneOrder,
     aisle: aisle ?? rest.aisle,
     bay: bay ?? rest.bay,
-    level: positionPart(cells.level ?? '') ?? rest.level,
+    level: positionPart(cells.level) ?? rest.level,
   };
 }

@@ -1,0 +1,134 @@
+import { setImmediate } from 'node:timers/promises';
+import { withOwnRows } from '@warehouse/core/import/own-rows';
+import { type ImportPlan, planImport, type PlannedTask } from '@warehouse/core/import/plan-import';
+import { planList } from '@warehouse/core/import/plan-list';
+import { outcomeOf, previewOf } from '@warehouse/core/import/reconcile/describe';
+import { changesAnything, decide } from '@warehouse/core/import/reconcile/reconcile';
+import type { Approvals, CellRules, ExistingTask, ImportRow } from '@warehouse/core/wire/import';
+import type { ImportEffects, TaskPreview } from '@warehouse/core/wire/import-preview';
+import { ITEMS } from '../catalogue/items';
+import { LOCATIONS } from '../catalogue/locations';
+import { slicesOf } from '../catalogue/slices';
+import { chunks } from '../database/bulk';
+import type { Db } from '../database/tables';
+import { checkRecords } from './check-records';
+import { findEarlierTasks, withLists } from './earlier-tasks';
+import type { FileReading } from './file/read-file';
+import { paced } from './paced';
+
+const LINES_READ_AT_ONCE = 2_000;
+
+export interface ReviewedTask {
+  planned: PlannedTask;
+  /** Those of the stored tasks that it is held against. */
+  storedLines: number;
+  preview: TaskPreview;
+  /** The result, for a task that the import leaves alone. Null when there is something to store. */
+  outcome: ExistingTask[] | null;
+  /** The file's rows that become lines. */
+  usedRows: number[];
+}
+
+/** What an import would do, found without changing anything. It has only the items and locations to store. */
+export interface Review extends Omit<ImportPlan, 'tasks'> {
+  tasks: ReviewedTask[];
+  /** A list's values replace ours. A file of tasks only fills gaps. */
+  overwrite: boolean;
+  summaries: Pick<ImportEffects, 'items' | 'locations'>;
+}
+
+async function reviewTasks(
+  db: Db,
+  workspaceId: string,
+  tasks: PlannedTask[],
+  approvals: Approvals,
+): Promise<ReviewedTask[]> {
+  const reviewed: ReviewedTask[] = [];
+  for (const some of chunks(tasks)) {
+    const weighed = (await findEarlierTasks(db, workspaceId, some)).map((earlier, at) => ({
+      earlier,
+      planned: some[at]!,
+      storedLines: earlier.reduce((sum, { lineCount }) => sum + lineCount, 0),
+    }));
+    for (const slice of slicesOf(weighed, ({ storedLines }) => storedLines, LINES_READ_AT_ONCE)) {
+      const lists = await withLists(
+        db,
+        slice.map(({ earlier }) => earlier),
+      );
+      slice.forEach(({ planned, storedLines }, at) => {
+        const decision = decide(planned, lists[at]!, approvals);
+        reviewed.push({
+          planned,
+          storedLines,
+          preview: previewOf(decision),
+          outcome: changesAnything(decision) ? null : outcomeOf(decision),
+          usedRows: (decision.create ?? decision.update)?.lines.flatMap(({ row }) => row ?? []) ?? [],
+        });
+      });
+      await setImmediate();
+    }
+  }
+  return reviewed;
+}
+
+export async function reviewRows(
+  db: Db,
+  workspaceId: string,
+  { rows, rules, file }: { rows: ImportRow[]; rules: CellRules; file?: FileReading },
+  approvals: Approvals,
+): Promise<Review> {
+  let plan = await paced(planImport(rows, rules));
+  const locations = await checkRecords(db, LOCATIONS, workspaceId, plan.locations, false);
+  const items = await checkRecords(
+    db,
+    ITEMS,
+    workspaceId,
+    plan.items.filter(({ row }) => !locations.refused.has(row)),
+    false,
+  );
+  const refused = new Map([...locations.refused, ...items.refused]);
+  if (refused.size > 0) plan = await paced(planImport(rows, rules, refused));
+
+  const tasks = await reviewTasks(
+    db,
+    workspaceId,
+    file ? withOwnRows(plan.tasks, file.table, file.mapping.shown) : plan.tasks,
+    approvals,
+  );
+  // Any good row fills the gaps of a known record, but a new record is added only for a line that is stored.
+  const used = new Set(tasks.flatMap(({ usedRows }) => usedRows));
+  const mayAdd = (row: number): boolean => used.has(row);
+  const mayChange = (row: number): boolean => !refused.has(row);
+  return {
+    tasks,
+    items: items.toStore(mayAdd, mayChange),
+    locations: locations.toStore(mayAdd, mayChange),
+    errors: plan.errors,
+    overwrite: false,
+    summaries: { items: items.summary, locations: locations.summary },
+  };
+}
+
+export async function reviewFile(
+  db: Db,
+  workspaceId: string,
+  file: FileReading,
+  approvals: Approvals,
+): Promise<Review> {
+  const { rows, mapping } = file;
+  if (mapping.kind === 'tasks') return reviewRows(db, workspaceId, { rows, rules: mapping, file }, approvals);
+
+  const plan = await paced(planList(mapping.kind, rows, mapping));
+  const locations = await checkRecords(db, LOCATIONS, workspaceId, plan.locations, true);
+  const items = await checkRecords(db, ITEMS, workspaceId, plan.items, true);
+  const refused = [...locations.refused, ...items.refused].map(([row, fault]) => ({ row, ...fault }));
+  const always = (): boolean => true;
+  return {
+    tasks: [],
+    items: items.toStore(always, always),
+    locations: locations.toStore(always, always),
+    errors: [...plan.errors, ...refused].sort((a, b) => a.row - b.row),
+    overwrite: true,
+    summaries: { items: items.summary, locations: locations.summary },
+  };
+}

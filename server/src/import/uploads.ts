@@ -1,0 +1,54 @@
+import { setImmediate } from 'node:timers/promises';
+import { Refusal } from '@warehouse/core/wire/refusal';
+import dayjs from 'dayjs';
+import { now } from '../clock';
+import { newId } from '../database/ids';
+import type { Db } from '../database/tables';
+
+const PART_BYTES = 1_000_000;
+
+export interface NamedFile {
+  name: string;
+  bytes: Buffer;
+}
+
+/** Keeps a file for a day, so that it is sent once however often its preview changes. */
+export async function saveUpload(db: Db, workspaceId: string, { name, bytes }: NamedFile): Promise<string> {
+  const expired = db
+    .selectFrom('uploadParts')
+    .select('id')
+    .distinct()
+    .where('createdAt', '<', dayjs().subtract(1, 'day').toISOString());
+  for (const { id } of await expired.execute()) await deleteUpload(db, id);
+
+  const id = newId();
+  const createdAt = now();
+  for (let part = 0; part * PART_BYTES <= bytes.length; part++) {
+    const content = bytes.toString('base64', part * PART_BYTES, (part + 1) * PART_BYTES);
+    await db.insertInto('uploadParts').values({ id, part, workspaceId, name, createdAt, content }).execute();
+    await setImmediate();
+  }
+  return id;
+}
+
+export async function readUpload(db: Db, workspaceId: string, id: string): Promise<NamedFile> {
+  const parts: Buffer[] = [];
+  for (;;) {
+    const row = await db
+      .selectFrom('uploadParts')
+      .select(['name', 'content'])
+      .where((eb) => eb.and({ id, workspaceId, part: parts.length }))
+      .executeTakeFirst();
+    if (!row) throw new Refusal(404, 'This file is no longer on the server. Choose it again');
+    const bytes = Buffer.from(row.content, 'base64');
+    parts.push(bytes);
+    // Only the last part is short, and it is there even when it is empty.
+    if (bytes.length < PART_BYTES) return { name: row.name, bytes: Buffer.concat(parts) };
+    await setImmediate();
+  }
+}
+
+async function deleteUpload(db: Db, id: string): Promise<void> {
+  await db.deleteFrom('uploadParts').where('id', '=', id).execute();
+  await setImmediate();
+}
