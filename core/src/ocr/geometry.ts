@@ -7,6 +7,23 @@ export const distance = (a: Point, b: Point): number => Math.hypot(a.x - b.x, a.
 /** Where down is, for text that runs along `direction`. */
 export const downFrom = (direction: Point): Point => ({ x: -direction.y, y: direction.x });
 
+export interface Axes {
+  centre: Point;
+  /** The unit vector along a line of text. */
+  direction: Point;
+}
+
+/** Where a point lies for a reader of a line: `x` along it from its centre, and `y` below it. */
+export function seenFrom({ centre, direction }: Axes, point: Point): Point {
+  const offset = minus(point, centre);
+  return { x: dot(offset, direction), y: dot(offset, downFrom(direction)) };
+}
+
+/** The reverse of `seenFrom`. */
+export function pointOn({ centre, direction }: Axes, { x, y }: Point): Point {
+  return { x: centre.x + direction.x * x - direction.y * y, y: centre.y + direction.y * x + direction.x * y };
+}
+
 export const lengthOf = (quad: Quad): number => distance(quad[0], quad[1]);
 export const heightOf = (quad: Quad): number => (distance(quad[0], quad[3]) + distance(quad[1], quad[2])) / 2;
 
@@ -43,11 +60,8 @@ export function boundsOf(points: readonly Point[]): Rect {
 
 /** The box of the given size around `centre` that reads along `direction`. */
 export function quadAround(centre: Point, direction: Point, { width, height }: Size): Quad {
-  const down = downFrom(direction);
-  const corner = (along: number, across: number): Point => ({
-    x: centre.x + (direction.x * along * width + down.x * across * height) / 2,
-    y: centre.y + (direction.y * along * width + down.y * across * height) / 2,
-  });
+  const corner = (along: number, across: number): Point =>
+    pointOn({ centre, direction }, { x: (along * width) / 2, y: (across * height) / 2 });
   return [corner(-1, -1), corner(1, -1), corner(1, 1), corner(-1, 1)];
 }
 

@@ -1,5 +1,5 @@
 import type { Slot } from '@warehouse/core/ocr/types';
-import type { Plane } from './plane';
+import type { Plane } from '../pixels/plane';
 
 /** No character, then printable ASCII. Warehouse codes use nothing else. */
 export const ALPHABET = ['', ...Array.from({ length: 95 }, (_, i) => String.fromCharCode(32 + i))];

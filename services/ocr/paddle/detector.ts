@@ -1,9 +1,10 @@
 import type { Point, Rect } from '@warehouse/core/ocr/types';
-import { wipeBars } from './bars';
+import { findBars, wipeBars } from '../pixels/bars';
 import { fitToInk } from './ink';
 import type { Ort } from './model-files';
-import { drawPlane, halve, quantiles, toTensor } from './plane';
-import type { Pyramid } from './pyramid';
+import { toTensor } from './onnx';
+import { drawPlane, halve, quantiles } from '../pixels/plane';
+import type { Pyramid } from '../pixels/pyramid';
 import { findRegions, type Region } from './regions';
 
 /** Finds the lines in `area`, looking at it through about `pixels` pixels, or more if its text is small. */
@@ -35,7 +36,7 @@ export async function createDetector(ort: Ort, model: Uint8Array): Promise<Detec
       direction: sideways ? { x: 0, y: 1 } : { x: 1, y: 0 },
       step: { x: along / (2 * width), y: across / (2 * height) },
     });
-    wipeBars(fine);
+    for (const bars of findBars(fine)) wipeBars(fine, bars);
     const input = halve(fine);
 
     const [dark, light] = quantiles(input.data, 0.01, 0.99);

@@ -4,7 +4,7 @@ import type { OcrPicture, Point, RgbaPixels, Slot, TextBox, View } from '@wareho
 import { createDetector, isSideways } from './detector';
 import { covers, coversCrosswise } from './ink';
 import type { ModelBytes, Ort } from './model-files';
-import { createPyramid, type Pyramid } from './pyramid';
+import { createPyramid, type Pyramid } from '../pixels/pyramid';
 import { createRegionReader, type ReadRegion } from './region-reader';
 import type { Region } from './regions';
 

@@ -2,7 +2,7 @@
 // network learned from random codes, where only the shape tells. It corrects PP-OCR's answer for each frame.
 import { rowsOf } from './ctc';
 import type { Multiply } from './onnx';
-import type { Plane } from './plane';
+import type { Plane } from '../pixels/plane';
 import type { Frames } from './recogniser';
 
 /** From a frame's features to its glyph, from the glyphs around it to a mix, and from that to corrections. */

@@ -1,7 +1,7 @@
 import { boundsOf, dot, downFrom, minus } from '@warehouse/core/ocr/geometry';
 import type { Rect } from '@warehouse/core/ocr/types';
-import { drawPlane, isLightOnDark, patchesOf, quantiles, type Plane } from './plane';
-import type { Pyramid } from './pyramid';
+import { drawPlane, isLightOnDark, patchesOf, quantiles, type Plane } from '../pixels/plane';
+import type { Pyramid } from '../pixels/pyramid';
 import type { Region } from './regions';
 
 /** The surroundings of a region are studied at this many cells to its height, and twice as high. */

@@ -1,6 +1,6 @@
 import type { Tensor } from 'onnxruntime-web';
 import type { Ort } from './model-files';
-import type { Plane } from './plane';
+import type { Plane } from '../pixels/plane';
 
 export type Multiply = (a: Plane, b: Plane) => Promise<Plane>;
 
@@ -52,4 +52,11 @@ export async function createMultiply(ort: Ort, transposed?: 'A' | 'B'): Promise<
     const { dims, data } = (await session.run({ a: matrix(a), b: matrix(b) })).product!;
     return { width: dims[1]!, height: dims[0]!, data: data as Float32Array };
   };
+}
+
+/** The models take three colour channels. Each gets the same grey. */
+export function toTensor(ort: Ort, { width, height, data }: Plane): Tensor {
+  const channels = new Float32Array(3 * data.length);
+  for (let channel = 0; channel < 3; channel++) channels.set(data, channel * data.length);
+  return new ort.Tensor('float32', channels, [1, 3, height, width]);
 }

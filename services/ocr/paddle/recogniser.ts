@@ -1,8 +1,8 @@
 import type { Tensor } from 'onnxruntime-web';
 import { ALPHABET } from './ctc';
 import type { Ort } from './model-files';
-import { setInputHeight, withOutputs } from './onnx';
-import { drawPlane, emptyPlane, toTensor, type Plane } from './plane';
+import { setInputHeight, toTensor, withOutputs } from './onnx';
+import { drawPlane, emptyPlane, type Plane } from '../pixels/plane';
 import { STRIP_HEIGHT } from './strip';
 
 /** What PP-OCR makes of a strip. Each plane has one row a frame. */

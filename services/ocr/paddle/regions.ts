@@ -1,6 +1,6 @@
 import { distance, dot, downFrom, minus } from '@warehouse/core/ocr/geometry';
 import type { Point, Rect, Size } from '@warehouse/core/ocr/types';
-import { patchesOf, type Plane } from './plane';
+import { patchesOf, type Plane } from '../pixels/plane';
 
 /** One line of text, in the pixels of the picture. */
 export interface Region extends Size {

@@ -1,5 +1,5 @@
-import { drawPlane, emptyPlane, isLightOnDark, quantiles, type Plane } from './plane';
-import type { Pyramid } from './pyramid';
+import { drawPlane, emptyPlane, isLightOnDark, quantiles, type Plane } from '../pixels/plane';
+import type { Pyramid } from '../pixels/pyramid';
 import type { Region } from './regions';
 
 /** PP-OCR was trained on 48 rows. It reads as well from fewer, in less time, as long as there are more than 32. */

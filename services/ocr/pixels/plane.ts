@@ -1,6 +1,4 @@
 import type { Point, Size } from '@warehouse/core/ocr/types';
-import type { Tensor } from 'onnxruntime-web';
-import type { Ort } from './model-files';
 
 /** One value a pixel, row by row. */
 export interface Plane extends Size {
@@ -51,13 +49,6 @@ export function quantiles<Shares extends number[]>(
   for (let i = 0; i < count; i++) sample[i] = values[Math.floor((i * values.length) / count)]!;
   sample.sort();
   return shares.map((share) => sample[Math.round(share * (count - 1))]!) as { [K in keyof Shares]: number };
-}
-
-/** The models take three colour channels. Each gets the same grey. */
-export function toTensor(ort: Ort, { width, height, data }: Plane): Tensor {
-  const channels = new Float32Array(3 * data.length);
-  for (let channel = 0; channel < 3; channel++) channels.set(data, channel * data.length);
-  return new ort.Tensor('float32', channels, [1, 3, height, width]);
 }
 
 /** The patches of touching cells whose values reach `least`. */

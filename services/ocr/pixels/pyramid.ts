@@ -47,7 +47,10 @@ export function createPyramid(pixels: RgbaPixels): Pyramid {
   const { width, height } = pixels;
   const levels = [toGrey(pixels)];
   return (grid) => {
-    const level = Math.max(0, Math.floor(Math.log2(Math.min(grid.step.y * 1.15, width, height))));
+    const level = Math.max(
+      0,
+      Math.floor(Math.log2(Math.min(grid.step.y * 1.15, grid.step.x * 1.4, width, height))),
+    );
     while (levels.length <= level) levels.push(halve(levels.at(-1)!));
     return resample(levels[level]!, 2 ** -level, { sag: 0, within: { x: 0, y: 0, width, height }, ...grid });
   };
