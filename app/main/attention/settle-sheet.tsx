@@ -1,6 +1,6 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import type { TaskDetail } from '@warehouse/core/model/task';
-import { counted } from '@warehouse/core/text/words';
+import { counted, firstFew } from '@warehouse/core/text/words';
 import type { Settlement } from '@warehouse/core/wire/attention';
 import type { ReactNode } from 'react';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
@@ -13,15 +13,12 @@ export interface Choice {
   action: Settlement['action'];
 }
 
-const LINES_NAMED = 5;
-
 function describeApplying(entries: Group, task: TaskDetail | undefined): string {
   const lineIds = new Set(entries.flatMap(({ lines }) => lines.map(({ lineId }) => lineId)));
   const standing = (task?.lines ?? [])
     .filter(({ id, operationId }) => lineIds.has(id) && operationId !== null)
     .map(({ confirmedQty, sku, scannedByName }) => `${confirmedQty} × ${sku} by ${scannedByName}`);
-  const replaced =
-    standing.slice(0, LINES_NAMED).join(', ') + (standing.length > LINES_NAMED ? ' and more' : '');
+  const replaced = firstFew(standing);
   return [
     `The work goes on the task in the name of ${entries[0].member?.displayName}.`,
     replaced && `It replaces ${replaced}, and is not added to it.`,

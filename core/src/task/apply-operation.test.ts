@@ -2,6 +2,9 @@ import { expect, test } from 'vitest';
 import { makeItem, makeTask, operator, otherOperator, supervisor } from '../../test/fixtures';
 import { operationSchema } from '../wire/operations';
 import { applyOperation } from './apply-operation';
+import { withExpected } from './changed-list';
+import { formatReason, parseReason } from './line-rules';
+import { stampOperation } from './stamp-operation';
 import { assignTask, moveTask } from './task-state';
 
 const time = (minute) => `2027-01-04T09:${minute}:00.000Z`;
@@ -86,4 +89,61 @@ test('only a supervisor reopens, which clears the export mark', () => {
     completedAt: null,
     exportedAt: null,
   });
+});
+
+test('a stale skip never undoes a finished line, in either order of arrival', () => {
+  const skip = { operationId: 'skip', skipped: true, confirmedQty: 1, updatedAt: time(40) };
+  const expected = { status: 'done', confirmedQty: 2, conflicts: [{ confirmedQty: 1 }] };
+  expect(apply(apply(makeTask([{}])), skip).lines[0]).toMatchObject(expected);
+  expect(apply(apply(makeTask([{}]), skip)).lines[0]).toMatchObject(expected);
+  expect(apply(apply(makeTask([{}])), { ...skip, confirmedQty: 0 }).lines[0].conflicts).toEqual([]);
+});
+
+test("a member can leave their own finished line for later, with its reason, but not another's", () => {
+  const entry = { confirmedQty: 1, exceptionReason: 'damaged' };
+  const task = apply(makeTask([{}]), entry);
+  const skip = { ...entry, operationId: 'skip', baseOperationId: 'first', skipped: true };
+  expect(apply(task, skip)).toMatchObject({
+    finishedCount: 0,
+    exceptionCount: 0,
+    lines: [{ ...entry, status: 'skipped' }],
+  });
+  const reassigned = assignTask(task, otherOperator, supervisor);
+  expect(apply(reassigned, skip, otherOperator).lines[0].status).toBe('short');
+});
+
+test('a stamped operation says what the device showed, and a bad one names its field', () => {
+  const task = apply(makeTask([{}]));
+  const stamp = (fields) => stampOperation(task, { taskId: 'task', ...fields }, 'second', NOW);
+  expect(stamp({ kind: 'confirm', lineId: 'line-1', confirmedQty: 2 })).toMatchObject({
+    baseOperationId: 'first',
+    updatedAt: NOW,
+    seen: { reference: 'SO-1001', sku: 'SKU-1', expectedQty: 2 },
+  });
+  expect(stamp({ kind: 'complete' })).toMatchObject({ completedAt: NOW });
+  expect(() => stamp({ kind: 'confirm', lineId: 'line-1', confirmedQty: -1 })).toThrow('Quantity must be');
+});
+
+test('stock that goes back to the planned bin no longer shows another', () => {
+  const moved = apply(makeTask([{ destinationCode: 'B1' }], { type: 'putaway' }), { destinationCode: 'B2' });
+  const correct = (destinationCode) => apply(moved, { baseOperationId: 'first', destinationCode }).lines[0];
+  expect(correct(null)).toMatchObject({ destinationCode: 'B2', plannedDestinationCode: 'B1' });
+  expect(correct('B3')).toMatchObject({ destinationCode: 'B3', plannedDestinationCode: 'B1' });
+  expect(correct('b1')).toMatchObject({ destinationCode: 'B1', plannedDestinationCode: null });
+});
+
+test('36 good, 8 crushed and 4 missing can be told apart in the reason, also after the list changes', () => {
+  const reason = { words: 'damaged', note: 'crushed (pallet: 2)', damaged: 8 };
+  const exceptionReason = formatReason(reason, 12);
+  expect(exceptionReason).toBe('damaged: 8 damaged, 4 missing (crushed (pallet: 2))');
+  expect(parseReason(exceptionReason)).toEqual(reason);
+  expect(parseReason('other: 3 damaged')).toEqual({ words: 'other', note: '3 damaged', damaged: 0 });
+
+  const [line] = apply(makeTask([{ expectedQty: 48 }], { type: 'receiving' }), {
+    confirmedQty: 36,
+    exceptionReason,
+  }).lines;
+  expect(withExpected('receiving', line, 44).exceptionReason).toBe(
+    'damaged: 8 damaged (crushed (pallet: 2))',
+  );
 });

@@ -14,9 +14,18 @@ export function notAfter(stamp: string, now: string): string {
   return new Date(Math.min(Date.parse(stamp), Date.parse(now))).toISOString();
 }
 
-function valuesOf(line: TaskLine): Omit<ConflictNote, 'enteredBy' | 'updatedAt'> {
-  const { confirmedQty, exceptionReason, serials, lots, capturedText } = line;
-  return { confirmedQty, exceptionReason, serials, lots, capturedText };
+function stockOf({
+  confirmedQty,
+  serials,
+  lots,
+  capturedText,
+}: TaskLine): Pick<TaskLine, 'confirmedQty' | 'serials' | 'lots' | 'capturedText'> {
+  return { confirmedQty, serials, lots, capturedText };
+}
+
+function noteOf(line: TaskLine): ConflictNote {
+  const { exceptionReason, scannedByName, updatedAt } = line;
+  return { ...stockOf(line), exceptionReason, enteredBy: scannedByName ?? '', updatedAt };
 }
 
 /** The operation's id covers a device's own earlier change, whose stamp the server may have capped. */
@@ -28,7 +37,7 @@ function sawCurrentValue(line: TaskLine, { baseUpdatedAt, baseOperationId }: Con
 function isWorthNoting(winner: TaskLine, loser: TaskLine): boolean {
   if (loser.status === 'skipped' && loser.confirmedQty === 0 && loser.capturedText.length === 0) return false;
   // When two members enter the same quantity, the stock may have moved twice.
-  return winner.scannedBy !== loser.scannedBy || !deepEqual(valuesOf(winner), valuesOf(loser));
+  return winner.scannedBy !== loser.scannedBy || !deepEqual(stockOf(winner), stockOf(loser));
 }
 
 /**
@@ -47,7 +56,7 @@ function merge(standing: TaskLine, entered: TaskLine, isCorrection: boolean): Co
   const wins = skips === (standing.status === 'skipped') ? lead >= 0 : !skips;
   const [winner, loser] = wins ? [entered, standing] : [standing, entered];
   if (!isWorthNoting(winner, loser)) return { line: winner, conflict: null };
-  const conflict = { ...valuesOf(loser), enteredBy: loser.scannedByName ?? '', updatedAt: loser.updatedAt };
+  const conflict = noteOf(loser);
   return { line: { ...winner, conflicts: [...standing.conflicts, conflict] }, conflict };
 }
 

@@ -46,7 +46,8 @@ export function formatReason({ words, note = '', damaged = 0 }: Reason, shortBy:
 export function parseReason(reason: string | null): Required<Reason> {
   const [words = '', ...rest] = (reason ?? '').split(':');
   const note = rest.join(':').trim();
-  const damage = /^(\d+) damaged(?:, \d+ missing)?(?: \((.*)\))?$/s.exec(note);
+  const damage =
+    codeKey(words) !== 'damaged' ? null : /^(\d+) damaged(?:, \d+ missing)?(?: \((.*)\))?$/s.exec(note);
   return {
     words: codeKey(words),
     note: damage ? (damage[2] ?? '') : note,

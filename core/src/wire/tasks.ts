@@ -24,7 +24,7 @@ export const taskInputSchema = z
   .object({
     type: z.enum(TASK_TYPES),
     reference: code('Reference'),
-    client: clientSchema.optional(),
+    client: clientSchema.unwrap().optional(),
     dueAt: timestampSchema.nullish(),
     hidesExpected: z.boolean().optional(),
     lines: z.array(lineInputSchema).max(MAX_ROWS, 'A task can have at most 5,000 lines').default([]),

@@ -1,9 +1,7 @@
 import { expect } from 'vitest';
+import { queuedOperation, refusals, sync } from '../../test/queue';
 import { importTask, queued, queuedConfirm, times } from '../../test/work';
 import { test } from '../../test/workspace-test';
-
-const sync = (member, ...operations) => member.post('/sync', { operations });
-const refusals = ({ results }) => results.map(({ refusal }) => refusal);
 
 test('a task worked offline arrives in one batch, and its repeat changes nothing', async ({
   supervisor,
@@ -93,4 +91,68 @@ test('a batch holds from none to 200 operations', async ({ supervisor, operator 
     status: 422,
     body: { message: 'A batch can have at most 200 operations' },
   });
+});
+
+test('a batch too large for one transaction is applied in order, and answered as one', async ({
+  supervisor,
+  operator,
+}) => {
+  const task = await importTask(supervisor, ...times(6, () => ({ qty: '1500', serialTracked: 'yes' })));
+  const serialsOf = (index) => times(1_500, (n) => `S${index}-${n}`);
+  const operations = task.lines.map((line, index) => queuedConfirm(line, { serials: serialsOf(index % 5) }));
+  const answer = await sync(operator, ...operations);
+  expect(refusals(answer)).toEqual([...times(5, () => null), 'Serial S0-0 is already in this task']);
+  expect(answer.updates).toMatchObject([{ task: { finishedCount: 5 }, baseRevision: task.revision }]);
+  expect(answer.updates[0].lines).toEqual((await operator.get(`/tasks/${task.id}`)).lines);
+
+  const { lines } = answer.updates[0];
+  const emptied = lines
+    .slice(0, 5)
+    .map((line) => queuedConfirm(line, { confirmedQty: 0, exceptionReason: 'not found' }));
+  const again = await sync(operator, ...emptied, queuedConfirm(lines[5], { serials: serialsOf(4) }));
+  expect(refusals(again)).toEqual(times(6, () => null));
+});
+
+test('a task is started and completed at the time of the tap, but not in the future', async ({
+  supervisor,
+  operator,
+}) => {
+  const hoursAgo = (hours) => new Date(Date.now() - hours * 3_600_000).toISOString();
+  async function work(reference, updatedAt, completedAt) {
+    const task = await importTask(supervisor, { reference });
+    const complete = queuedOperation('complete', task, { completedAt });
+    return (await sync(operator, queuedConfirm(task.lines[0], { updatedAt }), complete)).updates[0].task;
+  }
+  const [startedAt, completedAt] = [hoursAgo(16), hoursAgo(15)];
+  expect(await work('SO-1', startedAt, completedAt)).toMatchObject({ startedAt, completedAt });
+  expect(Date.parse((await work('SO-2', startedAt, hoursAgo(-5))).completedAt)).toBeLessThanOrEqual(
+    Date.now(),
+  );
+});
+
+test("a supervisor's release holds until the operator takes the task again", async ({
+  supervisor,
+  operator,
+}) => {
+  const task = await importTask(supervisor, {}, { sku: 'NUT' });
+  await sync(operator, queuedConfirm(task.lines[0]));
+  await supervisor.patch(`/tasks/${task.id}`, { assigneeUid: null });
+  const late = await sync(operator, queuedConfirm(task.lines[1]));
+  expect(refusals(late)).toEqual(['A supervisor released this task']);
+  expect(late.updates[0].task.assigneeUid).toBeNull();
+  expect(refusals(await sync(operator, queued('claim', task), queuedConfirm(task.lines[1])))).toEqual([
+    null,
+    null,
+  ]);
+});
+
+test('a half count goes to the next holder', async ({ supervisor, operator, other }) => {
+  const task = await importTask(supervisor, { qty: '10', serialTracked: 'yes' });
+  const serials = times(6, (n) => `S${n}`);
+  await sync(
+    operator,
+    queuedConfirm(task.lines[0], { confirmedQty: 6, serials, skipped: true }),
+    queued('release', task),
+  );
+  expect((await other.post(`/tasks/${task.id}/claim`)).lines).toMatchObject([{ status: 'skipped', serials }]);
 });

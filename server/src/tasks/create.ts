@@ -9,7 +9,7 @@ import { reserve } from '../database/transactions';
 import { indexTasks } from '../search/indexing';
 import { insertLines, type ListedLine, type RecordFinder } from './new-lines';
 import { inUtc } from './rows';
-import { saveTasks } from './store';
+import { insertTasks } from './store';
 
 export type NewTask = TaskInput & Partial<Pick<Task, 'lostRows' | 'onHold' | 'followsId' | 'details'>>;
 
@@ -39,8 +39,6 @@ export async function createTasks(
   inputs: NewTask[],
   find?: RecordFinder,
 ): Promise<{ id: string; lineIds: string[] }[]> {
-  if (typeof find === 'object')
-    return idsOf(await createTasks(trx, { uid, workspaceId } as Member, source, inputs)) as never;
   if (inputs.length === 0) return [];
   const firstNumber = await reserve(trx, workspaceId, 'lastTaskNumber', inputs.length);
   const createdAt = now();
@@ -75,17 +73,9 @@ export async function createTasks(
       ...fieldsOf(input),
     };
   });
-  await saveTasks(trx, workspaceId, tasks);
+  await insertTasks(trx, workspaceId, tasks);
   await indexTasks(trx, tasks);
   const listed = tasks.flatMap((task, index) => listOf(task, inputs[index]!));
   const lines = groupBy(await insertLines(trx, workspaceId, listed, find), ({ taskId }) => taskId);
   return tasks.map(({ id }) => ({ id, lineIds: idsOf(lines.get(id) ?? []) }));
-}
-
-export function codesOf(tasks: TaskInput[]): { skus: string[]; places: string[] } {
-  const lines = tasks.flatMap((task) => task.lines);
-  return {
-    skus: lines.map(({ sku }) => sku),
-    places: lines.flatMap((line) => [line.locationCode, line.destinationCode ?? '']).filter(Boolean),
-  };
 }

@@ -13,8 +13,6 @@ import { LOCATIONS } from '../catalogue/locations';
 import { toLine, toTask } from './rows';
 import { canSee, lineFor, taskFor, visibleTo } from './visibility';
 
-export { canSee, seesDrafts } from './visibility';
-
 /** The start of every query that lists tasks for a member. */
 export function visibleTasks(
   db: Db,
@@ -33,20 +31,6 @@ export async function findTasks(db: Db, workspaceId: string, ids: Iterable<strin
     db.selectFrom('tasks').selectAll().where('id', 'in', some).execute(),
   );
   return rows.filter((row) => row.workspaceId === workspaceId).map(toTask);
-}
-
-/** The tasks that hold these references. A cancelled task gives its reference up. */
-export async function findByReference(db: Db, workspaceId: string, keys: string[]): Promise<Task[]> {
-  const rows = await selectEach(keys, (some) =>
-    db
-      .selectFrom('tasks')
-      .selectAll()
-      .where('workspaceId', '=', workspaceId)
-      .where('referenceKey', 'in', some)
-      .where('status', '<>', 'cancelled')
-      .execute(),
-  );
-  return rows.map(toTask);
 }
 
 export async function readTask(db: Db, member: Member, id: string): Promise<Task> {

@@ -2,45 +2,14 @@ import type { Member } from '@warehouse/core/model/member';
 import type { Task, TaskStatus } from '@warehouse/core/model/task';
 import { deepEqual } from 'fast-equals';
 import { sql } from 'kysely';
-import { chunks, updateRows, upsertRows } from '../database/bulk';
+import { chunks, insertRows, updateRows } from '../database/bulk';
 import type { Db } from '../database/tables';
-import type { TaskRow } from './tables';
 import { reserve } from '../database/transactions';
 import { toTaskRow } from './rows';
 
 // Every write to a task is here, so that each gets a change number and reaches the devices.
 
 export const UNFINISHED: TaskStatus[] = ['draft', 'open', 'in_progress'];
-
-const CHANGING: (keyof TaskRow)[] = [
-  'type',
-  'reference',
-  'referenceKey',
-  'lineCount',
-  'finishedCount',
-  'status',
-  'listRank',
-  'assigneeUid',
-  'assigneeName',
-  'startedAt',
-  'completedAt',
-  'exportedAt',
-  'client',
-  'dueAt',
-  'publishedAt',
-  'workedAt',
-  'onHold',
-  'hidesExpected',
-  'exceptionCount',
-  'tote',
-  'details',
-  'links',
-  'takenFrom',
-  'replannedAt',
-  'lostRows',
-  'revision',
-  'changeSeq',
-];
 
 export type TaskChange = Record<'before' | 'after', Task>;
 
@@ -53,12 +22,10 @@ export function revisedIfChanged(before: Task, after: Task): Task {
   return deepEqual(before, after) ? before : revised(after);
 }
 
-/** Stores new and changed tasks as they are given. */
-export async function saveTasks(trx: Db, workspaceId: string, tasks: Task[]): Promise<void> {
-  if (tasks.length === 0) return;
+export async function insertTasks(trx: Db, workspaceId: string, tasks: Task[]): Promise<void> {
   const first = await reserve(trx, workspaceId, 'changeSeq', tasks.length);
   const rows = tasks.map((task, index) => toTaskRow(task, first + index));
-  await upsertRows(trx, 'tasks', rows, CHANGING);
+  await insertRows(trx, 'tasks', rows);
 }
 
 /** Stores what differs in tasks that were read in this transaction. Takes a change number even for none. */

@@ -93,3 +93,71 @@ test('a supervisor reopens a task, which clears its export', async ({ supervisor
   expect(reopened).toMatchObject({ completedAt: null, exportedAt: null, assigneeName: 'Operator 2' });
   expect((await confirm(other, reopened.lines[0])).status).toBe(200);
 });
+
+test('a supervisor who reopens a task can correct it', async ({ supervisor, operator }) => {
+  const path = `/tasks/${(await finish(operator, await importTask(supervisor))).id}`;
+  const { lines } = await supervisor.patch(path, { status: 'in_progress' });
+  const { body } = await confirm(supervisor, lines[0], { confirmedQty: 4, exceptionReason: 'damaged' });
+  expect(body).toMatchObject({ line: { confirmedQty: 4 }, conflict: null });
+  expect((await supervisor.patch(path, { status: 'completed' })).status).toBe('completed');
+});
+
+test('saving or publishing twice gives one task, as it truly stands', async ({ supervisor, operator }) => {
+  const save = (fields) => supervisor.post('/tasks', draft({ operationId: 'editor-1', ...fields }));
+  const { id } = await save({ lines: [] });
+  const answers = await Promise.all(times(3, () => save({ publish: true })));
+  expect(answers).toMatchObject(times(3, () => ({ id, status: 'open', lineCount: 1 })));
+  await confirm(operator, answers[0].lines[0]);
+  expect(await save({ publish: true })).toMatchObject({ id, status: 'in_progress', finishedCount: 1 });
+  expect((await supervisor.get('/tasks')).tasks).toHaveLength(1);
+});
+
+test('two clients can use one reference and one SKU', async ({ supervisor }) => {
+  const first = await supervisor.post('/tasks', draft({ client: 'North' }));
+  const second = await supervisor.post('/tasks', draft({ client: 'South' }));
+  expect([first.items, second.items]).toMatchObject([[{ client: 'North' }], [{ client: 'South' }]]);
+  expect((await supervisor.send('POST', '/tasks', draft({ client: 'north' }))).status).toBe(422);
+  expect((await supervisor.put(`/tasks/${first.id}`, draft())).client).toBe('North');
+});
+
+test('only a supervisor sets a due time, which is stored in UTC', async ({ supervisor, operator }) => {
+  const path = `/tasks/${(await importTask(supervisor)).id}`;
+  const due = { dueAt: '2030-01-04T17:00:00+01:00' };
+  expect((await operator.send('PATCH', path, due)).status).toBe(403);
+  expect((await supervisor.patch(path, due)).dueAt).toBe('2030-01-04T16:00:00.000Z');
+  expect((await supervisor.patch(path, { dueAt: null })).dueAt).toBeNull();
+  expect((await supervisor.send('PATCH', path, { hidesExpected: true })).status).toBe(422);
+});
+
+async function sightings(member, task) {
+  const paths = [`/tasks/${task.id}`, '/tasks', '/task-list', `/search?q=${task.reference}`];
+  const answers = await Promise.all(paths.map((path) => member.send('GET', path)));
+  return answers.filter(({ body }) => JSON.stringify(body).includes(task.reference)).length;
+}
+
+test('a cancelled draft stays hidden from operators', async ({ supervisor, operator }) => {
+  const task = await supervisor.post('/tasks', draft());
+  await supervisor.patch(`/tasks/${task.id}`, { status: 'cancelled' });
+  expect([await sightings(operator, task), await sightings(supervisor, task)]).toEqual([0, 4]);
+});
+
+test('a task on hold cannot be worked, and of the operators only its holder sees it', async ({
+  supervisor,
+  operator,
+  other,
+}) => {
+  const task = await importTask(supervisor);
+  const path = `/tasks/${task.id}`;
+  await operator.post(`${path}/claim`);
+  await supervisor.patch(path, { onHold: true });
+  expect([await sightings(operator, task), await sightings(other, task)]).toEqual([4, 0]);
+  expect(await confirm(operator, task.lines[0])).toEqual({
+    status: 409,
+    body: { message: 'This task is on hold' },
+  });
+
+  await operator.patch(path, { assigneeUid: null });
+  expect((await other.send('POST', `${path}/claim`)).status).toBe(409);
+  await supervisor.patch(path, { onHold: false });
+  expect((await confirm(other, task.lines[0])).status).toBe(200);
+});
