@@ -1,4 +1,12 @@
-import { createContext, use, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { DEFAULT_SETTINGS, loadSettings, saveSettings, type Settings } from '@/services/settings';
 
 interface SettingsValue {
@@ -14,13 +22,15 @@ const SettingsContext = createContext<SettingsValue>({
 
 export function SettingsProvider({ children }: PropsWithChildren): ReactNode {
   const [settings, setSettings] = useState<Settings | null>(null);
+  // Two changes before the next render must both be kept.
+  const changed = useRef<Settings>(null);
   useEffect(() => void loadSettings().then(setSettings), []);
   if (!settings) return null;
 
   const update = (change: Partial<Settings>): Promise<void> => {
-    const next = { ...settings, ...change };
-    setSettings(next);
-    return saveSettings(next);
+    changed.current = { ...(changed.current ?? settings), ...change };
+    setSettings(changed.current);
+    return saveSettings(changed.current);
   };
   return <SettingsContext value={{ settings, update }}>{children}</SettingsContext>;
 }

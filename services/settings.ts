@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { SCAN_MODES } from '@warehouse/core/model/line';
+import { SUFFIXES } from '@warehouse/core/scan/wedge';
 import { z } from 'zod';
 
 const KEY = 'settings.v1';
@@ -8,7 +9,11 @@ const KEY = 'settings.v1';
 const settingsSchema = z.object({
   appearance: z.enum(['system', 'light', 'dark']).catch('system'),
   scanMode: z.enum(SCAN_MODES).catch('camera'),
-  suffix: z.enum(['enter', 'tab']).catch('enter'),
+  suffix: z.enum(SUFFIXES).catch('enter'),
+  /** What the scanner sends between a label's fields. Null until it has been seen to send something. */
+  separator: z.string().min(1).nullable().catch(null),
+  /** For a camera that cannot focus closely. */
+  zoomed: z.boolean().catch(false),
   sound: z.boolean().catch(true),
 });
 export type Settings = z.infer<typeof settingsSchema>;

@@ -1,67 +1,75 @@
-import type { BarcodeScanningResult, BarcodeSettings } from 'expo-camera';
-import { useEffect, useLayoutEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { CodesInView, type CodeJudge } from '@warehouse/core/scan/codes-in-view';
+import { useEffect, useEffectEvent, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { DARK, FIXED } from '@/constants/colors';
 import { GUTTER } from '@/constants/layout';
-import { loadDecoder } from '@/services/camera/decoder';
 import { Notice } from '../ui/notice';
 import { CameraStage } from './camera-stage';
+import type { Sighting } from './sightings';
+import { useDecoder } from './use-decoder';
 
-const SETTINGS: BarcodeSettings = {
-  barcodeTypes: [
-    'ean13',
-    'ean8',
-    'upc_a',
-    'upc_e',
-    'itf14',
-    'code128',
-    'code39',
-    'code93',
-    'codabar',
-    'qr',
-    'datamatrix',
-    'pdf417',
-  ],
-};
+const ASK_EVERY_MS = 50;
+const ANY_CODE: CodeJudge = { judge: () => 'expected', isSameUnit: () => false };
 
-interface Props extends PropsWithChildren {
+interface Props extends Partial<CodeJudge>, PropsWithChildren {
   title: string;
   /** Colours the frame. */
   tone?: 'good' | 'bad';
-  /** Called for each sighting, so again and again while a code is in view. */
+  /** Kept by the screen, so that a carton does not count again when the camera is reopened on it. */
+  inView?: CodesInView;
+  /** The camera keeps watching, and hands over nothing. */
+  paused?: boolean;
+  /** Called once for each time that a code comes into the frame. */
   onCode(value: string): void;
+  /** Any of these could be the serial, so the operator must choose. */
+  onSerials?(values: string[]): void;
   onClose(): void;
 }
 
-/** A viewfinder that decodes barcodes. Its children stand under the frame. */
-export function BarcodeCamera({ title, tone, onCode, onClose, children }: Props): ReactNode {
-  const [decoder, setDecoder] = useState<'loading' | 'ready' | 'failed'>('loading');
-  useEffect(() => {
-    loadDecoder().then(
-      () => setDecoder('ready'),
-      () => setDecoder('failed'),
-    );
-  }, []);
+/** A code whose place is not known is let through, since it could otherwise never be read. */
+function isAimedAt({ centre }: Sighting, frame: View | null, stage: View | null): boolean {
+  if (!centre) return true;
+  if (!frame || !stage) return false;
+  const { left, right, top, bottom } = frame.getBoundingClientRect();
+  const preview = stage.getBoundingClientRect();
+  const [x, y] = [preview.left + centre.x, preview.top + centre.y];
+  return x >= left && x <= right && y >= top && y <= bottom;
+}
 
-  // On the web, the camera keeps the first handler that it is given.
-  const latest = useRef(onCode);
-  useLayoutEffect(() => {
-    latest.current = onCode;
+/** A viewfinder that reads the barcodes inside its frame. Its children stand under the frame. */
+export function BarcodeCamera(props: Props): ReactNode {
+  const { title, tone, paused, onCode, onSerials, onClose, children } = props;
+  const { judge = ANY_CODE.judge, isSameUnit = ANY_CODE.isSameUnit } = props;
+  const [inView] = useState(() => props.inView ?? new CodesInView());
+  const stage = useRef<View>(null);
+  const frame = useRef<View>(null);
+  const { status, camera } = useDecoder(stage, (sighting) =>
+    inView.see(sighting.value, performance.now(), isAimedAt(sighting, frame.current, stage.current)),
+  );
+
+  const handOver = useEffectEvent(() => {
+    if (paused) return inView.advance(performance.now());
+    const scan = inView.next(performance.now(), { judge, isSameUnit });
+    if (!scan) return;
+    if ('code' in scan) onCode(scan.code);
+    else onSerials?.(scan.serials);
   });
-  // Android's `data` loses GS1 separators.
-  const onScanned = ({ raw, data }: BarcodeScanningResult): void => latest.current(raw || data);
+  useEffect(() => inView.resume({ takesTurns: Platform.OS === 'android' }), [inView]);
+  useEffect(() => {
+    if (status !== 'watching') return;
+    const timer = setInterval(() => handOver(), ASK_EVERY_MS);
+    return () => clearInterval(timer);
+  }, [status]);
 
-  const camera = {
-    barcodeScannerSettings: SETTINGS,
-    onBarcodeScanned: decoder === 'ready' ? onScanned : undefined,
-  };
   return (
-    <CameraStage title={title} camera={camera} onClose={onClose}>
-      {decoder === 'failed' && (
+    <CameraStage ref={stage} title={title} camera={camera} onClose={onClose}>
+      {status === 'failed' && (
         <Notice>The barcode decoder did not load. Reconnect, and open the camera again.</Notice>
       )}
       <View style={styles.view}>
         <View
+          ref={frame}
+          testID="aiming-frame"
           style={[styles.frame, tone && { borderColor: DARK[tone].vivid, backgroundColor: DARK[tone].tint }]}
         />
       </View>

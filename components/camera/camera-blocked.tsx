@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useCameraAccess } from '@/hooks/use-camera-access';
 import { openCameraSettings } from '@/services/camera/access';
 import { Button } from '../ui/button';
 import { Icon } from '../ui/icon';
@@ -8,6 +9,7 @@ import { Text } from '../ui/text';
 
 /** Says why the camera is off, with the way to turn it on. */
 export function CameraBlocked({ reason }: { reason: string }): ReactNode {
+  const { canAskAgain, request } = useCameraAccess();
   const [directions, setDirections] = useState<string | null>(null);
   return (
     <View style={styles.row}>
@@ -16,10 +18,10 @@ export function CameraBlocked({ reason }: { reason: string }): ReactNode {
         {reason}
       </Text>
       <Button
-        label="Open settings"
+        label={canAskAgain ? 'Allow camera' : 'Open settings'}
         kind="plain"
         style={styles.link}
-        onPress={() => void openCameraSettings().then(setDirections)}
+        onPress={() => void (canAskAgain ? request() : openCameraSettings().then(setDirections))}
       />
       {directions !== null && (
         <Sheet title="Allow the camera" onClose={() => setDirections(null)}>

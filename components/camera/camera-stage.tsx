@@ -1,14 +1,25 @@
 import { CameraView, type CameraViewProps } from 'expo-camera';
 import { StatusBar } from 'expo-status-bar';
-import { useState, type PropsWithChildren, type ReactNode, type Ref } from 'react';
-import { Modal, StyleSheet, View, type AccessibilityRole } from 'react-native';
+import { createContext, use, useState, type PropsWithChildren, type ReactNode, type Ref } from 'react';
+import { Platform, StyleSheet, View, type AccessibilityRole } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DARK, FIXED } from '@/constants/colors';
 import { GUTTER } from '@/constants/layout';
+import { useSettings } from '@/context/settings-context';
 import { ThemeContext } from '@/context/theme-context';
 import { IconButton } from '../ui/button';
+import { Layer } from '../ui/layer';
 import { Notice } from '../ui/notice';
 import { Text } from '../ui/text';
+
+/**
+ * Zoom is a share of the camera's range, which iOS spreads exponentially. These give about twice the size.
+ * On the web, expo-camera takes 0 as "leave the zoom as it is".
+ */
+const ZOOM = { out: 0.0001, in: Platform.OS === 'android' ? 0.3 : 0.15 };
+
+/** Sheets to show over the camera. iOS presents a modal over another only when it is rendered inside it. */
+export const OverCamera = createContext<ReactNode>(null);
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -16,18 +27,20 @@ interface Props extends PropsWithChildren {
   camera?: CameraViewProps & { ref?: Ref<CameraView> };
   /** Leaves the header out, for a child that covers the stage. */
   bare?: boolean;
+  /** The view that the preview covers. */
+  ref?: Ref<View>;
   onClose(): void;
 }
 
-/** A full-screen viewfinder with a header and a torch. Its children fill the rest, in the dark theme. */
-export function CameraStage({ title, camera, bare, onClose, children }: Props): ReactNode {
+/** A full-screen viewfinder with a header, zoom and a torch. Its children fill the rest, in the dark theme. */
+export function CameraStage({ title, camera, bare, ref, onClose, children }: Props): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
+  const { settings, update } = useSettings();
+  const { zoomed } = settings;
   const [torch, setTorch] = useState(false);
   const [failed, setFailed] = useState(false);
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
+    <Layer
       aria-label="Camera"
       // On the web, a modal under a sheet would lose its role.
       accessibilityRole={'dialog' as AccessibilityRole}
@@ -35,10 +48,11 @@ export function CameraStage({ title, camera, bare, onClose, children }: Props): 
     >
       <ThemeContext value={DARK}>
         <StatusBar style="light" />
-        <View style={[styles.stage, { paddingBottom: bottom }]}>
+        <View ref={ref} style={[styles.stage, { paddingBottom: bottom }]}>
           <CameraView
             facing="back"
             {...camera}
+            zoom={zoomed ? ZOOM.in : ZOOM.out}
             enableTorch={torch}
             onMountError={() => setFailed(true)}
             style={StyleSheet.absoluteFill}
@@ -46,9 +60,16 @@ export function CameraStage({ title, camera, bare, onClose, children }: Props): 
           {!bare && (
             <View style={[styles.header, { paddingTop: top + 8 }]}>
               <IconButton label="Close camera" icon="close" kind="glass" onPress={onClose} />
-              <Text variant="strong" role="heading" centered style={styles.fill}>
+              <Text variant="strong" role="heading" style={styles.fill}>
                 {title}
               </Text>
+              <IconButton
+                label={zoomed ? 'Zoom out' : 'Zoom in'}
+                icon="search"
+                kind={zoomed ? 'filled' : 'glass'}
+                // The zoom applies even if it cannot be stored.
+                onPress={() => void update({ zoomed: !zoomed }).catch(() => {})}
+              />
               <IconButton
                 label={torch ? 'Turn torch off' : 'Turn torch on'}
                 icon={torch ? 'flash' : 'flash-outline'}
@@ -65,7 +86,8 @@ export function CameraStage({ title, camera, bare, onClose, children }: Props): 
           <View style={styles.fill}>{children}</View>
         </View>
       </ThemeContext>
-    </Modal>
+      {use(OverCamera)}
+    </Layer>
   );
 }
 

@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, type RefObject } from 'react';
+import type { Wedge } from '@warehouse/core/scan/wedge';
+import { useEffectEvent, useLayoutEffect, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
 
 /**
@@ -7,40 +8,45 @@ import type { TextInput } from 'react-native';
  */
 export function useHeldKeys(
   field: RefObject<TextInput | null>,
-  active: boolean,
+  wedge: Wedge,
+  { active, shown }: { active: boolean; shown: boolean },
   onText: (text: string, at: number) => void,
 ): void {
   const report = useEffectEvent(onText);
-  useEffect(() => {
-    const input = field.current;
-    if (!active || !(input instanceof HTMLInputElement)) return;
-    let held = '';
-    const release = (): void => {
-      if (held) input.value += held;
-      held = '';
+  useLayoutEffect(() => {
+    if (!active) return;
+    const isOurs = ({ target }: Event): boolean =>
+      target instanceof HTMLInputElement && target === (field.current as unknown);
+    const catchUp = (): void => {
+      const input = field.current;
+      if (input instanceof HTMLInputElement && input.value !== wedge.pending) input.value = wedge.pending;
     };
-    const hold = (event: KeyboardEvent): void => {
-      if (event.key === 'Shift') return;
-      // Enter ends the scan and empties the field.
-      if (event.key === 'Enter' && event.target === input) held = '';
-      const plain = event.key.length === 1 && !event.ctrlKey && !event.altKey && !event.metaKey;
-      if (!plain || event.target !== input) return release();
+    const hold = (event: Event, text: string): void => {
       event.preventDefault();
-      event.stopImmediatePropagation();
-      held += event.key;
-      report(input.value + held, event.timeStamp);
+      event.stopPropagation();
+      report(wedge.pending + text, event.timeStamp);
     };
-    const hush = (event: KeyboardEvent): void => {
-      if (event.target === input) event.stopImmediatePropagation();
+    const onKeyDown = (event: KeyboardEvent): void => {
+      const plain = event.key.length === 1 && !event.ctrlKey && !event.altKey && !event.metaKey;
+      if (plain && !shown && isOurs(event)) hold(event, event.key);
+      else if (event.key !== 'Shift' && event.key !== 'Enter') catchUp();
     };
-    window.addEventListener('keydown', hold, true);
-    window.addEventListener('keyup', hush, true);
-    input.addEventListener('beforeinput', release);
-    return () => {
-      window.removeEventListener('keydown', hold, true);
-      window.removeEventListener('keyup', hush, true);
-      input.removeEventListener('beforeinput', release);
-      release();
+    const onKeyUp = (event: KeyboardEvent): void => {
+      // A sheet closes when Escape is let go. No other key's release concerns the page.
+      if (isOurs(event) && event.key !== 'Escape') event.stopPropagation();
     };
-  }, [field, active]);
+    const onBeforeInput = (event: InputEvent): void => {
+      if (!isOurs(event)) return;
+      // A handheld's built-in scanner can send Enter as a character, which the field would drop.
+      if (event.data && /[\r\n]/.test(event.data)) hold(event, event.data);
+      catchUp();
+    };
+    const listening = new AbortController();
+    const options = { capture: true, signal: listening.signal };
+    window.addEventListener('keydown', onKeyDown, options);
+    window.addEventListener('keyup', onKeyUp, options);
+    window.addEventListener('beforeinput', onBeforeInput, options);
+    catchUp();
+    return () => listening.abort();
+  }, [field, wedge, active, shown]);
 }

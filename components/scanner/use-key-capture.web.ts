@@ -1,7 +1,19 @@
-import { GROUP_SEPARATOR } from '@warehouse/core/scan/gs1';
+import { END_OF_TRANSMISSION, GROUP_SEPARATOR, RECORD_SEPARATOR } from '@warehouse/core/scan/scanner-profile';
 import { SUFFIX_WAIT_MS } from '@warehouse/core/scan/wedge';
 import { useEffect, useLayoutEffect, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
+
+/** A keyboard has no keys for control characters, so scanners send these with Ctrl. */
+const CONTROL_KEYS: Record<string, string> = {
+  ']': GROUP_SEPARATOR,
+  '^': RECORD_SEPARATOR,
+  '6': RECORD_SEPARATOR,
+  d: END_OF_TRANSMISSION,
+};
+
+function isTextField(target: EventTarget | null): boolean {
+  return target instanceof HTMLInputElement || target instanceof HTMLTextAreaElement;
+}
 
 /**
  * Moves focus to the scanner's field when a character is typed, and so before that character lands.
@@ -9,38 +21,35 @@ import type { TextInput } from 'react-native';
  */
 export function useKeyCapture(field: RefObject<TextInput | null>, active: boolean, typing: boolean): void {
   useEffect(() => {
-    if (!active) return;
-    field.current?.focus();
-    if (typing) return;
+    const input = field.current;
+    if (!active || !input) return;
+    if (typing || !isTextField(document.activeElement)) input.focus();
     // A tap on a button leaves focus where the next scan needs it.
     const keepFocus = (event: MouseEvent): void => {
-      if (!(event.target instanceof HTMLInputElement)) event.preventDefault();
+      if (!typing && !isTextField(event.target)) event.preventDefault();
     };
     window.addEventListener('mousedown', keepFocus);
-    return () => window.removeEventListener('mousedown', keepFocus);
+    return () => {
+      window.removeEventListener('mousedown', keepFocus);
+      input.blur();
+    };
   }, [field, active, typing]);
 
   useLayoutEffect(() => {
+    if (!active) return;
     let lastCharacterAt = -Infinity;
     const onKeyDown = (event: KeyboardEvent): void => {
-      const inField = event.target instanceof HTMLInputElement || event.target instanceof HTMLTextAreaElement;
-      if (active && event.ctrlKey && !event.altKey && event.key === ']') {
-        // A keyboard has no key for GS1's separator, so scanners send Ctrl+].
-        event.preventDefault();
-        field.current?.focus();
-        document.execCommand('insertText', false, GROUP_SEPARATOR);
-      } else if (inField) {
-        return;
-      } else if (/^\S$/u.test(event.key) && !event.ctrlKey && !event.metaKey) {
-        lastCharacterAt = event.timeStamp;
-        if (active) field.current?.focus();
-      } else if (event.timeStamp - lastCharacterAt < SUFFIX_WAIT_MS && ['Enter', ' '].includes(event.key)) {
-        // A scan while a sheet is open must not press the sheet's button.
-        event.preventDefault();
-        event.stopPropagation();
-      }
+      const { key, ctrlKey, altKey, metaKey, target, timeStamp } = event;
+      const inScan = timeStamp - lastCharacterAt < SUFFIX_WAIT_MS;
+      const control = ctrlKey && !altKey && (inScan || key === ']') && CONTROL_KEYS[key.toLowerCase()];
+      if (!control && (ctrlKey || metaKey || !/^\S$/u.test(key))) return;
+      lastCharacterAt = timeStamp;
+      if (!isTextField(target)) field.current?.focus();
+      if (!control) return;
+      event.preventDefault();
+      document.execCommand('insertText', false, control);
     };
-    document.addEventListener('keydown', onKeyDown, true);
-    return () => document.removeEventListener('keydown', onKeyDown, true);
+    window.addEventListener('keydown', onKeyDown, true);
+    return () => window.removeEventListener('keydown', onKeyDown, true);
   }, [field, active]);
 }

@@ -1,12 +1,14 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View, type ViewProps } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View, type ViewProps } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FIXED } from '@/constants/colors';
 import { BENCH_WIDTH, COLUMN, GUTTER, RADIUS } from '@/constants/layout';
 import { themedStyles } from '@/context/theme-context';
 import { IconButton } from './button';
+import { blockSecondTap } from './double-tap';
+import { Layer } from './layer';
 import { Text } from './text';
 
 interface Props extends PropsWithChildren {
@@ -21,20 +23,22 @@ function Background({ style }: Pick<ViewProps, 'style'>): ReactNode {
   return <View style={[style, useStyles().background]} />;
 }
 
-/** A bottom sheet, open for as long as it is rendered. The modal around it holds focus and takes Back and Escape. */
+/** A bottom sheet, open for as long as it is rendered. */
 export function Sheet({ title, onClose, children }: Props): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Layer transparent aria-label={title} onRequestClose={onClose}>
       <GestureHandlerRootView style={styles.scrim}>
-        <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          style={StyleSheet.absoluteFill}
+          onPress={(tap) => {
+            blockSecondTap(tap);
+            onClose();
+          }}
+        />
         <KeyboardAvoidingView behavior="padding" style={styles.column}>
           <View style={styles.column}>
             <BottomSheet
@@ -65,7 +69,7 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
           </View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
-    </Modal>
+    </Layer>
   );
 }
 

@@ -1,29 +1,19 @@
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { TextInput, View, type TextInputProps } from 'react-native';
-import { RADIUS, TARGET, TYPE } from '@/constants/layout';
-import { themedStyles, useColors } from '@/context/theme-context';
+import { View } from 'react-native';
+import { themedStyles } from '@/context/theme-context';
+import { useFieldScans } from '../scanner/use-field-scans';
+import { PlainInput, type PlainInputProps } from './plain-input';
 import { Text } from './text';
 
-interface InputProps extends TextInputProps {
-  label: string;
-  /** For SKUs, locations and serials: the code face, and no help from the keyboard. */
-  code?: boolean;
-  ref?: Ref<TextInput>;
+interface InputProps extends PlainInputProps {
+  /** Gets a scan that arrives while the field has focus, in place of the screen's scanner field. */
+  onScan?(value: string): void;
 }
 
 /** A bare input, whose label is only spoken. */
-export function Input({ label, code, style, ...props }: InputProps): ReactNode {
-  const styles = useStyles();
-  return (
-    <TextInput
-      aria-label={label}
-      placeholderTextColor={useColors().quiet}
-      {...(code && { autoCapitalize: 'none', autoCorrect: false, autoComplete: 'off', spellCheck: false })}
-      {...props}
-      style={[styles.input, code && styles.code, style]}
-    />
-  );
+export function Input({ onScan, ...props }: InputProps): ReactNode {
+  return <PlainInput {...props} {...useFieldScans(props, onScan)} />;
 }
 
 interface FieldProps extends InputProps {
@@ -84,18 +74,5 @@ const useStyles = themedStyles((colors) => ({
   field: { gap: 6 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   fill: { flex: 1 },
-  input: {
-    ...TYPE.body,
-    minHeight: TARGET.normal,
-    minWidth: 0,
-    paddingHorizontal: 14,
-    borderRadius: RADIUS.field,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.card,
-    color: colors.text,
-    outlineColor: colors.accent.vivid,
-  },
-  code: TYPE.code,
   invalid: { borderColor: colors.bad.text, outlineColor: colors.bad.text },
 }));

@@ -1,4 +1,5 @@
 import { button, chooseMode, scan, signIn, startTask, status } from './support/app';
+import { attachCamera } from './support/camera';
 import { expect, test } from './support/test';
 
 const LONG = 'ABCDEFGHIJ0123456789-abcdefghij 01234567';
@@ -7,6 +8,7 @@ let task;
 
 test.beforeEach(async ({ page, workspace }) => {
   task = await workspace.addTask([{ sku: '4006381333931', barcode: LONG, location: 'A1-B1', qty: '100' }]);
+  await attachCamera(page);
   await signIn(page, workspace.operator);
   await startTask(page);
   await chooseMode(page, 'Bluetooth scanner');
@@ -36,19 +38,37 @@ test('100 scans back to back are 100 whole scans', async ({ page }) => {
   await counted(page).toHaveText('100');
 });
 
-test('a scan arrives after a tap or a sheet, and its Enter presses nothing', async ({ page }) => {
-  await scan(page, 'A1-B1');
+test('a scan arrives after a tap and under a sheet, and its Enter presses nothing', async ({ page }) => {
+  await scan(page, 'A1-B1', LONG);
   await button(page, 'One more').click();
   await scan(page, LONG);
-  await counted(page).toHaveText('2');
+  await counted(page).toHaveText('3');
 
   await button(page, 'Short/Exception').click();
   await button(page, 'Damaged').focus();
-  await scan(page, LONG);
-  await button(page, 'Close').click();
+  await scan(page, LONG, LONG);
+  await counted(page).toHaveText('5');
+});
+
+test('a scan is never typed into the keypad, and is not lost under the camera', async ({ page }) => {
+  await scan(page, 'A1-B1');
+  await page.getByTestId('counted').click();
+  await expect(page.getByRole('textbox', { name: 'Quantity' })).toBeFocused();
+  await scan(page, '4006381333931');
+  await counted(page).toHaveText('1');
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
+  await chooseMode(page, /^Camera/);
+  await expect(button(page, 'Close camera')).toBeVisible();
+  await scan(page, LONG, LONG);
+  await expect(page.getByTestId('camera-count')).toHaveText('3 / 100');
+});
+
+test('Enter sent as a character ends a scan', async ({ page }) => {
+  for (const code of ['A1-B1\r\n', `${LONG}\n`, `${LONG}\n`]) await page.keyboard.insertText(code);
   await scan(page, LONG);
   await counted(page).toHaveText('3');
-  await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
 test('text with no suffix stays in view, and spoils no later scan', async ({ page }) => {

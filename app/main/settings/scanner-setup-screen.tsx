@@ -20,16 +20,15 @@ export function ScannerSetupScreen(): ReactNode {
           detail="Open this device's Bluetooth settings, and choose the scanner."
         />
         <Row
-          icon="return-down-back"
-          label="3. Give it a suffix"
-          detail="Scan the manual's code that adds Enter or Tab to each scan. Then test it above."
+          icon="barcode"
+          label="3. Scan the barcode above"
+          detail="The app finds the scanner's suffix and separators, and checks its keyboard layout."
         />
       </Section>
       <Section title="If something is wrong">
-        <Row label="The scan waits in the field" detail="The scanner sends no suffix. Repeat step 3." />
         <Row
-          label="Letters or signs are swapped"
-          detail="Give the scanner the same keyboard layout as this device."
+          label="The scanner cannot read the screen"
+          detail="Turn the brightness up. A laser scanner reads only print: scan any label to find its suffix."
         />
         <Row
           label="The on-screen keyboard is gone"

@@ -1,4 +1,6 @@
-import { GROUP_SEPARATOR } from '@warehouse/core/scan/gs1';
+import { checkScanner, type ScannerCheck } from '@warehouse/core/scan/scanner-check';
+import { GROUP_SEPARATOR } from '@warehouse/core/scan/scanner-profile';
+import type { Suffix } from '@warehouse/core/scan/wedge';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ScannerField } from '@/components/scanner/scanner-field';
@@ -10,29 +12,38 @@ import { Text } from '@/components/ui/text';
 import { RADIUS, TARGET } from '@/constants/layout';
 import { themedStyles } from '@/context/theme-context';
 import { signal } from '@/services/feedback';
-import type { Settings } from '@/services/settings';
-import { SUFFIX_NAME } from './choices';
+import { ScannerFindings } from './scanner-findings';
+import { SetupBarcode } from './setup-barcode';
 import { useSettingChange } from './use-setting-change';
+
+const SUFFIX_WORDS: Record<Suffix, { found: string; use: string }> = {
+  enter: { found: 'The scan arrived. Its suffix is Enter.', use: 'Use Enter as the suffix' },
+  tab: { found: 'The scan arrived. Its suffix is Tab.', use: 'Use Tab as the suffix' },
+  none: { found: 'No suffix came. That works, but scans are faster with Enter.', use: 'Use no suffix' },
+};
 
 interface Scan {
   value: string;
-  suffix: Settings['suffix'] | null;
+  suffix: Suffix | null;
+  check: ScannerCheck | null;
 }
 
-/** Shows the last scan and its suffix, and offers to make that suffix the setting. */
+/** Sets the app up from one scan of its own barcode. Any other scan is shown, with its suffix. */
 export function ScannerTest(): ReactNode {
   const styles = useStyles();
   const { settings, change, error } = useSettingChange();
   const [last, setLast] = useState<Scan | null>(null);
+  const take = (value: string, suffix: Suffix | null): void => {
+    const check = suffix && checkScanner(value);
+    if (suffix && check) change({ suffix, separator: check.separator });
+    signal(suffix && check?.layout !== 'wrong' ? 'right' : 'wrong', settings.sound);
+    setLast({ value, suffix, check });
+  };
   const suffix = last?.suffix;
   return (
     <Section padded title="Test">
-      <ScannerField
-        onEntry={(value, ending) => {
-          signal(ending ? 'right' : 'wrong', settings.sound);
-          setLast({ value, suffix: ending });
-        }}
-      >
+      <SetupBarcode />
+      <ScannerField endsOnPause onEntry={take}>
         <View aria-live="polite" style={styles.field}>
           <Icon name="barcode-outline" size={24} ink="accent" />
           <Text
@@ -41,20 +52,15 @@ export function ScannerTest(): ReactNode {
             ink={last ? 'text' : 'quiet'}
             style={styles.value}
           >
-            {last ? last.value.replaceAll(GROUP_SEPARATOR, '<GS>') : 'Scan any barcode'}
+            {last ? last.value.replaceAll(GROUP_SEPARATOR, '<GS>') : 'Scan the barcode above'}
           </Text>
         </View>
       </ScannerField>
-      {suffix && <Notice tone="good">{`The scanner works. Its suffix is ${SUFFIX_NAME[suffix]}.`}</Notice>}
-      {suffix === null && (
-        <Notice tone="caution">
-          No suffix came, so this counts as typing. Set the scanner to send Enter.
-        </Notice>
-      )}
-      {suffix && suffix !== settings.suffix ? (
-        <Button label={`Use ${SUFFIX_NAME[suffix]} as the suffix`} onPress={() => change({ suffix })} />
-      ) : (
-        <Text variant="small" ink="quiet">{`The app is set to ${SUFFIX_NAME[settings.suffix]}.`}</Text>
+      {suffix && <Notice tone={suffix === 'none' ? 'caution' : 'good'}>{SUFFIX_WORDS[suffix].found}</Notice>}
+      {suffix === null && <Notice tone="caution">These keys came slowly, so they count as typing.</Notice>}
+      {last?.check && <ScannerFindings {...last.check} />}
+      {suffix && suffix !== settings.suffix && (
+        <Button label={SUFFIX_WORDS[suffix].use} onPress={() => change({ suffix })} />
       )}
       <Notice>{error}</Notice>
     </Section>

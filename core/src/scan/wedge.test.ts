@@ -25,7 +25,7 @@ const scanned = (value) => ({ value, typed: false });
 test('the wait for a suffix runs from the last keystroke', () => {
   const { type, entries } = field();
   type(`${'x'.repeat(40)}\n${'y'.repeat(40)}\t`, 20);
-  expect(entries).toEqual([scanned('x'.repeat(40)), scanned('y'.repeat(40))]);
+  expect(entries).toEqual([scanned('x'.repeat(40)), { value: 'y'.repeat(40), suffix: 'tab' }]);
 });
 
 test('scans stay whole whether or not a clear takes effect', () => {
@@ -69,4 +69,20 @@ test('a scan over selected text keeps its first character', () => {
   clear();
   type('0036000291452\n', 5);
   expect(entries).toEqual([scanned('0036000291452')]);
+});
+
+test('Enter sent as a character ends a scan', () => {
+  const wedge = new Wedge({ clearsAtOnce: false });
+  expect(wedge.change('A1-B1\r\nNUT\nBO', 0).map(({ value }) => value)).toEqual(['A1-B1', 'NUT']);
+  expect(wedge.pending).toBe('BO');
+});
+
+test('a pause ends what came at the pace of a machine, and leaves typing', () => {
+  const afterPause = (gap) => {
+    const wedge = new Wedge({ clearsAtOnce: true });
+    for (let length = 1; length <= 5; length++) wedge.change('A1-B1'.slice(0, length), length * gap);
+    return [wedge.endAtPause(), wedge.pending];
+  };
+  expect(afterPause(10)).toEqual(['A1-B1', '']);
+  expect(afterPause(150)).toEqual([null, 'A1-B1']);
 });

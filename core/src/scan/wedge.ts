@@ -5,6 +5,20 @@ const MACHINE_MS_PER_KEY = 60;
 /** A shorter pause may be a radio stall inside one scan, so the text before it is kept. */
 const STRAY_AFTER_MS = 1_000;
 
+export const SUFFIXES = ['enter', 'tab', 'none'] as const;
+/** What a scanner sends after each code. */
+export type Suffix = (typeof SUFFIXES)[number];
+
+/** The suffix at the end of some text, from a scanner that sends it as a character and not as a key. */
+export function suffixOf(text: string): Suffix | undefined {
+  if (text.endsWith('\t')) return 'tab';
+  return /[\r\n]$/.test(text) ? 'enter' : undefined;
+}
+
+export function isMachinePace(keys: string, duration: number): boolean {
+  return keys.length > 2 && duration <= (keys.length - 1) * MACHINE_MS_PER_KEY;
+}
+
 export interface WedgeEntry {
   value: string;
   /** True when it was typed, and not sent by a scanner. */
@@ -33,9 +47,9 @@ export class Wedge {
     return this.text.slice(this.taken.length);
   }
 
-  /** The field now holds `text`. Gives the scans that a tab character ended. */
-  change(text: string, now: number): WedgeEntry[] {
-    if (text.length <= this.taken.length || !text.startsWith(this.taken)) this.text = this.taken = '';
+  /** The field now holds `text`. Gives the scans that a suffix character ended. */
+  change(text: string, now: number): { value: string; suffix: Suffix }[] {
+    if (text.length <= this.taken.length || !text.startsWith(this.taken)) this.reset();
     const appended = text.length > this.text.length && text.startsWith(this.text);
     if (!appended || !this.inBurst(now)) {
       // An edit is no part of a scan, but one character in place of all the text was typed over a selection.
@@ -47,11 +61,17 @@ export class Wedge {
     this.text = text;
     this.lastKeyAt = now;
 
-    const ended = this.pending.split('\t').slice(0, -1);
+    const pieces = this.pending.split(/(?<=[\t\r\n])/);
+    const ended = pieces.flatMap((piece) => {
+      const suffix = suffixOf(piece);
+      return suffix ? [{ piece, suffix }] : [];
+    });
     if (ended.length === 0) return [];
-    this.taken = text.slice(0, text.lastIndexOf('\t') + 1);
+    this.taken += ended.map(({ piece }) => piece).join('');
     this.burstFrom = this.taken.length;
-    return ended.filter(Boolean).map((value) => ({ value, typed: false }));
+    return ended
+      .map(({ piece, suffix }) => ({ value: piece.slice(0, -1), suffix }))
+      .filter(({ value }) => value);
   }
 
   inBurst(now: number): boolean {
@@ -61,10 +81,22 @@ export class Wedge {
   /** A suffix came, or the text was submitted by hand. A scan leaves behind whatever was typed before it. */
   end(now: number): WedgeEntry | null {
     const burst = this.text.slice(this.burstFrom);
-    const machinePace = burst.length > 2 && now - this.burstAt <= burst.length * MACHINE_MS_PER_KEY;
+    const machinePace = isMachinePace(burst, this.lastKeyAt - this.burstAt);
     const scanned = this.inBurst(now) && (burst === this.pending || (machinePace && this.followsStray));
     const value = scanned ? burst : this.pending;
     this.text = this.taken = this.clearsAtOnce ? '' : this.text;
     return value.trim() ? { value, typed: !scanned } : null;
+  }
+
+  /** The keys have stopped, and this scanner sends no suffix. Typed text stays pending. */
+  endAtPause(): string | null {
+    const scanned =
+      this.pending && isMachinePace(this.text.slice(this.burstFrom), this.lastKeyAt - this.burstAt);
+    return scanned ? (this.end(this.lastKeyAt)?.value ?? null) : null;
+  }
+
+  /** The field is known to be empty. */
+  reset(): void {
+    this.text = this.taken = '';
   }
 }

@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 import bwip from 'bwip-js/node';
+import { readFileSync } from 'node:fs';
+import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 
 declare const window: { cameraSees: [ImageBitmap, number, number, number, number] | null };
 
@@ -7,6 +9,13 @@ export type Camera = Awaited<ReturnType<typeof attachCamera>>;
 
 export function barcodePicture(text: string, bcid = 'code128') {
   return bwip.toBuffer({ bcid, text, scale: 3, padding: 12, backgroundcolor: 'FFFFFF' });
+}
+
+/** The text of the barcode in a PNG, as a scanner would send it. */
+export async function decodePicture(picture: Buffer) {
+  const wasmBinary = readFileSync(require.resolve('zxing-wasm/reader/zxing_reader.wasm'));
+  prepareZXingModule({ overrides: { wasmBinary } });
+  return (await readBarcodes(picture, { textMode: 'Plain' }))[0]?.text;
 }
 
 /** Gives the page a camera that sees whatever picture it is shown. Call it before the page loads. */
