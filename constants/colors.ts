@@ -58,6 +58,20 @@ export const FIXED = {
   glassEdge: 'rgba(255,255,255,0.3)',
   scrim: 'rgba(0,0,0,0.6)',
   lock: 'rgba(26,10,46,0.82)',
+  cover: '#2A1B3D',
   shadow: 'rgba(0,0,0,0.06)',
   signInGradient: ['#3C096C', '#1A0533', '#050208'],
 } as const;
+
+/** A cart's slots, behind white text. Neighbours differ in hue, and the number always stands with the colour. */
+export const SLOT_COLORS = [
+  '#1D4ED8',
+  '#B45309',
+  '#0F766E',
+  '#BE185D',
+  '#4D7C0F',
+  '#6D28D9',
+  '#475569',
+  '#9F1239',
+  '#0369A1',
+] as const;

@@ -6,7 +6,7 @@ import {
   scan,
   shown,
   signIn,
-  startTask,
+  startNewTask as start,
   status,
 } from './support/app';
 import { expect, test } from './support/test';
@@ -16,13 +16,6 @@ const results = (workspace, { id }) =>
   expect.poll(async () =>
     (await workspace.task(id)).lines.map((l) => [l.status, l.confirmedQty, l.exceptionReason]),
   );
-
-async function start(page, workspace, lines) {
-  const task = await workspace.addTask(lines);
-  await signIn(page, workspace.operator);
-  await startTask(page);
-  return task;
-}
 
 test('acceptance 3: lines stand in walking order', async ({ page, workspace }) => {
   await workspace.addTask(
@@ -160,7 +153,8 @@ test('acceptance 12: with the camera denied, its modes are off and typing works'
     origin: server,
     browserContextId,
   });
-  const task = await start(page, workspace, [line(1, '1')]);
+  const description = 'Work gloves with a nitrile coating, size L, in packs of twelve pairs';
+  const task = await start(page, workspace, [{ ...line(1, '1'), description }]);
   for (const name of ['Camera barcode', 'OCR single line', 'OCR multiple lines']) {
     await expect(page.getByRole('radio', { name })).toBeDisabled();
   }
@@ -174,7 +168,10 @@ test('acceptance 12: with the camera denied, its modes are off and typing works'
     await button(page, 'Submit code').click();
   }
   await expect(status(page)).toContainText('Item verified');
+  await page.context().setOffline(true);
+  await expect(shown(page, 'Offline')).toBeVisible({ timeout: 20_000 });
   await expect(button(page, 'Confirm')).toBeInViewport({ ratio: 1 });
+  await page.context().setOffline(false);
   await button(page, 'Confirm').click();
   await results(workspace, task).toEqual([['done', 1, null]]);
 });

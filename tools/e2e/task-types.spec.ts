@@ -76,3 +76,37 @@ test('a blind count shows no figure and asks no reason, even for an empty bin', 
     ['done', 1],
   ]);
 });
+
+test('blind lines are counted with no hands, and confirmed together on the Summary', async ({
+  page,
+  workspace,
+}) => {
+  const rows = ['BIT', 'SAW', 'AXE'].map((sku, n) => ({ sku, location: `A1-B${n}`, qty: '' }));
+  const lines = await journey(page, workspace, 'count', rows, async () => {
+    await scan(page, 'A1-B2', 'AXE', 'AXE', 'A1-B0');
+    await expect(status(page)).toContainText('AXE still needs Confirm: 2 counted');
+    await scan(page, 'BIT', 'A1-B1', 'SAW');
+    await button(page, 'Confirm').click();
+    await expect(page.getByTestId('unconfirmed')).toHaveCount(2);
+    await expect(button(page, 'Complete')).toHaveCount(0);
+    await button(page, 'Confirm 2 lines as counted').click();
+  });
+  expect(lines.map((line) => line.confirmedQty)).toEqual([1, 1, 2]);
+});
+
+test('a full bin takes a part, and the rest goes to another', async ({ page, workspace }) => {
+  await workspace.supervisor.call('POST', '/locations', { code: 'SPARE' });
+  const rows = [{ sku: 'BIT', location: 'DOCK', destination: 'A3-B2', qty: '10' }];
+  const lines = await journey(page, workspace, 'putaway', rows, async () => {
+    await scan(page, 'DOCK', 'BIT', 'A3-B2');
+    for (const name of ['All 10', 'Short/Exception', /^Bin full/, '4', 'Set'])
+      await button(page, name).click();
+    await expect(status(page)).toContainText('Scan another bin for the other 6');
+    await scan(page, 'SPARE');
+    await button(page, 'Confirm').click();
+  });
+  expect(lines).toMatchObject([
+    { confirmedQty: 4, destinationCode: 'A3-B2' },
+    { confirmedQty: 6, destinationCode: 'SPARE', plannedDestinationCode: 'A3-B2', added: true },
+  ]);
+});

@@ -1,10 +1,11 @@
 import type { ScanMode } from '@warehouse/core/model/line';
-import { useState, type ReactNode } from 'react';
+import { counted } from '@warehouse/core/text/words';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CameraBlocked } from '@/components/camera/camera-blocked';
 import { ScannerField } from '@/components/scanner/scanner-field';
 import { Screen } from '@/components/screen';
-import { Button, IconButton } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/button';
 import { TASK_TYPE } from '@/constants/labels';
 import { BENCH_WIDTH, COLUMN, GUTTER } from '@/constants/layout';
 import { useSettings } from '@/context/settings-context';
@@ -12,69 +13,43 @@ import { useCameraAccess } from '@/hooks/use-camera-access';
 import { Deck } from './card/deck';
 import { LineCard } from './card/line-card';
 import { Dock } from './dock';
-import { ModeSwitch, usesCamera } from './mode-switch';
-import { Overlay, type OverlayName } from './overlay';
-import { promptFor } from './prompt';
+import { ModeSwitch, usesCamera, type CameraMode } from './mode-switch';
+import { Offers } from './offers';
+import { Overlays } from './overlays';
 import { StatusStrip } from './status-strip';
-import { useLoop, type Send, type Standing } from './use-loop';
+import { useLine, useLoop, useLoopActions } from './use-loop';
+import { useSignals } from './use-signals';
 
 interface Props {
-  initial: Standing;
   onSummary(): void;
 }
 
-/** Line Execution's layout: the card, the dock, what to do next, and the input modes. */
-export function Workbench({ initial, onSummary }: Props): ReactNode {
-  const { view, feedback, send: advance } = useLoop(initial);
-  const { task } = view;
-  const { scanMode } = useSettings().settings;
-  const [chosenMode, setMode] = useState(scanMode);
-  const [overlay, setOverlay] = useState<OverlayName | null>(null);
+/** The card, the dock, what to do next, and the input modes. Each part follows the loop by itself. */
+function Bench({ onSummary }: Props): ReactNode {
+  const { send } = useLoopActions();
+  const { settings } = useSettings();
+  const [chosenMode, setMode] = useState(settings.scanMode);
+  const [camera, setCamera] = useState<CameraMode | null>(null);
   const { blocked, request } = useCameraAccess();
   const mode = blocked && usesCamera(chosenMode) ? 'manual' : chosenMode;
-
-  const send: Send = async (input) => {
-    const outcome = await advance(input);
-    if (outcome.needsReason) setOverlay('exception');
-    if (outcome.commit?.last) {
-      setOverlay(null);
-      onSummary();
-    }
-    return outcome;
-  };
   const choose = async (chosen: ScanMode): Promise<void> => {
     setMode(chosen);
-    if (usesCamera(chosen) && (await request())) setOverlay(chosen);
+    if (usesCamera(chosen) && (await request())) setCamera(chosen);
   };
-  const index = task.lines.indexOf(view.line);
-  const turnTo = (position: number): void =>
-    void send({ type: 'goTo', lineId: (task.lines[position] ?? view.line).id });
+  const enter = (value: string, scanned: boolean): void =>
+    void send({ type: 'scan', value, mode: scanned ? 'bluetooth' : 'manual', scanner: settings });
 
   return (
-    <Screen
-      scroll={false}
-      title={task.reference}
-      caption={TASK_TYPE[task.type].label}
-      captionInk={task.type}
-      actions={<IconButton label="Menu" icon="ellipsis-horizontal" onPress={() => setOverlay('menu')} />}
-    >
+    <>
       <View style={styles.bench}>
-        <Deck index={index} count={task.lines.length} onTurn={turnTo}>
-          <LineCard view={view} send={send} onOpen={setOverlay} />
+        <Deck>
+          <LineCard />
         </Deck>
+        <Offers>
+          <Dock />
+        </Offers>
         <View style={styles.row}>
-          <Dock task={task} index={index} onPress={() => setOverlay('lines')} />
-          <Button
-            label="Short/Exception"
-            kind="tinted"
-            tone="caution"
-            disabled={view.step === 'finished'}
-            style={styles.exception}
-            onPress={() => setOverlay('exception')}
-          />
-        </View>
-        <View style={styles.row}>
-          <StatusStrip prompt={promptFor(view, mode)} feedback={feedback} />
+          <StatusStrip mode={mode} />
           {usesCamera(mode) && (
             <IconButton
               label="Open camera"
@@ -86,12 +61,9 @@ export function Workbench({ initial, onSummary }: Props): ReactNode {
           )}
         </View>
         <ScannerField
-          active={overlay === null}
           typing={mode === 'manual'}
           placeholder="Type a code"
-          onEntry={(value, suffix) =>
-            void send({ type: 'scan', value, mode: suffix && mode !== 'manual' ? 'bluetooth' : 'manual' })
-          }
+          onEntry={(value, suffix) => enter(value, suffix !== null)}
         />
         <View>
           <ModeSwitch
@@ -102,9 +74,35 @@ export function Workbench({ initial, onSummary }: Props): ReactNode {
           {blocked !== null && <CameraBlocked reason={blocked} />}
         </View>
       </View>
-      {overlay && (
-        <Overlay name={overlay} loop={{ view, feedback, send }} onOpen={setOverlay} onSummary={onSummary} />
-      )}
+      <Overlays camera={camera} onCloseCamera={() => setCamera(null)} onSummary={onSummary} />
+    </>
+  );
+}
+
+export function Workbench({ onSummary }: Props): ReactNode {
+  const { open } = useLoopActions();
+  const { reference, type, orders } = useLine(({ task, walk, slot }) => ({
+    reference: task.reference,
+    type: task.type,
+    orders: slot === null ? null : walk.tasks.length,
+  }));
+  useSignals();
+
+  const done = useLoop((loop) => loop.done);
+  const finish = useEffectEvent(onSummary);
+  useEffect(() => {
+    if (done) finish();
+  }, [done]);
+
+  return (
+    <Screen
+      scroll={false}
+      title={reference}
+      caption={orders === null ? TASK_TYPE[type].label : `Walk · ${counted(orders, 'order')}`}
+      captionInk={type}
+      actions={<IconButton label="Menu" icon="ellipsis-horizontal" onPress={() => open('menu')} />}
+    >
+      <Bench onSummary={onSummary} />
     </Screen>
   );
 }
@@ -120,5 +118,4 @@ const styles = StyleSheet.create({
     gap: 6,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  exception: { paddingHorizontal: 14 },
 });

@@ -1,85 +1,107 @@
-import type { TaskLine } from '@warehouse/core/model/line';
-import type { TaskDetail } from '@warehouse/core/model/task';
-import type { ReactNode } from 'react';
+import { isAllFinished } from '@warehouse/core/loop/ending';
+import type { LineView } from '@warehouse/core/loop/line-view';
+import { unconfirmedLines } from '@warehouse/core/loop/other-lines';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { LineRow } from '@/components/line-row';
 import { Screen } from '@/components/screen';
-import { TaskGate } from '@/components/task-gate';
-import { Button } from '@/components/ui/button';
 import { CardList } from '@/components/ui/card-list';
-import { Notice } from '@/components/ui/notice';
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { Pill } from '@/components/ui/pill';
+import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { TASK_TYPE } from '@/constants/labels';
 import type { ScreenProps } from '@/constants/routes';
-import { useSignedIn } from '@/context/session-context';
-import { useAction } from '@/hooks/use-action';
+import { LoopGate } from '../execution/loop-gate';
+import { News } from '../execution/news/news';
+import { SlotRow } from '../execution/slot-row';
+import { useLine, useLoopActions } from '../execution/use-loop';
+import { SummaryActions } from './summary-actions';
+import { summaryEntries, type SummaryEntry } from './summary-entries';
 import { SummaryTotals } from './summary-totals';
+import { describeUnconfirmed, UnconfirmedCard } from './unconfirmed-card';
 
-type Props = ScreenProps<'Summary'>;
+function Summary({ route, navigation }: ScreenProps<'Summary'>): ReactNode {
+  const view = useLine((shown) => shown);
+  const { send } = useLoopActions();
+  const [discarding, setDiscarding] = useState<LineView | null>(null);
+  const unconfirmed = unconfirmedLines(view);
+  const openLine = (lineId?: string): void => navigation.replace('Execution', { ...route.params, lineId });
 
-function Summary({ task, navigation }: { task: TaskDetail } & Pick<Props, 'navigation'>): ReactNode {
-  const { work } = useSignedIn();
-  const { run, busy, error } = useAction();
-  const exceptions = task.lines.filter(
-    ({ status, conflicts }) => (status !== 'done' && status !== 'pending') || conflicts.length > 0,
-  );
-  const openLine = (line?: TaskLine): void =>
-    navigation.replace('Execution', { taskId: task.id, lineId: line?.id });
-  const complete = async (): Promise<void> => {
-    await work.complete(task.id);
-    await work.saveDraft(task.id, null);
-    navigation.popTo('Home', { screen: 'Tasks' });
+  const renderEntry = (entry: SummaryEntry): ReactElement => {
+    switch (entry.kind) {
+      case 'heading':
+        return (
+          <Text variant="overline" ink="quiet" style={styles.heading}>
+            {entry.key}
+          </Text>
+        );
+      case 'unconfirmed':
+        return (
+          <UnconfirmedCard
+            view={entry.view}
+            onReview={() => openLine(entry.view.line.id)}
+            onDiscard={() => setDiscarding(entry.view)}
+          />
+        );
+      case 'slot':
+        return (
+          <Section>
+            <SlotRow slot={entry.slot} task={entry.task}>
+              {isAllFinished(entry.task) ? (
+                <Pill label="Finished" icon="checkmark" tone="good" />
+              ) : (
+                <Pill label="Stays open" icon="hourglass" tone="caution" />
+              )}
+            </SlotRow>
+          </Section>
+        );
+      case 'line':
+        return <LineRow task={entry.task} line={entry.line} onPress={({ id }) => openLine(id)} />;
+    }
   };
 
-  const footer = (
-    <>
-      <Notice>{error}</Notice>
-      {task.finishedCount < task.lineCount ? (
-        <Button large icon="play" label="Continue" onPress={() => openLine()} />
-      ) : (
-        <Button
-          large
-          tone="good"
-          icon="checkmark-done"
-          label="Complete"
-          busy={busy}
-          onPress={() => run(complete)}
-        />
-      )}
-    </>
-  );
-  const header = (
-    <>
-      <SummaryTotals task={task} />
-      <Text variant="overline" ink="quiet" style={styles.title}>
-        {exceptions.length > 0 ? 'Exceptions' : 'No exceptions'}
-      </Text>
-    </>
-  );
+  const { type } = view.task;
+  const onCompleted = (): void => navigation.popTo('Home', { screen: 'Tasks' });
   return (
     <Screen
       scroll={false}
       title="Summary"
-      caption={TASK_TYPE[task.type].label}
-      captionInk={task.type}
-      footer={footer}
+      caption={view.slot === null ? TASK_TYPE[type].label : 'Walk'}
+      captionInk={type}
+      footer={
+        <SummaryActions view={view} unconfirmed={unconfirmed} onOpen={openLine} onCompleted={onCompleted} />
+      }
     >
       <CardList
-        data={exceptions}
-        keyExtractor={(line) => line.id}
-        ListHeaderComponent={header}
-        renderItem={({ item }) => <LineRow task={task} line={item} onPress={openLine} />}
+        data={summaryEntries(view, unconfirmed)}
+        keyExtractor={({ key }) => key}
+        getItemType={({ kind }) => kind}
+        ListHeaderComponent={<SummaryTotals view={view} unconfirmed={unconfirmed.length} />}
+        renderItem={({ item }) => renderEntry(item)}
       />
+      <News>
+        {discarding && (
+          <ConfirmSheet
+            title="Discard this count?"
+            message={`${discarding.line.sku}: ${describeUnconfirmed(discarding)}. This cannot be undone.`}
+            action="Discard count"
+            cancel="Keep it"
+            onConfirm={() => send({ type: 'discard', lineId: discarding.line.id })}
+            onClose={() => setDiscarding(null)}
+          />
+        )}
+      </News>
     </Screen>
   );
 }
 
-export function SummaryScreen({ route, navigation }: Props): ReactNode {
+export function SummaryScreen(props: ScreenProps<'Summary'>): ReactNode {
   return (
-    <TaskGate taskId={route.params.taskId}>
-      {(task) => <Summary task={task} navigation={navigation} />}
-    </TaskGate>
+    <LoopGate params={props.route.params}>
+      <Summary {...props} />
+    </LoopGate>
   );
 }
 
-const styles = StyleSheet.create({ title: { paddingHorizontal: 4, paddingTop: 16, paddingBottom: 8 } });
+const styles = StyleSheet.create({ heading: { paddingHorizontal: 4, paddingTop: 16 } });

@@ -1,5 +1,5 @@
-import type { LineStatus } from '@warehouse/core/model/line';
-import type { TaskDetail } from '@warehouse/core/model/task';
+import type { LineView } from '@warehouse/core/loop/line-view';
+import { isFinished, type LineStatus } from '@warehouse/core/model/line';
 import { counted } from '@warehouse/core/text/words';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -13,29 +13,34 @@ import { themedStyles } from '@/context/theme-context';
 
 const TOTALS: LineStatus[] = ['done', 'short', 'over'];
 
-export function SummaryTotals({ task }: { task: TaskDetail }): ReactNode {
+export function SummaryTotals({ view, unconfirmed }: { view: LineView; unconfirmed: number }): ReactNode {
   const styles = useStyles();
-  const left = task.lineCount - task.finishedCount;
-  const units = task.lines.reduce((sum, line) => sum + line.confirmedQty, 0);
+  const { lines, tasks } = view.walk;
+  const left = lines.filter((line) => !isFinished(line)).length;
+  const settled = left + unconfirmed === 0;
+  const toDo =
+    left > 0 ? `${counted(left, 'line')} to finish` : `${counted(unconfirmed, 'correction')} to confirm`;
+  const units = lines.reduce((sum, line) => sum + line.confirmedQty, 0);
   return (
     <Card style={styles.card}>
       <Animated.View entering={ZoomIn.duration(250)}>
         <IconDisc
           size={80}
-          name={left > 0 ? 'hourglass' : 'checkmark-sharp'}
-          tone={left > 0 ? 'caution' : 'good'}
+          name={settled ? 'checkmark-sharp' : 'hourglass'}
+          tone={settled ? 'good' : 'caution'}
         />
       </Animated.View>
-      <Text variant="heading">{left > 0 ? `${counted(left, 'line')} to finish` : 'All lines finished'}</Text>
+      <Text variant="heading">{settled ? 'All lines finished' : toDo}</Text>
       <View style={styles.plate}>
         <Text variant="code" ink="accent" centered>
-          {task.reference} · {counted(units, 'unit')}
+          {view.slot === null ? view.task.reference : counted(tasks.length, 'order')} ·{' '}
+          {counted(units, 'unit')}
         </Text>
       </View>
       <View style={styles.totals}>
         {TOTALS.map((status) => {
           const { label, tone } = LINE_STATUS[status];
-          const total = task.lines.filter((line) => line.status === status).length;
+          const total = lines.filter((line) => line.status === status).length;
           return (
             <View key={status} accessible style={styles.total}>
               <Text variant="title" ink={total > 0 ? tone : 'quiet'} testID={`total-${status}`}>

@@ -1,78 +1,50 @@
-import { z } from 'zod';
-import { codeKey } from '../model/fields';
-import { isFinished, type TaskLine } from '../model/line';
-import type { TaskDetail } from '../model/task';
-import { scanEventSchema } from '../wire/operations';
+import type { TaskLine } from '../model/line';
+import type { Lookalike } from '../scan/looks-like';
+import type { ScanReading } from '../scan/reading';
+import type { NewOperation } from '../wire/operations';
+import type { Count, Draft } from './draft';
+import type { LoopInput } from './inputs';
 
-/** What has been scanned and counted on a line, and not yet confirmed. */
-const draftSchema = z.object({
-  /** The line's `operationId` when the draft began. A draft ends when the line is confirmed, by anyone. */
-  base: z.string().nullable(),
-  verified: z.object({ location: z.boolean(), item: z.boolean(), destination: z.boolean() }),
-  quantity: z.int(),
-  serials: z.array(z.string()),
-  capturedText: z.array(z.string()),
-  scanEvents: z.array(scanEventSchema),
-});
-export type Draft = z.infer<typeof draftSchema>;
+/** What the loop asks when it is not sure. */
+export type Question =
+  | { kind: 'case size' | 'link'; barcode: string; sku: string }
+  | { kind: 'expired'; sku: string; lot: string; expiry: string }
+  /** A barcode can be read in several ways, as when a scanner drops the separator. */
+  | { kind: 'reading'; text: string; choices: ScanReading[] }
+  /** A barcode with no item number was scanned between two items, and could be on the label of either. */
+  | { kind: 'label'; part: ScanReading; skus: [earlier: string, later: string] }
+  | { kind: 'serial'; values: readonly string[]; looksLike?: Lookalike };
 
-/** The loop's whole memory of a task. Devices store it, so a change to it needs a migration. */
-const loopStateSchema = z.object({
-  version: z.literal(1),
-  lineId: z.string(),
-  drafts: z.record(z.string(), draftSchema),
-  /** The location that the line before verified. */
-  standingAt: z.string().nullable(),
-});
-export type LoopState = z.infer<typeof loopStateSchema>;
-
-/**
- * What a line waits for:
- * - `location`: the operator walks to the bin and scans its label.
- * - `item`: they scan the goods, which counts the first unit.
- * - `quantity` or `serial`: they count on, by scan, stepper or serial number, and confirm.
- * - `destination`: on a put away, they scan the bin that the goods went into. Items still count.
- * - `finished`: the line is done, short or over, and can be edited.
- */
-export type Step = 'location' | 'item' | 'quantity' | 'serial' | 'destination' | 'finished';
-
-export function storedDraft(state: LoopState, line: TaskLine): Draft | undefined {
-  const draft = state.drafts[line.id];
-  return draft?.base === line.operationId ? draft : undefined;
+/** The label whose barcodes are being scanned. Each further one takes back its count, and counts them as one. */
+export interface OpenLabel {
+  /** Its barcodes so far, added up. */
+  reading: ScanReading;
+  /** The drafts that it has changed, as they were before. */
+  before: Record<string, Draft & { count: Count }>;
+  /** The only item that it can belong to, when it has none yet. */
+  onlyFor?: string;
+  /** Its last barcode, when nothing but the order of scanning ties that to the units counted before it. */
+  loose?: { part: ScanReading; main: ScanReading | null };
 }
 
-/** A skipped line keeps its count, but is verified again. A finished one stays verified. */
-export function draftOf(state: LoopState, line: TaskLine): Draft {
-  const moved = isFinished(line) && line.confirmedQty > 0;
-  const draft = storedDraft(state, line) ?? {
-    base: line.operationId,
-    verified: { location: isFinished(line), item: moved, destination: moved },
-    quantity: line.confirmedQty,
-    serials: line.serials,
-    capturedText: line.capturedText,
-    scanEvents: [],
-  };
-  const passedOver = !line.locationCode || state.standingAt === codeKey(line.locationCode);
-  return passedOver ? { ...draft, verified: { ...draft.verified, location: true } } : draft;
-}
+export interface LoopState {
+  lineId: string;
+  /** By line. */
+  drafts: Record<string, Draft>;
+  /** The key of the location that was last verified. */
+  standingAt: string | null;
+  /** By task, its lines as they were before an import that the operator has not read about yet. */
+  replanned: Record<string, readonly TaskLine[]>;
 
-/** The next line to work: onward in working order, then any that were passed, and skipped ones last. */
-export function nextLine({ lines }: TaskDetail, afterId?: string): TaskLine | undefined {
-  const index = lines.findIndex(({ id }) => id === afterId);
-  const others = [...lines.slice(index + 1), ...lines.slice(0, Math.max(0, index))];
-  return others.find(({ status }) => status === 'pending') ?? others.find((line) => !isFinished(line));
-}
+  label: OpenLabel | null;
+  question: Question | null;
+  /** The input that is tried again once the question is answered, or an offer is taken. */
+  waiting: LoopInput | null;
+  /** Answers that hold until the screen closes, so that a pallet of like cartons asks only once. */
+  chosenReadings: ReadonlyMap<string, ScanReading>;
+  acceptedExpiries: readonly Question[];
+  notSerials: readonly string[];
 
-/** Takes up a task where it was left, or at the line that was asked for. `stored` may be anything. */
-export function resumeLoop(task: TaskDetail, stored: unknown, lineId?: string): LoopState {
-  const state = loopStateSchema.safeParse(stored).data ?? {
-    version: 1,
-    lineId: '',
-    drafts: {},
-    standingAt: null,
-  };
-  const left = task.lines.find(({ id }) => id === state.lineId);
-  const unfinished =
-    left && (!isFinished(left) || storedDraft(state, left)) ? left : nextLine(task, left?.id);
-  return { ...state, lineId: lineId ?? (unfinished ?? task.lines[0])?.id ?? '' };
+  /** What the input under way has to record. */
+  operations: NewOperation[];
 }

@@ -1,73 +1,121 @@
-import { codeKey } from '../model/fields';
-import { entryRefusal, serialFacts, varianceOf, type Variance } from '../task/line-rules';
-import { lineEntrySchema, type LineEntry } from '../wire/operations';
-import type { LineView } from './line-view';
-import { nextLine, type Draft, type LoopState } from './loop-state';
+import { MAX_TEXT_LENGTH } from '../model/fields';
+import type { TaskLine } from '../model/line';
+import type { ScanReading } from '../scan/reading';
+import { applyOperation } from '../task/apply-operation';
+import { stampOperation } from '../task/stamp-operation';
+import { lineEntrySchema, MAX_SCAN_EVENTS, type NewOperation, type ScanEvent } from '../wire/operations';
+import { invalid } from '../wire/refusal';
+import { countFrom, entryOf, type Count, type Draft } from './draft';
+import type { Offer } from './inputs';
+import { draftOf, viewCurrent, type LineView, type Target } from './line-view';
+import type { LoopState, Question } from './loop-state';
+import { withTasks } from './walk';
 
 export interface Feedback {
-  kind: 'right' | 'wrong' | 'finished' | 'note';
+  kind: 'right' | 'wrong' | 'finished' | 'note' | 'ask';
   message: string;
+  /** What became of the line that was left. */
+  detail?: string;
   mismatch?: { expected: string; scanned: string };
+  offers?: Offer[];
 }
 
-/** What one input leads to. */
-export interface Outcome {
-  state: LoopState;
+/** Where a move leads. A move that breaks a rule of the line throws a Refusal, and then nothing changes. */
+export interface Result {
+  view: LineView;
   feedback?: Feedback;
-  /** To be stored before `state` is shown. `last` means that no line is left to work. */
-  commit?: { lineId: string; entry: LineEntry; last: boolean };
-  /** The line can be confirmed once a reason is given. */
-  needsReason?: Variance;
+  /** What the screen opens next. */
+  opens?: 'reason' | 'summary';
 }
 
-export function refuse({ state }: LineView, message: string): Outcome {
-  return { state, feedback: { kind: 'wrong', message } };
+export interface Outcome extends Result {
+  /** To be stored before `view` is shown. The tasks in `view` already have them. */
+  operations: NewOperation[];
 }
 
-export function withDraft({ state, line, draft }: LineView, change: Partial<Draft>): LoopState {
-  return { ...state, drafts: { ...state.drafts, [line.id]: { ...draft, ...change } } };
+/** A code as it was scanned or typed, and what it says. */
+export interface Scan extends Pick<ScanEvent, 'value' | 'mode'> {
+  reading: ScanReading;
 }
 
-/** Changes the draft, unless that would pass a limit of what a line can hold. */
-export function amend(view: LineView, change: Partial<Draft>, message?: string): Outcome {
-  const { quantity = 0, serials, capturedText } = change;
-  const [issue] =
-    lineEntrySchema.safeParse({ confirmedQty: quantity, serials, capturedText }).error?.issues ?? [];
-  if (issue) return refuse(view, issue.message);
-  return { state: withDraft(view, change), feedback: message ? { kind: 'right', message } : undefined };
+export function withState({ walk, state }: LineView, change: Partial<LoopState>): LineView {
+  return viewCurrent({ walk, state: { ...state, ...change } });
 }
 
-function leaveLine(view: LineView, exceptionReason: string | null, skipped: boolean): Outcome {
-  const { task, state, line, draft } = view;
-  const { quantity: confirmedQty, serials, capturedText, scanEvents } = draft;
-  const entry = { confirmedQty, serials, lots: [], capturedText, scanEvents, exceptionReason, skipped };
-  const refusal = entryRefusal(line, entry, serialFacts(task, line));
-  if (refusal) return refuse(view, refusal.message);
+export function withDraft(view: LineView, change: Partial<Draft>, line: TaskLine = view.line): LineView {
+  const { state } = view;
+  return withState(view, { drafts: { ...state.drafts, [line.id]: { ...draftOf(state, line), ...change } } });
+}
 
-  const next = nextLine(task, line.id);
-  const { [line.id]: _ended, ...drafts } = state.drafts;
-  const standingAt = draft.verified.location ? codeKey(line.locationCode) : null;
+export function withoutDraft(view: LineView, lineId: string): LineView {
+  const { [lineId]: _dropped, ...drafts } = view.state.drafts;
+  return withState(view, { drafts });
+}
+
+/** Throws a Refusal when the count would pass a limit of what a line can hold. */
+export function withCount(view: LineView, change: Partial<Count>, line: TaskLine = view.line): LineView {
+  const count = { ...(draftOf(view.state, line).count ?? countFrom(line)), ...change };
+  const [issue] = lineEntrySchema.safeParse(entryOf(count)).error?.issues ?? [];
+  if (issue) throw invalid(issue.path.join('.'), issue.message);
+  return withDraft(view, { count }, line);
+}
+
+/** Applies an operation at once, so that the rest of the same input sees its effect. */
+export function record({ walk, state }: LineView, operation: NewOperation): LineView {
+  const { member, now } = walk.device;
+  const at = now();
+  const tasks = walk.tasks.map((task) =>
+    task.id === operation.taskId
+      ? applyOperation(task, stampOperation(task, operation, 'not-stored-yet', at), member, at)
+      : task,
+  );
+  const operations = [...state.operations, operation];
+  return viewCurrent({ walk: withTasks(walk, tasks), state: { ...state, operations } });
+}
+
+/** Adds a scan to the history of the line in view. */
+export function logged(view: LineView, { value, mode }: Scan, result: ScanEvent['result']): LineView {
+  if (view.step === 'finished') return view;
+  const event = { value: value.slice(0, MAX_TEXT_LENGTH), mode, result, at: view.walk.device.now() };
+  return withDraft(view, { scanEvents: [...view.draft.scanEvents, event].slice(-MAX_SCAN_EVENTS) });
+}
+
+export function verified(view: LineView, target: Target, line: TaskLine = view.line): LineView {
+  return withDraft(view, { verified: { ...draftOf(view.state, line).verified, [target]: true } }, line);
+}
+
+export function say(view: LineView, kind: Feedback['kind'], message: string): Result {
+  return { view, feedback: { kind, message } };
+}
+
+export function refuse(view: LineView, message: string): Result {
+  return say(view, 'wrong', message);
+}
+
+export function ask(view: LineView, question: Question): Result {
+  return say(withState(view, { question }), 'ask', 'Answer the question to go on');
+}
+
+/** A mismatch is logged, and changes nothing else. */
+export function mismatch(
+  view: LineView,
+  scan: Scan,
+  message: string,
+  expected: string,
+  offers: Offer[] = [],
+): Result {
   return {
-    state: { ...state, lineId: (next ?? line).id, drafts, standingAt },
-    commit: { lineId: line.id, entry, last: !next && !skipped },
-    feedback: skipped
-      ? { kind: 'note', message: `${line.sku} is left for later` }
-      : { kind: 'finished', message: `Confirmed ${confirmedQty} × ${line.sku}` },
+    view: logged(view, scan, 'mismatch'),
+    feedback: {
+      kind: 'wrong',
+      message,
+      mismatch: { expected, scanned: scan.reading.text },
+      ...(offers.length > 0 && { offers }),
+    },
   };
 }
 
-/** Goods that are not there cannot be scanned, so a count of nothing needs only its location. */
-export function confirm(view: LineView, reason?: string): Outcome {
-  const { line, draft, unverified } = view;
-  const nothingThere = draft.quantity === 0 && (reason ?? 'not found') === 'not found';
-  const excused = unverified === 'item' ? nothingThere : unverified === 'destination' && draft.quantity === 0;
-  if (unverified && !excused) return refuse(view, `Scan the ${unverified} first`);
-  const variance = varianceOf(line, draft.quantity);
-  if (variance && !reason) return { state: view.state, needsReason: variance };
-  return leaveLine(view, reason ?? null, false);
-}
-
-/** Skip means later: the line keeps its count and moves to the end. */
-export function skip(view: LineView): Outcome {
-  return leaveLine(view, null, true);
+/** Why an input was refused, if it was. */
+export function refusalOf({ feedback }: Pick<Result, 'feedback'>): string | undefined {
+  return feedback?.kind === 'wrong' ? feedback.message : undefined;
 }

@@ -1,152 +1,62 @@
-import { codeKey, MAX_TEXT_LENGTH } from '../model/fields';
-import type { ScanMode } from '../model/line';
-import { parseGs1, withoutPrefix } from '../scan/gs1';
-import { itemCodes, locationCodes, matchesCode, matchesProduct, readProduct } from '../scan/matching';
-import { formatCaptured } from '../task/captured-text';
-import { duplicateRefusal, serialFacts } from '../task/line-rules';
-import { MAX_SCAN_EVENTS, type ScanEvent } from '../wire/operations';
-import { viewCurrent, viewLine, type LineView, type Target } from './line-view';
-import { nextLine, type Draft } from './loop-state';
-import { amend, confirm, refuse, withDraft, type Outcome } from './outcome';
+import { readScan } from '../scan/read-scan';
+import { labelValues, type ScanReading } from '../scan/reading';
+import { CAMERA } from '../scan/scanner-profile';
+import { identify, type Identified } from './identify';
+import type { InputOf } from './inputs';
+import { doubtAboutLabel, mayBeSecondHalf, withBarcode } from './labels';
+import type { LineView } from './line-view';
+import type { Question } from './loop-state';
+import { nextToLoad } from './moves/totes';
+import { nextLine } from './other-lines';
+import { ask, withState, type Result, type Scan } from './outcome';
+import { transition } from './transitions';
 
-export interface Scan {
-  value: string;
-  mode: ScanMode;
-  at: string;
+/** Parses a code once. Where the operator has already said how to read the same code, that holds. */
+export function scanOf({ state }: LineView, { value, mode, scanner, reading }: InputOf<'scan'>): Scan {
+  if (reading) return { value, mode, reading };
+  const parsed = readScan(value, mode === 'camera' ? CAMERA : scanner);
+  return { value, mode, reading: state.chosenReadings.get(parsed.text) ?? parsed };
 }
 
-function logged({ draft }: LineView, scan: Scan, result: ScanEvent['result']): Pick<Draft, 'scanEvents'> {
-  const event = { ...scan, value: scan.value.slice(0, MAX_TEXT_LENGTH), result };
-  return { scanEvents: [...draft.scanEvents, event].slice(-MAX_SCAN_EVENTS) };
+/** Totes are often labelled with a pallet number, which then says nothing about the goods. */
+function asToteCode(view: LineView, reading: ScanReading): ScanReading {
+  const awaitsTote = view.step === 'tote' ? view.task.tote === null : nextToLoad(view) !== undefined;
+  const [only, another] = Object.keys(labelValues(reading));
+  const isBare = only === 'container' && !another && view.index.find(reading).kind === 'part';
+  return awaitsTote && isBare ? { text: reading.text, codes: [reading.text] } : reading;
 }
 
-export function verifying(view: LineView, target: Target, scan: Scan): Partial<Draft> {
-  return { ...logged(view, scan, 'match'), verified: { ...view.draft.verified, [target]: true } };
-}
-
-/** A mismatch is logged, and changes nothing else. */
-export function mismatch(
-  view: LineView,
-  target: Target,
-  scan: Scan,
-  expected = view.codes[target][0] ?? '',
-): Outcome {
-  return {
-    state: withDraft(view, logged(view, scan, 'mismatch')),
-    feedback: {
-      kind: 'wrong',
-      message: `Wrong ${target}`,
-      mismatch: { expected, scanned: withoutPrefix(scan.value) },
-    },
-  };
-}
-
-function namesItemOrPlace({ task }: LineView, code: string): boolean {
-  return (
-    task.locations.some((location) => matchesCode(code, locationCodes(location))) ||
-    task.items.some((item) => matchesProduct(code, itemCodes(item)))
-  );
-}
-
-/** Any code can be a serial, apart from one that names a product or a place. */
-export function refuseAsSerial(view: LineView, codes: string[]): Outcome | null {
-  const known = codes.find((code) => namesItemOrPlace(view, code));
-  return known ? refuse(view, `${withoutPrefix(known)} is an item or a location, not a serial`) : null;
-}
-
-/** Adds serials along with the rest of a change, unless the task already has one of them. */
-export function addSerials(
-  view: LineView,
-  added: string[],
-  change: Partial<Draft>,
-  message: string,
-): Outcome {
-  if (added.length === 0) return amend(view, change, message);
-  const serials = [...view.draft.serials, ...added];
-  const duplicate = duplicateRefusal(serials, serialFacts(view.task, view.line).otherSerials);
-  return duplicate ? refuse(view, duplicate.message) : amend(view, { ...change, serials }, message);
-}
-
-function progress({ line }: LineView, quantity: number): string {
-  return line.expectedQty === null ? `${quantity} counted` : `${quantity} of ${line.expectedQty}`;
-}
-
-/** Each scan of the item is one unit. On a serial-tracked line only a serial is. */
-function countItem(view: LineView, scan: Scan): Outcome {
-  const { draft } = view;
-  const { lot, serial } = readProduct(scan.value);
-  const counts = !view.serialTracked || serial !== undefined;
-  const quantity = draft.quantity + Number(counts);
-  const lots = lot ? [formatCaptured({ field: 'lot', value: lot })] : [];
-  const change = {
-    ...verifying(view, 'item', scan),
-    quantity,
-    capturedText: [...new Set([...draft.capturedText, ...lots])],
-  };
-  const message = `Item verified · ${counts ? progress(view, quantity) : 'scan its serials'}`;
-  return addSerials(view, serial ? [serial] : [], change, message);
-}
-
-function takeSerial(view: LineView, scan: Scan): Outcome {
-  const refused = refuseAsSerial(view, [scan.value]);
-  if (refused) return refused;
-  const text = withoutPrefix(scan.value);
-  // One shorter number in ten passes as a GTIN by chance, and many serials are such numbers.
-  if (scan.mode !== 'manual' && text.length > 12 && readProduct(scan.value).gtins.length > 0) {
-    return refuse(view, `${text} is another product's barcode. If it is the serial, type it`);
+/** What has to be settled before a barcode can be added to a label. */
+function doubtAbout(view: LineView, { event, detail: { reading } }: Identified): Question | null {
+  const { text, choices, ifGs1 } = reading;
+  if (event === 'scans a lot, serial or pallet number' && choices) return { kind: 'reading', text, choices };
+  if (event === 'scans an unknown code' && ifGs1 && mayBeSecondHalf(view, reading)) {
+    const whole = view.step === 'serial' ? [{ text, codes: [], serial: text }] : [];
+    return { kind: 'reading', text, choices: [...(ifGs1.choices ?? [ifGs1]), ...whole] };
   }
-  const markedGs1 = /^(\]C1|\]d2|\]Q3|\x1d|\()/.test(scan.value);
-  const serial = (markedGs1 && parseGs1(scan.value)?.get('21')) || text;
-  const message = `Serial added · ${progress(view, view.draft.quantity + 1)}`;
-  return addSerials(view, [serial], logged(view, scan, 'match'), message);
+  return doubtAboutLabel(view, reading);
 }
 
-/** With the line fully counted, the first scan of the next line confirms it, and counts for that next line. */
-function moveOn(view: LineView, scan: Scan): Outcome | null {
-  const { task, state, line, draft, unverified } = view;
-  const next = !unverified && draft.quantity === line.expectedQty && nextLine(task, line.id);
-  if (!next) return null;
-  const { codes } = viewLine(task, state, next);
-  const samePlace = codeKey(next.locationCode) === codeKey(line.locationCode);
-  if (!matchesCode(scan.value, codes.location) && !(samePlace && matchesProduct(scan.value, codes.item))) {
-    // A bin label that is not the next one is a wrong turn, not a wrong item.
-    const wrongTurn =
-      next.locationCode &&
-      !matchesCode(scan.value, view.codes.location) &&
-      task.locations.some((location) => matchesCode(scan.value, locationCodes(location)));
-    return wrongTurn ? mismatch(view, 'location', scan, next.locationCode) : null;
-  }
-  const confirmed = confirm(view);
-  if (!confirmed.commit) return confirmed;
-  const lines = task.lines.map((other) => (other === line ? { ...line, serials: draft.serials } : other));
-  const arrived = takeScan(viewCurrent({ ...task, lines }, confirmed.state), scan, false);
-  const feedback = arrived.feedback?.kind === 'wrong' ? arrived.feedback : confirmed.feedback;
-  return { ...confirmed, state: arrived.state, feedback };
-}
+/** What a scanned or typed code does, whatever the input mode. */
+export function takeScan(shown: LineView, { value, mode, reading }: Scan): Result {
+  // A picker who looked back at a finished card and scans on means the next line.
+  const next = shown.step === 'finished' && shown.task.type === 'picking' && nextLine(shown);
+  const waiting = { type: 'scan', value, mode, reading: asToteCode(shown, reading) } as const;
+  const view = withState(shown, { waiting, lineId: (next || shown.line).id });
 
-/** What a scanned or typed code means on the current line, whatever the input mode. */
-export function takeScan(view: LineView, scan: Scan, mayMoveOn = true): Outcome {
-  const { state, codes, unverified } = view;
-  const isPlace = (target: Target): boolean => matchesCode(scan.value, codes[target]);
+  const alone = identify(view, waiting);
+  if ('location' in alone.detail || 'slot' in alone.detail) {
+    return transition(withState(view, { label: null }), alone.event, alone.detail);
+  }
+  const doubt = doubtAbout(view, alone);
+  if (doubt) return ask(view, doubt);
 
-  if (unverified === 'location') {
-    if (!isPlace('location')) return mismatch(view, 'location', scan);
-    return amend(
-      { ...view, state: { ...state, standingAt: null } },
-      verifying(view, 'location', scan),
-      'Location verified',
-    );
-  }
-  if (unverified === 'destination' && isPlace('destination')) {
-    return amend(view, verifying(view, 'destination', scan), 'Destination verified');
-  }
-  if (matchesProduct(scan.value, codes.item)) return countItem(view, scan);
-  if (!unverified && isPlace('destination'))
-    return { state, feedback: { kind: 'note', message: 'Destination verified' } };
-  const moved = mayMoveOn && moveOn(view, scan);
-  if (moved) return moved;
-  if (isPlace('location')) return { state, feedback: { kind: 'note', message: 'Location verified' } };
-  // Read text names its field, so a misread SKU never becomes a serial.
-  if (view.step === 'serial' && scan.mode !== 'ocr_single') return takeSerial(view, scan);
-  return mismatch(view, unverified ?? 'item', scan);
+  const { view: labelled, joined } = withBarcode(view, waiting.reading);
+  const whole = { ...waiting, reading: labelled.state.label!.reading };
+  const { event, detail } = joined ? identify(labelled, whole) : alone;
+  const followsLabel = view.state.label !== null && !labelled.state.label!.loose;
+  const result = transition(withState(labelled, { waiting: whole }), event, { ...detail, followsLabel });
+  // An unknown code that was taken is a tote or a serial, and opens no label.
+  const opensNone = event === 'scans an unknown code' && result.feedback?.kind !== 'wrong';
+  return opensNone ? { ...result, view: withState(result.view, { label: null }) } : result;
 }

@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import type { TaskDetail } from '@warehouse/core/model/task';
 import axe from 'axe-core';
 
 export const button = (page: Page, name: string | RegExp) =>
@@ -9,7 +10,12 @@ export const status = (page: Page) => page.getByTestId('loop-status').last();
 export const chooseMode = (page: Page, name: string | RegExp) => page.getByRole('radio', { name }).click();
 export const openTab = (page: Page, name: string | RegExp) => page.getByRole('tab', { name }).click();
 
-export async function signIn(page: Page, { email, password }: { email: string; password: string }) {
+interface Login {
+  email: string;
+  password: string;
+}
+
+export async function signIn(page: Page, { email, password }: Login) {
   await page.goto('/');
   await page.getByLabel('Email').fill(email);
   await page.getByLabel('Password').fill(password);
@@ -28,10 +34,31 @@ export async function startTask(page: Page, reference = 'SO-1001') {
   await expect(page.getByTestId('line-card')).toBeVisible();
 }
 
-/** Sends each code as a scanner does: keystrokes, then Enter. */
+/** Imports rows as one task, and opens its first line as the operator. */
+export async function startNewTask(
+  page: Page,
+  workspace: { operator: Login; addTask(rows: object[]): Promise<TaskDetail> },
+  rows: object[],
+) {
+  const task = await workspace.addTask(rows);
+  await signIn(page, workspace.operator);
+  await startTask(page, task.reference);
+  return task;
+}
+
+/** Counts the touches on the page from now on. */
+export async function countTouches(page: Page) {
+  await page.evaluate("touches = 0; addEventListener('pointerdown', () => touches++, true)");
+  return () => page.evaluate<number>('touches');
+}
+
+/** Sends each code as a scanner does: keystrokes, with Ctrl+] for GS1's separator, then Enter. */
 export async function scan(page: Page, ...codes: string[]) {
   for (const code of codes) {
-    await page.keyboard.type(code);
+    for (const [index, field] of code.split('\x1d').entries()) {
+      if (index > 0) await page.keyboard.press('Control+]');
+      await page.keyboard.type(field);
+    }
     await page.keyboard.press('Enter');
   }
 }

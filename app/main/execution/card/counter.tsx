@@ -6,38 +6,46 @@ import { Text, type Ink } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, TARGET } from '@/constants/layout';
 import { themedStyles } from '@/context/theme-context';
-import type { Send } from '../use-loop';
+import { useLine, useLoopActions } from '../use-loop';
 
-function Figure({ label, value, ink }: { label: string; value: number; ink?: Ink }): ReactNode {
+const expectedOf = ({ line }: LineView): number | null => line.expectedQty;
+
+function Expected(): ReactNode {
   return (
-    <>
-      <Text variant="overline" ink="neutral">
-        {label}
-      </Text>
-      <Text variant="title" ink={ink} testID={label.toLowerCase()}>
-        {value}
-      </Text>
-    </>
+    <Text variant="title" testID="expected">
+      {useLine(expectedOf)}
+    </Text>
   );
 }
 
-function Stepper({
-  canLower,
-  canRaise,
-  send,
-}: {
-  canLower: boolean;
-  canRaise: boolean;
-  send: Send;
-}): ReactNode {
-  const round = { kind: 'tinted', size: TARGET.loop } as const;
+function All(): ReactNode {
+  return <Text variant="strong" ink="accent" style={useStyles().all}>{`All ${useLine(expectedOf)}`}</Text>;
+}
+
+function countedOf({ line: { expectedQty }, draft: { quantity } }: LineView): { quantity: number; ink: Ink } {
+  if (quantity === expectedQty) return { quantity, ink: 'good' };
+  return { quantity, ink: quantity > (expectedQty ?? Infinity) ? 'caution' : 'text' };
+}
+
+function Counted(): ReactNode {
+  const { quantity, ink } = useLine(countedOf);
+  return (
+    <Text variant="title" ink={ink} testID="counted">
+      {quantity}
+    </Text>
+  );
+}
+
+function Stepper(): ReactNode {
+  const { send } = useLoopActions();
+  const serialTracked = useLine((view) => view.serialTracked);
+  const round = { kind: 'tinted', size: TARGET.loop, repeats: true } as const;
   return (
     <View style={useStyles().buttons}>
       <IconButton
         {...round}
         label="One less"
         icon="remove"
-        disabled={!canLower}
         onPress={() => void send({ type: 'stepQuantity', by: -1 })}
       />
       <IconButton
@@ -52,7 +60,7 @@ function Stepper({
         {...round}
         label="One more"
         icon="add"
-        disabled={!canRaise}
+        disabled={serialTracked}
         onPress={() => void send({ type: 'stepQuantity', by: 1 })}
       />
     </View>
@@ -60,47 +68,53 @@ function Stepper({
 }
 
 /** The strip of expected and counted, over the stepper and Confirm. */
-export function Counter({
-  view,
-  send,
-  onNumber,
-}: {
-  view: LineView;
-  send: Send;
-  onNumber(): void;
-}): ReactNode {
+export function Counter(): ReactNode {
   const styles = useStyles();
-  const { serialTracked } = view;
-  const { expectedQty } = view.line;
-  const { quantity } = view.draft;
-  const offersAll = expectedQty !== null && view.task.type !== 'count' && !serialTracked;
-  const ink = quantity === expectedQty ? 'good' : quantity > (expectedQty ?? Infinity) ? 'caution' : 'text';
+  const { send, open } = useLoopActions();
+  const { blind, offersAll, serialTracked } = useLine(({ task, line, ...view }) => ({
+    blind: line.expectedQty === null,
+    offersAll: Boolean(line.expectedQty) && task.type !== 'count' && !view.serialTracked,
+    serialTracked: view.serialTracked,
+  }));
   return (
-    <>
+    <View style={styles.counter}>
       <View style={styles.strip}>
-        {expectedQty !== null && (
+        {!blind && (
           <View accessible style={styles.cell}>
-            <Figure label="Expected" value={expectedQty} />
+            <Text variant="overline" ink="neutral">
+              Expected
+            </Text>
+            <Expected />
           </View>
         )}
-        <Touchable onPress={onNumber} style={[styles.cell, styles.counted]}>
-          <Figure label="Counted" value={quantity} ink={ink} />
+        <Touchable
+          onPress={() => open(serialTracked ? 'captured' : 'keypad')}
+          style={[styles.cell, styles.counted]}
+        >
+          <Text variant="overline" ink="neutral">
+            Counted
+          </Text>
+          <Counted />
         </Touchable>
         {offersAll && (
-          <Touchable
-            onPress={() => void send({ type: 'setQuantity', quantity: expectedQty })}
-            style={styles.cell}
-          >
-            <Text variant="strong" ink="accent" style={styles.all}>{`All ${expectedQty}`}</Text>
+          <Touchable onPress={() => void send({ type: 'countAll' })} style={styles.cell}>
+            <All />
           </Touchable>
         )}
       </View>
-      <Stepper canLower={!serialTracked && quantity > 0} canRaise={!serialTracked} send={send} />
-    </>
+      <Stepper />
+    </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
+  counter: {
+    flexGrow: 0.6,
+    justifyContent: 'space-evenly',
+    paddingHorizontal: 12,
+    paddingVertical: 4,
+    gap: 4,
+  },
   strip: { flexDirection: 'row', borderRadius: RADIUS.card, backgroundColor: colors.neutral.tint },
   cell: { flex: 1, alignItems: 'center', justifyContent: 'center', minHeight: TARGET.loop },
   counted: {

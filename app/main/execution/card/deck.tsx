@@ -1,4 +1,4 @@
-import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -9,26 +9,40 @@ import Animated, {
 } from 'react-native-reanimated';
 import { RADIUS } from '@/constants/layout';
 import { themedStyles } from '@/context/theme-context';
+import { positionOf } from '../dock';
+import { useLine, useLoopStore } from '../use-loop';
 
 const TURN_DISTANCE = 70;
 const SETTLE = { duration: 140 };
 
-interface Props extends PropsWithChildren {
-  index: number;
-  count: number;
-  onTurn(index: number): void;
+function Neighbours(): ReactNode {
+  const styles = useStyles();
+  const { before, after } = useLine((view) => ({
+    before: positionOf(view) > 0,
+    after: positionOf(view) < view.walk.lines.length - 1,
+  }));
+  return (
+    <>
+      {before && <View style={[styles.neighbour, styles.before]} />}
+      {after && <View style={[styles.neighbour, styles.after]} />}
+    </>
+  );
 }
 
-/** Holds the card at `index`, which swipes to its neighbours. */
-export function Deck({ index, count, onTurn, children }: Props): ReactNode {
+/** Holds the card, which swipes to its neighbours. One card serves every line, and slides in for each. */
+export function Deck({ children }: PropsWithChildren): ReactNode {
   const styles = useStyles();
+  const store = useLoopStore();
   const shift = useSharedValue(0);
-  const shown = useRef(index);
-  useEffect(() => {
-    const from = Math.sign(index - shown.current) * TURN_DISTANCE;
-    shown.current = index;
-    if (from !== 0) shift.set(withSequence(withTiming(from, { duration: 0 }), withTiming(0, SETTLE)));
-  }, [index, shift]);
+  useEffect(
+    () =>
+      store.subscribe(({ view }, { view: before }) => {
+        if (!view || !before || view.line.id === before.line.id) return;
+        const from = positionOf(view) < positionOf(before) ? -TURN_DISTANCE : TURN_DISTANCE;
+        shift.set(withSequence(withTiming(from, { duration: 0 }), withTiming(0, SETTLE)));
+      }),
+    [store, shift],
+  );
 
   const swipe = Gesture.Pan()
     .runOnJS(true)
@@ -36,13 +50,15 @@ export function Deck({ index, count, onTurn, children }: Props): ReactNode {
     .onUpdate(({ translationX }) => shift.set(translationX))
     .onEnd(({ translationX }) => {
       shift.set(withTiming(0, SETTLE));
-      if (Math.abs(translationX) > TURN_DISTANCE) onTurn(index - Math.sign(translationX));
+      const { view, send } = store.getState();
+      const neighbour = view?.walk.lines[positionOf(view) - Math.sign(translationX)];
+      if (neighbour && Math.abs(translationX) > TURN_DISTANCE)
+        void send({ type: 'goTo', lineId: neighbour.id });
     });
   const moved = useAnimatedStyle(() => ({ transform: [{ translateX: shift.get() }] }));
   return (
     <View style={styles.fill}>
-      {index > 0 && <View style={[styles.neighbour, styles.before]} />}
-      {index < count - 1 && <View style={[styles.neighbour, styles.after]} />}
+      <Neighbours />
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <Animated.View style={[styles.fill, moved]}>{children}</Animated.View>
       </GestureDetector>

@@ -1,18 +1,20 @@
-import type { LineView } from '@warehouse/core/loop/line-view';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { describeConflict } from '@/components/line-row';
 import { Button } from '@/components/ui/button';
 import { IconDisc } from '@/components/ui/icon';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { LINE_STATUS } from '@/constants/labels';
+import { useLine, useLoopActions } from '../use-loop';
 
-export function FinishedCover({ view: { line }, onEdit }: { view: LineView; onEdit(): void }): ReactNode {
+export function FinishedCover(): ReactNode {
+  const line = useLine((view) => view.line);
+  const { send } = useLoopActions();
   const { label, tone } = LINE_STATUS[line.status];
   const conflict = line.conflicts.at(-1);
   return (
-    <View style={styles.cover}>
+    <ScrollView tabIndex={0} bounces={false} contentContainerStyle={styles.cover}>
       <IconDisc name="checkmark-sharp" tone={tone} size={64} />
       <Text variant="heading" centered>
         {`${label}: ${line.confirmedQty}${line.expectedQty === null ? '' : ` of ${line.expectedQty}`}`}
@@ -30,8 +32,8 @@ export function FinishedCover({ view: { line }, onEdit }: { view: LineView; onEd
           <Notice tone="caution">{describeConflict(conflict)}</Notice>
         </View>
       )}
-      <Button label="Edit" icon="pencil" kind="tinted" onPress={onEdit} />
-    </View>
+      <Button label="Edit" icon="pencil" kind="tinted" onPress={() => void send({ type: 'edit' })} />
+    </ScrollView>
   );
 }
 

@@ -1,74 +1,73 @@
-import type { LineView } from '@warehouse/core/loop/line-view';
-import { useDeferredValue, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { RADIUS } from '@/constants/layout';
-import type { Send } from '../use-loop';
+import { useLine } from '../use-loop';
 import { Counter } from './counter';
 import { FinishedCover } from './finished-cover';
 import { Goods } from './goods';
 import { LockCover } from './lock-cover';
 import { Place } from './place';
+import { Shares } from './shares';
 
-interface Props {
-  view: LineView;
-  send: Send;
-  onOpen(sheet: 'keypad' | 'captured'): void;
+function Progress(): ReactNode {
+  const share = useLine(({ line, draft }) =>
+    line.expectedQty === null ? null : draft.quantity / line.expectedQty,
+  );
+  if (share === null) return null;
+  return <ProgressBar label="Counted" height={4} tone={share > 1 ? 'caution' : 'good'} value={share} />;
 }
 
-function Face({ view, send, onOpen }: Props): ReactNode {
+/** Both sides stay mounted, so that locking and unlocking only swap which one shows. */
+function Lockable({ cover, children }: PropsWithChildren<{ cover: ReactNode }>): ReactNode {
+  const locked = useLine(({ step }) => step === 'location');
   return (
     <>
-      <Place view={view} />
-      <View style={styles.body}>
-        <Goods view={view} onCaptured={() => onOpen('captured')} />
-        <Counter
-          view={view}
-          send={send}
-          onNumber={() => onOpen(view.serialTracked ? 'captured' : 'keypad')}
-        />
+      <View aria-hidden={locked} {...{ inert: locked }} style={styles.face}>
+        {children}
+      </View>
+      <View testID="lock" style={locked ? StyleSheet.absoluteFill : styles.gone}>
+        {cover}
       </View>
     </>
   );
 }
 
-export function LineCard({ view, send, onOpen }: Props): ReactNode {
-  const { line, draft, step } = view;
-  const locked = step === 'location';
-  // What lies under the lock can follow a frame later.
-  const settled = useDeferredValue(view);
+/** Each part selects only what it shows, so a scan redraws only what it changed. */
+export function LineCard(): ReactNode {
+  const finished = useLine(({ step }) => step === 'finished');
   return (
     <Card testID="line-card" style={styles.card}>
-      <ScrollView
-        tabIndex={0}
-        bounces={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.grow}
-      >
-        {step === 'finished' ? (
-          <FinishedCover view={view} onEdit={() => void send({ type: 'edit' })} />
-        ) : (
-          <View aria-hidden={locked} {...{ inert: locked }} style={styles.grow}>
-            <Face view={locked ? settled : view} send={send} onOpen={onOpen} />
-          </View>
-        )}
-      </ScrollView>
-      {line.expectedQty !== null && (
-        <ProgressBar
-          label="Counted"
-          height={4}
-          tone={draft.quantity > line.expectedQty ? 'caution' : 'good'}
-          value={draft.quantity / line.expectedQty}
-        />
+      {finished ? (
+        <FinishedCover />
+      ) : (
+        <Lockable cover={<LockCover />}>
+          {/* Only the upper part scrolls, so that Confirm stays in view however little room the card has. */}
+          <ScrollView
+            tabIndex={0}
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.grow}
+          >
+            <Place />
+            <View style={styles.goods}>
+              <Goods />
+              <Shares />
+            </View>
+          </ScrollView>
+          <Counter />
+          <Progress />
+        </Lockable>
       )}
-      {locked && <LockCover view={view} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { flex: 1, padding: 0, gap: 0, borderRadius: RADIUS.large, overflow: 'hidden' },
+  face: { flex: 1, justifyContent: 'flex-end' },
+  gone: { display: 'none' },
   grow: { flexGrow: 1 },
-  body: { flexGrow: 1, justifyContent: 'space-evenly', paddingHorizontal: 12, paddingVertical: 4, gap: 4 },
+  goods: { flexGrow: 0.4, justifyContent: 'flex-end', paddingHorizontal: 12, paddingTop: 4, gap: 4 },
 });

@@ -1,70 +1,84 @@
-import { parseCaptured } from '@warehouse/core/task/captured-text';
-import { useState, type ReactNode } from 'react';
-import { Button, IconButton } from '@/components/ui/button';
-import { Row } from '@/components/ui/row';
-import { Section } from '@/components/ui/section';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { refusalOf } from '@warehouse/core/loop/outcome';
+import { readScan } from '@warehouse/core/scan/read-scan';
+import { hasLabelValues } from '@warehouse/core/scan/reading';
+import type { ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { FormSheet } from '@/components/form/form-sheet';
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
 import { Segmented } from '@/components/ui/segmented';
-import { Sheet } from '@/components/ui/sheet';
-import { TextField } from '@/components/ui/text-field';
+import { FormField } from '@/components/ui/text-field';
+import { useSettings } from '@/context/settings-context';
+import { useSubmit } from '@/hooks/use-submit';
 import type { OverlayProps } from '../use-loop';
+import { CapturedList } from './captured-list';
+import { EMPTY_VALUES, VALUE_FIELDS, valueFormSchema } from './value-form';
 
-const FIELDS = [
-  { value: 'serial', label: 'Serial' },
-  { value: 'lot', label: 'Lot' },
-  { value: 'tracking', label: 'Tracking' },
+const resolver = zodResolver(valueFormSchema);
+
+/** A date in three fields has no order to guess. */
+const LOT_NUMBERS = [
+  { name: 'quantity', label: 'Units', placeholder: 'All' },
+  { name: 'day', label: 'Expiry day', placeholder: 'DD' },
+  { name: 'month', label: 'Month', placeholder: 'MM' },
+  { name: 'year', label: 'Year', placeholder: 'YYYY' },
 ] as const;
 
-/** The line's serials and captured text, to check, remove or add to by hand. */
-export function CapturedSheet({ view: { draft, serialTracked }, send, onClose }: OverlayProps): ReactNode {
-  const [field, setField] = useState<(typeof FIELDS)[number]['value']>(serialTracked ? 'serial' : 'lot');
-  const [text, setText] = useState('');
-  const [error, setError] = useState<string>();
-  const add = async (): Promise<void> => {
-    const { feedback } = await send({ type: 'capture', values: [{ field, value: text }], mode: 'manual' });
-    const refusal = feedback?.kind === 'wrong' ? feedback.message : undefined;
-    setError(refusal);
-    if (!refusal) setText('');
+/** The line's serials, lots and captured text, to check, remove or add to by hand. */
+export function CapturedSheet({ view, feedback, send, onClose }: OverlayProps): ReactNode {
+  const { settings } = useSettings();
+  const defaultValues = { ...EMPTY_VALUES, field: view.serialTracked ? 'serial' : 'lot' } as const;
+  const form = useForm({ resolver, defaultValues });
+  const { control } = form;
+  const field = useWatch({ control, name: 'field' });
+  const { submit } = useSubmit(form, async (input) => {
+    if (!refusalOf(await send(input))) form.reset({ ...EMPTY_VALUES, field });
+  });
+
+  // A code that says what it is goes to the loop as any scan does. A bare one is the field's value.
+  const takeScan = (value: string): void => {
+    const reading = readScan(value, settings);
+    const isBare = view.index.find(reading, view.task.client).kind === 'unknown' && !hasLabelValues(reading);
+    if (!isBare && field !== 'tracking')
+      return void send({ type: 'scan', value, mode: 'bluetooth', scanner: settings });
+    form.setValue('value', reading.text, { shouldDirty: true });
+    if (field !== 'lot') submit();
   };
-  const rows = [
-    ...draft.capturedText.map((entry) => ({ ...parseCaptured(entry), entry, list: 'capturedText' as const })),
-    ...draft.serials
-      .map((entry) => ({ field: 'serial', value: entry, entry, list: 'serials' as const }))
-      .reverse(),
-  ];
+
   return (
-    <Sheet title="Captured values" onClose={onClose}>
-      <Segmented label="Field" options={FIELDS} value={field} onChange={setField} />
-      <TextField
+    <FormSheet title="Captured values" control={control} onClose={onClose}>
+      <Segmented
+        label="Field"
+        options={VALUE_FIELDS}
+        value={field}
+        onChange={(chosen) => form.reset({ ...EMPTY_VALUES, field: chosen }, { keepDirtyValues: true })}
+      />
+      <FormField
+        control={control}
+        name="value"
         code
         label="Value"
-        value={text}
-        error={error}
         submitBehavior="submit"
         blurOnSubmit={false}
-        onChangeText={setText}
-        onSubmitEditing={() => void add()}
+        onScan={takeScan}
+        onSubmitEditing={submit}
       />
-      <Button label="Add" icon="add" kind="tinted" disabled={text.trim() === ''} onPress={() => void add()} />
-      {rows.length > 0 && (
-        <Section>
-          {rows.map(({ field: name, value, list, entry }) => (
-            <Row
-              key={`${list} ${entry}`}
-              code
-              label={value}
-              detail={name}
-              trailing={
-                <IconButton
-                  label={`Remove ${value}`}
-                  icon="trash-outline"
-                  tone="bad"
-                  onPress={() => void send({ type: 'remove', list, entry })}
-                />
-              }
-            />
+      {field === 'lot' && (
+        <View style={styles.numbers}>
+          {LOT_NUMBERS.map((number) => (
+            <View key={number.name} style={styles.number}>
+              <FormField control={control} {...number} inputMode="numeric" onSubmitEditing={submit} />
+            </View>
           ))}
-        </Section>
+        </View>
       )}
-    </Sheet>
+      <Notice>{refusalOf({ feedback })}</Notice>
+      <Button label="Add" icon="add" kind="tinted" onPress={submit} />
+      <CapturedList view={view} send={send} />
+    </FormSheet>
   );
 }
+
+const styles = StyleSheet.create({ numbers: { flexDirection: 'row', gap: 8 }, number: { flex: 1 } });

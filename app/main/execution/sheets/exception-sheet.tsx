@@ -1,4 +1,12 @@
-import { REASONS, varianceOf, type Variance } from '@warehouse/core/task/line-rules';
+import { sharesLeftEmpty } from '@warehouse/core/loop/moves/confirming';
+import { slotOf } from '@warehouse/core/loop/walk';
+import {
+  formatReason,
+  MAX_NOTE_LENGTH,
+  REASONS,
+  varianceOf,
+  type Variance,
+} from '@warehouse/core/task/line-rules';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/row';
@@ -8,9 +16,12 @@ import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { LINE_STATUS, type IconName } from '@/constants/labels';
 import type { OverlayProps } from '../use-loop';
-import { SkipRow } from './skip-row';
+import { DamageCount } from './damage-count';
+import { WaysOut } from './ways-out';
 
-const CHOICES: Record<(typeof REASONS)[Variance][number], { label: string; icon: IconName }> = {
+type Words = (typeof REASONS)[Variance][number];
+
+const CHOICES: Record<Words, { label: string; icon: IconName }> = {
   damaged: { label: 'Damaged', icon: 'bandage' },
   'not found': { label: 'Not found', icon: 'search' },
   'extra stock': { label: 'Extra stock', icon: 'add-circle' },
@@ -18,69 +29,77 @@ const CHOICES: Record<(typeof REASONS)[Variance][number], { label: string; icon:
   other: { label: 'Other', icon: 'chatbox-ellipses' },
 };
 
-export function ExceptionSheet(props: OverlayProps): ReactNode {
+function Reasons({ variance, ...props }: OverlayProps & { variance: Variance }): ReactNode {
   const { view, send, onClose } = props;
-  const { line, draft } = view;
-  const [note, setNote] = useState<string | null>(null);
+  const { walk, task, line, draft } = view;
+  const [note, setNote] = useState(draft.note);
+  const [chosen, setChosen] = useState<Words>();
   const [error, setError] = useState<string>();
-  const locked = view.step === 'location';
-  const variance = locked ? null : varianceOf(line, draft.quantity);
+  const shortBy = (line.expectedQty ?? 0) - draft.quantity;
 
-  const confirm = (reason: string): void => {
-    onClose();
-    void send({ type: 'confirm', reason });
+  const writeNote = (text: string): void => {
+    setNote(text);
+    void send({ type: 'note', note: text });
   };
-  const saveNote = (): void =>
-    note?.trim() ? confirm(`other: ${note.trim()}`) : setError('A note is required for Other');
+  const confirm = (words: Words, damaged?: number): void => {
+    onClose();
+    void send({ type: 'confirm', reason: formatReason({ words, note, damaged }, shortBy) });
+  };
+  const choose = (words: Words): void => {
+    const asksMore = words === 'other' ? !note.trim() : words === 'damaged' && task.type === 'receiving';
+    return asksMore ? setChosen(words) : confirm(words);
+  };
+  const noteProps = { maxLength: MAX_NOTE_LENGTH, value: note, onChangeText: writeNote };
 
-  if (!variance) {
+  if (chosen === 'damaged') {
     return (
-      <Sheet title="Exception" onClose={onClose}>
-        <Text ink="quiet">
-          {locked
-            ? 'Scan the location before you report a short, or leave this line for later.'
-            : 'This count needs no reason. Set the count to what you found, or leave this line for later.'}
-        </Text>
-        <Section>
-          <SkipRow {...props} />
-        </Section>
-      </Sheet>
+      <DamageCount good={draft.quantity} shortBy={shortBy} onSet={(damaged) => confirm(chosen, damaged)} />
     );
   }
+  if (chosen) {
+    const save = (): void => (note.trim() ? confirm(chosen) : setError('A note is required for Other'));
+    return (
+      <>
+        <TextField {...noteProps} autoFocus label="What happened?" error={error} onSubmitEditing={save} />
+        <Button large label="Save and confirm" onPress={save} />
+      </>
+    );
+  }
+  const slots = sharesLeftEmpty(view).map(({ taskId }) => slotOf(walk, taskId));
+  const covered = `It also covers ${slots.length > 1 ? 'slots' : 'slot'} ${slots.join(', ')}, with 0 picked.`;
   return (
-    <Sheet
-      title={`${LINE_STATUS[variance].label}: ${draft.quantity} of ${line.expectedQty}`}
-      onClose={onClose}
-    >
-      {note === null ? (
-        <>
-          <Text ink="quiet">A reason is required.</Text>
-          <Section>
-            {REASONS[variance].map((reason) => (
-              <Row
-                key={reason}
-                {...CHOICES[reason]}
-                tone="caution"
-                onPress={() => (reason === 'other' ? setNote('') : confirm(reason))}
-              />
-            ))}
-          </Section>
-          <Section>
-            <SkipRow {...props} />
-          </Section>
-        </>
+    <>
+      <Text ink="quiet">{`A reason is required. ${slots.length > 0 ? covered : ''}`}</Text>
+      <TextField {...noteProps} label="Note" placeholder="Optional" />
+      <Section>
+        {REASONS[variance].map((words) => (
+          <Row key={words} {...CHOICES[words]} tone="caution" onPress={() => choose(words)} />
+        ))}
+      </Section>
+      <WaysOut {...props} />
+    </>
+  );
+}
+
+export function ExceptionSheet(props: OverlayProps): ReactNode {
+  const { line, draft, step } = props.view;
+  const locked = step === 'location';
+  const variance = locked ? null : varianceOf(line, draft.quantity);
+  const title = variance
+    ? `${LINE_STATUS[variance].label}: ${draft.quantity} of ${line.expectedQty}`
+    : 'Exception';
+  return (
+    <Sheet title={title} onClose={props.onClose}>
+      {variance ? (
+        <Reasons {...props} variance={variance} />
       ) : (
         <>
-          <TextField
-            autoFocus
-            label="What happened?"
-            maxLength={200}
-            value={note}
-            error={error}
-            onChangeText={setNote}
-            onSubmitEditing={saveNote}
-          />
-          <Button large label="Save and confirm" onPress={saveNote} />
+          <Text ink="quiet">
+            {locked
+              ? 'Scan the location before you report a short, or leave this line for later.'
+              : 'This count needs no reason. Set the count to the good units that you found, or leave this line for later.'}
+          </Text>
+          <WaysOut {...props} />
         </>
       )}
     </Sheet>

@@ -3,13 +3,14 @@ import type { ReactNode } from 'react';
 import { Row } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
 import { Sheet } from '@/components/ui/sheet';
-import type { OverlayProps } from '../use-loop';
-import { SkipRow } from './skip-row';
+import { useLoopActions, type OverlayProps } from '../use-loop';
+import { WaysOut } from './ways-out';
 
-export function MenuSheet(props: OverlayProps & { onCaptured(): void; onSummary(): void }): ReactNode {
-  const { view, onCaptured, onSummary, onClose } = props;
+export function MenuSheet(props: OverlayProps & { onSummary(): void }): ReactNode {
+  const { view, onSummary, onClose } = props;
   const navigation = useNavigation();
-  const open = view.step !== 'finished';
+  const { open } = useLoopActions();
+  const unfinished = view.step !== 'finished';
   const leave = (go: () => void): void => {
     onClose();
     go();
@@ -17,8 +18,10 @@ export function MenuSheet(props: OverlayProps & { onCaptured(): void; onSummary(
   return (
     <Sheet title="Menu" onClose={onClose}>
       <Section>
-        {open && <Row label="Serials, lot and tracking" icon="pricetags" onPress={onCaptured} />}
-        {open && <SkipRow {...props} />}
+        {unfinished && (
+          <Row label="Serials, lot and tracking" icon="pricetags" onPress={() => open('captured')} />
+        )}
+        {view.slot !== null && <Row label="Cart and totes" icon="cart" onPress={() => open('cart')} />}
         <Row label="Summary" icon="stats-chart" onPress={() => leave(onSummary)} />
         <Row
           label="Scanner setup"
@@ -26,6 +29,7 @@ export function MenuSheet(props: OverlayProps & { onCaptured(): void; onSummary(
           onPress={() => leave(() => navigation.navigate('ScannerSetup'))}
         />
       </Section>
+      {unfinished && <WaysOut {...props} />}
     </Sheet>
   );
 }
