@@ -3,7 +3,7 @@ import { useClients } from '@/hooks/use-clients';
 import { Chip } from './ui/chip';
 import { ChoiceSheet, type Choice } from './ui/choice-sheet';
 
-interface Chosen<Value> {
+export interface Chosen<Value> {
   value: Value | undefined;
   onChoose(value: Value | undefined): void;
 }

@@ -21,19 +21,22 @@ interface Props extends PropsWithChildren {
   footer?: ReactNode;
   /** False for content that lays itself out, such as a list. It then has no gutter. */
   scroll?: boolean;
+  /** Takes all of a laptop's width. */
+  wide?: boolean;
 }
 
 /** The frame of every signed-in screen: insets, header, sync banner, keyboard and a readable width. */
 export function Screen(props: Props): ReactNode {
   const { title, caption, captionInk = 'quiet', tab, actions, footer, scroll = true, children } = props;
   const styles = useStyles();
+  const wide = props.wide && styles.wide;
   const navigation = useNavigation();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const insets = { paddingTop: top, paddingBottom: tab ? 0 : bottom, paddingLeft: left, paddingRight: right };
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.ground}>
       <View style={[styles.ground, insets]}>
-        <View style={[styles.header, tab && styles.tabHeader]}>
+        <View style={[styles.header, tab && styles.tabHeader, wide]}>
           {!tab && <IconButton label="Back" icon="chevron-back" onPress={() => navigation.goBack()} />}
           <View style={tab ? styles.tabTitle : styles.title}>
             <Text role="heading" variant={tab ? 'title' : 'heading'} numberOfLines={1} centered={!tab}>
@@ -53,7 +56,7 @@ export function Screen(props: Props): ReactNode {
             {children}
           </ScrollView>
         ) : (
-          <View style={styles.body}>{children}</View>
+          <View style={[styles.body, wide]}>{children}</View>
         )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
@@ -70,5 +73,6 @@ const useStyles = themedStyles((colors) => ({
   actions: { flexDirection: 'row', gap: 8, minWidth: TARGET.normal },
   content: { ...COLUMN, padding: GUTTER, paddingTop: 8, gap: GUTTER },
   body: { ...COLUMN, flex: 1 },
+  wide: { maxWidth: '100%' },
   footer: { ...COLUMN, paddingHorizontal: GUTTER, paddingVertical: 10, gap: 8 },
 }));

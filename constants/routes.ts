@@ -1,10 +1,11 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Item, Location } from '@warehouse/core/model/catalogue';
+import type { TaskQuery } from '@warehouse/core/wire/task-lists';
 
 export type Routes = {
   Home: { screen: 'Tasks' | 'Search' | 'Manage' | 'Settings' } | undefined;
   TaskDetail: { taskId: string };
-  Execution: { taskId: string; lineId?: string } | { walk: true };
+  Execution: ({ taskId: string } | { walk: true }) & { lineId?: string };
   Summary: { taskId: string } | { walk: true };
   Sync: undefined;
   Import: undefined;
@@ -21,6 +22,9 @@ export type Routes = {
   Attention: undefined;
   LineHistory: { taskId: string; lineId: string };
   Labels: undefined;
+  Today: undefined;
+  TodayTasks: { title: string; query: TaskQuery };
+  Exceptions: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

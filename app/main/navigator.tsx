@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import type { Routes } from '@/constants/routes';
 import { useColors } from '@/context/theme-context';
+import { AttentionScreen } from './attention/attention-screen';
 import { CatalogueScreen } from './catalogue/catalogue-screen';
 import { ItemDetailScreen } from './catalogue/item-detail-screen';
 import { ItemEditorScreen } from './catalogue/item-editor-screen';
@@ -19,9 +20,13 @@ import { ScannerSetupScreen } from './settings/scanner-setup-screen';
 import { SummaryScreen } from './summary/summary-screen';
 import { SyncScreen } from './sync/sync-screen';
 import { Tabs } from './tabs';
+import { LineHistoryScreen } from './task-detail/line-history-screen';
 import { TaskDetailScreen } from './task-detail/task-detail-screen';
 import { TaskEditorScreen } from './task-editor/task-editor-screen';
 import { TeamScreen } from './team/team-screen';
+import { ExceptionsScreen } from './today/exceptions-screen';
+import { TodayScreen } from './today/today-screen';
+import { TodayTasksScreen } from './today/today-tasks-screen';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -67,6 +72,11 @@ export function Navigator(): ReactNode {
         <Stack.Screen name="Team" component={TeamScreen} />
         <Stack.Screen name="ScannerSetup" component={ScannerSetupScreen} />
         <Stack.Screen name="Labels" component={LabelsScreen} />
+        <Stack.Screen name="Attention" component={AttentionScreen} />
+        <Stack.Screen name="LineHistory" component={LineHistoryScreen} />
+        <Stack.Screen name="Today" component={TodayScreen} />
+        <Stack.Screen name="TodayTasks" component={TodayTasksScreen} />
+        <Stack.Screen name="Exceptions" component={ExceptionsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

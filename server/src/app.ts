@@ -8,7 +8,7 @@ import { catalogueRoutes } from './catalogue/routes';
 import type { Engine } from './database/engine';
 import { exportRoutes } from './export/routes';
 import { healthRoutes } from './health/routes';
-import { MAX_BODY_BYTES, type Api } from './http/api';
+import { USUAL_BODY_BYTES, type Api } from './http/api';
 import { answerErrors } from './http/errors';
 import { speakJson } from './http/json';
 import { logOptions, logRequests } from './http/logging';
@@ -23,6 +23,8 @@ import type { Settings } from './settings';
 import { taskListRoutes } from './task-lists/routes';
 import { taskRoutes } from './tasks/routes';
 import { teamRoutes } from './team/routes';
+import { todayRoutes } from './today/routes';
+import { walkRoutes } from './walks/routes';
 
 const RESOURCES = [
   healthRoutes,
@@ -37,6 +39,8 @@ const RESOURCES = [
   importRoutes,
   exportRoutes,
   attentionRoutes,
+  walkRoutes,
+  todayRoutes,
 ];
 
 async function serveApi(api: Api, engine: Engine): Promise<void> {
@@ -54,7 +58,7 @@ export async function buildApp(engine: Engine, settings: Settings): Promise<Fast
     ...logOptions(settings.logLevel),
     ...(tls && { https: { cert: readFileSync(tls.certFile), key: readFileSync(tls.keyFile) } }),
     trustProxy: settings.trustedProxies,
-    bodyLimit: MAX_BODY_BYTES,
+    bodyLimit: USUAL_BODY_BYTES,
     requestTimeout: 120_000,
   });
   logRequests(app);

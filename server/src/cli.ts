@@ -1,6 +1,7 @@
 import { parseArgs } from 'node:util';
 import { version } from '../../package.json';
 import { backup } from './commands/backup';
+import { exchange } from './commands/exchange';
 import { resetPassword } from './commands/reset-password';
 import { serve } from './commands/serve';
 import { readSettings } from './settings';
@@ -11,8 +12,15 @@ Commands:
   serve                   Serve the API and the web app (the default)
   backup <file>           Copy the database to a new file. Safe while the server runs
   reset-password <email>  Give a member a new password, print it, and sign them out everywhere
+  exchange                Import the WMS's files and write its results, by folders. It needs TOKEN
+    --in <folder>           Where the WMS leaves its files
+    --out <folder>          Where it takes the results from
+    --server <address>      The server (http://127.0.0.1:8080)
+    --settle <seconds>      How long a file must stay unchanged to count as finished (3)
+    --follow-up             Make follow-up tasks for completed orders without asking
 
 Options:
+  --lan                   Serve HTTPS to the local network, and print a QR code for phones
   -h, --help              Show this help
   -v, --version           Show the version
 
@@ -29,7 +37,16 @@ Settings, from the environment:
 async function main(): Promise<void> {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
-    options: { help: { type: 'boolean', short: 'h' }, version: { type: 'boolean', short: 'v' } },
+    options: {
+      help: { type: 'boolean', short: 'h' },
+      version: { type: 'boolean', short: 'v' },
+      lan: { type: 'boolean' },
+      in: { type: 'string' },
+      out: { type: 'string' },
+      server: { type: 'string' },
+      settle: { type: 'string' },
+      'follow-up': { type: 'boolean' },
+    },
   });
   if (values.help) return console.log(HELP);
   if (values.version) return console.log(version);
@@ -37,6 +54,7 @@ async function main(): Promise<void> {
   const settings = readSettings(process.env);
   const [command = 'serve', argument, surplus] = positionals;
   if (command === 'serve' && !argument) return serve(settings);
+  if (command === 'exchange' && !argument) return exchange(values, process.env.TOKEN);
   if (command === 'backup' && argument && !surplus) return backup(settings, argument);
   if (command === 'reset-password' && argument && !surplus) return resetPassword(settings, argument);
   throw new Error(`Cannot run "${positionals.join(' ')}".\n\n${HELP}`);

@@ -2,7 +2,7 @@ import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 
-const FROM_SOURCE = ['--import', 'tsx', fileURLToPath(new URL('../src/cli.ts', import.meta.url).href)];
+export const FROM_SOURCE = ['--import', 'tsx', fileURLToPath(new URL('../src/cli.ts', import.meta.url).href)];
 
 /** Nothing of the caller's own settings gets through, so that a test never touches a real database. */
 function environmentOf(env: Record<string, string>): NodeJS.ProcessEnv {

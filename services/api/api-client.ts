@@ -6,9 +6,11 @@ import type { ImportCalls } from './calls/import';
 import type { SyncCalls } from './calls/sync';
 import type { TaskListCalls } from './calls/task-lists';
 import type { TaskCalls } from './calls/tasks';
+import type { WalkCalls } from './calls/walks';
 
 /** The server, as the app sees it. Each call rejects with a `Refusal` or with `Unreachable`. */
 export type ApiClient = AccountCalls &
+  WalkCalls &
   AttentionCalls &
   CatalogueCalls &
   ExportCalls &

@@ -7,6 +7,7 @@ import { importCalls } from './calls/import';
 import { syncCalls } from './calls/sync';
 import { taskListCalls } from './calls/task-lists';
 import { taskCalls } from './calls/tasks';
+import { walkCalls } from './calls/walks';
 import { createTransport, type Fetch } from './http-transport';
 
 export function createHttpClient(
@@ -23,5 +24,6 @@ export function createHttpClient(
     ...taskListCalls(call),
     ...taskCalls(call),
     ...attentionCalls(call),
+    ...walkCalls(call),
   };
 }

@@ -12,6 +12,7 @@ const FOLDERS = [
   'context',
   'core/src',
   'hooks',
+  'public',
   'tools/scripts',
   'server/src',
   'services',

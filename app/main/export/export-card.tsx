@@ -1,12 +1,11 @@
+import { formatMoment } from '@warehouse/core/text/times';
 import { counted, firstFew } from '@warehouse/core/text/words';
 import type { PastExport } from '@warehouse/core/wire/export';
-import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
-import { DAY_AND_TIME } from '@/constants/times';
 import { DELIVERY } from '@/services/files/device-files';
 import type { Download } from './use-download';
 
@@ -19,7 +18,7 @@ export function ExportCard({ file, download }: { file: PastExport; download: Dow
   const facts = [counted(file.taskCount, 'task'), file.client, file.format.toUpperCase(), file.createdBy];
   return (
     <Card>
-      <Text variant="heading">{dayjs(file.createdAt).format(DAY_AND_TIME)}</Text>
+      <Text variant="heading">{formatMoment(file.createdAt)}</Text>
       <Text variant="small" ink="quiet">
         {facts.filter(Boolean).join(' · ')}
       </Text>

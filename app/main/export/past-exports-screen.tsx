@@ -1,31 +1,26 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import { CardList } from '@/components/ui/card-list';
 import { EmptyState } from '@/components/ui/empty-state';
 import { useSignedIn } from '@/context/session-context';
+import { usePages } from '@/hooks/use-pages';
 import { ExportCard } from './export-card';
 import { useDownload } from './use-download';
 
 export function PastExportsScreen(): ReactNode {
   const { api } = useSignedIn();
   const download = useDownload();
-  const list = useInfiniteQuery({
-    queryKey: ['exports'],
-    queryFn: ({ pageParam }) => api.listExports(pageParam),
-    initialPageParam: '',
-    getNextPageParam: (page) => page.next,
-  });
+  const { pages, query, loadMore } = usePages(['exports'], api.listExports);
   return (
     <Screen title="Past exports" scroll={false}>
       <CardList
-        data={list.data?.pages.flatMap((page) => page.exports)}
+        data={pages.flatMap((page) => page.exports)}
         keyExtractor={(file) => file.id}
         renderItem={({ item }) => <ExportCard file={item} download={download} />}
-        onEndReached={() => void list.fetchNextPage({ cancelRefetch: false })}
+        onEndReached={loadMore}
         ListEmptyComponent={
-          <QueryState query={list}>
+          <QueryState query={query}>
             <EmptyState
               icon="archive"
               title="No exports yet"

@@ -1,9 +1,9 @@
 import { lastDays, type Days } from '@warehouse/core/export/period';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { DateInput } from '@/components/date-input';
 import { Segmented } from '@/components/ui/segmented';
 import { Text } from '@/components/ui/text';
-import { DateInput } from './date-input';
 
 interface Props {
   /** Null for all that is not yet exported, however old. */
@@ -38,7 +38,7 @@ export function PeriodPicker({ days, onChange }: Props): ReactNode {
               </Text>
               <DateInput
                 label={label}
-                day={days[end]}
+                value={days[end]}
                 onChange={(day) => onChange({ ...days, [end]: day })}
               />
             </View>

@@ -1,11 +1,10 @@
+import { formatMoment } from '@warehouse/core/text/times';
 import { counted } from '@warehouse/core/text/words';
 import type { ExportTask } from '@warehouse/core/wire/export';
-import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { CheckRow } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
 import { TASK_TYPE } from '@/constants/labels';
-import { DAY_AND_TIME } from '@/constants/times';
 
 interface Props {
   task: ExportTask;
@@ -13,15 +12,13 @@ interface Props {
   onChange(chosen: boolean): void;
 }
 
-const when = (time: string): string => dayjs(time).format(DAY_AND_TIME);
-
 export function TaskChoice({ task, chosen, onChange }: Props): ReactNode {
   const badge = TASK_TYPE[task.type];
-  const facts = [badge.label, task.client, counted(task.lineCount, 'line'), when(task.completedAt)];
+  const facts = [badge.label, task.client, counted(task.lineCount, 'line'), formatMoment(task.completedAt)];
   const detail = [
     facts.filter(Boolean).join(' · '),
-    task.exportedAt && `Exported ${when(task.exportedAt)}`,
-    task.correctsExportAt && `Corrects the file of ${when(task.correctsExportAt)}`,
+    task.exportedAt && `Exported ${formatMoment(task.exportedAt)}`,
+    task.correctsExportAt && `Corrects the file of ${formatMoment(task.correctsExportAt)}`,
   ];
   return (
     <Section>

@@ -1,87 +1,74 @@
 import { TASK_STATUSES, TASK_TYPES } from '@warehouse/core/model/task';
-import type { TaskFilter } from '@warehouse/core/task/listing';
-import { useState, type ReactNode } from 'react';
+import { NOBODY, type TaskFilter } from '@warehouse/core/task/listing';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { ClientMenu, FilterMenu, type Chosen } from '@/components/filter-menu';
 import { Chip } from '@/components/ui/chip';
-import { ChoiceSheet } from '@/components/ui/choice-sheet';
-import { PillRow } from '@/components/ui/pill';
-import { TASK_STATUS, TASK_TYPE, type Badge } from '@/constants/labels';
+import { TASK_STATUS, TASK_TYPE } from '@/constants/labels';
+import { GUTTER } from '@/constants/layout';
 import { useSignedIn } from '@/context/session-context';
+import { useTeam } from '@/hooks/use-team';
 
-interface MenuProps<Value extends string> {
-  title: string;
-  values: readonly Value[];
-  badges: Record<Value, Badge>;
-  value: Value | undefined;
-  onChoose(value: Value | undefined): void;
-}
+const TYPES = TASK_TYPES.map((value) => ({ ...TASK_TYPE[value], value }));
+const STATUSES = TASK_STATUSES.map((value) => ({ ...TASK_STATUS[value], value }));
 
-function FilterMenu<Value extends string>({
-  title,
-  values,
-  badges,
-  value,
-  onChoose,
-}: MenuProps<Value>): ReactNode {
-  const [open, setOpen] = useState(false);
-  const any = {
-    value: undefined,
-    label: `Any ${title.toLowerCase()}`,
-    icon: 'apps',
-    tone: 'neutral',
-  } as const;
-  const choices = [any, ...values.map((choice) => ({ ...badges[choice], value: choice }))];
+function AssigneeMenu(chosen: Chosen<string>): ReactNode {
+  const members = useTeam().data?.members ?? [];
+  const choices = members.map(({ uid, displayName }) => ({
+    value: uid,
+    label: displayName,
+    icon: 'person' as const,
+  }));
   return (
-    <>
-      <Chip
-        menu
-        label={value ? badges[value].label : title}
-        selected={value !== undefined}
-        onPress={() => setOpen(true)}
-      />
-      {open && (
-        <ChoiceSheet<Value | undefined>
-          title={title}
-          choices={choices}
-          value={value}
-          onChoose={onChoose}
-          onClose={() => setOpen(false)}
-        />
-      )}
-    </>
+    <FilterMenu
+      title="Assignee"
+      choices={[{ value: NOBODY, label: 'Unassigned', icon: 'people' }, ...choices]}
+      {...chosen}
+    />
   );
 }
 
-export function TaskFilters({
-  filter,
-  onChange,
-}: {
+interface Props {
   filter: TaskFilter;
   onChange(filter: TaskFilter): void;
-}): ReactNode {
-  const { role } = useSignedIn().member;
-  const statuses = TASK_STATUSES.filter((status) => status !== 'draft' || role === 'supervisor');
+}
+
+export function TaskFilters({ filter, onChange }: Props): ReactNode {
+  const supervises = useSignedIn().member.role === 'supervisor';
+  const change = (part: TaskFilter): void => onChange({ ...filter, ...part });
   return (
-    <PillRow>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.chips}
+    >
       <Chip
         label="Mine"
         icon="person"
         selected={filter.mine === true}
-        onPress={() => onChange({ ...filter, mine: !filter.mine })}
+        onPress={() => change({ mine: !filter.mine })}
       />
-      <FilterMenu
-        title="Type"
-        values={TASK_TYPES}
-        badges={TASK_TYPE}
-        value={filter.type}
-        onChoose={(type) => onChange({ ...filter, type })}
-      />
+      <FilterMenu title="Type" choices={TYPES} value={filter.type} onChoose={(type) => change({ type })} />
       <FilterMenu
         title="Status"
-        values={statuses}
-        badges={TASK_STATUS}
+        choices={STATUSES.filter(({ value }) => value !== 'draft' || supervises)}
         value={filter.status}
-        onChoose={(status) => onChange({ ...filter, status })}
+        onChoose={(status) => change({ status })}
       />
-    </PillRow>
+      <Chip
+        label="Has exceptions"
+        icon="warning"
+        selected={filter.exceptions === true}
+        onPress={() => change({ exceptions: !filter.exceptions })}
+      />
+      {supervises && <AssigneeMenu value={filter.assignee} onChoose={(assignee) => change({ assignee })} />}
+      <ClientMenu value={filter.client} onChoose={(client) => change({ client })} />
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0 },
+  chips: { gap: 6, paddingHorizontal: GUTTER, paddingVertical: 6 },
+});

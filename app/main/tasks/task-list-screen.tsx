@@ -1,19 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import type { TaskFilter } from '@warehouse/core/task/listing';
 import { counted } from '@warehouse/core/text/words';
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { waitingPicks } from '@warehouse/core/walk/waiting';
+import { useState, useSyncExternalStore, type ReactNode } from 'react';
 import { Screen } from '@/components/screen';
-import { TaskCard } from '@/components/task-card';
 import { Button } from '@/components/ui/button';
-import { CardList } from '@/components/ui/card-list';
 import { EmptyState, LoadFailure } from '@/components/ui/empty-state';
 import { Skeleton } from '@/components/ui/skeleton';
-import { GUTTER } from '@/constants/layout';
 import { useSignedIn } from '@/context/session-context';
 import { useAction } from '@/hooks/use-action';
 import { useTaskList } from '@/hooks/use-task-list';
+import { NextTask } from './next-task';
+import { SelectButton, SelectionBar } from './selection-bar';
 import { TaskFilters } from './task-filters';
+import { TaskGrid, useColumns } from './task-grid';
+import { useSelection } from './use-selection';
+import { WalkBar } from './walk-bar';
 
 function NoTasks(): ReactNode {
   const navigation = useNavigation();
@@ -39,10 +41,20 @@ function NoTasks(): ReactNode {
 }
 
 export function TaskListScreen(): ReactNode {
-  const { workspaceName } = useSignedIn();
+  const { workspaceName, work, member } = useSignedIn();
   const [filter, setFilter] = useState<TaskFilter>({});
   const { tasks, loading, error, hasMore, loadMore, refresh } = useTaskList(filter);
   const refreshing = useAction();
+  const selection = useSelection();
+  const wide = useColumns() > 1;
+  const walking = useSyncExternalStore(work.subscribe, () => work.getWalk() !== null);
+  const canWalk = walking || waitingPicks(member.uid, tasks).length > 1;
+
+  function changeFilter(next: TaskFilter): void {
+    setFilter(next);
+    // Otherwise tasks that are out of sight would stay selected, and be cancelled with the rest.
+    if (selection.ids) selection.set([]);
+  }
 
   let empty = <NoTasks />;
   if (loading) empty = <Skeleton />;
@@ -50,7 +62,7 @@ export function TaskListScreen(): ReactNode {
   else if (Object.values(filter).some(Boolean)) {
     empty = (
       <EmptyState icon="funnel" title="No tasks match" message="Try other filters.">
-        <Button label="Clear filters" kind="tinted" onPress={() => setFilter({})} />
+        <Button label="Clear filters" kind="tinted" onPress={() => changeFilter({})} />
       </EmptyState>
     );
   }
@@ -62,23 +74,27 @@ export function TaskListScreen(): ReactNode {
       scroll={false}
       title="Tasks"
       caption={tasks.length > 0 ? `${count} · ${workspaceName}` : workspaceName}
+      wide={wide}
+      actions={(tasks.length > 0 || selection.ids) && <SelectButton selection={selection} />}
+      footer={
+        selection.ids ? (
+          <SelectionBar selection={selection} query={filter} />
+        ) : (
+          canWalk && <WalkBar underWay={walking} />
+        )
+      }
     >
-      <View style={styles.filters}>
-        <TaskFilters filter={filter} onChange={setFilter} />
-      </View>
-      <CardList
+      <TaskFilters filter={filter} onChange={changeFilter} />
+      <TaskGrid
         key={JSON.stringify(filter)}
         data={tasks}
-        keyExtractor={(task) => task.id}
-        renderItem={({ item }) => <TaskCard task={item} />}
+        selection={selection}
+        ListHeaderComponent={selection.ids || walking ? null : <NextTask listed={tasks} />}
         ListEmptyComponent={empty}
         refreshing={refreshing.busy}
         onRefresh={() => refreshing.run(refresh)}
         onEndReached={loadMore}
-        onEndReachedThreshold={2}
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ filters: { paddingHorizontal: GUTTER, paddingVertical: 6 } });

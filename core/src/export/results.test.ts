@@ -17,7 +17,7 @@ const line = (fields = {}) => ({
 const fileOf = (lines, table = standardColumns()) =>
   csvText([table.headers, ...lines.flatMap(table.rowsOf)].map(safeForSpreadsheets), table.separator);
 const readBack = (fields, additions?) =>
-  Papa.parse(fileOf([line(fields)], standardColumns(additions)), { header: true }).data[0];
+  Papa.parse(fileOf([line(fields)], standardColumns(additions)), { header: true, delimiter: ',' }).data[0];
 
 test('the standard file has 13 columns', () => {
   const blind = line({ type: 'count', expectedQty: null, confirmedQty: 0 });
@@ -44,7 +44,7 @@ test('awkward values read back', () => {
   });
 });
 
-test.each(['=1+1', '+A1', '-2+3', '@SUM(A1)', '=1\n+1'])('%j stays text', (value) => {
+test.each(['=1+1', '+A1', '-2+3', '@SUM(A1)', '=1\n*2'])('%j stays text', (value) => {
   expect(readBack({ sku: value, serials: [value] })).toMatchObject({
     sku: `'${value}`,
     serials: `'${value}`,

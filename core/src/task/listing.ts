@@ -35,7 +35,13 @@ export const LIST_RANK: Record<TaskStatus, number> = {
   cancelled: 2,
 };
 
-/** By rank, and newest first within a rank. */
+/** When an unfinished task is due. A tilde sorts after every time. */
+export function dueKey({ status, dueAt }: Pick<Task, 'status' | 'dueAt'>): string {
+  return (LIST_RANK[status] < LIST_RANK.completed && dueAt) || '~';
+}
+
+/** By rank, then the earliest due, then the newest. */
 export function compareListed(a: Task, b: Task): number {
-  return LIST_RANK[a.status] - LIST_RANK[b.status] || b.number - a.number;
+  const byDue = Number(dueKey(a) > dueKey(b)) - Number(dueKey(a) < dueKey(b));
+  return LIST_RANK[a.status] - LIST_RANK[b.status] || byDue || b.number - a.number;
 }

@@ -8,6 +8,7 @@ import type { OperationTables } from '../operations/tables';
 import type { PullTables } from '../pull/tables';
 import type { SearchTables } from '../search/tables';
 import type { TaskTables } from '../tasks/tables';
+import type { WalkTables } from '../walks/tables';
 
 // Both databases hold the same types: times are ISO text in UTC, flags are 0 or 1, and lists are JSON text.
 
@@ -39,7 +40,8 @@ export interface Tables
     PullTables,
     SearchTables,
     TaskTables,
-    AttentionTables {
+    AttentionTables,
+    WalkTables {
   workspaces: WorkspaceRow;
 }
 

@@ -10,6 +10,10 @@ export function signedOut(): Refusal {
   return new Refusal(401, 'Sign in to continue');
 }
 
+export function tooLarge(limit: number): Refusal {
+  return new Refusal(413, `This request can hold at most ${limit.toLocaleString('en')} bytes`);
+}
+
 /** Every failure is answered as `{message}`, and a 422 as `{message, fields}`. */
 export function answerErrors(app: FastifyInstance): void {
   app.setNotFoundHandler((_request, reply) =>
@@ -21,10 +25,8 @@ export function answerErrors(app: FastifyInstance): void {
       return reply.code(status).send(status === 422 ? { message, fields } : { message });
     }
     const { statusCode = 500, message } = error;
-    if (statusCode === 413) {
-      const limit = request.routeOptions.bodyLimit.toLocaleString('en');
-      return reply.code(413).send({ message: `This request can hold at most ${limit} bytes` });
-    }
+    if (statusCode === 413)
+      return reply.code(413).send({ message: tooLarge(request.routeOptions.bodyLimit).message });
     if (statusCode === 415) return reply.code(415).send({ message: 'Send the body as application/json' });
     if (statusCode < 500) return reply.code(statusCode).send({ message });
     request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');

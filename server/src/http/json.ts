@@ -1,6 +1,7 @@
 import { Refusal } from '@warehouse/core/wire/refusal';
 import type { FastifyInstance } from 'fastify';
 import type { z } from 'zod';
+import { shapeRefusal } from './json-limits';
 
 const MAX_FIELD_ERRORS = 100;
 
@@ -20,10 +21,12 @@ export function refusalOf({ issues }: z.ZodError): Refusal {
 export function speakJson(app: FastifyInstance): void {
   const parse = app.getDefaultJsonParser('error', 'error');
   app.removeAllContentTypeParsers();
-  // Many clients name the type on every call, with or without a body.
-  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
-    body === '' ? done(null, {}) : parse(request, body, done),
-  );
+  app.addContentTypeParser<Buffer>('application/json', { parseAs: 'buffer' }, (request, body, done) => {
+    // Many clients name the type on every call, with or without a body.
+    if (body.length === 0) return done(null, {});
+    const refusal = shapeRefusal(body);
+    return refusal ? done(refusal) : parse(request, body.toString(), done);
+  });
   app.setValidatorCompiler<z.ZodType>(({ schema }) => (input: unknown) => {
     const { data, error } = schema.safeParse(input ?? {});
     return error ? { error: refusalOf(error) } : { value: data };

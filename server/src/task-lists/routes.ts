@@ -1,19 +1,24 @@
-import { TASK_STATUSES, TASK_TYPES, taskSchema } from '@warehouse/core/model/task';
-import { taskPageSchema } from '@warehouse/core/wire/task-lists';
+import { taskSchema } from '@warehouse/core/model/task';
+import {
+  bulkPatchSchema,
+  bulkResultSchema,
+  selectionSchema,
+  selectionWorkSchema,
+  taskPageSchema,
+  taskQuerySchema,
+} from '@warehouse/core/wire/task-lists';
 import { z } from 'zod';
 import { readRecord } from '../catalogue/queries';
 import type { Engine } from '../database/engine';
-import { forMembers, idParams, queryOf, type Api } from '../http/api';
+import { forMembers, forSupervisors, idParams, MAX_ID_LIST_BYTES, queryOf, type Api } from '../http/api';
 import { ITEMS } from '../catalogue/items';
-import { findItemTasks, readTaskPage } from './queries';
+import { patchMany, sumWork } from './bulk';
+import { findItemTasks, findMatchingIds, readTaskPage } from './queries';
 
-const pageQuery = z.object({
-  type: z.enum(TASK_TYPES).optional(),
-  status: z.enum(TASK_STATUSES).optional(),
-  mine: z.stringbool().optional(),
+const pageQuery = taskQuerySchema.extend({
   after: z
     .string()
-    .regex(/^\d\.\d{1,9}$/, 'after must be the next of an earlier page')
+    .regex(/^\d_\d{1,9}_[\dTZ:.~-]{1,24}$/, 'after must be the next of an earlier page')
     .optional(),
 });
 
@@ -29,6 +34,47 @@ export function taskListRoutes(api: Api, { db }: Engine): void {
       },
     },
     ({ member, query }) => readTaskPage(db, member, query),
+  );
+
+  api.get(
+    '/task-list/ids',
+    {
+      ...forSupervisors,
+      schema: {
+        summary: 'The ids of all the tasks that match',
+        querystring: queryOf(taskQuerySchema),
+        response: { 200: selectionSchema },
+      },
+    },
+    async ({ member, query }) => ({ taskIds: await findMatchingIds(db, member, query) }),
+  );
+
+  api.post(
+    '/tasks/moved',
+    {
+      ...forSupervisors,
+      bodyLimit: MAX_ID_LIST_BYTES,
+      schema: {
+        summary: 'The work that already stands on many tasks',
+        body: selectionSchema,
+        response: { 200: selectionWorkSchema },
+      },
+    },
+    ({ member, body }) => sumWork(db, member.workspaceId, body.taskIds),
+  );
+
+  api.patch(
+    '/tasks',
+    {
+      ...forSupervisors,
+      bodyLimit: MAX_ID_LIST_BYTES,
+      schema: {
+        summary: 'Assign, release or cancel many tasks',
+        body: bulkPatchSchema,
+        response: { 200: bulkResultSchema },
+      },
+    },
+    ({ member, body }) => patchMany(db, member, body),
   );
 
   api.get(

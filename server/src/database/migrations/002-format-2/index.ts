@@ -4,11 +4,22 @@ import { upgradeAccounts } from './accounts';
 import { upgradeCatalogue } from './catalogue';
 import { upgradeExport } from './export';
 import { upgradeImport } from './import';
+import { upgradeLists } from './lists';
 import { upgradePull } from './pull';
 import { upgradeTasks } from './tasks';
 import { upgradeOf } from './upgrade';
+import { upgradeWalks } from './walks';
 
-const PARTS = [upgradeAccounts, upgradeTasks, upgradeCatalogue, upgradeImport, upgradeExport, upgradePull];
+const PARTS = [
+  upgradeAccounts,
+  upgradeTasks,
+  upgradeCatalogue,
+  upgradeImport,
+  upgradeExport,
+  upgradeLists,
+  upgradeWalks,
+  upgradePull,
+];
 
 export function format2(engine: EngineName): Migration {
   return {

@@ -9,7 +9,7 @@ afterEach(() => jest.restoreAllMocks());
 
 test("iOS's picker gives the local day", () => {
   const onChange = jest.fn();
-  render(<DateInput label="From" day="2027-01-04" onChange={onChange} />);
+  render(<DateInput label="From" value="2027-01-04" onChange={onChange} />);
   const { props } = screen.getByLabelText('From');
   expect(props.date).toBe(new Date(2027, 0, 4).getTime());
   act(() => props.onChange({ nativeEvent: { timestamp: lateEvening.getTime() } }));
@@ -22,7 +22,7 @@ test("Android's dialog gives the local day", () => {
     .spyOn(DateTimePickerAndroid, 'open')
     .mockImplementation(({ onValueChange }) => onValueChange({}, lateEvening));
   const onChange = jest.fn();
-  render(<DateInput label="From" day="2027-01-04" onChange={onChange} />);
+  render(<DateInput label="From" value="2027-01-04" onChange={onChange} />);
   fireEvent.press(screen.getByText('4 Jan 2027'));
   expect(onChange).toHaveBeenCalledWith('2027-01-02');
 });
