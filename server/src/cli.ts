@@ -20,12 +20,13 @@ Commands:
     --follow-up             Make follow-up tasks for completed orders without asking
 
 Options:
-  --lan                   Serve HTTPS to the local network, and print a QR code for phones
+  --lan                   Also serve HTTPS to phones on the local network, and print a QR code
   -h, --help              Show this help
   -v, --version           Show the version
 
 Settings, from the environment:
   PORT                    The port (8080)
+  LAN_PORT, SETUP_PORT    With --lan, the ports of HTTPS and of the set-up page (PORT + 1, PORT + 2)
   HOST                    The address to listen on (127.0.0.1). 0.0.0.0 lets other devices in
   DATA_DIR                The folder of the SQLite database (./data)
   DATABASE_URL            A postgres:// address, to use PostgreSQL in place of SQLite
@@ -51,7 +52,7 @@ async function main(): Promise<void> {
   if (values.help) return console.log(HELP);
   if (values.version) return console.log(version);
 
-  const settings = readSettings(process.env);
+  const settings = readSettings(process.env, { lan: values.lan });
   const [command = 'serve', argument, surplus] = positionals;
   if (command === 'serve' && !argument) return serve(settings);
   if (command === 'exchange' && !argument) return exchange(values, process.env.TOKEN);

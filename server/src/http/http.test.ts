@@ -80,7 +80,7 @@ test('the security policy allows wasm and plain HTTP, and no other host', async 
 test('a body that is broken, of another type or too long gets a message', async () => {
   const answers = [
     await postJson('/import', '{"rows":'),
-    await send('POST', '/import', { 'content-type': 'text/csv' }, 'sku,qty'),
+    await send('POST', '/items', { 'content-type': 'text/csv' }, 'sku,qty'),
     await postJson('/import', JSON.stringify({ rows: 'x'.repeat(10_000_000) })),
     await postJson('/auth/login', JSON.stringify({ email: 'x'.repeat(10_000) })),
     await postJson('/import', 'null'),
@@ -110,11 +110,6 @@ test('the OpenAPI document gives the schemas of bodies, queries and answers', as
     maximum: 99_999,
   });
   expect(responses[200].content['application/json'].schema.required).toEqual(['line', 'conflict']);
-  expect(paths['/task-list'].get.parameters.map(({ name }) => name)).toEqual([
-    'type',
-    'status',
-    'mine',
-    'after',
-  ]);
+  expect(paths['/today/exceptions'].get.parameters.map(({ name }) => name)).toEqual(['dayStart', 'after']);
   expect(Object.keys(paths['/export'].get.responses[200].content)).toEqual(['text/csv']);
 });

@@ -10,7 +10,7 @@ const send = async (server, { token }, url, body) => {
 test.for([
   ['nested at most 16 deep', () => '['.repeat(4_000_000) + ']'.repeat(4_000_000)],
   ['at most 150,000 lists and objects', () => JSON.stringify(Array(1_000).fill(Array(1_000).fill([])))],
-  ['at most 60,000 entries', () => JSON.stringify(Array(1_000_000).fill(0))],
+  ['at most 5,000 fields', () => JSON.stringify({ ...Array(100_000).fill(0) })],
 ])('JSON is refused unparsed: %s', async ([limit, body], { server, supervisor }) => {
   for (const url of ['/sync', '/import'])
     expect(await send(server, supervisor, url, body())).toMatch(new RegExp(`^413 .*${limit}`));

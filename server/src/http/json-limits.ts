@@ -5,9 +5,9 @@ import { tooLarge } from './errors';
 // Well above what any request within the stated limits holds.
 const MAX_DEPTH = 16;
 const MAX_CONTAINERS = 150_000;
-const MAX_ENTRIES = 60_000;
+const MAX_FIELDS = 5_000;
 
-const [QUOTE, BACKSLASH, COMMA, OPEN_LIST, OPEN_OBJECT, CLOSE_LIST, CLOSE_OBJECT] = Buffer.from('"\\,[{]}');
+const [QUOTE, BACKSLASH, COLON, OPEN_LIST, OPEN_OBJECT, CLOSE_LIST, CLOSE_OBJECT] = Buffer.from('"\\:[{]}');
 
 /**
  * Parsing JSON costs time and memory for each list and object, so a few megabytes of brackets would stop the
@@ -16,7 +16,7 @@ const [QUOTE, BACKSLASH, COMMA, OPEN_LIST, OPEN_OBJECT, CLOSE_LIST, CLOSE_OBJECT
 export function shapeRefusal(body: Buffer): Refusal | null {
   // A route that also takes files has a higher limit of its own.
   if (body.length > MAX_BODY_BYTES) return tooLarge(MAX_BODY_BYTES);
-  const entries = new Uint32Array(MAX_DEPTH + 1);
+  const fields = new Uint32Array(MAX_DEPTH + 1);
   let depth = 0;
   let containers = 0;
   for (let at = 0; at < body.length; at++) {
@@ -27,11 +27,11 @@ export function shapeRefusal(body: Buffer): Refusal | null {
       if (++depth > MAX_DEPTH) return new Refusal(413, `JSON can be nested at most ${MAX_DEPTH} deep`);
       if (++containers > MAX_CONTAINERS)
         return new Refusal(413, 'A request can hold at most 150,000 lists and objects');
-      entries[depth] = 1;
+      fields[depth] = 0;
     } else if (byte === CLOSE_LIST || byte === CLOSE_OBJECT) {
       depth--;
-    } else if (byte === COMMA && ++entries[depth]! > MAX_ENTRIES) {
-      return new Refusal(413, 'A list or an object can have at most 60,000 entries');
+    } else if (byte === COLON && ++fields[depth]! > MAX_FIELDS) {
+      return new Refusal(413, 'An object can have at most 5,000 fields');
     }
   }
   return null;
