@@ -5,6 +5,7 @@ import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, type ComponentProps, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { isSecondTap } from '@/components/ui/double-tap';
 import { CODE_FONT } from '@/constants/layout';
 import { SessionProvider, useSession } from '@/context/session-context';
 import { SettingsProvider } from '@/context/settings-context';
@@ -28,7 +29,7 @@ function Content({ fontsSettled }: { fontsSettled: boolean }): ReactNode {
 export function App(session: Omit<ComponentProps<typeof SessionProvider>, 'children'>): ReactNode {
   const [loaded, failure] = useFonts({ [CODE_FONT]: JetBrainsMono_700Bold, ...Ionicons.font });
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView onStartShouldSetResponderCapture={isSecondTap}>
       <SafeAreaProvider>
         <SettingsProvider>
           <ThemeProvider>

@@ -88,12 +88,13 @@ export class SessionManager {
     if (error) throw invalid('serverUrl', error.issues[0]?.message ?? error.message);
     const sentAt = this.options.now();
     const { serverTime, ...signedIn } = await call(this.options.createApi({ serverUrl }));
+    const clockReading = { sentAt, answeredAt: this.options.now(), serverTime };
     const session = { ...signedIn, serverUrl };
     await this.oneAtATime(async () => {
       const api = this.options.createApi({ serverUrl, token: session.token });
       // If this fails, the work stays where it is until the next sign-in.
       await adoptErasedAccounts(this.options, api, session).catch(() => {});
-      await this.enter(session, { sentAt, serverTime });
+      await this.enter(session, clockReading);
       // A full device must still let its member in, since sending their queue is what frees it.
       await Promise.allSettled([
         this.options.secrets.write(encode(session)),

@@ -52,11 +52,9 @@ export async function openWork(options: WorkOptions): Promise<Work> {
     claim: (taskId) => recordAndPush([{ kind: 'claim', taskId }]),
     release: (taskId) => recordAndPush([{ kind: 'release', taskId }]),
     complete: (taskId) => recordAndPush([{ kind: 'complete', taskId }]),
-    confirm: (taskId, lineId, entry) => recordAndPush([{ ...entry, kind: 'confirm', taskId, lineId }]),
     newId: local.newId,
 
     getDraft: (taskId) => local.drafts.get(taskId)?.content ?? null,
-    loadDraft: async (taskId) => local.drafts.get(taskId)?.content ?? null,
     saveDraft: (taskId, draft) => saveDraft(local, taskId, draft ?? null),
     countHalfCounted: () => countHalfCounted(local),
     saveWalk: (walk) => local.saveWalk(walk),

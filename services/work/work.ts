@@ -30,13 +30,11 @@ export interface Work {
   claim(taskId: string): Promise<void>;
   release(taskId: string): Promise<void>;
   complete(taskId: string): Promise<void>;
-  confirm(taskId: string, lineId: string, entry: LineEntry): Promise<void>;
   /** For a line that is added, or a call that must act only once. */
   newId(): string;
 
   /** A task's half-counted lines, or null. When the member loses the task, they are queued and this is null. */
   getDraft(taskId: string): unknown;
-  loadDraft(taskId: string): Promise<unknown>;
   /** Stores any JSON value, or removes the draft for null. Rejects when it cannot be stored. */
   saveDraft(taskId: string, draft: unknown): Promise<void>;
   /** Over all tasks. It changes with each scan, so `subscribe` does not report it. */

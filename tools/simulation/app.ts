@@ -7,9 +7,13 @@ import { SessionManager, type ActiveSession } from '@/services/session/session-m
 import type { Disk, Mount } from './disk';
 import { SERVER_URL, type Warehouse } from './warehouse';
 
+export const SESSION_KEY = 'session';
+
 export interface Device {
   name: string;
   disk: Disk;
+  /** A browser's IndexedDB. A phone has none. */
+  bulkDisk: Disk | null;
   /** Who uses it. */
   members: Member[];
   tabs: number;
@@ -20,6 +24,7 @@ export interface Device {
 /** The app's data layer, from its start on a device until it is killed. */
 export class App {
   readonly manager: SessionManager;
+  private readonly pending: Mount['pending'] = [];
   private readonly mount: Mount;
   private alive = true;
   private nextSignIn: SignedIn | undefined;
@@ -29,7 +34,8 @@ export class App {
     network: Fetch,
     newId: () => string,
   ) {
-    this.mount = device.disk.mount();
+    this.mount = device.disk.mount(this.pending);
+    const { store } = this.mount;
     const send: Fetch = (url, init) =>
       this.alive && device.hasSignal ? network(url, init) : Promise.reject(new Error('No signal'));
     this.manager = new SessionManager({
@@ -37,8 +43,10 @@ export class App {
         ...createHttpClient(connection, send),
         signIn: async () => this.nextSignIn!,
       }),
-      store: this.mount.store,
-      secrets: secretsIn(this.mount.store),
+      store,
+      bulkStore: device.bulkDisk?.mount(this.pending).store ?? store,
+      secrets: secretsIn(store, SESSION_KEY),
+      endedSecrets: secretsIn(store, 'ended-sessions'),
       recallServerUrl: async () => SERVER_URL,
       rememberServerUrl: async () => {},
       now: () => Date.now() + device.clockError,
@@ -52,12 +60,12 @@ export class App {
   }
 
   get isWriting(): boolean {
-    return this.mount.pending.length > 0;
+    return this.pending.length > 0;
   }
 
   /** Lets one storage write happen. */
   stepDisk(): void {
-    this.mount.pending.shift()?.();
+    this.pending.shift()?.();
   }
 
   async signIn(warehouse: Warehouse, member: Member): Promise<void> {

@@ -17,7 +17,8 @@ export class Disk {
 
   constructor(readonly capacity: number) {}
 
-  mount(): Mount {
+  /** An app that uses two disks gives both the same `pending`. */
+  mount(pending: Mount['pending']): Mount {
     const write = (key: string, value: string | null): Promise<void> =>
       new Promise((resolve, reject) => {
         mount.pending.push(() =>
@@ -25,11 +26,11 @@ export class Disk {
         );
       });
     const mount: Mount = {
-      pending: [],
+      pending,
       listeners: new Set(),
       store: {
         keys: async () => [...this.values.keys()],
-        get: async (key) => this.values.get(key) ?? null,
+        get: async (key) => this.read(key),
         set: write,
         remove: async (keys) => void (await Promise.all(keys.map((key) => write(key, null)))),
         watch(listener) {
@@ -42,12 +43,16 @@ export class Disk {
     return mount;
   }
 
+  read(key: string): string | null {
+    return this.values.get(key) ?? null;
+  }
+
   unmount(mount: Mount): void {
     this.mounts.delete(mount);
   }
 
   private write(writer: Mount, key: string, value: string | null): boolean {
-    if (value === (this.values.get(key) ?? null)) return true;
+    if (value === this.read(key)) return true;
     if (value === null) this.values.delete(key);
     else if (this.fits(key, value)) this.values.set(key, value);
     else return false;

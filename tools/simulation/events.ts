@@ -1,83 +1,23 @@
-import { isFinished } from '@warehouse/core/model/line';
-import type { TaskDetail } from '@warehouse/core/model/task';
-import { workRefusal } from '@warehouse/core/task/task-state';
-import type { LineEntry } from '@warehouse/core/wire/operations';
-import { Refusal } from '@warehouse/core/wire/refusal';
-import type { TaskPatch } from '@warehouse/core/wire/tasks';
 import { setImmediate } from 'node:timers/promises';
-import type { ActiveSession } from '@/services/session/session-manager';
 import type { App } from './app';
-import type { Entry } from './ledger';
-import type { World } from './world';
+import { operate } from './operator';
+import { removeTemp, supervise } from './supervisor';
+import { canSignIn, type World } from './world';
 
-/** The rules may refuse a change, and storage may be full. Anything else is a fault. */
-function expected(error: unknown): void {
-  if (!(error instanceof Refusal) && !String(error).includes('no storage left')) throw error;
-}
-
-function confirm(
-  { random, ledger }: World,
-  { device }: App,
-  { work, member }: ActiveSession,
-  task: TaskDetail,
-): void {
-  const line =
-    (random.chance(0.7) && task.lines.find((other) => !isFinished(other))) || random.pick(task.lines)!;
-  const entered: LineEntry = {
-    confirmedQty: random.below(4),
-    exceptionReason: 'other: simulated',
-    serials: random.chance(0.15) ? [`SN${random.below(3)}`] : [],
-    lots: [],
-    capturedText: [],
-    skipped: random.chance(0.1),
-    scanEvents: [{ value: `${ledger.entries.length}`, mode: 'manual', result: 'match', at: task.createdAt }],
-  };
-  const entry: Entry = {
-    device,
-    uid: member.uid,
-    taskId: task.id,
-    lineId: line.id,
-    entered,
-    outcome: 'unanswered',
-  };
-  ledger.entries.push(entry);
-  work.confirm(task.id, line.id, entered).then(
-    () => (entry.outcome = 'saved'),
-    (error: unknown) => {
-      entry.outcome = 'rejected';
-      expected(error);
-    },
-  );
-}
-
-async function operate(world: World, app: App): Promise<void> {
-  const { random, taskIds, ledger } = world;
-  const { session } = app;
-  if (!session) return app.signIn(world.warehouse, random.pick(app.device.members)!);
-  const { work, member } = session;
-  const cached = taskIds.flatMap((id) => work.getTask(id) ?? []);
-  const task = random.pick(cached.filter((other) => !workRefusal(other, member.uid)));
-
-  const action = random.weighted({ confirm: 12, complete: 3, open: 3, claim: 1, release: 1, dismiss: 1 });
-  if (action === 'dismiss') {
-    const id = work.getChanges().find(({ refusal }) => refusal !== null)?.operation.operationId;
-    if (id === undefined) return;
-    ledger.dismissed.add(id);
-    void work.dismiss([id]);
-  } else if (action === 'open' || !task) work.watchTask(random.pick(taskIds)!)();
-  else if (action === 'confirm') confirm(world, app, session, task);
-  else work[action](task.id).catch(expected);
-}
-
-async function supervise({ random, desk, taskIds, members }: World): Promise<void> {
-  const patches: Record<string, TaskPatch> = {
-    reassign: { assigneeUid: random.pick(members)!.uid },
-    free: { assigneeUid: null },
-    reopen: { status: 'in_progress' },
-    cancel: { status: 'cancelled' },
-  };
-  const patch = patches[random.weighted({ reassign: 4, free: 2, reopen: 3, cancel: 1 })]!;
-  await desk.patchTask(random.pick(taskIds)!, patch).catch(expected);
+/** Takes a backup, or restores the last one. */
+async function administer(world: World): Promise<void> {
+  const { warehouse, network, ledger, random, backup, count } = world;
+  if (!backup || random.chance(0.25)) {
+    await warehouse.backups.take();
+    ledger.noteBackup();
+    world.backup = { ...world.state };
+    return;
+  }
+  count('restores');
+  await warehouse.backups.restore();
+  network.cutConnections();
+  ledger.noteRestore();
+  world.state = { ...backup };
 }
 
 /** A few writes on each busy device, so that a run of writes is often left half done. */
@@ -92,13 +32,16 @@ const EVENTS = {
   write,
   operate,
   supervise,
+  removeTemp,
+  administer,
   transmit: ({ network }) => network.step(),
-  tick: (_world, app) => void app.session?.work.refresh(),
+  tick: (_world, app) => void Promise.all([app.session?.work.refresh(), app.manager.finishEnded()]),
   walk: ({ random }, { device }) => (device.hasSignal = random.chance(0.6)),
   signOut: (_world, app) => void app.manager.signOut(),
-  revoke({ warehouse, random, members, count }) {
+  revoke(world) {
+    const { warehouse, random, members, count } = world;
     count('tokens revoked');
-    return warehouse.revokeTokens(random.pick(members)!);
+    return warehouse.revokeTokens(random.pick(members.filter((member) => canSignIn(world, member)))!);
   },
   kill({ apps, random, restart, count }, app) {
     const victim = random.pick(apps.filter((other) => other.isWriting)) ?? app;
@@ -108,13 +51,15 @@ const EVENTS = {
 } satisfies Record<string, (world: World, app: App) => unknown>;
 
 const WEIGHTS = {
-  transmit: 80,
+  transmit: 90,
   write: 50,
-  operate: 40,
+  operate: 45,
   tick: 8,
   kill: 6,
   walk: 4,
-  supervise: 3,
+  supervise: 5,
+  removeTemp: 0.3,
+  administer: 0.8,
   revoke: 0.5,
   signOut: 1,
 };

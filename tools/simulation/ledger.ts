@@ -1,26 +1,63 @@
-import type { BatchResult, LineEntry, Operation } from '@warehouse/core/wire/operations';
+import type { BatchResult, LineEntry, Operation, OperationOf } from '@warehouse/core/wire/operations';
 import assert from 'node:assert/strict';
 import type { Fetch } from '@/services/api/http-transport';
 import type { Device } from './app';
 
-/** A confirmation as its operator saw it. Its place in the ledger travels as the value of its scan event. */
+/** What an operator confirmed, or half counted, on a line. */
 export interface Entry {
+  /** Travels with the units as captured text, so that they can be found wherever they end up. */
+  mark: string;
   device: Device;
   uid: string;
   taskId: string;
   lineId: string;
-  entered: LineEntry;
-  /** `unanswered` stays when the app is killed first: the change may then be stored or not. */
+  entered: Pick<LineEntry, 'confirmedQty' | 'serials'>;
+  enteredAt: number;
+  isHalfCount: boolean;
+  /** `unanswered` stays when the app is killed first: the entry may then be stored or not. */
   outcome: 'unanswered' | 'saved' | 'rejected';
+  /** The operator went on to change or discard this half count. */
+  withdrawn?: boolean;
   /** Set when it first reaches the server. */
-  arrival?: { order: number; operationId: string; updatedAt: string; refusal: string | null };
+  arrival?: { order: number; at: number; operation: OperationOf<'confirm'> };
+  /** A restore took it off the server after it had arrived. */
+  undone?: boolean;
 }
 
 /** What really happened, kept apart from both the app and the server so that it can judge them. */
 export class Ledger {
   readonly entries: Entry[] = [];
   readonly dismissed = new Set<string>();
-  private readonly verdicts = new Map<string, string | null>();
+  /** The server's refusal of each operation that it has, or null. */
+  private verdicts = new Map<string, string | null>();
+  private backedUp = new Map<string, string | null>();
+  private arrivals = 0;
+
+  /** How many operations the server has. */
+  get operationCount(): number {
+    return this.verdicts.size;
+  }
+
+  add(fields: Omit<Entry, 'mark' | 'outcome' | 'enteredAt'>): Entry {
+    const mark = `tracking:E${this.entries.length}`;
+    const entry: Entry = { ...fields, mark, outcome: 'unanswered', enteredAt: Date.now() };
+    this.entries.push(entry);
+    return entry;
+  }
+
+  /** Undefined while the server does not have the entry. */
+  refusalOf({ arrival }: Entry): string | null | undefined {
+    return arrival && this.verdicts.get(arrival.operation.operationId);
+  }
+
+  noteBackup(): void {
+    this.backedUp = new Map(this.verdicts);
+  }
+
+  noteRestore(): void {
+    this.verdicts = new Map(this.backedUp);
+    for (const entry of this.entries) entry.undone ||= entry.arrival && this.refusalOf(entry) === undefined;
+  }
 
   /** Notes every batch that reaches the server. */
   observing(server: Fetch): Fetch {
@@ -42,9 +79,9 @@ export class Ledger {
       this.verdicts.set(operationId, refusal);
       if (refusal === null) applied.push(operation);
       if (operation.kind !== 'confirm') return;
-      const entry = this.entries[Number(operation.scanEvents[0]?.value)]!;
-      assert.equal(entry.arrival, undefined, 'One confirmation arrived under two ids');
-      entry.arrival = { order: this.verdicts.size, operationId, updatedAt: operation.updatedAt, refusal };
+      const entry = this.entries.find(({ mark }) => operation.capturedText.includes(mark))!;
+      entry.arrival ??= { order: ++this.arrivals, at: Date.now(), operation };
+      assert.equal(entry.arrival.operation.operationId, operationId, `${entry.mark} arrived under two ids`);
     });
 
     for (const { task, baseRevision } of updates) {

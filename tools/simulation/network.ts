@@ -25,6 +25,7 @@ interface Request {
 export class Network {
   /** From now on everything arrives. */
   calm = false;
+  private timesCut = 0;
   private readonly inFlight: (() => Promise<void> | void)[] = [];
 
   constructor(
@@ -45,6 +46,11 @@ export class Network {
     return move !== undefined;
   }
 
+  /** The server went down, so the answers on their way never arrive. Requests on their way still do. */
+  cutConnections(): void {
+    this.timesCut++;
+  }
+
   private send(request: Request): void {
     this.inFlight.push(() => this.deliver(request));
   }
@@ -52,6 +58,7 @@ export class Network {
   private async deliver(request: Request): Promise<void> {
     const fate = this.calm ? 'arrives' : this.random.weighted(FATES);
     this.count(fate === 'arrives' ? 'requests unharmed' : 'requests harmed');
+    if (fate === 'answerLost') this.count('answers lost');
     if (fate === 'lost') return request.fail();
     if (fate === 'tooMany')
       return request.answer(answerOf(429, JSON_TYPE, '{"message":"Too many requests"}'));
@@ -62,8 +69,9 @@ export class Network {
     // A 500 can come before the commit or after it.
     const reached = fate !== 'serverError' || this.random.chance(0.5);
     const answer = reached ? await this.server(request.url, request.init) : null;
+    const { timesCut } = this;
     this.inFlight.push(() => {
-      if (fate === 'answerLost') request.fail();
+      if (fate === 'answerLost' || timesCut !== this.timesCut) request.fail();
       else if (fate === 'cutShort') request.answer(answerOf(200, JSON_TYPE, '{"results":[{"operat'));
       else if (fate === 'serverError' || !answer)
         request.answer(answerOf(500, JSON_TYPE, '{"message":"Failed"}'));

@@ -1,12 +1,17 @@
-/** Seeded choices (mulberry32). */
+import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
+import { mersenne } from 'pure-rand/generator/mersenne';
+import type { RandomGenerator } from 'pure-rand/types/RandomGenerator';
+
+/** Seeded choices. */
 export class Random {
-  constructor(private state: number) {}
+  private readonly generator: RandomGenerator;
+
+  constructor(seed: number) {
+    this.generator = mersenne(seed);
+  }
 
   fraction(): number {
-    this.state = (this.state + 0x6d2b79f5) | 0;
-    let mixed = Math.imul(this.state ^ (this.state >>> 15), this.state | 1);
-    mixed ^= mixed + Math.imul(mixed ^ (mixed >>> 7), mixed | 61);
-    return ((mixed ^ (mixed >>> 14)) >>> 0) / 2 ** 32;
+    return uniformFloat64(this.generator);
   }
 
   below(limit: number): number {

@@ -3,11 +3,13 @@ import type { SignedIn } from '@warehouse/core/wire/accounts';
 import { createMember, setPassword, startSession } from '@warehouse/server/accounts/queries';
 import { buildApp } from '@warehouse/server/app';
 import { openSqlite } from '@warehouse/server/database/sqlite';
-import type { OperationRow } from '@warehouse/server/operations/tables';
+import type { AttentionRow } from '@warehouse/server/attention/tables';
+import type { Receipt } from '@warehouse/server/operations/tables';
 import { readSettings } from '@warehouse/server/settings';
 import type { InjectOptions } from 'fastify';
 import { randomUUID } from 'node:crypto';
 import type { Answer, Fetch } from '@/services/api/http-transport';
+import { openBackups, type Backups } from './backups';
 
 export const SERVER_URL = 'https://warehouse.example.com';
 /** Members are made and signed in without passwords, whose hashing would take most of a run's time. */
@@ -21,7 +23,10 @@ export interface Warehouse {
   signIn(member: Member): Promise<SignedIn>;
   revokeTokens(member: Member): Promise<void>;
   /** The server's record of the operations that it received. */
-  receipts(members: Member[]): Promise<OperationRow[]>;
+  receipts(): Promise<Receipt[]>;
+  /** Needs attention, with the entries that were settled. */
+  attention(): Promise<AttentionRow[]>;
+  backups: Backups;
   close(): Promise<void>;
 }
 
@@ -61,10 +66,9 @@ export async function openWarehouse(): Promise<Warehouse> {
     },
     signIn: (member) => startSession(db, { member, passwordHash: PASSWORD_HASH }),
     revokeTokens: (member) => setPassword(db, member, PASSWORD_HASH),
-    receipts(members) {
-      const uids = members.map(({ uid }) => uid);
-      return db.selectFrom('operations').selectAll().where('uid', 'in', uids).execute();
-    },
+    receipts: () => db.selectFrom('operations').selectAll().execute(),
+    attention: () => db.selectFrom('attention').selectAll().execute(),
+    backups: await openBackups(db),
     async close() {
       await app.close();
       await db.destroy();

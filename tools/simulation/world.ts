@@ -1,6 +1,7 @@
 import type { Member } from '@warehouse/core/model/member';
+import { Refusal } from '@warehouse/core/wire/refusal';
 import { setImmediate } from 'node:timers/promises';
-import type { ApiClient } from '@/services/api/api-client';
+import { Unreachable, type ApiClient } from '@/services/api/api-client';
 import { createHttpClient } from '@/services/api/http-client';
 import { App, type Device } from './app';
 import { Disk } from './disk';
@@ -10,19 +11,25 @@ import { Random } from './random';
 import { SERVER_URL, type Warehouse } from './warehouse';
 
 const DAY_MS = 86_400_000;
-const ROWS = ['SO-1', 'SO-2', 'SO-3', 'CC-1'].flatMap((reference, task) =>
-  [1, 2, 3].slice(task % 2).map((line) => ({
-    type: reference.startsWith('CC') ? 'count' : 'picking',
+const TASKS = { 'SO-1': 'picking', 'SO-2': 'picking', 'SO-3': 'picking', 'CC-1': 'count', 'PA-1': 'putaway' };
+export const ROWS = Object.entries(TASKS).flatMap(([reference, type], task) =>
+  [1, 2, 3].slice(task % 3).map((line) => ({
+    type,
     reference,
     sku: `SKU-${line}`,
     location: `A${line}-B${task + 1}`,
+    destination: type === 'putaway' ? `A${line}-B1` : '',
     qty: '2',
   })),
 );
 
 export type Count = (event: string) => void;
 
-/** One seed's workspace, its three devices, and the network between them. */
+interface ServerState {
+  tempIsRemoved: boolean;
+}
+
+/** One seed's workspace, its four devices, and the network between them. */
 export interface World {
   warehouse: Warehouse;
   random: Random;
@@ -32,14 +39,19 @@ export interface World {
   /** A supervisor at a desk, whose connection never fails. */
   desk: ApiClient;
   members: Member[];
+  /** The member whom the supervisor may remove. */
+  temp: Member;
+  /** Every task that was ever imported. A restore can undo an import. */
   taskIds: string[];
-  startedAt: number;
+  /** What a restore brings back, beside the database. */
+  state: ServerState;
+  backup: ServerState | null;
   apps: App[];
   restart(app: App): App;
 }
 
 export async function createWorld(warehouse: Warehouse, seed: number, count: Count): Promise<World> {
-  const startedAt = Date.now();
+  await warehouse.backups.empty();
   const random = new Random(seed);
   const ledger = new Ledger();
   const network = new Network(ledger.observing(warehouse.fetch), random, count);
@@ -47,18 +59,23 @@ export async function createWorld(warehouse: Warehouse, seed: number, count: Cou
   const supervisor = await warehouse.addMember('Supervisor');
   const first = await warehouse.addMember('Operator 1', supervisor.workspaceId);
   const second = await warehouse.addMember('Operator 2', supervisor.workspaceId);
+  const temp = await warehouse.addMember('Operator 3', supervisor.workspaceId);
   const { token } = await warehouse.signIn(supervisor);
   const desk = createHttpClient({ serverUrl: SERVER_URL, token }, warehouse.fetch);
   const { taskIds } = await desk.importRows({ rows: ROWS });
 
   const device = (name: string, members: Member[], tabs: number, clockError: number): Device => {
-    const disk = new Disk(random.chance(0.25) ? 3_000 + random.below(12_000) : Infinity);
-    return { name, members, tabs, clockError, disk, hasSignal: true };
+    // Only a browser's store is ever this short of room, and a browser has a second one.
+    const isSmall = random.chance(0.25);
+    const disk = new Disk(isSmall ? 4_000 + random.below(16_000) : Infinity);
+    const bulkDisk = isSmall || tabs > 1 ? new Disk(Infinity) : null;
+    return { name, members, tabs, clockError, disk, bulkDisk, hasSignal: true };
   };
   const devices = [
     device('own phone', [first], 1, DAY_MS),
     device('shared phone', [second, first], 1, -DAY_MS),
     device('browser', [second], 2, 0),
+    device('temp’s phone', [temp], 1, 0),
   ];
 
   let ids = 0;
@@ -75,12 +92,24 @@ export async function createWorld(warehouse: Warehouse, seed: number, count: Cou
     ledger,
     network,
     desk,
-    members: [first, second],
+    members: [first, second, temp],
+    temp,
     taskIds,
-    startedAt,
+    state: { tempIsRemoved: false },
+    backup: null,
     apps,
     restart,
   };
+}
+
+export function canSignIn({ temp, state }: World, member: Member): boolean {
+  return member !== temp || !state.tempIsRemoved;
+}
+
+/** The rules may refuse what someone tries, storage may be full, and the signal may fail. Anything else is a fault. */
+export function expected(error: unknown): void {
+  const isUsual = error instanceof Refusal || error instanceof Unreachable;
+  if (!isUsual && !/no storage left|no pick/i.test(String(error))) throw error;
 }
 
 /** Lets every write and message happen, until nothing is left to happen. */

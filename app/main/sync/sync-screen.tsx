@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Screen } from '@/components/screen';
+import { CardList } from '@/components/ui/card-list';
 import { Text } from '@/components/ui/text';
-import { GUTTER } from '@/constants/layout';
 import { useSignedIn } from '@/context/session-context';
 import { useLostTasks } from '@/hooks/use-sync-status';
 import { ConnectionCard } from './connection-card';
@@ -28,20 +27,17 @@ export function SyncScreen(): ReactNode {
 
   return (
     <Screen title="Sync" scroll={false}>
-      <FlashList
+      <CardList
         data={groups}
         keyExtractor={({ key }) => key}
         renderItem={renderGroup}
         ListHeaderComponent={ConnectionCard}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.content}
       />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { padding: GUTTER, paddingTop: 8 },
-  group: { paddingTop: 12, gap: 8 },
-  heading: { paddingHorizontal: 4, paddingTop: 8 },
+  group: { gap: 8 },
+  heading: { paddingHorizontal: 4, paddingTop: 16 },
 });

@@ -1,8 +1,6 @@
 import { expect } from 'vitest';
 import { confirm, draft, importTask, row, times } from '../../test/work';
 import { test } from '../../test/workspace-test';
-import { writeWorkspace } from '../database/transactions';
-import { saveTasks } from '../tasks/store';
 
 test('a cursor gives each change once, a page at a time', async ({ supervisor, operator }) => {
   const { taskIds } = await supervisor.post('/import', {
@@ -53,19 +51,12 @@ test('a cursor that the server never gave is refused', async ({ operator }) => {
 });
 
 test('a task on hold leaves an operator’s list, and comes back when it is released', async ({
-  server,
   supervisor,
   operator,
 }) => {
   const task = await importTask(supervisor);
-  const setHold = (onHold) =>
-    writeWorkspace(server.db, task.workspaceId, (trx) =>
-      saveTasks(trx, task.workspaceId, [{ ...header, onHold }]),
-    );
-  const {
-    tasks: [header],
-    cursor,
-  } = await operator.get('/tasks');
+  const setHold = (onHold) => supervisor.patch(`/tasks/${task.id}`, { onHold });
+  const { cursor } = await operator.get('/tasks');
 
   await setHold(true);
   const held = await operator.get(`/tasks?since=${cursor}`);

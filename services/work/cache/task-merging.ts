@@ -8,7 +8,7 @@ import { deepEqual, shallowEqual } from 'fast-equals';
 import type { Stamped } from '../queue/queue';
 
 /** The revision of a copy that any answer of the server replaces. */
-export const OUTDATED = 0;
+export const OUTDATED = -1;
 
 export function headerOf({ lines, items, locations, ...header }: TaskDetail): Task {
   return header;

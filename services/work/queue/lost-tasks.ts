@@ -1,15 +1,13 @@
 import type { TaskDetail } from '@warehouse/core/model/task';
 import { workRefusal } from '@warehouse/core/task/task-state';
 import type { LocalWork } from '../local-work';
-import { stampHalfCounts } from './record';
+import { queueInPlaceOfDrafts, stampHalfCounts } from './record';
 
 const GONE = 'This task was put on hold, or no longer exists';
 
 /** Queues a task's half-counted lines in place of its draft. If they do not fit, the draft stays for next time. */
-function handOver(local: LocalWork, task: TaskDetail): Promise<void> {
-  return local.oneAtATime(async () => {
-    if (await local.queue.add(stampHalfCounts(local, task))) await local.drafts.remove([task.id]);
-  });
+function handOver(local: LocalWork, task: TaskDetail): Promise<boolean> {
+  return local.oneAtATime(() => queueInPlaceOfDrafts(local, stampHalfCounts(local, task), [task.id]));
 }
 
 /** `task` is as the member last saw it. A task that was only assigned to them goes without a word. */

@@ -1,7 +1,9 @@
 import { halfCounts } from '@warehouse/core/loop/half-counts';
+import type { TaskLine } from '@warehouse/core/model/line';
 import type { TaskDetail } from '@warehouse/core/model/task';
 import { applyOperation } from '@warehouse/core/task/apply-operation';
 import { stampOperation } from '@warehouse/core/task/stamp-operation';
+import { workRefusal } from '@warehouse/core/task/task-state';
 import type { NewOperation } from '@warehouse/core/wire/operations';
 import { Refusal } from '@warehouse/core/wire/refusal';
 import { withOperations } from '../cache/task-merging';
@@ -20,13 +22,16 @@ function stamp(task: TaskDetail, given: NewOperation, operationId: string, madeA
 }
 
 /** A task's half-counted lines, as operations. No rule stops them: what the server refuses, it keeps. */
-export function stampHalfCounts({ drafts, queue, clock }: LocalWork, task: TaskDetail): Stamped[] {
+export function stampHalfCounts({ drafts, queue, clock, member }: LocalWork, task: TaskDetail): Stamped[] {
   const draft = drafts.get(task.id);
   if (!draft) return [];
+  // A copy from after the member lost the task can hold values that they never saw, and so do not correct.
+  const unseen = (line: TaskLine): TaskLine => ({ ...line, operationId: null, updatedAt: task.createdAt });
+  const base = workRefusal(task, member.uid) ? { ...task, lines: task.lines.map(unseen) } : task;
   // The ids come from the draft's. If two tabs hand it over, or one does again after a crash, it counts once.
   const stamped = halfCounts(task, draft.content).map((given, index) => {
     const id = [draft.id, given.kind, 'lineId' in given ? given.lineId.slice(-40) : index].join('-');
-    return stamp(task, given, id, clock.now());
+    return stamp(base, given, id, clock.now());
   });
   return stamped.filter((operation) => !queue.has(idOf(operation)));
 }
@@ -56,14 +61,31 @@ function stampInOrder(local: LocalWork, operations: readonly NewOperation[]): St
   });
 }
 
+/** Queues operations, and then removes some tasks' drafts, unless more was counted meanwhile. False if they do not fit. */
+export async function queueInPlaceOfDrafts(
+  { queue, drafts }: LocalWork,
+  operations: Stamped[],
+  taskIds: string[],
+): Promise<boolean> {
+  const replaced = taskIds.map((taskId) => drafts.get(taskId)?.id);
+  if (!(await queue.add(operations))) return false;
+  await drafts.remove(taskIds.filter((taskId, index) => drafts.get(taskId)?.id === replaced[index]));
+  return true;
+}
+
 /** Checks what the member did against the shared rules, and queues all of it or none. */
 export function record(local: LocalWork, operations: readonly NewOperation[]): Promise<void> {
   return local.oneAtATime(async () => {
     const stamped = stampInOrder(local, operations);
-    if (stamped.length > 0) local.reportSave(await local.queue.add(stamped));
     const left = operations.filter(({ kind }) => kind === 'release' || kind === 'complete');
+    local.reportSave(
+      await queueInPlaceOfDrafts(
+        local,
+        stamped,
+        left.map(({ taskId }) => taskId),
+      ),
+    );
     const taken = operations.filter(({ kind, taskId }) => kind === 'claim' && local.lost.get(taskId));
-    await local.drafts.remove(left.map(({ taskId }) => taskId));
     if (taken.length > 0) await local.showWhile(local.lost.remove(taken.map(({ taskId }) => taskId)));
   });
 }

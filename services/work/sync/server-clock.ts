@@ -4,8 +4,9 @@ const CLOCK_ID = 'offset';
 const WORTH_STORING_MS = 1_000;
 
 export interface ClockReading {
-  /** By the device's clock. */
+  /** These two are by the device's clock. */
   sentAt: number;
+  answeredAt: number;
   serverTime: string;
 }
 
@@ -32,17 +33,17 @@ export class ServerClock {
   async timing<T extends { serverTime: string }>(call: () => Promise<T>): Promise<T> {
     const sentAt = this.deviceNow();
     const answer = await call();
-    await this.learn({ sentAt, serverTime: answer.serverTime });
+    await this.learn({ sentAt, answeredAt: this.deviceNow(), serverTime: answer.serverTime });
     return answer;
   }
 
   /**
-   * The server read its clock between the request and now. The offset moves only as far as that requires, so
+   * The server read its clock between the request and the answer. The offset moves only as far as that requires, so
    * a slow answer cannot spoil a good estimate.
    */
-  async learn({ sentAt, serverTime }: ClockReading): Promise<void> {
+  async learn({ sentAt, answeredAt, serverTime }: ClockReading): Promise<void> {
     const time = Date.parse(serverTime);
-    this.offset = Math.max(time - this.deviceNow(), Math.min(this.offset, time - sentAt));
+    this.offset = Math.max(time - answeredAt, Math.min(this.offset, time - sentAt));
     if (Math.abs(this.offset - this.storedOffset) < WORTH_STORING_MS) return;
     if (await this.store.write('clock', CLOCK_ID, this.offset, this.makeRoom))
       this.storedOffset = this.offset;
