@@ -1,6 +1,6 @@
 import { ScanInField } from '@warehouse/core/scan/scan-in-field';
 import type { Suffix } from '@warehouse/core/scan/wedge';
-import { useLayoutEffect, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { Platform, type TextInputProps } from 'react-native';
 import { useSettings } from '@/context/settings-context';
 import { scanListener } from './scan-routing';
@@ -18,9 +18,17 @@ export function useFieldScans(props: TextInputProps, onScan?: (value: string) =>
     if (value !== undefined) watch.holds(value);
   }, [watch, value]);
 
+  // A busy screen handles a key late, but a browser says when it was pressed.
+  const pressedAt = useRef<number>(undefined);
+  const timeOfKey = (): number => {
+    const at = pressedAt.current ?? performance.now();
+    pressedAt.current = undefined;
+    return at;
+  };
+
   /** True when the suffix was a scanner's, and so is not the field's to act on. */
   const endsScan = (suffix: Suffix): boolean => {
-    const now = performance.now();
+    const now = timeOfKey();
     const listener = scanListener();
     const scan = (onScan || listener) && watch.end(suffix, now);
     if (!scan) return watch.justEnded(now);
@@ -33,7 +41,7 @@ export function useFieldScans(props: TextInputProps, onScan?: (value: string) =>
 
   return {
     onChangeText(text) {
-      const suffix = watch.change(text, performance.now());
+      const suffix = watch.change(text, timeOfKey());
       props.onChangeText?.(text);
       if (suffix) endsScan(suffix);
       else if (expectedSuffix === 'none') awaitPause();
@@ -43,6 +51,7 @@ export function useFieldScans(props: TextInputProps, onScan?: (value: string) =>
     },
     onKeyPress(event) {
       const { key } = event.nativeEvent;
+      if (Platform.OS === 'web') pressedAt.current = event.timeStamp;
       const suffix = key === 'Tab' ? 'tab' : key === 'Enter' && 'enter';
       if (suffix && endsScan(suffix)) event.preventDefault();
       else props.onKeyPress?.(event);

@@ -37,9 +37,11 @@ export function useHeldKeys(
     };
     const onBeforeInput = (event: InputEvent): void => {
       if (!isOurs(event)) return;
-      // A handheld's built-in scanner can send Enter as a character, which the field would drop.
-      if (event.data && /[\r\n]/.test(event.data)) hold(event, event.data);
-      catchUp();
+      // A handheld's built-in scanner sends text and no keys. The field would drop the Enter at its end.
+      const text = event.inputType === 'insertText' ? event.data : null;
+      const held = text && (!shown || /[\r\n]/.test(text));
+      if (held) hold(event, text);
+      if (shown || !held) catchUp();
     };
     const listening = new AbortController();
     const options = { capture: true, signal: listening.signal };

@@ -4,10 +4,15 @@ import { z } from 'zod';
 
 const PORT_RULE = 'must be a number from 0 to 65535';
 
+const portSchema = z.coerce.number(PORT_RULE).int(PORT_RULE).min(0, PORT_RULE).max(65_535, PORT_RULE);
+const LOOPBACK = '127.0.0.1';
+
 const environmentSchema = z
   .object({
-    PORT: z.coerce.number(PORT_RULE).int(PORT_RULE).min(0, PORT_RULE).max(65_535, PORT_RULE).default(8080),
-    HOST: z.string().default('127.0.0.1'),
+    PORT: portSchema.default(8080),
+    LAN_PORT: portSchema.optional(),
+    SETUP_PORT: portSchema.optional(),
+    HOST: z.string().optional(),
     DATA_DIR: z.string().default('data'),
     DATABASE_URL: z
       .string()
@@ -45,24 +50,50 @@ export interface Settings {
   databaseUrl?: string;
   webDir: string;
   tls?: { certFile: string; keyFile: string };
+  /** Where `--lan` serves HTTPS, and the page that sets a phone up. */
+  lan?: { host: string; port: number; setupPort: number };
   trustedProxies?: string[];
   logLevel: string;
 }
 
 /** An empty variable counts as not set. */
-export function readSettings(environment: Record<string, string | undefined>): Settings {
+export function readSettings(
+  environment: Record<string, string | undefined>,
+  { lan }: { lan?: boolean } = {},
+): Settings {
   const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
   const { data: env, error } = environmentSchema.safeParse(given);
   if (error)
     throw new Error(error.issues.map(({ path, message }) => `${String(path[0])} ${message}`).join('\n'));
+  if (lan && env.TLS_CERT) {
+    throw new Error('--lan makes its own certificate. To serve yours, leave --lan out and set HOST=0.0.0.0');
+  }
+  // Port 0 asks for any free port, and then so do the ports after it.
+  const portAfter = (steps: number): number => env.PORT && env.PORT + steps;
   return {
     port: env.PORT,
-    host: env.HOST,
+    // With --lan, plain HTTP never leaves this machine.
+    host: lan ? LOOPBACK : (env.HOST ?? LOOPBACK),
+    lan: lan
+      ? {
+          host: env.HOST ?? '0.0.0.0',
+          port: env.LAN_PORT ?? portAfter(1),
+          setupPort: env.SETUP_PORT ?? portAfter(2),
+        }
+      : undefined,
     dataDir: resolve(env.DATA_DIR),
     databaseUrl: env.DATABASE_URL,
     webDir: resolve(env.WEB_DIR),
     tls: env.TLS_CERT && env.TLS_KEY ? { certFile: env.TLS_CERT, keyFile: env.TLS_KEY } : undefined,
     trustedProxies: env.TRUST_PROXY,
     logLevel: env.LOG_LEVEL,
+  };
+}
+
+/** For the failure of a listen: names the setting that moves a port which is taken. */
+export function explainBusyPort(setting: string, port: number): (cause: NodeJS.ErrnoException) => never {
+  return (cause) => {
+    if (cause.code !== 'EADDRINUSE') throw cause;
+    throw new Error(`Port ${port} is in use. Set ${setting} to another`, { cause });
   };
 }

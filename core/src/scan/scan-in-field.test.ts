@@ -28,6 +28,7 @@ test.each(['|', '12|', '1|2', '|12', '[12]', 'wet [box] lid'])('a scan into %j l
 test('what was typed just before a scan stays, and a stall does not cut the scan', () => {
   const scan = field('|').type('12', 150).wait(150).type('4006', 5).wait(250).type('381333931', 5).end();
   expect(scan).toEqual({ value: '4006381333931', textBefore: '12' });
+  expect(field('|').type('A', 5).wait(200).type('1-B1', 5).end()?.value).toBe('A1-B1');
 });
 
 test('typing, a paste and a completed word are no scans', () => {

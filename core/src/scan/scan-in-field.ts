@@ -1,16 +1,15 @@
-import { isMachinePace, SUFFIX_WAIT_MS, suffixOf, type Suffix } from './wedge';
+import { MACHINE_MS_PER_KEY, MIN_SCAN_LENGTH, SUFFIX_WAIT_MS, suffixOf, type Suffix } from './wedge';
 
-/** A longer wait between the first keys shows a hand. Later in a scan it is a stall of the radio. */
-const MAX_OPENING_GAP_MS = 100;
 /** Some scanners end with both a carriage return and a line feed. */
 const SECOND_SUFFIX_MS = 100;
 
-interface Burst {
+/** The radio or a busy screen may hold up this share of a scan's keys. */
+const MOST_SLOW_KEYS = 1 / 4;
+
+interface Change {
   textBefore: string;
   keys: string;
-  changes: number;
-  firstAt: number;
-  lastAt: number;
+  at: number;
 }
 
 /** What was put into `before`, at the caret or over a selection, to give `after`. */
@@ -28,7 +27,8 @@ function insertion(before: string, after: string): string {
 export class ScanInField {
   private readonly batchesKeys: boolean;
   private text = '';
-  private burst: Burst | null = null;
+  /** The changes since the last pause. */
+  private changes: Change[] = [];
   private endedAt = -Infinity;
 
   /** A phone can report a whole scan as one change. */
@@ -44,11 +44,9 @@ export class ScanInField {
   /** Keys have changed the field's text. Gives the suffix, if they ended with one. */
   change(text: string, now: number): Suffix | undefined {
     const keys = insertion(this.text, text);
-    const begun = { textBefore: this.text, keys: '', changes: 0, firstAt: now };
-    const burst = this.burst && this.continues(this.burst, now) ? this.burst : begun;
     const pasted = keys.length > 1 && !this.batchesKeys && !suffixOf(keys);
-    this.burst =
-      keys && !pasted ? { ...burst, keys: burst.keys + keys, changes: burst.changes + 1, lastAt: now } : null;
+    if (!keys || pasted || this.hasPaused(now)) this.changes = [];
+    if (keys && !pasted) this.changes.push({ textBefore: this.text, keys, at: now });
     this.text = text;
     this.endedAt = -Infinity;
     return suffixOf(keys);
@@ -56,24 +54,29 @@ export class ScanInField {
 
   /** The scan that the suffix ends, with the text that the field had before it. Null after typing. */
   end(suffix: Suffix, now: number): { value: string; textBefore: string } | null {
-    const { burst } = this;
-    this.burst = null;
-    if (!burst) return null;
-    const { keys, textBefore, changes, firstAt, lastAt } = burst;
+    const changes = suffix !== 'none' && this.hasPaused(now) ? [] : this.changes;
+    this.changes = [];
+    const slow = changes.map(({ at }, index) => {
+      const nextAt = changes[index + 1]?.at ?? (suffix === 'none' ? at : now);
+      return nextAt - at > MACHINE_MS_PER_KEY;
+    });
+    // Two slow keys in a row were typed, so the scan can only be what follows them.
+    const start = slow.findLastIndex((isSlow, index) => isSlow && slow[index - 1]) + 1;
+    const [first, ...rest] = changes.slice(start);
+    if (!first || slow.slice(start).filter(Boolean).length > (1 + rest.length) * MOST_SLOW_KEYS) return null;
+    const keys = [first, ...rest].map((change) => change.keys).join('');
     // One change may also be a word that the keyboard completed. Words have no digits.
-    const keyed = changes > 1 || suffixOf(keys) !== undefined || /\d/.test(keys);
-    const endAt = suffix === 'none' ? lastAt : now;
-    if (!keyed || endAt - lastAt > SUFFIX_WAIT_MS || !isMachinePace(keys, endAt - firstAt)) return null;
-    this.text = textBefore;
+    if (keys.length < MIN_SCAN_LENGTH || (rest.length === 0 && !/[\d\t\r\n]/.test(keys))) return null;
+    this.text = first.textBefore;
     this.endedAt = now;
-    return { value: keys.trim(), textBefore };
+    return { value: keys.trim(), textBefore: first.textBefore };
   }
 
   justEnded(now: number): boolean {
     return now - this.endedAt < SECOND_SUFFIX_MS;
   }
 
-  private continues({ keys, firstAt, lastAt }: Burst, now: number): boolean {
-    return now - lastAt <= (isMachinePace(keys, lastAt - firstAt) ? SUFFIX_WAIT_MS : MAX_OPENING_GAP_MS);
+  private hasPaused(now: number): boolean {
+    return now - (this.changes.at(-1)?.at ?? now) > SUFFIX_WAIT_MS;
   }
 }

@@ -1,7 +1,9 @@
 /** How long after the last keystroke a scanner's suffix may come. */
 export const SUFFIX_WAIT_MS = 300;
 /** No hand keeps up this pace. */
-const MACHINE_MS_PER_KEY = 60;
+export const MACHINE_MS_PER_KEY = 60;
+/** Fewer keys do not show a pace. */
+export const MIN_SCAN_LENGTH = 3;
 /** A shorter pause may be a radio stall inside one scan, so the text before it is kept. */
 const STRAY_AFTER_MS = 1_000;
 
@@ -15,8 +17,8 @@ export function suffixOf(text: string): Suffix | undefined {
   return /[\r\n]$/.test(text) ? 'enter' : undefined;
 }
 
-export function isMachinePace(keys: string, duration: number): boolean {
-  return keys.length > 2 && duration <= (keys.length - 1) * MACHINE_MS_PER_KEY;
+function isMachinePace(keys: string, duration: number): boolean {
+  return keys.length >= MIN_SCAN_LENGTH && duration <= (keys.length - 1) * MACHINE_MS_PER_KEY;
 }
 
 export interface WedgeEntry {

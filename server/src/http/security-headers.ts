@@ -1,10 +1,14 @@
 import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import type { Settings } from '../settings';
 
 const SELF = "'self'";
 const LOCAL = [SELF, 'blob:', 'data:'];
 
-export async function sendSecurityHeaders(app: FastifyInstance): Promise<void> {
+export async function sendSecurityHeaders(
+  app: FastifyInstance,
+  { lan }: Pick<Settings, 'lan'> = {},
+): Promise<void> {
   await app.register(helmet, {
     contentSecurityPolicy: {
       // The defaults upgrade requests to HTTPS, which breaks a server on plain HTTP in a LAN.
@@ -26,7 +30,8 @@ export async function sendSecurityHeaders(app: FastifyInstance): Promise<void> {
     // Browsers report these two as errors on plain HTTP.
     crossOriginOpenerPolicy: false,
     originAgentCluster: false,
-    strictTransportSecurity: { includeSubDomains: false },
+    // HSTS covers every port of a host, so it would shut phones out of the set-up page.
+    strictTransportSecurity: lan ? false : { includeSubDomains: false },
     xFrameOptions: { action: 'deny' },
   });
 }
