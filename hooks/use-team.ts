@@ -5,9 +5,9 @@ import { useKeepFresh } from './use-keep-fresh';
 
 export const TEAM_KEY = ['team'];
 
-export function useTeam(): UseQueryResult<Team> {
+export function useTeam(options: { refetchInterval?: number } = {}): UseQueryResult<Team> {
   const { api } = useSignedIn();
-  const team = useQuery({ queryKey: TEAM_KEY, queryFn: () => api.getTeam() });
+  const team = useQuery({ ...options, queryKey: TEAM_KEY, queryFn: () => api.getTeam() });
   useKeepFresh(team.refetch);
   return team;
 }

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { SCAN_MODES } from '@warehouse/core/model/line';
 import { SUFFIXES } from '@warehouse/core/scan/wedge';
+import { USUAL_WALK_SIZE, walkSizeSchema } from '@warehouse/core/wire/walks';
 import { z } from 'zod';
 
 const KEY = 'settings.v1';
@@ -8,6 +9,7 @@ const KEY = 'settings.v1';
 /** Choices that belong to the device, whoever is signed in. */
 const settingsSchema = z.object({
   appearance: z.enum(['system', 'light', 'dark']).catch('system'),
+  cartSize: walkSizeSchema.catch(USUAL_WALK_SIZE),
   scanMode: z.enum(SCAN_MODES).catch('camera'),
   suffix: z.enum(SUFFIXES).catch('enter'),
   /** What the scanner sends between a label's fields. Null until it has been seen to send something. */

@@ -1,6 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { readInviteLink } from '@warehouse/core/accounts/invite-link';
+import { useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { ScanButton } from '@/components/camera/scan-button';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Section } from '@/components/ui/section';
@@ -9,6 +11,7 @@ import { FormField } from '@/components/ui/text-field';
 import { useSession } from '@/context/session-context';
 import { useSubmit } from '@/hooks/use-submit';
 import { ASKS_FOR_SERVER, authFormSchema } from './auth-form';
+import { useOpenedLink } from './use-opened-link';
 
 const WAYS = [
   { value: 'signIn', label: 'Sign in', action: 'Sign in' },
@@ -29,6 +32,24 @@ export function AuthFields(): ReactNode {
   const { submit, busy, error } = useSubmit(form, ({ way: chosen, serverUrl, ...body }) =>
     chosen === 'signIn' ? session.signIn(serverUrl, body) : session.signUp(serverUrl, body),
   );
+  const [passwordShown, setPasswordShown] = useState(false);
+
+  /** False for any text but an invite. */
+  const takeInvite = (text: string): boolean => {
+    const invite = readInviteLink(text);
+    if (!invite) return false;
+    form.clearErrors();
+    form.setValue('way', 'join');
+    form.setValue('inviteCode', invite.inviteCode);
+    if (ASKS_FOR_SERVER) form.setValue('serverUrl', invite.serverUrl);
+    return true;
+  };
+  const takeScan = (text: string): void => {
+    if (!takeInvite(text))
+      form.setError('root', { message: 'This is not an invite. Scan the code under Team.' });
+  };
+  useOpenedLink(takeInvite);
+
   const isNew = way !== 'signIn';
   const field = { control, onSubmitEditing: submit };
   const verbatim = { ...field, autoCapitalize: 'none', autoCorrect: false } as const;
@@ -52,6 +73,7 @@ export function AuthFields(): ReactNode {
             label="Server address"
             inputMode="url"
             hint="Phones need an HTTPS address."
+            onScan={takeScan}
           />
         )}
         {way === 'create' && <FormField {...field} name="workspaceName" label="Workspace name" />}
@@ -73,13 +95,21 @@ export function AuthFields(): ReactNode {
           {...verbatim}
           name="password"
           label="Password"
-          secureTextEntry
+          secureTextEntry={!passwordShown}
+          trailing={
+            <Button
+              label={passwordShown ? 'Hide' : 'Show'}
+              kind="tinted"
+              onPress={() => setPasswordShown(!passwordShown)}
+            />
+          }
           autoComplete={isNew ? 'new-password' : 'current-password'}
           hint={isNew ? 'At least 8 characters.' : undefined}
         />
       </Section>
       <Notice>{error}</Notice>
       <Button label={WAYS.find(({ value }) => value === way)?.action ?? ''} busy={busy} onPress={submit} />
+      {way !== 'create' && <ScanButton label="Scan an invite" onCode={takeScan} />}
     </>
   );
 }

@@ -1,4 +1,5 @@
-import { button, expectAccessible, shown } from './support/app';
+import { button, expectAccessible, openTab, shown } from './support/app';
+import { attachCamera, barcodePicture } from './support/camera';
 import { expect, newEmail, PASSWORD, test } from './support/test';
 
 async function fillAccount(page, way, email = newEmail()) {
@@ -47,4 +48,31 @@ test('a wrong password is refused, and a sign-in outlasts a reload', async ({ pa
   await expect(shown(page, 'No tasks yet')).toBeVisible();
   await page.reload();
   await expect(shown(page, 'No tasks yet')).toBeVisible();
+});
+
+test('a workspace made by mistake can be left, and the invite scanned on Sign in', async ({
+  page,
+  server,
+  workspace,
+}) => {
+  const camera = await attachCamera(page);
+  const email = newEmail();
+  await fillAccount(page, 'Create workspace', email);
+  await button(page, 'Show').click();
+  await expect(page.getByLabel('Password')).toHaveJSProperty('type', 'text');
+  await page.getByLabel('Workspace name').fill('Mine');
+  await button(page, 'Create workspace').click();
+  await openTab(page, 'Settings');
+  await button(page, /^Leave this workspace/).click();
+  await button(page, 'Leave').click();
+
+  const { inviteCode } = await workspace.supervisor.call('GET', '/team');
+  await camera.show(await barcodePicture(`${server}/#invite=${inviteCode}`, 'qrcode'), { y: 0.5 });
+  await button(page, 'Scan an invite').click();
+  await expect(page.getByLabel('Invite code')).toHaveValue(inviteCode);
+  await page.getByLabel('Email').fill(email);
+  await page.getByLabel('Password').fill('another password');
+  await button(page, 'Join workspace').click();
+  await openTab(page, 'Settings');
+  await expect(shown(page, 'Main warehouse')).toBeVisible();
 });

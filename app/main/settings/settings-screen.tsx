@@ -4,7 +4,6 @@ import Constants from 'expo-constants';
 import { useState, type ReactNode } from 'react';
 import { MemberLine } from '@/components/member-line';
 import { Screen } from '@/components/screen';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Notice } from '@/components/ui/notice';
 import { Row, SwitchRow } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
@@ -14,8 +13,10 @@ import { useSyncStatus } from '@/hooks/use-sync-status';
 import type { SyncStatus } from '@/services/work/work';
 import { ChoiceRow } from './choice-row';
 import { APPEARANCES, MODES, SUFFIXES } from './choices';
+import { LeaveWorkspace } from './leave-workspace';
 import { NameSheet } from './name-sheet';
 import { PasswordSheet } from './password-sheet';
+import { SignOutSheet } from './sign-out-sheet';
 import { useSettingChange } from './use-setting-change';
 
 function syncSummary({ waiting, refused }: SyncStatus): string {
@@ -23,17 +24,9 @@ function syncSummary({ waiting, refused }: SyncStatus): string {
   return waiting > 0 ? `${counted(waiting, 'change')} to send` : 'Everything is sent';
 }
 
-function signOutWarning({ waiting }: SyncStatus): string {
-  const unsent =
-    waiting > 0
-      ? `${counted(waiting, 'change')} not sent yet will stay on this device, and be sent when you sign in here again.`
-      : 'No work is waiting to be sent.';
-  return `${unsent} Signing in needs a connection.`;
-}
-
 export function SettingsScreen(): ReactNode {
   const { navigate } = useNavigation();
-  const { serverUrl, signOut } = useSession();
+  const { serverUrl } = useSession();
   const { member, workspaceName } = useSignedIn();
   const { settings, change, error } = useSettingChange();
   const status = useSyncStatus();
@@ -46,6 +39,7 @@ export function SettingsScreen(): ReactNode {
         <Row icon="person" label="Change name" onPress={() => setSheet('name')} />
         <Row icon="key" label="Change password" onPress={() => setSheet('password')} />
       </Section>
+      {member.role === 'supervisor' && <LeaveWorkspace />}
       <Section title="Scanning">
         <ChoiceRow
           icon="scan"
@@ -91,15 +85,7 @@ export function SettingsScreen(): ReactNode {
       </Text>
       {sheet === 'name' && <NameSheet onClose={close} />}
       {sheet === 'password' && <PasswordSheet onClose={close} />}
-      {sheet === 'signOut' && (
-        <ConfirmSheet
-          title="Sign out?"
-          message={signOutWarning(status)}
-          action="Sign out"
-          onConfirm={signOut}
-          onClose={close}
-        />
-      )}
+      {sheet === 'signOut' && <SignOutSheet onClose={close} />}
     </Screen>
   );
 }

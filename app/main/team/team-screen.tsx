@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import type { Member } from '@warehouse/core/model/member';
 import { counted } from '@warehouse/core/text/words';
 import { useState, type ReactNode } from 'react';
@@ -6,44 +5,40 @@ import { MemberLine } from '@/components/member-line';
 import { QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import { IconButton } from '@/components/ui/button';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Notice } from '@/components/ui/notice';
 import { Section } from '@/components/ui/section';
 import { useSignedIn } from '@/context/session-context';
-import { TEAM_KEY, useTeam } from '@/hooks/use-team';
+import { useTeam } from '@/hooks/use-team';
 import { InviteCard } from './invite-card';
+import { MemberSheet } from './member-sheet';
+
+/** A supervisor holds this screen up while people join, and watches them appear. */
+const REFRESH_MS = 4_000;
 
 export function TeamScreen(): ReactNode {
-  const { api, work, member: me } = useSignedIn();
-  const client = useQueryClient();
-  const team = useTeam();
-  const [leaving, setLeaving] = useState<Member | null>(null);
+  const { member: me } = useSignedIn();
+  const team = useTeam({ refetchInterval: REFRESH_MS });
+  const [chosen, setChosen] = useState<Member | null>(null);
+  const [done, setDone] = useState<string | null>(null);
 
-  const remove = async ({ uid }: Member): Promise<void> => {
-    await api.removeMember(uid);
-    // The invite code on screen no longer works, and the member's tasks are free.
-    void client.resetQueries({ queryKey: TEAM_KEY });
-    void work.refresh();
-  };
-  const line = (member: Member): ReactNode =>
-    member.uid === me.uid ? (
-      <MemberLine key={member.uid} member={member} note="You" />
-    ) : (
-      <MemberLine key={member.uid} member={member}>
-        <IconButton
-          label={`Remove ${member.displayName}`}
-          icon="person-remove-outline"
-          tone="bad"
-          onPress={() => setLeaving(member)}
-        />
-      </MemberLine>
-    );
+  const line = (member: Member): ReactNode => (
+    <MemberLine key={member.uid} member={member} note={member.uid === me.uid ? 'You' : undefined}>
+      <IconButton
+        label={`Manage ${member.displayName}`}
+        icon="ellipsis-horizontal"
+        onPress={() => {
+          setDone(null);
+          setChosen(member);
+        }}
+      />
+    </MemberLine>
+  );
   return (
-    <Screen title="Team">
+    <Screen title="Team" footer={done && <Notice tone="good">{done}</Notice>}>
       {team.data ? (
         <>
           <Notice tone="caution">{team.error && `This may be out of date. ${team.error.message}`}</Notice>
-          <InviteCard inviteCode={team.data.inviteCode} />
+          <InviteCard team={team.data} />
           <Section title={counted(team.data.members.length, 'member')}>{team.data.members.map(line)}</Section>
           <Notice tone="neutral">
             {team.data.members.length === 1 && 'No operators yet. Give them the invite code.'}
@@ -52,15 +47,7 @@ export function TeamScreen(): ReactNode {
       ) : (
         <QueryState query={team} />
       )}
-      {leaving && (
-        <ConfirmSheet
-          title="Remove this member?"
-          message={`${leaving.displayName} is signed out, their tasks are freed and the invite code is renewed. Work that their device has not sent yet will not arrive.`}
-          action="Remove"
-          onConfirm={() => remove(leaving)}
-          onClose={() => setLeaving(null)}
-        />
-      )}
+      {chosen && <MemberSheet member={chosen} onDone={setDone} onClose={() => setChosen(null)} />}
     </Screen>
   );
 }
