@@ -5,10 +5,7 @@ import type { Settings } from '../settings';
 const SELF = "'self'";
 const LOCAL = [SELF, 'blob:', 'data:'];
 
-export async function sendSecurityHeaders(
-  app: FastifyInstance,
-  { lan }: Pick<Settings, 'lan'> = {},
-): Promise<void> {
+export async function sendSecurityHeaders(app: FastifyInstance, { lan }: Settings): Promise<void> {
   await app.register(helmet, {
     contentSecurityPolicy: {
       // The defaults upgrade requests to HTTPS, which breaks a server on plain HTTP in a LAN.
