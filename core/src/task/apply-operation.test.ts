@@ -147,3 +147,15 @@ test('36 good, 8 crushed and 4 missing can be told apart in the reason, also aft
     'damaged: 8 damaged (crushed (pallet: 2))',
   );
 });
+
+test('an entry made from a pending line is no correction, even when the stamps are equal', () => {
+  const task = makeTask([{ updatedAt: NOW }]);
+  const enter = (confirmedQty) =>
+    stampOperation(
+      task,
+      { kind: 'confirm', taskId: 'task', lineId: 'line-1', confirmedQty, exceptionReason: 'other' },
+      `${confirmedQty}`,
+      NOW,
+    );
+  expect(apply(apply(task, enter(1)), enter(2)).lines[0].conflicts).toMatchObject([{ confirmedQty: 1 }]);
+});

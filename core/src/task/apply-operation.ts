@@ -15,6 +15,8 @@ import { workingOrder } from './working-order';
 export interface LineSource {
   find(id: string): TaskLine | undefined;
   nextLineNo(): number;
+  /** The quantities that the list gave a line before it changed, the latest first. */
+  formerQuantities(id: string): (number | null)[];
   serialFacts(line: TaskLine, serials: readonly string[]): SerialFacts;
 }
 
@@ -73,6 +75,7 @@ export function recordWork<T extends Task>(
         line: before,
         confirmation: operation,
         facts,
+        formerQuantities: source.formerQuantities(before.id),
         actor,
         now,
       });
@@ -117,6 +120,7 @@ export function applyOperation(
   const source: LineSource = {
     find: (id) => before.lines.find((line) => line.id === id),
     nextLineNo: () => before.lines.reduce((last, { lineNo }) => Math.max(last, lineNo), 0) + 1,
+    formerQuantities: () => [],
     serialFacts: (line) => serialFacts(before, line),
   };
   const { task, lines: changed } = effectOf(before, source, operation, actor, now);

@@ -6,7 +6,7 @@ import type { Task } from '../model/task';
 import type { Confirmation, Confirmed } from '../wire/operations';
 import { invalid } from '../wire/refusal';
 import { withExpected } from './changed-list';
-import { entryRefusal, impliedReason, varianceOf, type SerialFacts } from './line-rules';
+import { entryRefusal, impliedReason, reasonRefusal, varianceOf, type SerialFacts } from './line-rules';
 import { capturedWithLots, mergeLots } from './lots';
 
 /** A device's clock may run ahead, and a stamp from the future would win every later conflict. */
@@ -28,9 +28,12 @@ function noteOf(line: TaskLine): ConflictNote {
   return { ...stockOf(line), exceptionReason, enteredBy: scannedByName ?? '', updatedAt };
 }
 
-/** The operation's id covers a device's own earlier change, whose stamp the server may have capped. */
-function sawCurrentValue(line: TaskLine, { baseUpdatedAt, baseOperationId }: Confirmation): boolean {
-  if (baseOperationId !== null) return baseOperationId === line.operationId;
+/**
+ * A device names the operation that it saw, or none. Stamps tell less surely, since the server may have capped
+ * one, or two may be equal, so they serve only for callers that give nothing else.
+ */
+function sawCurrentValue(line: TaskLine, { baseUpdatedAt, baseOperationId, seen }: Confirmation): boolean {
+  if (seen || baseOperationId !== null) return baseOperationId === line.operationId;
   return baseUpdatedAt !== null && Date.parse(baseUpdatedAt) === Date.parse(line.updatedAt);
 }
 
@@ -94,18 +97,34 @@ export interface ConfirmRequest {
   line: TaskLine;
   confirmation: Confirmation;
   facts: SerialFacts;
+  formerQuantities: (number | null)[];
   actor: Actor;
   now: string;
 }
 
+/**
+ * The list may have changed while the sender was offline, so an entry answers to the quantity that was shown.
+ * Where the sender does not say which that was, it is the one that the entry fits.
+ */
+function shownQuantity({ line, confirmation, formerQuantities }: ConfirmRequest): number | null {
+  const { seen, confirmedQty, exceptionReason } = confirmation;
+  if (seen) return seen.expectedQty;
+  if (formerQuantities.length === 0) return line.expectedQty;
+  const listed = [line.expectedQty, ...formerQuantities];
+  if (!exceptionReason && listed.includes(confirmedQty)) return confirmedQty;
+  const [fitting = line.expectedQty] = listed.filter(
+    (expectedQty) => !reasonRefusal({ ...line, expectedQty }, confirmation),
+  );
+  return fitting;
+}
+
 /** The line after a confirmation. Throws a Refusal. */
-export function confirmLine({ task, line, confirmation, facts, actor, now }: ConfirmRequest): Confirmed {
+export function confirmLine(request: ConfirmRequest): Confirmed {
+  const { task, line, confirmation, facts, actor, now } = request;
   if (confirmation.destinationCode !== null && task.type !== 'putaway') {
     throw invalid('destinationCode', 'Only a put away has a destination');
   }
-  // The list may have changed while the device was offline, so the entry answers to what it showed.
-  const { seen } = confirmation;
-  const shown = seen && !task.hidesExpected ? { ...line, expectedQty: seen.expectedQty } : line;
+  const shown = task.hidesExpected ? line : { ...line, expectedQty: shownQuantity(request) };
   const checked = task.hidesExpected ? { ...line, expectedQty: null } : shown;
   const refusal = entryRefusal(checked, confirmation, facts);
   if (refusal) throw refusal;

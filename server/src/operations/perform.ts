@@ -2,7 +2,6 @@ import type { ConflictNote, TaskLine } from '@warehouse/core/model/line';
 import type { Actor } from '@warehouse/core/model/member';
 import type { Task } from '@warehouse/core/model/task';
 import type { Effect, LineSource } from '@warehouse/core/task/apply-operation';
-import { reasonRefusal } from '@warehouse/core/task/line-rules';
 import type { Operation, OperationOf } from '@warehouse/core/wire/operations';
 import { invalid, Refusal } from '@warehouse/core/wire/refusal';
 import { completionRefusal } from '../attention/refused-lines';
@@ -20,31 +19,12 @@ function sourceOf(work: Workset, task: Task): LineSource {
   return {
     find: (id) => lineOf(work, task, id),
     nextLineNo: () => (work.lastLineNos.get(task.id) ?? 0) + 1,
+    formerQuantities: (id) => work.lines.formerQuantities(id),
     serialFacts: (line, serials) => ({
       serialTracked: work.lines.serialTrackedItems.has(work.lines.get(line.id)!.records.itemId),
       otherSerials: work.serials.onOtherLines(line, serials),
     }),
   };
-}
-
-/** A sender need not say which quantity it showed. If the list has changed, it is the one that the entry fits. */
-function seenBy(
-  work: Workset,
-  task: Task,
-  line: TaskLine,
-  entry: OperationOf<'confirm'>,
-): OperationOf<'confirm'>['seen'] {
-  const former = work.lines.formerQuantities(line.id);
-  if (entry.seen || former.length === 0) return entry.seen;
-  const quantities = [line.expectedQty, ...former];
-  const exact = entry.exceptionReason
-    ? undefined
-    : quantities.find((listed) => listed === entry.confirmedQty);
-  const expectedQty =
-    exact ?? quantities.find((listed) => !reasonRefusal({ ...line, expectedQty: listed }, entry));
-  return expectedQty === undefined
-    ? null
-    : { ...task, sku: line.sku, locationCode: line.locationCode, expectedQty };
 }
 
 /** The operation with the catalogue's codes, once the checks that only the server can make have passed. */
@@ -61,13 +41,12 @@ function resolve(work: Workset, task: Task, operation: Operation): Operation {
   }
   if (operation.kind !== 'confirm') return operation;
 
-  const line = lineOf(work, task, operation.lineId);
-  if (!line) throw missing('line');
+  if (!lineOf(work, task, operation.lineId)) throw missing('line');
   const destinationCode = work.records.location(operation.destinationCode)?.code ?? null;
   if (operation.destinationCode && !destinationCode) {
     throw invalid('destinationCode', `${operation.destinationCode} is not a known location`);
   }
-  return { ...operation, destinationCode, seen: seenBy(work, task, line, operation) };
+  return { ...operation, destinationCode };
 }
 
 function recordsOfAdded(work: Workset, task: Task, operation: OperationOf<'addLine'>): LineRecords {
