@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { makeTask } from '@/core/test/fixtures';
 import { createMemoryServer, members, PASSWORD, SERVER_URL } from '@/services/api/test/memory-server';
 import { createMemoryStore } from '@/services/storage/test/memory-store';
-import { confirm, MINE } from '@/services/work/test/device';
+import { confirm, countSerials, MINE, serialTask } from '@/services/work/test/device';
 import { serverUrlSchema } from './server-url';
 import { startManager } from './test/manager';
 
@@ -86,12 +86,17 @@ test('a removed member’s queue is handed in, also after the 401 and a restart,
   }
 });
 
-test('a removed member is told that their work has arrived', async () => {
-  const { server, manager, active } = await signedInWithWaitingWork();
+test('a removed member’s half count is handed in too, and they are told', async () => {
+  const server = createMemoryServer([serialTask()]);
+  const manager = await startManager(server, createMemoryStore());
+  await signIn(manager);
+  const { work } = manager.getState().active;
+  await work.refresh();
+  await countSerials(work, ['SN-1', 'SN-2']);
   server.removeMember(members.operator);
-  server.offline = false;
-  await active.work.refresh();
+  await work.refresh();
   await setImmediate();
+  expect(server.refused).toMatchObject([{ serials: ['SN-1', 'SN-2'] }]);
   expect(manager.getState().notice).toMatch(/You were removed from Test warehouse/);
 });
 

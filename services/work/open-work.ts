@@ -56,7 +56,7 @@ export async function openWork(options: WorkOptions): Promise<Work> {
 
     getDraft: (taskId) => local.drafts.get(taskId)?.content ?? null,
     saveDraft: (taskId, draft) => saveDraft(local, taskId, draft ?? null),
-    countHalfCounted: () => countHalfCounted(local),
+    countHalfCounted: () => countHalfCounted(local, local.drafts.ids()),
     saveWalk: (walk) => local.saveWalk(walk),
 
     getTask: (taskId) => local.view(taskId),

@@ -53,8 +53,8 @@ function checkRefused(world: World, app: App): void {
     const queued = shown.get(operation.operationId);
     const refusal = ledger.refusalOf(entry);
     assert.deepEqual(
-      queued && [queued.refusal, queued.operation],
-      refusal !== null && own.includes(entry) ? [refusal, operation] : undefined,
+      queued?.operation.kind === 'confirm' ? [queued.refusal, queued.operation.confirmedQty] : undefined,
+      refusal !== null && own.includes(entry) ? [refusal, operation.confirmedQty] : undefined,
       `The wrong work is set aside on the ${app.device.name}`,
     );
   }

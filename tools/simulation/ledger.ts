@@ -18,7 +18,7 @@ export interface Entry {
   outcome: 'unanswered' | 'saved' | 'rejected';
   /** The operator went on to change or discard this half count. */
   withdrawn?: boolean;
-  /** Set when it first reaches the server. */
+  /** Set when it reaches the server. `order` is that of the first time. */
   arrival?: { order: number; at: number; operation: OperationOf<'confirm'> };
   /** A restore took it off the server after it had arrived. */
   undone?: boolean;
@@ -80,8 +80,9 @@ export class Ledger {
       if (refusal === null) applied.push(operation);
       if (operation.kind !== 'confirm') return;
       const entry = this.entries.find(({ mark }) => operation.capturedText.includes(mark))!;
-      entry.arrival ??= { order: ++this.arrivals, at: Date.now(), operation };
-      assert.equal(entry.arrival.operation.operationId, operationId, `${entry.mark} arrived under two ids`);
+      const { order = ++this.arrivals, operation: earlier = operation } = entry.arrival ?? {};
+      assert.equal(earlier.operationId, operationId, `${entry.mark} arrived under two ids`);
+      entry.arrival = { order, at: Date.now(), operation };
     });
 
     for (const { task, baseRevision } of updates) {

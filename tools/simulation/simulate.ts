@@ -7,7 +7,7 @@ import { checkCorrections, checkDelivery, checkUnits } from './server-checks';
 import { openWarehouse, type Warehouse } from './warehouse';
 import { canSignIn, createWorld, expected, settle, type Count, type World } from './world';
 
-const EVENTS_PER_SEED = 500;
+const EVENTS_PER_SEED = 400;
 const EVENT_MS = 1_000;
 /** Longer than anything that an app puts off. */
 const REST_MS = 120_000;

@@ -148,7 +148,9 @@ export function createMemoryServer(initialTasks = [], { pageSize = 50, calls = {
         results: operations.map(({ operationId }) => ({ operationId, refusal: results.get(operationId) })),
         updates: before.map(({ id, revision }) => ({
           task: headerOf(find(id)),
-          lines: find(id).lines.filter((line) => operations.some(({ lineId }) => lineId === line.id)),
+          lines: find(id).lines.filter((line) =>
+            operations.some(({ lineId, split }) => [lineId, split?.fromId].includes(line.id)),
+          ),
           items: [],
           locations: [],
           baseRevision: revision,

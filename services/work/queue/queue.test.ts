@@ -136,3 +136,39 @@ test('a burst of drafts is one write, of the last', async () => {
   await work.saveDraft('task', null);
   expect((await start()).getDraft('task')).toBeNull();
 });
+
+test('a line that was added offline stays on its task through the answer and a restart', async () => {
+  const { server, work, start } = await createDevice([makeTask(lines(2), { ...MINE, type: 'receiving' })]);
+  server.offline = true;
+  await work.record([
+    { kind: 'addLine', taskId: 'task', lineId: 'extra', sku: 'SKU-9' },
+    { kind: 'confirm', taskId: 'task', lineId: 'extra', confirmedQty: 3 },
+  ]);
+  expect(statuses((await start()).getTask('task'))).toEqual(['pending', 'pending', 'over']);
+
+  server.offline = false;
+  server.requests.length = 0;
+  await work.refresh();
+  expect(server.requests).not.toContain('getTask');
+  expect((await start()).getTask('task')).toEqual(server.task('task'));
+  expect(server.task('task').lines[2]).toMatchObject({ id: 'extra', confirmedQty: 3 });
+});
+
+test('of several operations, none is queued when one is refused or does not fit', async () => {
+  const { server, store, work, start } = await createDevice(manyTasks(2, MINE));
+  const both = (quantities) =>
+    work.record(
+      quantities.map((confirmedQty, index) => ({
+        kind: 'confirm',
+        taskId: `task-${index + 1}`,
+        lineId: 'line-1',
+        confirmedQty,
+      })),
+    );
+  server.offline = true;
+  await expect(both([2, 1])).rejects.toThrow(/reason is required/);
+  store.capacity = 1_100;
+  await expect(both([2, 2])).rejects.toThrow(/Not saved/);
+  expect(store.writes.at(-1).key).toContain('/change/');
+  expect([work.getQueue(), (await start()).getQueue()]).toEqual([[], []]);
+});

@@ -36,10 +36,9 @@ export function stampHalfCounts({ drafts, queue, clock, member }: LocalWork, tas
   return stamped.filter((operation) => !queue.has(idOf(operation)));
 }
 
-export function countHalfCounted(local: LocalWork): number {
-  return local.drafts
-    .ids()
-    .flatMap((taskId) => local.view(taskId) ?? [])
+export function countHalfCounted(local: LocalWork, taskIds: string[]): number {
+  return local
+    .views(taskIds)
     .flatMap((task) => halfCounts(task, local.drafts.get(task.id)?.content))
     .filter(({ kind }) => kind === 'confirm').length;
 }
@@ -77,7 +76,11 @@ export async function queueInPlaceOfDrafts(
 export function record(local: LocalWork, operations: readonly NewOperation[]): Promise<void> {
   return local.oneAtATime(async () => {
     const stamped = stampInOrder(local, operations);
-    const left = operations.filter(({ kind }) => kind === 'release' || kind === 'complete');
+    // Another tab may have counted more on a task that is completed here. That draft goes as a lost task's does.
+    const left = operations.filter(
+      ({ kind, taskId }) =>
+        kind === 'release' || (kind === 'complete' && countHalfCounted(local, [taskId]) === 0),
+    );
     local.reportSave(
       await queueInPlaceOfDrafts(
         local,

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { makeTask, operator } from '@/core/test/fixtures';
+import { stored, work as workLoop } from '@/core/src/loop/test/work';
+import { makeItem, makeTask, operator } from '@/core/test/fixtures';
 import { createMemoryServer, members, SERVER_URL } from '@/services/api/test/memory-server';
 import { createMemoryStore } from '@/services/storage/test/memory-store';
 import { openWork } from '../open-work';
@@ -10,6 +11,15 @@ export const confirm = (work, taskId, lineId, confirmedQty, fields = {}) =>
   work.record([{ kind: 'confirm', taskId, lineId, confirmedQty, ...fields }]);
 export const lines = (count) => Array.from({ length: count }, () => ({}));
 export const statuses = (task) => task.lines.map(({ status }) => status);
+
+export const serialTask = () =>
+  makeTask([{ expectedQty: 10 }], { ...MINE, items: [makeItem('SKU-1', { serialTracked: true })] });
+
+/** Scans serials in the loop, and stores its draft as the screen does. */
+export function countSerials(work, serials) {
+  const { view } = workLoop(work.getTask('task'), 'A1-B1', 'SKU-1', ...serials);
+  return work.saveDraft('task', stored(view).task);
+}
 
 /** Tasks `task-1` to `task-n`, or on from `first`. */
 export function manyTasks(count, fields = {}, first = 1) {
