@@ -70,14 +70,18 @@ function headingOf(row: ImportRow, above: Heading): Heading {
     : { ...above, type, client: client || above.client };
 }
 
-export function quantityCells(rows: readonly ImportRow[]): string[] {
-  return rows
-    .flatMap(({ qty = '', caseBarcode, caseQty = '' }) => (caseBarcode ? [qty, caseQty] : qty))
-    .map((cell) => cell.trim());
+/** The different quantities that some rows have. */
+export function quantityCells(rows: readonly ImportRow[]): Set<string> {
+  const cells = new Set<string>();
+  for (const { qty, caseBarcode, caseQty } of rows) {
+    if (qty) cells.add(qty.trim());
+    if (caseBarcode && caseQty) cells.add(caseQty.trim());
+  }
+  return cells;
 }
 
-export function dueCells(rows: readonly ImportRow[]): string[] {
-  return rows.flatMap(({ due }) => (due ? due.trim() : []));
+export function dueCells(rows: readonly ImportRow[]): Set<string> {
+  return new Set(rows.filter(({ due }) => due).map(({ due }) => due!.trim()));
 }
 
 /** What a file's rows ask for. `refused` has the rows, by number, that the catalogue cannot take. */

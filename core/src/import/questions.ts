@@ -53,7 +53,7 @@ export function alphabetQuestions(bytes: Uint8Array): Question[] {
 }
 
 export function quantityQuestions(rows: readonly ImportRow[]): Question[] {
-  const cell = [...new Set(quantityCells(rows))].find(twoMeanings);
+  const cell = [...quantityCells(rows)].find(twoMeanings);
   if (!cell) return [];
   const { row } = rows.find(({ qty, caseQty }) => qty === cell || caseQty === cell)!;
   const options = (['.', ','] as const).map((decimalMark) => ({

@@ -1,14 +1,15 @@
 import { setImmediate } from 'node:timers/promises';
+import { MAX_ROWS } from '@warehouse/core/model/fields';
 import type { Member } from '@warehouse/core/model/member';
 import type { ImportResult } from '@warehouse/core/wire/import';
 import dayjs from 'dayjs';
 import { refreshTasks } from '../catalogue/refresh-tasks';
+import { slicesOf } from '../catalogue/slices';
 import { now } from '../clock';
 import { insertRows } from '../database/bulk';
 import { newId } from '../database/ids';
 import type { Db } from '../database/tables';
 import { writeWorkspace } from '../database/transactions';
-import { slicesOf } from '../catalogue/slices';
 import type { Slice } from './slices';
 import { storeSlice } from './store-slice';
 import type { ImportRecord } from './tables';
@@ -148,7 +149,10 @@ export async function readResult(db: Db, { id }: ImportRecord): Promise<ImportRe
     taskIds: parts.flatMap(({ taskIds = [] }) => taskIds),
     lineCount: total('lineCount'),
     existing: parts.flatMap(({ existing = [] }) => existing),
-    errors: parts.flatMap(({ errors = [] }) => errors),
+    errors: parts
+      .flatMap(({ errors = [] }) => errors)
+      .sort((a, b) => a.row - b.row)
+      .slice(0, MAX_ROWS),
     errorCount: total('errorCount'),
     newItems: total('newItems'),
     changedItems: total('changedItems'),

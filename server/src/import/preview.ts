@@ -1,18 +1,27 @@
 import { columnName, exampleOf } from '@warehouse/core/import/table/read-table';
 import { MAX_ROWS } from '@warehouse/core/model/fields';
 import type { Choices, ImportEffects, Preview } from '@warehouse/core/wire/import-preview';
+import { ITEMS } from '../catalogue/items';
+import { LOCATIONS } from '../catalogue/locations';
 import type { Db } from '../database/tables';
-import { isAnswered, readFile } from './file/read-file';
-import { type Review, reviewFile } from './review';
+import { checkRecords } from './check-records';
+import { type FileReading, isAnswered, readFile } from './file/read-file';
+import { reviewFile } from './review';
 import type { NamedFile } from './uploads';
 
 const SHOWN_ROWS = 20;
 const NAMED_PASSED_OVER = 10;
 
-function effectsOf({ tasks, errors, summaries }: Review): ImportEffects {
+async function effectsOf(db: Db, workspaceId: string, file: FileReading): Promise<ImportEffects> {
+  const { tasks, overwrite, ...review } = await reviewFile(db, workspaceId, file, {});
+  const locations = await checkRecords(db, LOCATIONS, workspaceId, review.locations, overwrite);
+  const items = await checkRecords(db, ITEMS, workspaceId, review.items, overwrite);
+  const refused = [...locations.refused, ...items.refused].map(([row, fault]) => ({ row, ...fault }));
+  const errors = [...review.errors, ...refused].sort((a, b) => a.row - b.row);
   const lines = tasks.flatMap(({ planned }) => planned.lines);
   return {
-    ...summaries,
+    items: items.summary,
+    locations: locations.summary,
     tasks: tasks.map(({ preview }) => preview),
     totals: {
       lines: lines.length,
@@ -48,10 +57,10 @@ export async function previewFile(
     questions: questions.filter((question) => !earlierQuestions.includes(question)),
     earlierQuestions,
     obstacle,
-    rowCount: table.rows.length,
+    rowCount: rows.length + passedOver.length,
     rows: rows.slice(0, SHOWN_ROWS),
     passedOver: { count: passedOver.length, rows: passedOver.slice(0, NAMED_PASSED_OVER) },
     // While a question is open, the effects would list errors that its answer is about to remove.
-    effects: obstacle ? null : effectsOf(await reviewFile(db, workspaceId, file, {})),
+    effects: obstacle ? null : await effectsOf(db, workspaceId, file),
   };
 }

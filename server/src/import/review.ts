@@ -5,7 +5,7 @@ import { planList } from '@warehouse/core/import/plan-list';
 import { outcomeOf, previewOf } from '@warehouse/core/import/reconcile/describe';
 import { changesAnything, decide } from '@warehouse/core/import/reconcile/reconcile';
 import type { Approvals, CellRules, ExistingTask, ImportRow } from '@warehouse/core/wire/import';
-import type { ImportEffects, TaskPreview } from '@warehouse/core/wire/import-preview';
+import type { TaskPreview } from '@warehouse/core/wire/import-preview';
 import { ITEMS } from '../catalogue/items';
 import { LOCATIONS } from '../catalogue/locations';
 import { slicesOf } from '../catalogue/slices';
@@ -34,7 +34,6 @@ export interface Review extends Omit<ImportPlan, 'tasks'> {
   tasks: ReviewedTask[];
   /** A list's values replace ours. A file of tasks only fills gaps. */
   overwrite: boolean;
-  summaries: Pick<ImportEffects, 'items' | 'locations'>;
 }
 
 async function reviewTasks(
@@ -105,10 +104,10 @@ export async function reviewRows(
     locations: locations.toStore(mayAdd, mayChange),
     errors: plan.errors,
     overwrite: false,
-    summaries: { items: items.summary, locations: locations.summary },
   };
 }
 
+/** A list needs no check beforehand: no task depends on its rows, and storing one reports its clash. */
 export async function reviewFile(
   db: Db,
   workspaceId: string,
@@ -117,18 +116,5 @@ export async function reviewFile(
 ): Promise<Review> {
   const { rows, mapping } = file;
   if (mapping.kind === 'tasks') return reviewRows(db, workspaceId, { rows, rules: mapping, file }, approvals);
-
-  const plan = await paced(planList(mapping.kind, rows, mapping));
-  const locations = await checkRecords(db, LOCATIONS, workspaceId, plan.locations, true);
-  const items = await checkRecords(db, ITEMS, workspaceId, plan.items, true);
-  const refused = [...locations.refused, ...items.refused].map(([row, fault]) => ({ row, ...fault }));
-  const always = (): boolean => true;
-  return {
-    tasks: [],
-    items: items.toStore(always, always),
-    locations: locations.toStore(always, always),
-    errors: [...plan.errors, ...refused].sort((a, b) => a.row - b.row),
-    overwrite: true,
-    summaries: { items: items.summary, locations: locations.summary },
-  };
+  return { ...(await paced(planList(mapping.kind, rows, mapping))), tasks: [], overwrite: true };
 }

@@ -65,9 +65,9 @@ export function isDate(cell: string): boolean {
 }
 
 /** The order that a column proves, by holding dates such as `30/01/2028` that read one way only. */
-export function provenDateOrder(cells: readonly string[]): DateOrder | undefined {
+export function provenDateOrder(cells: Iterable<string>): DateOrder | undefined {
   const proven = new Set<DateOrder>();
-  for (const cell of new Set(cells)) {
+  for (const cell of cells) {
     const dayFirst = readTime(cell, 'dayFirst');
     if (!dayFirst !== !readTime(cell, 'monthFirst')) proven.add(dayFirst ? 'dayFirst' : 'monthFirst');
   }

@@ -15,9 +15,9 @@ function numberIn(cell: string, mark: DecimalMark): number | undefined {
 }
 
 /** The decimal mark that a column proves, by holding whole numbers such as `20.0` that read one way only. */
-export function provenDecimalMark(cells: readonly string[]): DecimalMark | undefined {
+export function provenDecimalMark(cells: Iterable<string>): DecimalMark | undefined {
   const proven = new Set<DecimalMark>();
-  for (const cell of new Set(cells)) {
+  for (const cell of cells) {
     const point = numberIn(cell, '.');
     const comma = numberIn(cell, ',');
     if (comma === undefined && Number.isInteger(point)) proven.add('.');

@@ -18,6 +18,7 @@ import { findEarlierList } from './same-list';
 /** A file as some choices read it. */
 export interface FileReading extends Pick<MappedRows, 'rows' | 'passedOver'> {
   name: string;
+  /** Of a long list, only the first rows. */
   table: Table;
   mapping: Mapping;
   /** What the workspace remembers for these headers. */
@@ -122,7 +123,7 @@ export async function readFile(
 
   const reading: FileReading = {
     name,
-    table,
+    table: top,
     mapping: { ...mapping, ...(decimalMark && { decimalMark }), ...(dateOrder && { dateOrder }) },
     saved,
     choices,
