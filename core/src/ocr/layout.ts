@@ -88,11 +88,16 @@ function ordered<T>(boxes: Framed<T>[]): Framed<T>[] {
   return bands.length > 1 ? bands.flatMap(ordered) : columns.flat();
 }
 
-/** The direction in which most of the text runs. */
+/** The direction in which most of the text runs. Text that runs across it, as along a label's edge, has no say. */
 export function mainDirection(items: readonly Placed[]): Point {
-  const sum = (axis: keyof Point): number =>
-    items.reduce((total, { quad }) => total + quad[1][axis] - quad[0][axis], 0);
-  const angle = Math.atan2(sum('y'), sum('x'));
+  const runs = items.map(({ quad }) => ({ direction: directionOf(quad), ...minus(quad[1], quad[0]) }));
+  const totals = runs.map(({ direction }) =>
+    runs
+      .filter((run) => dot(run.direction, direction) > 0.9)
+      .reduce((total, { x, y }) => ({ x: total.x + x, y: total.y + y }), { x: 0, y: 0 }),
+  );
+  const { x, y } = totals.reduce((best, total) => (dot(total, total) > dot(best, best) ? total : best), { x: 0, y: 0 });
+  const angle = Math.atan2(y, x);
   return { x: Math.cos(angle), y: Math.sin(angle) };
 }
 

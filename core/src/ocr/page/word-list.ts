@@ -1,0 +1,56 @@
+export interface WordMatch<T> {
+  term: T;
+  end: number;
+  /** False when a letter was wrong, lost or added. */
+  exact: boolean;
+}
+
+/** Every term of a list that starts at `from`, longest first. */
+export type WordFinder<T> = (text: string, from: number) => WordMatch<T>[];
+
+/** Small print is misread too: L0T, SER1AL, OTY. */
+const TWINS: Record<string, string> = { '0': 'O', Q: 'O', '1': 'I', L: 'I', '|': 'I', '5': 'S', '8': 'B' };
+const SEPARATOR = /[ .'’/&_-]/;
+const SHORTEST_MISSPELT = 5;
+
+function folded(character: string): string {
+  const capital = character.normalize('NFD')[0]!.toUpperCase();
+  return TWINS[capital] ?? capital;
+}
+
+const withOneLetterLess = (key: string): string[] => [...key].map((_, at) => key.slice(0, at) + key.slice(at + 1));
+
+export const wordsIn = (list: string): string[] => list.split(/,\s*/);
+
+/** Finds words however they are spaced, punctuated or accented, and longer ones with one slip in them. */
+export function wordFinder<T>(terms: readonly (readonly [word: string, term: T])[]): WordFinder<T> {
+  const exact = new Map(terms.map(([word, term]) => [[...word.replace(/\W/g, '')].map(folded).join(''), term]));
+  // Two words are one slip apart when they are the same after each has lost at most a letter.
+  const misspelt = new Map(
+    [...exact]
+      .filter(([key]) => key.length >= SHORTEST_MISSPELT)
+      .flatMap(([key, term]) => [key, ...withOneLetterLess(key)].map((short) => [short, term] as const)),
+  );
+  const longest = Math.max(...[...exact.keys()].map(({ length }) => length));
+
+  return (text, from) => {
+    const matches: WordMatch<T>[] = [];
+    let [key, digits] = ['', 0];
+    for (let end = from + 1; end <= text.length && key.length <= longest; end++) {
+      const character = text[end - 1]!;
+      if (key && SEPARATOR.test(character)) continue;
+      if (!/[A-Z\d]/.test(folded(character))) break;
+      key += folded(character);
+      if (/\d/.test(character)) digits++;
+      if (2 * digits > key.length) continue;
+
+      const term = exact.get(key);
+      if (term !== undefined) matches.unshift({ term, end, exact: true });
+      const endsWord = /^\p{L}{2}(?![\p{L}\d])/u.test(text.slice(end - 2, end + 1));
+      if (term !== undefined || !endsWord) continue;
+      const near = [key, ...withOneLetterLess(key)].find((short) => misspelt.has(short));
+      if (near) matches.unshift({ term: misspelt.get(near)!, end, exact: false });
+    }
+    return matches;
+  };
+}
