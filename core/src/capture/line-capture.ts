@@ -1,6 +1,7 @@
 import type { LineView } from '../loop/line-view';
-import { advance, type LoopInput } from '../loop/loop';
-import type { Feedback } from '../loop/outcome';
+import { tryInput, type LoopInput } from '../loop/loop';
+import { withState, type Feedback } from '../loop/outcome';
+import { lineById } from '../loop/walk';
 import type { LineField } from '../ocr/types';
 
 /** These fields are checked against the line. The others are stored on it. */
@@ -19,16 +20,22 @@ export function openFields({ unverified }: LineView): LineField[] {
   return [unverified === 'location' ? 'location' : 'sku', ...destination, 'serial', 'lot', 'tracking'];
 }
 
-export function lineInput(field: LineField, value: string): LoopInput {
-  const mode = 'ocr_single';
-  return verifies(field)
-    ? { type: 'scan', value, mode }
-    : { type: 'capture', values: [{ field, value }], mode };
+export function lineInput(field: LineField, text: string, lineId?: string): LoopInput {
+  const [mode, value] = ['ocr_single', text.trim()] as const;
+  if (verifies(field)) return { type: 'scan', value, mode };
+  return field === 'tracking'
+    ? { type: 'readings', mode, lineId, readings: [], captured: [{ field, value }] }
+    : { type: 'readings', mode, lineId, readings: [{ text: value, codes: [], [field]: value }] };
+}
+
+/** The line that a picture was taken for. A scan may have moved the loop on since. */
+export function viewOfLine(view: LineView, lineId: string): LineView {
+  return lineId !== view.line.id && lineById(view.walk, lineId) ? withState(view, { lineId }) : view;
 }
 
 /** Why the loop would refuse an input, so that the review can say so before Accept. */
-export function objectionTo({ task, state }: LineView, input: LoopInput): Feedback | undefined {
-  const { feedback } = advance(task, state, input, '');
+export function objectionTo(view: LineView, input: LoopInput): Feedback | undefined {
+  const { feedback } = tryInput(view, input);
   return feedback?.kind === 'wrong' ? feedback : undefined;
 }
 

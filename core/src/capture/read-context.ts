@@ -1,48 +1,38 @@
+import { serialsOfItem } from '../loop/counted-once';
 import type { LineView } from '../loop/line-view';
-import type { Item, Location } from '../model/catalogue';
-import { codeKey } from '../model/fields';
+import { itemLookup, locationLookup } from '../ocr/catalogue';
+import type { DateOrder } from '../ocr/page/dates';
 import type { LabelRequest } from '../ocr/page/types';
 import type { LineField, LineRequest } from '../ocr/types';
-import { itemCodes, locationCodes } from '../scan/matching';
 
-/** Gives the same array for the same records, since the reader indexes each array once. */
-function catalogue<T>(codesOf: (record: T) => string[]): (records: readonly T[]) => string[] {
-  const known = new WeakMap<readonly T[], string[]>();
-  return (records) => {
-    const codes = known.get(records) ?? records.flatMap(codesOf);
-    known.set(records, codes);
-    return codes;
-  };
+/** The SKU of the one item that a code names. */
+export function skuOf({ index, task }: LineView, code: string): string | undefined {
+  const match = index.findItem({ text: code, codes: [code] }, task.client);
+  return match && match.kind !== 'clash' ? match.item.sku : undefined;
 }
 
-export const itemCatalogue = catalogue<Item>(itemCodes);
-const locationCatalogue = catalogue<Location>(locationCodes);
-
-function serialsOfItem({ task, line, draft }: LineView): string[] {
-  const others = task.lines.filter(({ id, sku }) => id !== line.id && codeKey(sku) === codeKey(line.sku));
-  return [...others.flatMap(({ serials }) => serials), ...draft.serials];
-}
-
-export function lineRequest(view: LineView, field: LineField): LineRequest {
-  const { task, codes } = view;
+/** `waiting` are serials that were read and not yet accepted. */
+export function lineRequest(view: LineView, field: LineField, waiting: readonly string[] = []): LineRequest {
+  const { task, codes, index } = view;
   switch (field) {
     case 'location':
     case 'destination':
-      return { field, expected: codes[field], catalogue: locationCatalogue(task.locations) };
+      return { field, expected: codes[field], lookUp: locationLookup(index) };
     case 'sku':
-      return { field, expected: codes.item, catalogue: itemCatalogue(task.items) };
+      return { field, expected: codes.item, lookUp: itemLookup(index, task.client) };
     case 'serial':
-      return { field, otherSerials: serialsOfItem(view) };
+      return { field, otherSerials: [...serialsOfItem(view), ...waiting] };
     default:
       return { field };
   }
 }
 
-export function labelRequest(view: LineView): LabelRequest {
+export function labelRequest(view: LineView, dateOrder?: DateOrder): LabelRequest {
   return {
-    expected: view.codes.item,
-    catalogue: itemCatalogue(view.task.items),
+    ...lineRequest(view, 'sku'),
+    skuOf: (code) => skuOf(view, code),
     otherSerials: serialsOfItem(view),
     serialTracked: view.serialTracked,
+    dateOrder,
   };
 }

@@ -96,7 +96,10 @@ export function mainDirection(items: readonly Placed[]): Point {
       .filter((run) => dot(run.direction, direction) > 0.9)
       .reduce((total, { x, y }) => ({ x: total.x + x, y: total.y + y }), { x: 0, y: 0 }),
   );
-  const { x, y } = totals.reduce((best, total) => (dot(total, total) > dot(best, best) ? total : best), { x: 0, y: 0 });
+  const { x, y } = totals.reduce((best, total) => (dot(total, total) > dot(best, best) ? total : best), {
+    x: 0,
+    y: 0,
+  });
   const angle = Math.atan2(y, x);
   return { x: Math.cos(angle), y: Math.sin(angle) };
 }

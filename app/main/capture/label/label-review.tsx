@@ -1,94 +1,100 @@
-import { flagRows, labelInput, needsCheck, type LabelRow } from '@warehouse/core/capture/label-review';
-import { objectionTo } from '@warehouse/core/capture/line-capture';
-import type { LineView } from '@warehouse/core/loop/line-view';
-import type { Outcome } from '@warehouse/core/loop/outcome';
+import { flagRows, foresee, isFixed } from '@warehouse/core/capture/label-review';
+import { labelInput, needsCheck, needsOrder, type LabelRow } from '@warehouse/core/capture/label-rows';
 import { useState, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { Pill, PillRow } from '@/components/ui/pill';
 import { Section } from '@/components/ui/section';
-import type { Photo } from '@/services/ocr/ocr-engine';
-import type { Send } from '../../execution/use-loop';
+import type { ToneName } from '@/constants/colors';
+import { toneOf } from '../fields';
+import { DateQuestion } from '../review/date-question';
 import { PhotoView } from '../review/photo-view';
 import { ReviewPanel } from '../review/review-panel';
+import { Tallies } from '../review/tallies';
 import { useAccept } from '../review/use-accept';
 import { useContentWidth } from '../review/use-content-width';
-import { toneOf, ValueRow } from './value-row';
+import { useRows, type RowsReviewProps } from '../review/use-rows';
+import { ValueRow } from './value-row';
 import { ValueSheet } from './value-sheet';
 
-interface Props {
-  view: LineView;
-  send: Send;
-  photo: Photo;
-  first: LabelRow[];
-  onAccepted(outcome: Outcome): void;
-  onRetake(): void;
-}
+/** In a long list, what needs a look comes first. A row keeps its place when it is changed, so none moves under a thumb. */
+const SHORT_LIST = 6;
 
-/** What needs a look comes first. A row keeps its place when it is changed, so none moves under a thumb. */
-const GROUPS: { title: string; holds(row: LabelRow): boolean }[] = [
-  { title: 'Check against the picture', holds: ({ suggested, reading }) => suggested && !reading.confident },
-  { title: 'Read clearly', holds: ({ suggested, reading }) => suggested && reading.confident },
-  { title: 'Other text', holds: ({ suggested }) => !suggested },
-];
-
-export function LabelReview({ view, send, photo, first, onAccepted, onRetake }: Props): ReactNode {
+export function LabelReview(props: RowsReviewProps): ReactNode {
+  const { view, send, photo, first, onAccepted, onRetake } = props;
   const width = useContentWidth();
-  const { height } = useWindowDimensions();
-  const [rows, setRows] = useState(first);
+  const { rows, edited, change, chooseOrder } = useRows(props);
   const [openId, setOpenId] = useState<number>();
-  const change = (id: number, changes: Partial<LabelRow>): void =>
-    setRows((all) => all.map((row) => (row.id === id ? { ...row, ...changes } : row)));
 
   const flags = flagRows(view, rows);
   const ticked = rows.filter((row) => row.ticked);
-  const toCheck = ticked.filter(needsCheck).length;
-  const leftOut = rows.filter((row) => row.field && !row.ticked).length;
-  const input = labelInput(rows);
-  const { accept, refusal } = useAccept(send, input, onAccepted);
-  const objection = ticked.length > 0 ? (refusal ?? objectionTo(view, input)) : undefined;
+  const undated = ticked.find(needsOrder);
+  const foreseen = foresee(view, rows, flags);
+  const { accept, refusal } = useAccept(send, labelInput(rows, view.line.id), onAccepted);
+  // Only a mismatch goes to the loop though it will be refused, since the line's history keeps those.
+  const isReady = ticked.length > 0 && !undated && (!foreseen.refusal || foreseen.refusal.mismatch);
   const open = rows.find(({ id }) => id === openId);
+
+  const suggested = rows.filter(({ reading }) => reading.field);
+  const others = rows.filter(({ reading }) => !reading.field);
+  const isSettled = ({ id, reading }: LabelRow): number =>
+    Number(
+      suggested.length > SHORT_LIST && reading.field === 'serial' && reading.confident && first[id]!.ticked,
+    );
+  const boxTone = (row: LabelRow): ToneName =>
+    flags.has(row.id)
+      ? toneOf(flags.get(row.id))
+      : !row.ticked
+        ? 'neutral'
+        : needsCheck(row)
+          ? 'caution'
+          : 'accent';
+  const listed = (row: LabelRow): ReactNode => (
+    <ValueRow
+      key={row.id}
+      row={row}
+      flag={flags.get(row.id)}
+      photo={photo}
+      onToggle={
+        isFixed(view, row)
+          ? undefined
+          : () => (row.field ? change([row.id], { ticked: !row.ticked }) : setOpenId(row.id))
+      }
+      onOpen={() => setOpenId(row.id)}
+    />
+  );
   return (
     <ReviewPanel
       title="Label"
       badge={
-        <PillRow>
-          {toCheck > 0 && <Pill label={`${toCheck} to check`} icon="eye" tone="caution" />}
-          {leftOut > 0 && <Pill label={`${leftOut} left out`} icon="remove-circle" />}
-        </PillRow>
+        <Tallies
+          toCheck={ticked.filter(needsCheck).length}
+          leftOut={rows.filter((row) => row.field && !row.ticked).length}
+        />
       }
-      refusal={objection}
-      edited={rows.some(({ text, reading }) => text !== reading.text)}
+      refusal={refusal ?? foreseen.refusal}
+      caution={foreseen.caution}
+      edited={edited}
       acceptLabel={ticked.length > 0 ? `Accept ${ticked.length}` : 'Accept'}
-      onAccept={ticked.length > 0 ? accept : undefined}
+      onAccept={isReady ? accept : undefined}
       onRetake={onRetake}
     >
+      {undated && <DateQuestion row={undated} photo={photo} onChoose={chooseOrder} />}
+      {suggested.length > 0 && (
+        <Section>{[...suggested].sort((a, b) => isSettled(a) - isSettled(b)).map(listed)}</Section>
+      )}
       <PhotoView
         photo={photo}
-        around={first.map(({ quad }) => quad)}
+        around={rows.map(({ reading }) => reading.quad)}
         maxWidth={width}
-        maxHeight={height / 4}
-        boxes={rows.map((row) => ({ quad: row.quad, tone: toneOf(row, flags.get(row.id)) }))}
+        maxHeight={160}
+        boxes={rows.map((row) => ({ quad: row.reading.quad, tone: boxTone(row) }))}
       />
-      {GROUPS.filter(({ holds }) => rows.some(holds)).map(({ title, holds }) => (
-        <Section key={title} title={title}>
-          {rows.filter(holds).map((row) => (
-            <ValueRow
-              key={row.id}
-              row={row}
-              flag={flags.get(row.id)}
-              photo={photo}
-              onToggle={() => (row.field ? change(row.id, { ticked: !row.ticked }) : setOpenId(row.id))}
-              onOpen={() => setOpenId(row.id)}
-            />
-          ))}
-        </Section>
-      ))}
+      {others.length > 0 && <Section title="Other text">{others.map(listed)}</Section>}
       {open && (
         <ValueSheet
           row={open}
           flag={flags.get(open.id)}
           photo={photo}
-          onChange={(changes) => change(open.id, changes)}
+          fixed={isFixed(view, open)}
+          onChange={(changes) => change([open.id], changes)}
           onClose={() => setOpenId(undefined)}
         />
       )}

@@ -1,5 +1,7 @@
+import { labelInput } from '@warehouse/core/capture/label-rows';
 import { lineInput, objectionTo, openFields, serialsWanted } from '@warehouse/core/capture/line-capture';
 import { unsureReading } from '@warehouse/core/capture/marks';
+import { withSerial } from '@warehouse/core/capture/serial-run';
 import type { LineView } from '@warehouse/core/loop/line-view';
 import type { LineField, LineReading } from '@warehouse/core/ocr/types';
 import { useState, type ReactNode } from 'react';
@@ -13,18 +15,30 @@ import { ReviewPanel } from '../review/review-panel';
 import { useAccept } from '../review/use-accept';
 import { useContentWidth } from '../review/use-content-width';
 import { ValueEditor } from '../review/value-editor';
-import { readField } from './read-field';
+import type { SerialRun } from './use-serial-run';
 
 interface Props {
   view: LineView;
   send: Send;
   photo: Photo;
   first: { field: LineField; reading: LineReading };
+  /** The serials that wait on this line. A reviewed serial joins them. */
+  run: SerialRun | undefined;
+  readField(field: LineField): Promise<LineReading | null>;
   onAccepted(field: LineField): void;
   onRetake(): void;
 }
 
-export function LineReview({ view, send, photo, first, onAccepted, onRetake }: Props): ReactNode {
+export function LineReview({
+  view,
+  send,
+  photo,
+  first,
+  run,
+  readField,
+  onAccepted,
+  onRetake,
+}: Props): ReactNode {
   const width = useContentWidth();
   const [field, setField] = useState(first.field);
   const [readings, setReadings] = useState({ [first.field]: first.reading });
@@ -35,30 +49,44 @@ export function LineReview({ view, send, photo, first, onAccepted, onRetake }: P
   const changeField = async (chosen: LineField): Promise<void> => {
     setField(chosen);
     if (readings[chosen]) return;
-    const found = await readField(photo, view, chosen).catch(() => null);
+    const found = await readField(chosen).catch(() => null);
     setReadings((known) => ({ ...known, [chosen]: found ?? unsure }));
   };
   const reading = readings[field] ?? unsure;
   const text = typed ?? reading.text;
 
-  const input = lineInput(field, text);
-  const { accept, refusal } = useAccept(send, input, () => onAccepted(field));
+  // The shutter may have caught the label that the camera had just read by itself. This review then stands for both.
+  const { rows = [] } = run ?? {};
+  const waiting =
+    field === 'serial' ? rows.filter((row) => row !== rows.at(-1) || row.text !== first.reading.text) : [];
+  const joined = withSerial(waiting, reading, text);
+  const input = waiting.length > 0 ? labelInput(joined, view.line.id) : lineInput(field, text, view.line.id);
+  const finish = (left: typeof rows): void => {
+    if (field === 'serial') run?.setRows(left);
+    onAccepted(field);
+  };
+  const { accept, refusal } = useAccept(send, input, () => finish([]));
   const settled = field in readings && text.trim() !== '';
   const objection = settled ? (refusal ?? objectionTo(view, input)) : undefined;
-  const onAccept = settled ? accept : undefined;
+  const addToRun = objection ? undefined : () => finish(joined);
+  const onAccept = settled ? (waiting.length > 0 ? addToRun : accept) : undefined;
 
   const { expectedQty } = view.line;
   const numbered = field === 'serial' && expectedQty !== null;
-  const surplus = numbered && serialsWanted(view) <= 0;
+  const surplus = numbered && serialsWanted(view) <= waiting.length;
   return (
     <ReviewPanel
-      title={numbered ? `Serial ${view.draft.serials.length + 1} of ${expectedQty}` : FIELD_NAMES[field]}
+      title={
+        numbered
+          ? `Serial ${view.draft.serials.length + joined.length} of ${expectedQty}`
+          : FIELD_NAMES[field]
+      }
       // A green badge over a wrong item would read as a pass.
       badge={!(objection && reading.confident) && <ReadingBadge reading={reading} text={text} />}
       refusal={objection}
       caution={surplus ? `This is over the ${expectedQty} expected` : undefined}
       edited={text !== reading.text && text.trim() !== ''}
-      acceptLabel="Accept"
+      acceptLabel={waiting.length > 0 ? 'Add to list' : 'Accept'}
       onAccept={onAccept}
       onRetake={onRetake}
     >

@@ -20,8 +20,8 @@ import { BENCH_WIDTH, COLUMN, GUTTER, RADIUS } from '@/constants/layout';
 import { themedStyles } from '@/context/theme-context';
 import { RefusalNotice } from './refusal-notice';
 
-/** Accept appears where the shutter was, and a glove's second touch must not accept a read unseen. */
-const DOUBLE_TAP_MS = 300;
+/** A review can open by itself, under a finger that was on its way to another button. That touch must accept nothing. */
+const UNSEEN_MS = 300;
 const LESSER = { kind: 'tinted', tone: 'neutral' } as const;
 
 /** Where a review leaves its answer to Back and Escape, which the camera under it receives. */
@@ -53,7 +53,7 @@ export function ReviewPanel(props: Props): ReactNode {
   const [asking, setAsking] = useState(false);
   const [fresh, setFresh] = useState(true);
   useEffect(() => {
-    const timer = setTimeout(() => setFresh(false), DOUBLE_TAP_MS);
+    const timer = setTimeout(() => setFresh(false), UNSEEN_MS);
     return () => clearTimeout(timer);
   }, []);
 

@@ -18,8 +18,8 @@ export function useAccept(send: Send, input: LoopInput, onAccepted: (outcome: Ou
     if (sent.current) return;
     sent.current = true;
     const outcome = await send(input);
-    if (outcome.feedback?.kind !== 'wrong') return onAccepted(outcome);
     sent.current = false;
+    if (outcome.feedback?.kind !== 'wrong') return onAccepted(outcome);
     setRefused({ key, feedback: outcome.feedback });
   };
   return { accept: () => void accept(), refusal: refused?.key === key ? refused.feedback : undefined };

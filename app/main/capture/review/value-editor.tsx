@@ -13,10 +13,13 @@ import { useContentWidth } from './use-content-width';
 
 const INSET = 12;
 const EDGE = 2;
-const SIZE = { least: 14, most: 34 };
+const SIZE = { least: 14, compact: 20, most: 34 };
 const BLANK = '\u00A0';
 
 interface Props {
+  label?: string;
+  /** For one of several fields in a sheet. */
+  compact?: boolean;
   reading: Reading;
   text: string;
   numeric?: boolean;
@@ -25,18 +28,19 @@ interface Props {
 }
 
 /** The text, as large as fits, with its doubtful characters marked and other readings one tap away. */
-export function ValueEditor({ reading, text, numeric, onChange, onSubmit }: Props): ReactNode {
+export function ValueEditor(props: Props): ReactNode {
+  const { label = 'Recognised text', compact, reading, text, numeric, onChange, onSubmit } = props;
   const styles = useStyles();
   const room = useContentWidth() - 2 * (INSET + EDGE);
   // Half a character is left for the caret. A field that scrolled would slide off its marks.
   const fitting = Math.floor(room / (CODE_ADVANCE * (text.length + 0.5)));
   const fits = fitting >= SIZE.least;
-  const size = { fontSize: Math.max(SIZE.least, Math.min(SIZE.most, fitting)) };
+  const size = { fontSize: Math.max(SIZE.least, Math.min(compact ? SIZE.compact : SIZE.most, fitting)) };
   const doubts = remainingDoubts(reading, text);
   const choices = choicesFor(reading, text);
   return (
     <>
-      <View style={[styles.box, !reading.confident && text === reading.text && styles.unsure]}>
+      <View style={[styles.box, !reading.confident && text === reading.text && text !== '' && styles.unsure]}>
         {/* A browser's field cannot style its characters, so the marks lie behind it, on blanks of the same width. */}
         {fits && (
           <View aria-hidden style={styles.marks}>
@@ -51,13 +55,13 @@ export function ValueEditor({ reading, text, numeric, onChange, onSubmit }: Prop
         )}
         <Input
           code
-          label="Recognised text"
+          label={label}
           value={text}
           allowFontScaling={false}
-          autoCapitalize="characters"
+          autoCapitalize={/[a-z]/.test(reading.text) ? 'none' : 'characters'}
           inputMode={numeric ? 'numeric' : 'text'}
           returnKeyType="done"
-          style={[styles.input, size]}
+          style={[styles.input, compact && styles.low, size]}
           onChangeText={onChange}
           onSubmitEditing={onSubmit}
         />
@@ -106,6 +110,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: RADIUS.field - EDGE,
     backgroundColor: 'transparent',
   },
+  low: { minHeight: TARGET.normal },
   choice: {
     flexGrow: 1,
     flexDirection: 'row',

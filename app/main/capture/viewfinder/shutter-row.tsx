@@ -6,16 +6,22 @@ import { FIXED } from '@/constants/colors';
 import { RADIUS, TARGET } from '@/constants/layout';
 import type { OverlayProps } from '../../execution/use-loop';
 
+export interface Waiting {
+  count: number;
+  onAccept(): void;
+}
+
 interface Props extends Omit<OverlayProps, 'feedback'> {
+  waiting: Waiting | undefined;
   ready: boolean;
   busy: boolean;
   onShoot(): void;
 }
 
 /** The shutter. Once something is counted, the line can be finished from either side of it. */
-export function ShutterRow({ view, send, ready, busy, onShoot, onClose }: Props): ReactNode {
+export function ShutterRow({ view, send, waiting, ready, busy, onShoot, onClose }: Props): ReactNode {
   const finished = view.step === 'finished';
-  const counting = !finished && view.draft.quantity > 0;
+  const counting = !finished && !waiting && view.draft.quantity > 0;
   const side = { kind: 'glass', disabled: busy, style: styles.button } as const;
   return (
     <View style={styles.row}>
@@ -32,7 +38,12 @@ export function ShutterRow({ view, send, ready, busy, onShoot, onClose }: Props)
         <View style={styles.disc}>{busy && <ActivityIndicator aria-hidden color={FIXED.black} />}</View>
       </Touchable>
       <View style={styles.side}>
-        {finished && <Button {...side} label="Edit" onPress={() => void send({ type: 'edit' })} />}
+        {waiting && (
+          <Button {...side} kind="filled" label={`Accept ${waiting.count}`} onPress={waiting.onAccept} />
+        )}
+        {finished && !waiting && (
+          <Button {...side} label="Edit" onPress={() => void send({ type: 'edit' })} />
+        )}
         {counting && !view.unverified && (
           <Button
             {...side}

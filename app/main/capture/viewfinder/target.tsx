@@ -4,8 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import type { Subject } from './frame';
 
+interface Props {
+  view: LineView;
+  subject: Subject;
+  /** Serials that are read and not yet accepted. */
+  waiting: number;
+}
+
 /** What the line waits for, and its count so far. A label always belongs to the item. */
-export function Target({ view, subject }: { view: LineView; subject: Subject }): ReactNode {
+export function Target({ view, subject, waiting }: Props): ReactNode {
   const { line, draft, step, codes, description } = view;
   const atPlace = subject === 'line' && (step === 'location' || step === 'destination');
   const detail = description || (atPlace ? line.sku : '');
@@ -22,7 +29,7 @@ export function Target({ view, subject }: { view: LineView; subject: Subject }):
         )}
       </View>
       <Text variant="title" testID="ocr-count">
-        {draft.quantity}
+        {Math.max(draft.quantity, draft.serials.length + waiting)}
         {line.expectedQty !== null && <Text variant="strong"> of {line.expectedQty}</Text>}
       </Text>
     </View>

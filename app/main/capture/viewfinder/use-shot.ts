@@ -7,12 +7,15 @@ interface ShotState<Result> {
   busy?: boolean;
   photo?: Photo;
   result?: Result;
-  /** Why the last press of the shutter led nowhere. */
+  /** Why the last picture led nowhere. */
   problem?: string;
 }
 
 interface Shot<Result> extends ShotState<Result> {
   take(shoot: () => Promise<Photo>): Promise<void>;
+  /** Opens the review of a picture that was taken with no shutter. */
+  show(photo: Photo, result: Result): void;
+  fail(problem: string): void;
   discard(): void;
 }
 
@@ -54,5 +57,10 @@ export function useShot<Result>(read: (photo: Photo) => Promise<Result | null>):
       () => fail('The text reader failed. Try again, or use another input mode'),
     );
   };
-  return { ...state, take, discard: () => setState({}) };
+  const show = (photo: Photo, result: Result): void => {
+    if (!open.current) return photo.release();
+    held.current = photo;
+    setState({ photo, result });
+  };
+  return { ...state, take, show, fail, discard: () => setState({}) };
 }

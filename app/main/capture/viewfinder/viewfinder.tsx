@@ -1,3 +1,4 @@
+import type { Verdict } from '@warehouse/core/capture/serial-run';
 import type { CameraView } from 'expo-camera';
 import { useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -12,10 +13,11 @@ import { ReviewBack } from '../review/review-panel';
 import { EngineFailure } from './engine-failure';
 import { Frame, frameSize, type Subject } from './frame';
 import { MessagePill } from './message-pill';
-import { ShutterRow } from './shutter-row';
+import { ShutterRow, type Waiting } from './shutter-row';
 import { Target } from './target';
 import { useEngine } from './use-engine';
 import { useShot } from './use-shot';
+import { useWatch } from './use-watch';
 
 interface Props<Result> extends OverlayProps, PropsWithChildren {
   subject: Subject;
@@ -24,21 +26,41 @@ interface Props<Result> extends OverlayProps, PropsWithChildren {
   read(photo: Photo): Promise<Result | null>;
   /** `done` brings the camera back. */
   review(photo: Photo, result: Result, done: () => void): ReactNode;
+  /** With this, the camera also reads with no shutter, and offers each read. */
+  watch?: { paused: boolean; offer(result: Result): Verdict };
+  /** What was read and waits for Accept. The list stands over the frame. */
+  waiting?: Waiting & { list: ReactNode };
 }
 
 /** The camera of both OCR modes. It keeps running under the review. Its children stand over the shutter. */
 export function Viewfinder<Result>(props: Props<Result>): ReactNode {
-  const { subject, prompt, read, review, view, send, onClose, children } = props;
+  const { subject, prompt, read, review, watch, waiting, view, send, onClose, children } = props;
   const colors = useColors();
   const preview = useWindowDimensions();
-  const frame = frameSize(subject, preview, useSafeAreaInsets());
+  const insets = useSafeAreaInsets();
+  const frame = frameSize(subject, preview, insets);
   // On a phone held sideways, stacked controls would cover the frame.
   const low = preview.height < Math.min(preview.width, 520);
   const [camera, setCamera] = useState<CameraView | null>(null);
   const [started, setStarted] = useState(false);
   const reviewBack = useRef<() => void>(null);
   const { status, progress, retry } = useEngine();
-  const { busy = false, photo, result, problem, take, discard } = useShot(read);
+  const { busy = false, photo, result, problem, take, show, fail, discard } = useShot(read);
+  useWatch(
+    watch && started ? camera : null,
+    { frame, preview },
+    {
+      ready: status === 'ready' && !watch?.paused && !busy && !photo && !view.state.question,
+      read,
+      onRead(taken, found) {
+        const verdict = watch!.offer(found);
+        if (verdict.kind === 'add') discard();
+        if (verdict.kind === 'refuse') fail(verdict.message);
+        if (verdict.kind === 'review') show(taken, found);
+        return verdict.kind === 'review';
+      },
+    },
+  );
 
   const feedback = problem ? { kind: 'wrong' as const, message: problem } : busy ? undefined : props.feedback;
   const onCameraReady = (): void => {
@@ -64,7 +86,10 @@ export function Viewfinder<Result>(props: Props<Result>): ReactNode {
       <>
         <Frame size={frame} preview={preview} photo={photo} wrong={feedback?.kind === 'wrong'} />
         <View style={[styles.column, low && styles.wide]}>
-          <Target view={view} subject={subject} />
+          <View style={[styles.top, { bottom: (preview.height + frame.height) / 2 - insets.bottom + 8 }]}>
+            <Target view={view} subject={subject} waiting={waiting?.count ?? 0} />
+            {waiting?.list}
+          </View>
           <View style={styles.controls}>
             <MessagePill
               prompt={busy ? 'Reading…' : view.step === 'finished' ? 'This line is finished' : prompt}
@@ -80,6 +105,7 @@ export function Viewfinder<Result>(props: Props<Result>): ReactNode {
                     discard();
                     return send(input);
                   }}
+                  waiting={waiting}
                   ready={started}
                   busy={busy}
                   onShoot={() => camera && void take(() => engine.shoot(camera, { frame, preview }))}
@@ -94,8 +120,8 @@ export function Viewfinder<Result>(props: Props<Result>): ReactNode {
   }
   return (
     <CameraStage
-      title={`Line ${view.task.lines.indexOf(view.line) + 1} of ${view.task.lineCount}`}
-      camera={{ ref: setCamera, onCameraReady, animateShutter: false }}
+      title={`Line ${view.walk.lines.indexOf(view.line) + 1} of ${view.walk.lines.length}`}
+      camera={{ ...engine.cameraProps, ref: setCamera, onCameraReady, animateShutter: false }}
       bare={Boolean(reviewing)}
       onClose={() => (reviewBack.current ?? onClose)()}
     >
@@ -109,10 +135,11 @@ const styles = StyleSheet.create({
     ...COLUMN,
     maxWidth: BENCH_WIDTH,
     flex: 1,
-    justifyContent: 'space-between',
+    justifyContent: 'flex-end',
     paddingHorizontal: GUTTER,
     paddingBottom: 12,
   },
+  top: { position: 'absolute', top: 0, left: GUTTER, right: GUTTER, gap: 8 },
   controls: { gap: 12 },
   wide: { maxWidth: COLUMN.maxWidth },
   beside: { flexDirection: 'row', alignItems: 'center', gap: GUTTER },

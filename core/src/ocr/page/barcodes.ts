@@ -19,7 +19,14 @@ const REACH = 2;
 
 function unprinted(text: string, quad: Quad, meaning?: Partial<Meaning>): Entry {
   const value = { ...evidenceOf({ text }), text, quad };
-  return { quad, value, decoded: text, unprinted: true, topic: meaning?.topic, caption: meaning && { text: '', ...meaning } };
+  return {
+    quad,
+    value,
+    decoded: text,
+    unprinted: true,
+    topic: meaning?.topic,
+    caption: meaning && { text: '', ...meaning },
+  };
 }
 
 /** The values of a barcode that names its own fields, each with the GS1 identifier of its field. */
@@ -27,10 +34,20 @@ function namedValues(barcode: string): [identifier: string, value: string][] {
   const { text, codes, units, packCount, lot, expiry, serial, container } = readScan(barcode, CAMERA);
   // Japanese makers of components follow EIAJ C-3, whose first barcode holds the part and its quantity.
   const [, part, count] = /^3N1 ?(\S+) +(\d+)$/.exec(text) ?? [];
-  const named = { '00': container, '10': lot, '17': expiry, '21': serial, '30': units ?? count, '37': packCount, '240': part };
+  const named = {
+    '00': container,
+    '10': lot,
+    '17': expiry,
+    '21': serial,
+    '30': units ?? count,
+    '37': packCount,
+    '240': part,
+  };
   return [
     ...codes.filter((code) => !code.endsWith(text)).map((code): [string, string] => ['01', code]),
-    ...Object.entries(named).flatMap(([identifier, value]): [string, string][] => (value === undefined ? [] : [[identifier, String(value)]])),
+    ...Object.entries(named).flatMap(([identifier, value]): [string, string][] =>
+      value === undefined ? [] : [[identifier, String(value)]],
+    ),
   ];
 }
 
@@ -46,7 +63,10 @@ function withoutRouting(text: string): string {
 function printedForms(text: string): { text: string; meaning?: Meaning }[] {
   return [...new Set([text, ...text.split(/[\p{Cc}\s,;|:="{}$&]+/u)])].filter(Boolean).flatMap((part) => {
     const meaning = leadingIdentifier(part);
-    return [{ text: part }, ...(meaning ? [{ text: part.slice(meaning.identifier.length).trim(), meaning }] : [])];
+    return [
+      { text: part },
+      ...(meaning ? [{ text: part.slice(meaning.identifier.length).trim(), meaning }] : []),
+    ];
   });
 }
 
@@ -60,7 +80,11 @@ function agreeing(entry: ValueEntry, text: string): Entry | undefined {
   const form = printedForms(text).find((each) => comparable(each.text, entry) === printed);
   if (form) {
     const meaning = entry.topic ? undefined : form.meaning;
-    return { ...entry, decoded: form.text, ...(meaning && { topic: meaning.topic, caption: { ...meaning, text: '' } }) };
+    return {
+      ...entry,
+      decoded: form.text,
+      ...(meaning && { topic: meaning.topic, caption: { ...meaning, text: '' } }),
+    };
   }
   // Makers run several values together in one barcode. That confirms the characters, but not where a value ends.
   const characters = text.replace(/[^A-Za-z\d]/g, '');
@@ -73,7 +97,13 @@ function agreeing(entry: ValueEntry, text: string): Entry | undefined {
 }
 
 /** A barcode that no print agrees with: it corrects print that is nearly the same, or answers the caption beside it. */
-function tied(text: string, quad: Quad | null, entries: Entry[], level: Level, context: ReadContext): [Entry, Entry] | undefined {
+function tied(
+  text: string,
+  quad: Quad | null,
+  entries: Entry[],
+  level: Level,
+  context: ReadContext,
+): [Entry, Entry] | undefined {
   const ties = entries.flatMap((entry): { entry: Entry; tied: Entry; cost: number }[] => {
     const { value, topic } = entry;
     if (entry.decoded || entry.row === -1) return [];
@@ -82,7 +112,11 @@ function tied(text: string, quad: Quad | null, entries: Entry[], level: Level, c
     return printedForms(text).flatMap((form) => {
       if (form.meaning && topic && form.meaning.topic !== topic) return [];
       const [span] = isLabelField(topic) ? valueSpans(form.text, topic, context) : [];
-      const answers = away < REACH && span?.end === form.text.length && span.start === 0 && text.length - form.text.length <= 3;
+      const answers =
+        away < REACH &&
+        span?.end === form.text.length &&
+        span.start === 0 &&
+        text.length - form.text.length <= 3;
       if (!value) {
         const isServed = entries.some((other) => other.value && other.caption === entry.caption);
         const found = { ...unprinted(form.text, quad ?? entry.quad), caption: entry.caption, topic };
@@ -103,7 +137,13 @@ function tied(text: string, quad: Quad | null, entries: Entry[], level: Level, c
 }
 
 /** Adds what the picture's barcodes say to its print. `whole` stands for the place of a barcode that has none. */
-export function withBarcodes(print: readonly Entry[], barcodes: readonly PictureBarcode[], whole: Quad, level: Level, context: ReadContext): Entry[] {
+export function withBarcodes(
+  print: readonly Entry[],
+  barcodes: readonly PictureBarcode[],
+  whole: Quad,
+  level: Level,
+  context: ReadContext,
+): Entry[] {
   let entries = [...print];
   const added: Entry[] = [];
   const unmatched: PictureBarcode[] = [];
@@ -120,10 +160,14 @@ export function withBarcodes(print: readonly Entry[], barcodes: readonly Picture
 
   for (const { value: text, quad } of unmatched) {
     const [entry, found] = tied(text, quad, entries, level, context) ?? [];
-    const meaning = /^(1[PT]|30P).{3}|^Q\d+$/.test(text) && !knownCode(text, context) ? leadingIdentifier(text) : undefined;
+    const meaning =
+      /^(1[PT]|30P).{3}|^Q\d+$/.test(text) && !knownCode(text, context) ? leadingIdentifier(text) : undefined;
     if (entry?.value) entries[entries.indexOf(entry)] = found!;
     else if (found) entries.push(found);
-    else if (meaning) added.push(unprinted(text.slice(meaning.identifier.length), quad ?? whole, { ...meaning, weight: WEIGHT.sure }));
+    else if (meaning)
+      added.push(
+        unprinted(text.slice(meaning.identifier.length), quad ?? whole, { ...meaning, weight: WEIGHT.sure }),
+      );
     else added.push(unprinted(text.replace(/\p{Cc}+/gu, ' '), quad ?? whole));
   }
   return [...entries, ...added];

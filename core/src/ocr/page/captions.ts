@@ -53,7 +53,8 @@ function termAt(text: string, from: number, numberedBefore = false): Caption | u
 
     // No quantity, date or tracking number starts with such a word, and no code with S/N, so they need no space.
     const mayTouch = ['quantity', 'tracking', 'expiry'].includes(meaning.topic) && printed.length > 2;
-    const touches = /^\w\/N$/i.test(printed) || (mayTouch && /^\d[^a-z]*$|^\d+ ?[a-z]{3}|^1Z/i.test(text.slice(end)));
+    const touches =
+      /^\w\/N$/i.test(printed) || (mayTouch && /^\d[^a-z]*$|^\d+ ?[a-z]{3}|^1Z/i.test(text.slice(end)));
     if (end > wordEnd || endsWord(text, end) || touches) return { ...meaning, start: from, end };
   }
   return undefined;
@@ -80,15 +81,22 @@ function wordsAt(text: string, start: number): Caption | undefined {
 function captionAt(text: string, start: number): Caption | undefined {
   const before = bracketedIdentifier(text, start);
   const startsWord = /(^|[\s,;(|*]|[a-z.][/:])$/i.test(text.slice(Math.max(0, start - 2), start));
-  const words = before || startsWord ? wordsAt(text, before ? past(/^ */, text, before.end) : start) : undefined;
+  const words =
+    before || startsWord ? wordsAt(text, before ? past(/^ */, text, before.end) : start) : undefined;
   if (!words) return before && { ...before, start };
   // The lot in "(10)LOT 7" starts with a caption's word.
-  if (before && isGs1(before.identifier) && text[before.end] !== ' ' && /^[^:]*\d/.test(text.slice(words.end)))
+  if (
+    before &&
+    isGs1(before.identifier) &&
+    text[before.end] !== ' ' &&
+    /^[^:]*\d/.test(text.slice(words.end))
+  )
     return { ...before, start };
 
   const afterQualifier = pastWord(findQualifier, text, words.end);
   const after = before ? undefined : bracketedIdentifier(text, past(/^[ .:]*/, text, afterQualifier));
-  const named = before ?? (after && (!isGs1(after.identifier) || after.topic === words.topic) ? after : undefined);
+  const named =
+    before ?? (after && (!isGs1(after.identifier) || after.topic === words.topic) ? after : undefined);
   if (!named) return words;
   const wordsWin = !isGs1(named.identifier) && words.topic !== named.topic && words.weight! >= WEIGHT.caption;
   return {
@@ -110,7 +118,8 @@ function joined(first: Caption, second: Caption, between: string): Caption | und
   if (!/^[ .:]*[/&(]? *$/.test(between)) return undefined;
   const span = { start: first.start, end: second.end };
   if (!second.topic) return between.includes(':') ? undefined : { ...first, ...span };
-  if (!/[/&(]/.test(between)) return first.topic === 'sku' && second.weight === WEIGHT.hint ? { ...first, ...span } : undefined;
+  if (!/[/&(]/.test(between))
+    return first.topic === 'sku' && second.weight === WEIGHT.hint ? { ...first, ...span } : undefined;
   const fields = [first, second].filter(({ topic }) => isLabelField(topic));
   const topics = [...new Set(fields.map(({ topic }) => topic))].sort().join();
   if (topics === 'expiry,lot' || topics === 'lot,serial')
@@ -133,5 +142,8 @@ export function findCaptions(text: string): Caption[] {
     captions.push(both ?? found);
     at = found.end - 1;
   }
-  return captions.map((caption) => ({ ...caption, end: past(/^(\(s\))?[ :;.,#=)]*(- )?/, text, caption.end) }));
+  return captions.map((caption) => ({
+    ...caption,
+    end: past(/^(\(s\))?[ :;.,#=)]*(- )?/, text, caption.end),
+  }));
 }

@@ -30,8 +30,8 @@ function valueKey(claim: Claim): string {
   }
 }
 
-function weightOf({ weight, vague, decoded }: Claim): number {
-  return decoded ? weight + 1 : vague ? Math.min(weight, WEIGHT.likely + 0.5) : weight;
+function weightOf({ weight, vague, decoded, unprinted }: Claim): number {
+  return decoded ? weight + (unprinted ? 0 : 1) : vague ? Math.min(weight, WEIGHT.likely + 0.5) : weight;
 }
 
 /** A code of the catalogue beats any caption, since the other numbers on its label are the maker's or the seller's. */
@@ -46,20 +46,31 @@ export function choose(claims: readonly Claim[]): Choice[] {
   const namesKnownItem = claims.some(({ known }) => known);
   return groupsOf(claims, ({ field }) => field).flatMap((rivals) => {
     const { field } = rivals[0]!;
-    const firstListed = (claim: Claim): boolean => rivals.find((other) => other.listed && valueKey(other) === valueKey(claim)) === claim;
-    const values = groupsOf(rivals, (claim) => (field === 'serial' && claim.listed && !firstListed(claim) ? claim : valueKey(claim)))
-      .map((group) => group.sort((a, b) => weightOf(b) - weightOf(a)) as Choice['claims']);
+    const firstListed = (claim: Claim): boolean =>
+      rivals.find((other) => other.listed && valueKey(other) === valueKey(claim)) === claim;
+    const values = groupsOf(rivals, (claim) =>
+      field === 'serial' && claim.listed && !firstListed(claim) ? claim : valueKey(claim),
+    ).map((group) => group.sort((a, b) => weightOf(b) - weightOf(a)) as Choice['claims']);
     const isSure = (group: Claim[]): boolean =>
       scoreOf(group) >= WEIGHT.sure &&
       !group[0]!.stray &&
       // A barcode that no print backs may be on the next carton, unless the label is known to be this item's.
-      (field === 'tracking' || group.some(({ unprinted }) => !unprinted) || (namesKnownItem && (group[0]!.weight === WEIGHT.barcode || field === 'sku')));
+      (field === 'tracking' ||
+        group.some(({ unprinted }) => !unprinted) ||
+        (namesKnownItem && (group[0]!.weight === WEIGHT.barcode || field === 'sku')));
     if (field === 'serial') return values.map((group) => ({ claims: group, sure: isSure(group) }));
 
     const [best, second] = values.sort((a, b) => scoreOf(b) - scoreOf(a)) as [Choice['claims'], ...Claim[][]];
     // "Ref" on a parcel is the sender's reference, and a short number passes a check digit by chance.
-    if (field === 'sku' && scoreOf(best) < WEIGHT.likely && !claims.some((claim) => claim.field !== 'sku') && best[0].caption) return [];
-    const isContested = field !== 'tracking' && field !== 'sku' && second && scoreOf(best) - scoreOf(second) < 1;
+    if (
+      field === 'sku' &&
+      scoreOf(best) < WEIGHT.likely &&
+      !claims.some((claim) => claim.field !== 'sku') &&
+      best[0].caption
+    )
+      return [];
+    const isContested =
+      field !== 'tracking' && field !== 'sku' && second && scoreOf(best) - scoreOf(second) < 1;
     return { claims: best, sure: isSure(best) && !isContested };
   });
 }

@@ -26,7 +26,9 @@ export interface TableCell {
 
 function headingOf({ caption, value }: Entry): PrintedCaption {
   const text = caption?.text ?? value!.text;
-  return caption?.topic && !value ? caption : { text, topic: /^(#|N[or°º]\.?)$/i.test(text) ? 'position' : (caption?.topic ?? 'other') };
+  return caption?.topic && !value
+    ? caption
+    : { text, topic: /^(#|N[or°º]\.?)$/i.test(text) ? 'position' : (caption?.topic ?? 'other') };
 }
 
 /** A heading of two lines, such as "Qty" over "Ordered". */
@@ -50,11 +52,16 @@ export function columnsOf(header: readonly (readonly { entry: Entry; box: Box }[
   columns.sort((a, b) => a.box.left - b.box.left);
   // Before another column of codes, "Item" and "S.No" number the rows.
   const [first, ...others] = columns;
-  if (first && /^(item|s\.? ?no|ln)\W*(no\W*)?$/i.test(first.caption.text) && others.some(({ caption }) => caption.topic === 'sku' && !/ean|upc|gtin|barcode/i.test(caption.text)))
+  if (
+    first &&
+    /^(item|s\.? ?no|ln)\W*(no\W*)?$/i.test(first.caption.text) &&
+    others.some(({ caption }) => caption.topic === 'sku' && !/ean|upc|gtin|barcode/i.test(caption.text))
+  )
     first.caption = { text: first.caption.text, topic: 'position' };
   // Over a column, even "Code" or "Ref" is clear.
   for (const column of columns)
-    if (column.caption.topic === 'sku') column.caption = { ...column.caption, weight: Math.max(WEIGHT.sure, column.caption.weight ?? 0) };
+    if (column.caption.topic === 'sku')
+      column.caption = { ...column.caption, weight: Math.max(WEIGHT.sure, column.caption.weight ?? 0) };
   return columns;
 }
 
@@ -80,10 +87,15 @@ function misfit(word: PlacedWord, columns: readonly Column[], at: number): numbe
   const gap = Math.min(gapAcross(box, column.box), gapAcross(box, column.last ?? column.box));
   const away = Math.max(0, gap / box.height + 0.5) / 3;
   // A description fills all the room between its neighbours, however short its heading is.
-  const isBetween = box.left > (columns[at - 1]?.box.right ?? -Infinity) && box.right < (columns[at + 1]?.box.left ?? Infinity);
-  const isText = column.caption.topic === 'description' || (column.caption.topic === 'sku' && box.left > column.box.left);
+  const isBetween =
+    box.left > (columns[at - 1]?.box.right ?? -Infinity) &&
+    box.right < (columns[at + 1]?.box.left ?? Infinity);
+  const isText =
+    column.caption.topic === 'description' || (column.caption.topic === 'sku' && box.left > column.box.left);
   const isItsCode = word.known && word.word.length > 3 && column.caption.topic === 'sku';
-  return (isText && isBetween ? Math.min(away, 0.5) : away) + (suits(word, column) ? 0 : 1.5) - Number(isItsCode);
+  return (
+    (isText && isBetween ? Math.min(away, 0.5) : away) + (suits(word, column) ? 0 : 1.5) - Number(isItsCode)
+  );
 }
 
 /** What it costs for two neighbouring words to share a column, or not to. A field's column holds one value. */
@@ -95,14 +107,21 @@ function stepCost(before: PlacedWord, word: PlacedWord, column: Column, shared: 
 }
 
 /** Shares a row's words out among the columns, keeping their order, at the least total misfit. */
-export function cellsOf(row: readonly ValueEntry[], columns: readonly Column[], level: Level, context: ReadContext): TableCell[] {
+export function cellsOf(
+  row: readonly ValueEntry[],
+  columns: readonly Column[],
+  level: Level,
+  context: ReadContext,
+): TableCell[] {
   const words = row.flatMap((entry) => {
     const dates = findDates(entry.value.text);
     return wordsOf(entry.value.text).map((word): PlacedWord => ({
       ...word,
       entry,
       box: level(partOfCell(entry.value, word.start, word.end).quad),
-      inDate: dates.some(({ start, end }) => start <= word.start && word.end <= end) && !/^\d+( \d+)*$/.test(entry.value.text),
+      inDate:
+        dates.some(({ start, end }) => start <= word.start && word.end <= end) &&
+        !/^\d+( \d+)*$/.test(entry.value.text),
       known: !!knownCode(word.word, context),
     }));
   });
@@ -110,9 +129,16 @@ export function cellsOf(row: readonly ValueEntry[], columns: readonly Column[], 
   for (const [index, word] of words.entries()) {
     const earlier = paths;
     paths = columns.map((column, at) => {
-      const costs = earlier.slice(0, at + 1).map(({ cost }, from) => cost + (index > 0 ? stepCost(words[index - 1]!, word, column, from === at) : 0));
+      const costs = earlier
+        .slice(0, at + 1)
+        .map(
+          ({ cost }, from) => cost + (index > 0 ? stepCost(words[index - 1]!, word, column, from === at) : 0),
+        );
       const least = Math.min(...costs);
-      return { cost: least + misfit(word, columns, at), places: [...earlier[costs.indexOf(least)]!.places, at] };
+      return {
+        cost: least + misfit(word, columns, at),
+        places: [...earlier[costs.indexOf(least)]!.places, at],
+      };
     });
   }
   const { places } = paths.reduce((best, path) => (path.cost < best.cost ? path : best));

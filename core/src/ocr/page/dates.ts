@@ -91,7 +91,9 @@ function tidied(text: string, captioned: boolean): string {
   const numbers = captioned ? /(?<![A-Z])[\dOILZSB]+(?![A-Z])|\bO(?=\d)/g : /(?<![A-Z])[\dO]+(?![A-Z])/g;
   return capitals
     .replace(/0(?=[CK]T)|(?<=N)0(?=V)/g, 'O')
-    .replace(numbers, (run) => run.replace(/\D/g, (letter) => DIGITS[letter]!));
+    .replace(numbers, (run) =>
+      /\d/.test(run) || run.length > 1 ? run.replace(/\D/g, (letter) => DIGITS[letter]!) : run,
+    );
 }
 
 /** The dates in a text, from left to right. `captioned` says that a date is expected there. */

@@ -8,7 +8,11 @@ import { splitLines, type Entry } from './phrases';
 import { readTables } from './tables';
 
 /** Lays a page out: its tables, else its numbered list, then its captions, each with the value that it announces. */
-export function entriesOf(cells: readonly Cell[], context: ReadContext, level: Level = levelOf(cells)): Entry[] {
+export function entriesOf(
+  cells: readonly Cell[],
+  context: ReadContext,
+  level: Level = levelOf(cells),
+): Entry[] {
   let entries = readTables(splitLines(cells, context), level, context);
   // In a table, a small number before a code may as well be its quantity.
   if (entries.every(({ row }) => row === undefined)) {

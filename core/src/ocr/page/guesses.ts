@@ -15,12 +15,15 @@ const DOCUMENT_NUMBER = /^(P[O0]|S[O0]|DN|INV|ASN|RMA|ORD)[-#]?\d/;
 const ROUTING = /^(42[01]|403|2L)/;
 
 const keyIn = (entry: ValueEntry): string => keyOf(textOf(entry));
-const isImei = (entry: ValueEntry): boolean => entry.topic === 'imei' || (!entry.topic && !!checkDigitOf(keyIn(entry), 'serial'));
+const isImei = (entry: ValueEntry): boolean =>
+  entry.topic === 'imei' || (!entry.topic && !!checkDigitOf(keyIn(entry), 'serial'));
 
 /** A phone has one serial and up to two IMEIs. They stand in for the serial only where none is printed. */
 function imeiClaims(imeis: ValueEntry[]): Claim[] {
   const mayBeOnePhone = new Set(imeis.map(keyIn)).size === 2;
-  return imeis.slice(0, mayBeOnePhone ? 1 : undefined).map((entry) => claim(entry, 'serial', entry.topic || entry.listed ? WEIGHT.sure : WEIGHT.hint));
+  return imeis
+    .slice(0, mayBeOnePhone ? 1 : undefined)
+    .map((entry) => claim(entry, 'serial', entry.topic || entry.listed ? WEIGHT.sure : WEIGHT.hint));
 }
 
 function serialClaims(codes: ValueEntry[], captioned: Claim[], request: LabelRequest): Claim[] {
@@ -30,8 +33,12 @@ function serialClaims(codes: ValueEntry[], captioned: Claim[], request: LabelReq
     const key = keyIn(entry);
     const sameStart = (other: string): boolean => /^\d/.test(key) || other.slice(0, 2) === key.slice(0, 2);
     const peers = codes.map(keyIn).filter(({ length }) => length === key.length);
-    const found = (weight: number): Claim => ({ ...claim(entry, 'serial', weight), listed: entry.listed || new Set(peers).size > 1 });
-    if (entry.listed || serials.some((serial) => shapeOf(serial) === shapeOf(key) && sameStart(serial))) return found(WEIGHT.sure);
+    const found = (weight: number): Claim => ({
+      ...claim(entry, 'serial', weight),
+      listed: entry.listed || new Set(peers).size > 1,
+    });
+    if (entry.listed || serials.some((serial) => shapeOf(serial) === shapeOf(key) && sameStart(serial)))
+      return found(WEIGHT.sure);
     // What stands outside a list, or beside a serial that has a caption, is a heading or some other number.
     if (numbered.length > 0 || captioned.length > 0) return [];
     const starts = new Set(peers.map((peer) => peer.slice(0, 2)));
@@ -59,9 +66,15 @@ function expiryClaims(bare: ValueEntry[], hasLot: boolean): Claim[] {
 
 /** On a carrier's label, the long code that is both printed and in a barcode is what the parcel is tracked by. */
 function trackingClaims(codes: ValueEntry[], isAddressed: boolean): Claim[] {
-  const merit = (entry: ValueEntry): number => (entry.decoded ? 100 : 0) + (entry.unprinted ? 0 : 50) + keyIn(entry).length;
+  const merit = (entry: ValueEntry): number =>
+    (entry.decoded ? 100 : 0) + (entry.unprinted ? 0 : 50) + keyIn(entry).length;
   return codes
-    .filter((entry) => /^[A-Z\d]{10,30}$/.test(keyIn(entry)) && countOf(keyIn(entry), /\d/g) >= 7 && !ROUTING.test(keyIn(entry)))
+    .filter(
+      (entry) =>
+        /^[A-Z\d]{10,30}$/.test(keyIn(entry)) &&
+        countOf(keyIn(entry), /\d/g) >= 7 &&
+        !ROUTING.test(keyIn(entry)),
+    )
     .filter((entry) => isAddressed || entry.decoded)
     .sort((a, b) => merit(b) - merit(a))
     .slice(0, 1)
@@ -69,12 +82,24 @@ function trackingClaims(codes: ValueEntry[], isAddressed: boolean): Claim[] {
 }
 
 /** What the values that have no caption may be, given all else that the page holds. */
-export function guessesFor(entries: readonly Entry[], claims: readonly Claim[], request: LabelRequest): Claim[] {
-  const clear = (field: LabelField): Claim[] => claims.filter((each) => each.field === field && (each.known || each.weight >= WEIGHT.sure));
+export function guessesFor(
+  entries: readonly Entry[],
+  claims: readonly Claim[],
+  request: LabelRequest,
+): Claim[] {
+  const clear = (field: LabelField): Claim[] =>
+    claims.filter((each) => each.field === field && (each.known || each.weight >= WEIGHT.sure));
   const has = (field: LabelField): boolean => clear(field).length > 0;
-  const open = entries.filter((entry): entry is ValueEntry => !!entry.value && !claims.some(({ source, weight }) => source === entry && weight >= (entry.listed ? WEIGHT.sure : WEIGHT.likely)));
+  const open = entries.filter(
+    (entry): entry is ValueEntry =>
+      !!entry.value &&
+      !claims.some(
+        ({ source, weight }) => source === entry && weight >= (entry.listed ? WEIGHT.sure : WEIGHT.likely),
+      ),
+  );
   const bare = open.filter(isBare);
-  const isCode = (entry: ValueEntry): boolean => looksLikeCode(textOf(entry)) && /^(?=.*\d).{5,40}$/.test(keyIn(entry));
+  const isCode = (entry: ValueEntry): boolean =>
+    looksLikeCode(textOf(entry)) && /^(?=.*\d).{5,40}$/.test(keyIn(entry));
   const codes = bare.filter((entry) => isCode(entry) && !isImei(entry));
 
   const serials = serialClaims(codes, clear('serial'), request);
@@ -86,6 +111,11 @@ export function guessesFor(entries: readonly Entry[], claims: readonly Claim[], 
     ...serials,
     ...(hasSerial ? [] : imeiClaims(open.filter(isImei))),
     ...(has('expiry') ? [] : expiryClaims(bare, has('lot') && !usesDataIdentifiers)),
-    ...(has('tracking') || isGoods ? [] : trackingClaims(open.filter((entry) => !entry.topic && isCode(entry)), isAddressed)),
+    ...(has('tracking') || isGoods
+      ? []
+      : trackingClaims(
+          open.filter((entry) => !entry.topic && isCode(entry)),
+          isAddressed,
+        )),
   ];
 }

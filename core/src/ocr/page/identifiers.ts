@@ -35,13 +35,15 @@ export function bracketedIdentifier(text: string, from: number): (Identifier & {
   const match = BRACKETED.exec(rest) ?? (from === 0 ? HALF_BRACKETED.exec(rest) : null);
   if (!match || PHONE_NUMBER.test(rest)) return undefined;
   const printed = match[1] ?? match[2]!;
-  const identifier = printed === 'O' ? 'Q' : printed.replace(/O/g, '0').replace(/[Il]/g, '1').replace(' ', '');
+  const identifier =
+    printed === 'O' ? 'Q' : printed.replace(/O/g, '0').replace(/[Il]/g, '1').replace(' ', '');
   if (isGs1(identifier) && identifierAt(identifier)?.identifier !== identifier) return undefined;
   return { ...meaningOf(identifier), end: from + match[0].length };
 }
 
-/** The data identifier that a barcode, or the line printed under it, may start with. */
+/** The identifier that a barcode, or the line printed under it, may start with. */
 export function leadingIdentifier(text: string): Identifier | undefined {
-  const [identifier] = /^(30P|1[PTSVK]|1[04]D|9D|4L|2L|[34]S|[1-6]?J|[PQSKV])/.exec(text) ?? [];
+  const [identifier] =
+    /^(30P|1[PTSVK]|1[04]D|9D|4L|2L|[34]S|[1-6]?J|[PQSKV]|10|21|24[01]|3[07])/.exec(text) ?? [];
   return identifier ? meaningOf(identifier) : undefined;
 }

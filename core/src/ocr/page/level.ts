@@ -19,12 +19,17 @@ const STEPS = [0, 1, -1, 2, -2, 3, -3, 4, -4, 5, -5];
 const sum = (numbers: number[]): number => numbers.reduce((total, each) => total + each, 0);
 
 /** The straight line that best gives a box's slope from how far down it lies. Long boxes know their slope better. */
-function slopesOf(boxes: { y: number; slope: number; weight: number }[], span: number): (y: number) => number {
+function slopesOf(
+  boxes: { y: number; slope: number; weight: number }[],
+  span: number,
+): (y: number) => number {
   const total = sum(boxes.map(({ weight }) => weight));
   const mean = (of: (box: (typeof boxes)[number]) => number): number =>
     sum(boxes.map((box) => box.weight * of(box))) / total;
   const [middle, slope] = [mean(({ y }) => y), mean((box) => box.slope)];
-  const fan = mean((box) => (box.y - middle) * (box.slope - slope)) / (mean(({ y }) => (y - middle) ** 2) + (span / 20) ** 2);
+  const fan =
+    mean((box) => (box.y - middle) * (box.slope - slope)) /
+    (mean(({ y }) => (y - middle) ** 2) + (span / 20) ** 2);
   return (y) => slope + fan * (y - middle);
 }
 
@@ -33,7 +38,8 @@ function alignment(heights: number[], tolerance: number): number {
   heights.sort((a, b) => a - b);
   let score = 0;
   heights.forEach((y, at) => {
-    for (let next = at + 1; heights[next]! - y < tolerance; next++) score += 1 - (heights[next]! - y) / tolerance;
+    for (let next = at + 1; heights[next]! - y < tolerance; next++)
+      score += 1 - (heights[next]! - y) / tolerance;
   });
   return score;
 }
@@ -45,7 +51,13 @@ export function levelOf(items: readonly { quad: Quad }[]): Level {
   const boxes = items
     .map(({ quad }) => ({ ...turned(centreOf(quad)), direction: turned(directionOf(quad)), quad }))
     .filter(({ direction }) => direction.x > 0.9)
-    .map(({ direction, quad, x, y }) => ({ x, y, slope: direction.y / direction.x, weight: lengthOf(quad) ** 2 + 1, height: heightOf(quad) }));
+    .map(({ direction, quad, x, y }) => ({
+      x,
+      y,
+      slope: direction.y / direction.x,
+      weight: lengthOf(quad) ** 2 + 1,
+      height: heightOf(quad),
+    }));
 
   let levelled = ({ y }: Point): number => y;
   if (boxes.length > 1) {
@@ -57,8 +69,11 @@ export function levelOf(items: readonly { quad: Quad }[]): Level {
     for (const top of STEPS) {
       for (const bottom of STEPS) {
         const candidate = ({ x, y }: Point): number =>
-          y - (x - page.x - page.width / 2) * (slopeAt(y) + SLOPE_STEP * (top + ((bottom - top) * (y - page.y)) / span));
-        const score = alignment(boxes.map(candidate), tolerance) * (1 - 0.01 * (Math.abs(top) + Math.abs(bottom)));
+          y -
+          (x - page.x - page.width / 2) *
+            (slopeAt(y) + SLOPE_STEP * (top + ((bottom - top) * (y - page.y)) / span));
+        const score =
+          alignment(boxes.map(candidate), tolerance) * (1 - 0.01 * (Math.abs(top) + Math.abs(bottom)));
         if (score > best) [best, levelled] = [score, candidate];
       }
     }
@@ -66,7 +81,12 @@ export function levelOf(items: readonly { quad: Quad }[]): Level {
   return (quad) => {
     const { x, width, height } = boundsOf(quad.map(turned));
     const isUpright = Math.abs(dot(directionOf(quad), along)) > 0.9;
-    return { left: x, right: x + width, y: levelled(turned(centreOf(quad))), height: isUpright ? heightOf(quad) : height };
+    return {
+      left: x,
+      right: x + width,
+      y: levelled(turned(centreOf(quad))),
+      height: isUpright ? heightOf(quad) : height,
+    };
   };
 }
 

@@ -55,7 +55,9 @@ export function withoutRowNumbers(cells: readonly Cell[]): { cells: Cell[]; list
   // A number whose point was not read has run into its code, which the other rows' shape gives away.
   const shapes = new Set(listed.map(({ text }) => shapeOf(keyOf(text))));
   const mended = parted.map((cell) => {
-    const digits = [1, 2].find((count) => /^\d+$/.test(cell.text.slice(0, count)) && shapes.has(shapeOf(cell.text.slice(count))));
+    const digits = [1, 2].find(
+      (count) => /^\d+$/.test(cell.text.slice(0, count)) && shapes.has(shapeOf(cell.text.slice(count))),
+    );
     if (!digits || listed.includes(cell) || numbers.has(Number(cell.text.slice(0, digits)))) return cell;
     listed.push(partOfCell(cell, digits, cell.text.length));
     return listed.at(-1)!;

@@ -26,17 +26,24 @@ function pairsFor(caption: Entry, entries: readonly Entry[]): Pair[] {
   const beside = rightOf(caption, entries);
   if (beside) {
     const gap = distance(quad[1], beside.quad[0]) / unit(beside);
-    pairs.push({ caption, value: beside, cost: 0.4 + gap * (caption.caption!.text.endsWith(':') ? 0.07 : 0.14) });
+    pairs.push({
+      caption,
+      value: beside,
+      cost: 0.4 + gap * (caption.caption!.text.endsWith(':') ? 0.07 : 0.14),
+    });
   }
   const next = below(caption, entries, CAPTION_REACH);
   // A caption may have a second line, in another language.
-  const isSecondLine = next && (next.value ? isBare(next) && !/\d/.test(next.value.text) : next.topic === caption.topic);
+  const isSecondLine =
+    next && (next.value ? isBare(next) && !/\d/.test(next.value.text) : next.topic === caption.topic);
   for (const under of [next, isSecondLine ? below(next, entries, LIST_REACH) : undefined]) {
     if (!under) continue;
     const drop = dot(minus(centreOf(under.quad), centreOf(quad)), downFrom(directionOf(quad))) / unit(under);
     pairs.push({ caption, value: under, cost: 0.6 + 0.5 * drop + (under === next ? 0 : 2) });
   }
-  return isLabelField(caption.topic) ? pairs : pairs.map((pair) => ({ ...pair, cost: pair.cost + 0.3 })).filter(({ cost }) => cost < 2);
+  return isLabelField(caption.topic)
+    ? pairs
+    : pairs.map((pair) => ({ ...pair, cost: pair.cost + 0.3 })).filter(({ cost }) => cost < 2);
 }
 
 /** Gives each lone caption the value beside or under it. The closest pairs of the page are made first. */
@@ -54,11 +61,15 @@ export function pairCaptions(entries: readonly Entry[], context: ReadContext): E
     const found = isBare(value) ? announced(value.value, caption.caption!, context) : [];
     if (!found[0]) continue;
     // A number that starts a line of words, such as a street's, is not what the caption announces.
-    const isPart = isLabelField(caption.topic) && found.some((rest) => isBare(rest) && substanceOf(rest.value.text) > 6);
+    const isPart =
+      isLabelField(caption.topic) && found.some((rest) => isBare(rest) && substanceOf(rest.value.text) > 6);
     if (isPart && cost > NEAR) continue;
     const vague = found[0].vague || caption.vague || isPart || cost > NEAR;
     served.add(caption);
-    taken.set(value, found.with(0, { ...found[0], vague }).map((entry) => ({ ...value, ...entry })));
+    taken.set(
+      value,
+      found.with(0, { ...found[0], vague }).map((entry) => ({ ...value, ...entry })),
+    );
   }
   return entries.flatMap((entry) => taken.get(entry) ?? entry);
 }
@@ -66,7 +77,10 @@ export function pairCaptions(entries: readonly Entry[], context: ReadContext): E
 /** One caption can head a list of serials, across or down. */
 export function followLists(entries: readonly Entry[]): Entry[] {
   const followed = entries.map((entry) => ({ ...entry }));
-  const heads = followed.filter(({ topic, value, caption }) => (topic === 'serial' || topic === 'imei') && value && caption?.identifier !== '21');
+  const heads = followed.filter(
+    ({ topic, value, caption }) =>
+      (topic === 'serial' || topic === 'imei') && value && caption?.identifier !== '21',
+  );
   for (const from of heads) {
     const { text } = from.value!;
     for (const next of [rightOf(from, followed, from.listed ? 8 : 1.5), below(from, followed, LIST_REACH)]) {
@@ -77,7 +91,9 @@ export function followLists(entries: readonly Entry[]): Entry[] {
       const isInline = distance(from.quad[0], from.value!.quad[0]) > 1;
       if (stretch > (isInline || next.value.text.includes(' ') ? 0 : 0.7)) continue;
       from.listed = true;
-      heads.push(Object.assign(next, { caption: from.caption, topic: from.topic, vague: from.vague, listed: true }));
+      heads.push(
+        Object.assign(next, { caption: from.caption, topic: from.topic, vague: from.vague, listed: true }),
+      );
     }
   }
   return followed;

@@ -5,7 +5,7 @@ import type { Cell } from '../look';
 import { partOfCell } from '../trim';
 import type { Quad, ReadContext } from '../types';
 import { findCaptions, type Caption } from './captions';
-import { leadingIdentifier } from './identifiers';
+import { isGs1, leadingIdentifier } from './identifiers';
 import { wordsOf } from './shapes';
 import { listedCodes, valueSpans } from './value-spans';
 import { WEIGHT, type Topic } from './vocabulary';
@@ -55,7 +55,11 @@ export function announced(cell: Cell, caption: PrintedCaption, context: ReadCont
     return { quad: value.quad, caption, value, vague, topic: caption.topic && topic };
   });
   if (!spans[0]) return [];
-  return [...values, ...bareEntries(cell, 0, spans[0].start), ...bareEntries(cell, spans.at(-1)!.end, cell.text.length)];
+  return [
+    ...values,
+    ...bareEntries(cell, 0, spans[0].start),
+    ...bareEntries(cell, spans.at(-1)!.end, cell.text.length),
+  ];
 }
 
 /** A code may have a caption's word in it: "BIN 12", "LOT: BB 2647". */
@@ -63,7 +67,9 @@ function captionsOutsideCodes(text: string, context: ReadContext): Caption[] {
   const isWhole = (rest: string): boolean =>
     !!(knownCode(rest, context) ?? checkDigitOf(keyOf(rest), 'tracking')?.distinctive);
   const captions = findCaptions(text);
-  const inCode = captions.findIndex((_, at) => isWhole(text.slice(captions[at - 1]?.end)));
+  const inCode = captions.findIndex(
+    ({ identifier }, at) => !identifier && isWhole(text.slice(captions[at - 1]?.end)),
+  );
   return captions.slice(0, inCode < 0 ? undefined : inCode).filter(({ start, end }, at) => {
     const followsColon = captions[at - 1]?.end === start && /: *$/.test(text.slice(0, start));
     return !(followsColon && /^\w{1,3}[ .]*$/.test(text.slice(start, end)));
@@ -82,7 +88,14 @@ function phrasesOf(cell: Cell, captions: Caption[], context: ReadContext): Entry
     const rest = text.slice(end, to);
     if (/\d/.test(rest) || wordsOf(rest).length > 3) return bareEntries(cell, start, to);
     const whole = partOfCell(cell, start, start + text.slice(start, to).trimEnd().length);
-    return [{ quad: whole.quad, caption: { ...caption, text: whole.text }, topic: caption.topic, vague: /^\p{L}{3}/u.test(rest) }];
+    return [
+      {
+        quad: whole.quad,
+        caption: { ...caption, text: whole.text },
+        topic: caption.topic,
+        vague: /^\p{L}{3}/u.test(rest),
+      },
+    ];
   });
   return [...bareEntries(cell, 0, captions[0]?.start ?? text.length), ...captioned];
 }
@@ -93,12 +106,18 @@ export function splitLines(cells: readonly Cell[], context: ReadContext): Entry[
   const unbracketed = cells.map(({ text }): Caption | undefined => {
     const found = leadingIdentifier(text);
     const end = (found?.identifier.length ?? 0) + 1;
-    return found && /^ \S*\d/.test(text.slice(end - 1)) ? { ...found, weight: WEIGHT.sure, start: 0, end } : undefined;
+    return found && !isGs1(found.identifier) && /^ \S*\d/.test(text.slice(end - 1))
+      ? { ...found, weight: WEIGHT.sure, start: 0, end }
+      : undefined;
   });
   const usesThem = unbracketed.some((caption) => /^1[PT]$/.test(caption?.identifier ?? ''));
   return cells.flatMap((cell, at) => {
     const leading = usesThem && unbracketed[at];
     const captions = captionsOutsideCodes(cell.text, context);
-    return phrasesOf(cell, leading ? [leading, ...captions.filter(({ start }) => start >= leading.end)] : captions, context);
+    return phrasesOf(
+      cell,
+      leading ? [leading, ...captions.filter(({ start }) => start >= leading.end)] : captions,
+      context,
+    );
   });
 }

@@ -21,8 +21,11 @@ async function valuesOf(choices: Choice[], page: PageContext): Promise<LabelValu
   const values: LabelValue[] = [];
   for (const choice of choices) {
     // The serials of a list settle each other's look-alikes.
-    const siblings = serials.length > 2 ? serials.filter((serial) => serial !== choice.claims[0]).map(textOf) : [];
-    values.push(await valueOf(choice, { ...page, otherSerials: [...(page.otherSerials ?? []), ...siblings] }));
+    const siblings =
+      serials.length > 2 ? serials.filter((serial) => serial !== choice.claims[0]).map(textOf) : [];
+    values.push(
+      await valueOf(choice, { ...page, otherSerials: [...(page.otherSerials ?? []), ...siblings] }),
+    );
   }
   return values;
 }
@@ -30,7 +33,9 @@ async function valuesOf(choices: Choice[], page: PageContext): Promise<LabelValu
 /** An entry as it is listed. A number with a check digit is listed as that digit mends it. */
 function lineOf(entry: Entry, claims: readonly Claim[], entries: readonly Entry[]): string {
   const { caption, value, decoded } = entry;
-  const number = claims.find((claim) => claim.value === value && (claim.field === 'sku' || claim.field === 'tracking'));
+  const number = claims.find(
+    (claim) => claim.value === value && (claim.field === 'sku' || claim.field === 'tracking'),
+  );
   const text = decoded ?? (number ? judge([number.value], number.field, {}).text : value?.text);
   const ownsCaption = entries.find((other) => other.caption === caption) === entry && (entry.row ?? -1) < 0;
   return [(ownsCaption || !value) && caption?.text, text].filter(Boolean).join(' ');
@@ -47,10 +52,16 @@ export async function readLabel(picture: OcrPicture, request: LabelRequest = {})
   const entries = withBarcodes(entriesOf(cells, request, level), barcodes, whole, level, request);
   const valued = entries.filter((entry): entry is ValueEntry => !!entry.value);
   const stated = valued.flatMap((entry) => claimsOf(entry, request));
-  const claims = [...stated, ...guessesFor(entries, stated, request)].sort((a, b) => entries.indexOf(a.source) - entries.indexOf(b.source));
+  const claims = [...stated, ...guessesFor(entries, stated, request)].sort(
+    (a, b) => entries.indexOf(a.source) - entries.indexOf(b.source),
+  );
 
   const parcel = choose(claims.filter(({ field }) => field === 'tracking'));
-  const goods = itemsOf(claims.filter(({ field }) => field !== 'tracking'), level, request).map(choose);
+  const goods = itemsOf(
+    claims.filter(({ field }) => field !== 'tracking'),
+    level,
+    request,
+  ).map(choose);
   const page: PageContext = {
     ...request,
     lines: cells.map(({ text }) => text),
@@ -60,16 +71,22 @@ export async function readLabel(picture: OcrPicture, request: LabelRequest = {})
   const items: LabelValue[][] = [];
   for (const choices of goods) if (choices.length > 0) items.push(await valuesOf(choices, page));
 
-  const used = new Set([parcel, ...goods].flat().flatMap((choice) => choice.claims.map(({ source }) => source)));
+  const used = new Set(
+    [parcel, ...goods].flat().flatMap((choice) => choice.claims.map(({ source }) => source)),
+  );
   return {
     items,
     tracking,
-    rest: valued.filter((entry) => !used.has(entry)).map((entry) => ({ text: textOf(entry), quad: entry.value.quad })),
+    rest: valued
+      .filter((entry) => !used.has(entry))
+      .map((entry) => ({ text: textOf(entry), quad: entry.value.quad })),
     lines: entries.map((entry) => lineOf(entry, claims, entries)),
   };
 }
 
 /** The items of a label whose SKU is one of `codes`. A table may list one item in several rows. */
 export function itemsNamed({ items }: Label, codes: readonly string[]): LabelValue[][] {
-  return items.filter((values) => values.some(({ field, text }) => field === 'sku' && codes.some((code) => isSameCode(code, text))));
+  return items.filter((values) =>
+    values.some(({ field, text }) => field === 'sku' && codes.some((code) => isSameCode(code, text))),
+  );
 }

@@ -11,16 +11,25 @@ export interface Word extends Span {
 }
 
 export function wordsOf(text: string, pattern = /\S+/g): Word[] {
-  return [...text.matchAll(pattern)].map(({ 0: word, index }) => ({ word, start: index, end: index + word.length }));
+  return [...text.matchAll(pattern)].map(({ 0: word, index }) => ({
+    word,
+    start: index,
+    end: index + word.length,
+  }));
 }
 
-const MEASURES = 'kgs?|lbs?|m?g|gr|oz|[mc]?l|ltr|[mc]?m|ft|v(?:ac|dc)?|k?wh?|m?ah|[kmg]?hz|[gmt]b|[unp]f|ohms?|eur|usd|gbp|chf';
-const COUNTS = 'pcs?|pces?|pieces?|ea|each|units?|stk?|st[uü]e?ck|stuks?|uds?|unidades|unit[eé]s|pzs?|pezzi|szt';
+const MEASURES =
+  'kgs?|lbs?|m?g|gr|oz|[mc]?l|ltr|[mc]?m|ft|v(?:ac|dc)?|k?wh?|m?ah|[kmg]?hz|[gmt]b|[unp]f|ohms?|eur|usd|gbp|chf';
+const COUNTS =
+  'pcs?|pces?|pieces?|ea|each|units?|stk?|st[uü]e?ck|stuks?|uds?|unidades|unit[eé]s|pzs?|pezzi|szt';
 const NUMBER = "[1-9]\\d{0,2}(?:(?:[,.] ?|['’ ])\\d{3}(?!\\d))+(?:[.,]\\d+)?|\\d+(?:[.,] ?\\d+)?";
 const AMOUNT = `-?(?:${NUMBER})(?: ?[x×*] ?(?:${NUMBER})(?![\\d.,]| ?(?:${MEASURES})\\b))*`;
 
 const MEASURE = new RegExp(`^[$€£]|^[\\d.,x/-]+ ?(?:(?:${MEASURES})\\b(?![-\\d])|[$€£%])`, 'i');
-const LEADING_AMOUNT = new RegExp(`^(?:[a-z]{1,6}[.:]* |[x×(])?(${AMOUNT})(?=$|[ ,;)]|\\.(?!\\d)|/[a-z]|(?:x|${COUNTS}|${MEASURES})\\b)(?! ?(?:of|/) ?\\d)`, 'i');
+const LEADING_AMOUNT = new RegExp(
+  `^(?:[a-z]{1,6}[.:]* |[x×(])?(${AMOUNT})(?=$|[ ,;)]|\\.(?!\\d)|/[a-z]|(?:x|${COUNTS}|${MEASURES})\\b)(?! ?(?:of|/) ?\\d)`,
+  'i',
+);
 const COUNTED = new RegExp(`(?<![^ (:])(${AMOUNT}) ?(?!st\\b)(?:${COUNTS})\\b`, 'i');
 const COUNT_UNIT = new RegExp(`^(?:x|${COUNTS})\\.?$`, 'i');
 
@@ -58,7 +67,13 @@ const POSTCODE = /\b[A-Z]{2},? \d{5}(-\d{4})?$|\b[A-Z]{1,2}\d\d? \d[A-Z]{2}$|^\d
 
 /** True for text that could be a code, and false for words, dates, measures, prices and addresses. */
 export function looksLikeCode(text: string): boolean {
-  if (isMeasure(text) || CONTACT.test(text) || POSTCODE.test(text) || /^\d{1,4}[.,]\d\d$/.test(text) || isDate(text))
+  if (
+    isMeasure(text) ||
+    CONTACT.test(text) ||
+    POSTCODE.test(text) ||
+    /^\d{1,4}[.,]\d\d$/.test(text) ||
+    isDate(text)
+  )
     return false;
   if (!/\s/.test(text.trim())) return /\d/.test(text) || !/[a-z]{2}/.test(text);
   return (

@@ -33,6 +33,8 @@ export interface LabelValue extends Reading, Print {
   ofPacks?: boolean;
   /** An expiry that can be read in several orders, none of which the page settles. */
   orders?: DateMeanings;
+  /** Such an expiry is confident once its order is known. */
+  clearPrint?: boolean;
 }
 
 /** What a label or a paper says. */

@@ -33,7 +33,9 @@ function vouchedEnd(text: string, words: Word[], topic: Topic, context: ReadCont
     if (topic === 'sku' && knownCode(code, context)) return true;
     const format = checkDigitOf(keyOf(code), topic);
     // One number in ten passes by chance, so a short one must not cut off the groups that follow it.
-    return format && (format.distinctive || format.name === 'SSCC' || !/^\d+$/.test(words[at + 1]?.word ?? ''));
+    return (
+      format && (format.distinctive || format.name === 'SSCC' || !/^\d+$/.test(words[at + 1]?.word ?? ''))
+    );
   })?.end;
 }
 
@@ -52,7 +54,8 @@ function leadingCode(text: string, topic: Topic, context: ReadContext): ValueSpa
     const [code, rest] = [text.slice(start, end), text.slice(next.start)];
     const isGroup = topic === 'tracking' && /^([A-Z\d]{1,4}|\w*\d\w*)$/.test(next.word);
     if (text.slice(end, next.start) !== ' ' && !(isGroup && text[end] === ' ')) break;
-    if (!isGroup && (isMeasure(rest) || countedAmount(rest)?.start === 0 || findDates(rest)[0]?.start === 0)) break;
+    if (!isGroup && (isMeasure(rest) || countedAmount(rest)?.start === 0 || findDates(rest)[0]?.start === 0))
+      break;
     const isBroken = /[-./_]$/.test(code) || /^[-./_]/.test(next.word);
     const hasDigit = /\d/.test(next.word);
     const isShort = /^[A-Z]{1,2}$/.test(next.word) && at === words.length - 2;
@@ -67,7 +70,9 @@ function leadingCode(text: string, topic: Topic, context: ReadContext): ValueSpa
     end = next.end;
   }
   const code = text.slice(start, end).replace(/[ ./-]+$/, '');
-  const isWords = /^[A-Za-z][a-z]{2,}\b(?![-_.]?\d)|^[A-Z]{4,} /.test(code) || (!/\d/.test(code) && (words.length > 1 || /[a-z]/.test(code)));
+  const isWords =
+    /^[A-Za-z][a-z]{2,}\b(?![-_.]?\d)|^[A-Z]{4,} /.test(code) ||
+    (!/\d/.test(code) && (words.length > 1 || /[a-z]/.test(code)));
   const isOther = topic !== 'lot' && (isDate(code) || isMeasure(text.slice(start)));
   if (isWords || isOther || substanceOf(code) < 2) return [];
   // Capitals alone may be a code, or the rest of a sentence.
@@ -90,17 +95,20 @@ function lotAndExpiry(text: string, context: ReadContext): ValueSpan[] {
 export function valueSpans(text: string, topic: Topic, context: ReadContext): ValueSpan[] {
   switch (topic) {
     case 'quantity': {
-      const amount = findDates(text)[0]?.start === 0 ? undefined : (leadingAmount(text) ?? countedAmount(text));
+      const amount =
+        findDates(text)[0]?.start === 0 ? undefined : (leadingAmount(text) ?? countedAmount(text));
       if (!amount) return [];
       // In "2 12" and "2 boxes of 12", the first number is not the whole story.
-      const vague = isMeasure(text.slice(amount.start)) || /^ (\d+$|\D{1,12}\b(of|x|[aà@]) ?\d)/i.test(text.slice(amount.end));
+      const vague =
+        isMeasure(text.slice(amount.start)) ||
+        /^ (\d+$|\D{1,12}\b(of|x|[aà@]) ?\d)/i.test(text.slice(amount.end));
       return [{ ...amount, topic, vague }];
     }
-    case 'expiry':
+    case 'expiry': {
       // Of two dates, the first is when the goods were made.
-      return findDates(text, findDates(text).length === 0)
-        .slice(-1)
-        .map(({ start, end }) => ({ topic, start, end }));
+      const date = findDates(text)[1] ?? findDates(text, true)[0];
+      return date ? [{ topic, start: date.start, end: date.end }] : [];
+    }
     case 'lot':
       return lotAndExpiry(text, context).sort((a, b) => a.start - b.start);
     case 'serial':

@@ -29,14 +29,19 @@ function certain(text: string, vouchedBy: string | null): Reading {
 
 /** The decimal mark of the page's prices and weights. */
 function decimalMarkOf(lines: readonly string[]): DecimalMark | undefined {
-  const marks = (['.', ','] as const).filter((mark) => lines.some((line) => /(?:^|[ $€£])\d+([.,])\d\d?(?: |$|kg)/i.exec(line)?.[1] === mark));
+  const marks = (['.', ','] as const).filter((mark) =>
+    lines.some((line) => /(?:^|[ $€£])\d+([.,])\d\d?(?: |$|kg)/i.exec(line)?.[1] === mark),
+  );
   return marks.length === 1 ? marks[0] : undefined;
 }
 
 /** The whole numbers that a printed number may be. 1,200 can only be 1200, but 5.000 may be 5. */
 function countsOf(printed: string, lines: readonly string[]): number[] {
   const counts = (marks: (DecimalMark | undefined)[]): number[] =>
-    marks.map((mark) => readQuantity(printed, mark)).filter((count) => typeof count === 'number').sort((a, b) => b - a);
+    marks
+      .map((mark) => readQuantity(printed, mark))
+      .filter((count) => typeof count === 'number')
+      .sort((a, b) => b - a);
   const possible = counts(twoMeanings(printed) ? ['.', ','] : [undefined]);
   const mark = possible.length > 1 && decimalMarkOf(lines);
   return mark ? counts([mark]) : possible;
@@ -46,7 +51,9 @@ async function quantityOf({ value, decoded }: Claim, page: PageContext): Promise
   const factors: Reading[] = [];
   if (decoded) factors.push(certain(decoded, 'Barcode'));
   for (const { start, end } of decoded ? [] : wordsOf(value.text, /[^x×* ]([^x×*]*[^x×* ])?/gi))
-    factors.push(judge(await page.readsOf(partOfCell(value, start, end), 'quantity', page), 'quantity', page));
+    factors.push(
+      judge(await page.readsOf(partOfCell(value, start, end), 'quantity', page), 'quantity', page),
+    );
   const counts = factors.map(({ text }) => countsOf(text, page.lines));
   if (counts.some(({ length }) => length === 0)) return { ...certain(value.text, null), confident: false };
 
@@ -54,7 +61,9 @@ async function quantityOf({ value, decoded }: Claim, page: PageContext): Promise
   const confident = factors.every((factor) => factor.confident) && counts.every(({ length }) => length === 1);
   const [only, another] = factors as [Reading, ...Reading[]];
   if (another) return { ...certain(text, null), confident };
-  const others = [only.text, ...only.alternatives].flatMap((printed) => countsOf(printed, page.lines)).map(String);
+  const others = [only.text, ...only.alternatives]
+    .flatMap((printed) => countsOf(printed, page.lines))
+    .map(String);
   const alternatives = [...new Set(others)].filter((other) => other !== text).slice(0, 3);
   return { ...only, text, confident, alternatives, doubtful: text === only.text ? only.doubtful : [] };
 }
@@ -64,23 +73,36 @@ function meaningsOf(printed: string, { caption }: Claim, page: PageContext): Dat
   const { meanings = {} } = findDates(printed, true)[0] ?? {};
   const possible = possibleOrders(printed, meanings);
   const settled = [
-    isGs1(caption?.identifier) ? 'ymd' as const : undefined,
+    isGs1(caption?.identifier) ? ('ymd' as const) : undefined,
     dateOrderOf(page.lines),
-    caption?.dayFirst ? 'dmy' as const : undefined,
+    caption?.dayFirst ? ('dmy' as const) : undefined,
     page.dateOrder,
   ].find((order) => order && meanings[order]);
-  const orders = settled ? [settled] : soundsAmerican(page.lines) ? possible.sort((a, b) => Number(b === 'mdy') - Number(a === 'mdy')) : possible;
-  const distinct = orders.filter((order, at) => orders.findIndex((other) => meanings[other] === meanings[order]) === at);
+  const orders = settled
+    ? [settled]
+    : soundsAmerican(page.lines)
+      ? possible.sort((a, b) => Number(b === 'mdy') - Number(a === 'mdy'))
+      : possible;
+  const distinct = orders.filter(
+    (order, at) => orders.findIndex((other) => meanings[other] === meanings[order]) === at,
+  );
   return Object.fromEntries(distinct.map((order) => [order, meanings[order]]));
 }
 
-async function expiryOf(claim: Claim, page: PageContext): Promise<Reading & Pick<LabelValue, 'orders'>> {
+async function expiryOf(
+  claim: Claim,
+  page: PageContext,
+): Promise<Reading & Pick<LabelValue, 'orders' | 'clearPrint'>> {
   const reads = claim.decoded ? [] : await page.readsOf(claim.value, 'expiry', page);
   const spelt = claim.decoded ? [{ text: claim.decoded, weight: 1 }] : spellings(pool(reads));
   const dates = new Map<string, { printed: string; weight: number }>();
   for (const { text, weight } of spelt) {
     const key = JSON.stringify(findDates(text, true)[0]?.meanings);
-    if (key) dates.set(key, { printed: dates.get(key)?.printed ?? text, weight: weight + (dates.get(key)?.weight ?? 0) });
+    if (key)
+      dates.set(key, {
+        printed: dates.get(key)?.printed ?? text,
+        weight: weight + (dates.get(key)?.weight ?? 0),
+      });
   }
   const ranked = [...dates.values()].sort((a, b) => b.weight - a.weight).slice(0, 3);
   const [meanings = {}, ...others] = ranked.map(({ printed }) => meaningsOf(printed, claim, page));
@@ -89,12 +111,16 @@ async function expiryOf(claim: Claim, page: PageContext): Promise<Reading & Pick
 
   const { measured, cut } = claim.value;
   const isChecked = !!claim.decoded || ((measured || reads.length > 1) && !cut?.end && !cut?.start);
-  const isClear = isChecked && ranked[0]!.weight >= CLEAR_DATE * ranked.reduce((sum, { weight }) => sum + weight, 0.002);
+  const isClear =
+    isChecked && ranked[0]!.weight >= CLEAR_DATE * ranked.reduce((sum, { weight }) => sum + weight, 0.002);
   return {
     ...certain(text, claim.decoded ? 'Barcode' : null),
     confident: isClear && otherOrders.length === 0,
-    alternatives: [...otherOrders, ...(isClear ? [] : others.flatMap((other) => Object.values(other)))].slice(0, 3),
-    ...(otherOrders.length > 0 && { orders: meanings }),
+    alternatives: [...otherOrders, ...(isClear ? [] : others.flatMap((other) => Object.values(other)))].slice(
+      0,
+      3,
+    ),
+    ...(otherOrders.length > 0 && { orders: meanings, clearPrint: isClear }),
   };
 }
 
@@ -113,9 +139,15 @@ export async function valueOf({ claims, sure }: Choice, page: PageContext): Prom
   const { field } = first;
   const exact = claims.find(({ decoded }) => decoded) ?? first;
   const { quad } = (claims.find(({ unprinted }) => !unprinted) ?? first).value;
-  if (field === 'quantity') return { ...(await quantityOf(exact, page)), field, quad, sure, ofPacks: first.caption?.ofPacks };
+  if (field === 'quantity')
+    return { ...(await quantityOf(exact, page)), field, quad, sure, ofPacks: first.caption?.ofPacks };
   if (field === 'expiry') return { ...(await expiryOf(exact, page)), field, quad, sure };
   const reading = await codeOf(claims, page);
   // A code that the catalogue lacks may be another item's, the maker's own number for this one, or a misread.
-  return { ...reading, field, quad, sure: field === 'sku' ? !first.stray && !!knownCode(reading.text, page) : sure };
+  return {
+    ...reading,
+    field,
+    quad,
+    sure: field === 'sku' ? !first.stray && !!knownCode(reading.text, page) : sure,
+  };
 }

@@ -72,7 +72,10 @@ export const CAPTIONS: readonly (readonly [Meaning, string])[] = [
     `model, modell, modele, modelo, modello, mod:, mn:, type, typ, tipo, style, product, produkt, produit, producto,
      prodotto, produto, material, pc:, art, content`,
   ],
-  [{ topic: 'sku', weight: hint }, 'ref, reference, referencia, referenz, code, codigo, codice, cod, barcode'],
+  [
+    { topic: 'sku', weight: hint },
+    'ref, reference, referencia, referenz, code, codigo, codice, cod, barcode',
+  ],
   [
     { topic: 'quantity', weight: preferred },
     `shipped, delivered, supplied, despatched, dispatched, qty shipped, quantity shipped, ship qty, shipped qty,
@@ -102,7 +105,10 @@ export const CAPTIONS: readonly (readonly [Meaning, string])[] = [
      product name, part name, bezeichnung, artikelbezeichnung, beschreibung, benennung, designation, libelle, descripcion,
      concepto, descrizione, descricao, omschrijving, beskrivning`,
   ],
-  [{ topic: 'position', weight: caption }, 'pos, position, line, line item, sr#, sl#, ligne, linea, riga, regel'],
+  [
+    { topic: 'position', weight: caption },
+    'pos, position, line, line item, sr#, sl#, ligne, linea, riga, regel',
+  ],
   [
     { topic: 'total', weight: caption },
     'total, totals, subtotal, summe, zwischensumme, gesamt, gesamtbetrag, totale, totaal',

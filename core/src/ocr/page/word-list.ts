@@ -18,13 +18,16 @@ function folded(character: string): string {
   return TWINS[capital] ?? capital;
 }
 
-const withOneLetterLess = (key: string): string[] => [...key].map((_, at) => key.slice(0, at) + key.slice(at + 1));
+const withOneLetterLess = (key: string): string[] =>
+  [...key].map((_, at) => key.slice(0, at) + key.slice(at + 1));
 
 export const wordsIn = (list: string): string[] => list.split(/,\s*/);
 
 /** Finds words however they are spaced, punctuated or accented, and longer ones with one slip in them. */
 export function wordFinder<T>(terms: readonly (readonly [word: string, term: T])[]): WordFinder<T> {
-  const exact = new Map(terms.map(([word, term]) => [[...word.replace(/\W/g, '')].map(folded).join(''), term]));
+  const exact = new Map(
+    terms.map(([word, term]) => [[...word.replace(/\W/g, '')].map(folded).join(''), term]),
+  );
   // Two words are one slip apart when they are the same after each has lost at most a letter.
   const misspelt = new Map(
     [...exact]
@@ -47,7 +50,7 @@ export function wordFinder<T>(terms: readonly (readonly [word: string, term: T])
       const term = exact.get(key);
       if (term !== undefined) matches.unshift({ term, end, exact: true });
       const endsWord = /^\p{L}{2}(?![\p{L}\d])/u.test(text.slice(end - 2, end + 1));
-      if (term !== undefined || !endsWord) continue;
+      if (term !== undefined || !endsWord || /\b\d+\b/.test(text.slice(from, end))) continue;
       const near = [key, ...withOneLetterLess(key)].find((short) => misspelt.has(short));
       if (near) matches.unshift({ term: misspelt.get(near)!, end, exact: false });
     }
