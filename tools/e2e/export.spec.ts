@@ -31,9 +31,9 @@ async function download(page, label) {
   const started = page.waitForEvent('download');
   await button(page, label).click();
   const file = await started;
-  expect(file.suggestedFilename()).toMatch(/^results-[\d-]+\.csv$/);
+  expect(file.suggestedFilename()).toMatch(/^results-[\d-]+(as-scanned)?\.csv$/);
   const text = await readFile(await file.path(), 'utf8');
-  expect(text).toMatch(/^\ufeffreference,type,/);
+  expect(text).toMatch(/^\ufeff/);
   return Papa.parse(text, { header: true, skipEmptyLines: true }).data;
 }
 
@@ -71,7 +71,7 @@ test('check 11: the file has one row a line, and the task is marked as exported'
   expect(await download(page, 'Export 2 tasks')).toHaveLength(3);
 });
 
-test('awkward values read back, run no formula, and the lot switch is remembered', async ({
+test('awkward values read back, run no formula, and lots come with nothing touched', async ({
   page,
   workspace,
 }) => {
@@ -86,17 +86,47 @@ test('awkward values read back, run no formula, and the lot switch is remembered
     { DRILL: { serials: ['S1', 'S2', 'S3'], capturedText: ['lot:L7', 'tracking:1Z999AA10123456784'] } },
   );
   await openExport(page);
-  await page.getByRole('switch', { name: /Add lot and tracking/ }).click();
+  await expect(page.getByRole('switch', { name: /Add lot and tracking/ })).toBeChecked();
   await expectAccessible(page);
-  await page.reload();
-  await openExport(page);
-  await expect(page.getByRole('switch')).toBeChecked();
   expect(await download(page, 'Export 1 task')).toMatchObject([
     { sku: '00123' },
     { sku: "'=1+1" },
     { sku: 'Größe "M", blau' },
     { serials: 'S1|S2|S3', lot: 'L7', tracking: '1Z999AA10123456784' },
   ]);
+  await expectAccessible(page);
+  expect((await download(page, 'Download as scanned'))[1].sku).toBe('=1+1');
+});
+
+test("results go back in the imported file's own columns, and stay under Past exports", async ({
+  page,
+  server,
+  workspace,
+}) => {
+  const { supervisor } = workspace;
+  const answer = await fetch(`${server}/import?name=orders.csv&type=picking`, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${supervisor.token}`, 'content-type': 'text/csv' },
+    body: 'Order;SKU;Bin;Qty;Note\nSO-7;00123;A1-B1;5;ring first\n',
+  });
+  const { taskIds } = await answer.json();
+  await completeTask({ ...workspace, addTask: () => workspace.task(taskIds[0]) }, [], {
+    '00123': { confirmedQty: 3, exceptionReason: 'damaged' },
+  });
+  await openExport(page);
+  await button(page, 'Layout').click();
+  await page.getByRole('switch', { name: /own columns/ }).click();
+  await button(page, /Confirmed quantity/).click();
+  await page.getByRole('radio', { name: 'A new column' }).click();
+  await expectAccessible(page);
+  await button(page, 'Back').click();
+  const rows = [{ Order: 'SO-7', SKU: '00123', Bin: 'A1-B1', Qty: '5', Note: 'ring first', confirmed: '3' }];
+  expect(await download(page, 'Export 1 task')).toEqual(rows);
+
+  await button(page, 'Back to the list').click();
+  await button(page, 'Past exports').click();
+  expect(await download(page, 'Download')).toEqual(rows);
+  await expectAccessible(page);
 });
 
 // At any hour, one of these two is on another day than UTC.
@@ -136,7 +166,7 @@ test.describe('with a poor connection', () => {
   test('a file whose answer was lost can be fetched again', async ({ page, workspace }) => {
     await completeTask(workspace, [{}]);
     await openExport(page);
-    await page.route('**/export', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+    await page.route('**/exports', (route) => route.fetch().then(() => route.abort()), { times: 1 });
     await button(page, 'Export 1 task').click();
     expect(await download(page, 'Try again')).toMatchObject([{ sku: 'BOLT' }]);
   });

@@ -31,8 +31,8 @@ export function ExportCard({ file, download }: { file: PastExport; download: Dow
       {file.asScannedSize !== null && (
         <>
           <Text variant="small" ink="quiet">
-            That file is safe in a spreadsheet: codes such as +H123 have an apostrophe in front. Give the WMS
-            this one, and do not open it.
+            To be safe in a spreadsheet, that file has an apostrophe before codes such as +H123. For your WMS,
+            take the file as scanned, and do not open it in a spreadsheet.
           </Text>
           <Button label={`${DELIVERY} as scanned`} kind="tinted" tone="neutral" {...fetching(true)} />
         </>

@@ -14,12 +14,11 @@ interface Props {
 
 /** A total that opens its list. */
 export function Figure({ label, count, ink = 'text', onPress }: Props): ReactNode {
-  const figure = count.toLocaleString('en');
   return (
-    <Touchable aria-label={`${label}: ${figure}`} style={styles.place} onPress={onPress}>
+    <Touchable style={styles.place} onPress={onPress}>
       <Card style={styles.card}>
         <Text variant="title" ink={count > 0 ? ink : 'quiet'} centered>
-          {figure}
+          {count.toLocaleString('en')}
         </Text>
         <Text variant="label" ink="quiet" centered>
           {label}
