@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { MAX_TEXT_LENGTH } from '@warehouse/core/model/fields';
-import { Wedge } from '@warehouse/core/scan/wedge';
 import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type TextInput } from 'react-native';
 import { TARGET } from '@/constants/layout';
@@ -8,7 +7,6 @@ import { useSettings } from '@/context/settings-context';
 import { ScanButton } from './camera/scan-button';
 import { selectText } from './scanner/select-text';
 import { useKeyCapture } from './scanner/use-key-capture';
-import { useSuffix } from './scanner/use-suffix';
 import { IconButton } from './ui/button';
 import { Icon } from './ui/icon';
 import { Input } from './ui/text-field';
@@ -25,38 +23,29 @@ export function SearchBox({ label, placeholder, value, onChange }: Props): React
   const { scanMode } = useSettings().settings;
   const inFront = useIsFocused();
   const field = useRef<TextInput>(null);
-  const [wedge] = useState(() => new Wedge({ clearsAtOnce: true }));
   // On a phone, focus raises the keyboard over the results, so only those who use a scanner get it unasked.
-  useKeyCapture(field, inFront && (Platform.OS === 'web' || scanMode === 'bluetooth'), true);
+  const keepsFocus = Platform.OS === 'web' || scanMode === 'bluetooth';
+  useKeyCapture(field, inFront && keepsFocus, true);
 
-  // A finished entry stays selected, so that the next one types over it.
+  // A finished entry stays selected, so that the next one types over it even when it comes at a hand's pace.
   const [finished, setFinished] = useState<{ text: string }>();
   useLayoutEffect(() => {
     if (finished && field.current) selectText(field.current, finished.text.length);
   }, [finished]);
   const finish = (text: string): void => {
-    wedge.change('', -Infinity);
-    wedge.change(text, -Infinity);
     onChange(text);
     setFinished({ text });
   };
 
-  const change = (text: string, at: number): void => {
-    const scan = wedge.change(text, at).at(-1);
-    if (scan) finish(scan.value);
-    else onChange(text);
+  const submit = (text: string): void => {
+    finish(text);
+    if (!keepsFocus) field.current?.blur();
   };
-  const suffixProps = useSuffix(field, wedge, inFront, (_suffix, at) => {
-    const entry = wedge.end(at);
-    finish(entry?.value ?? '');
-    if (!entry || entry.typed) field.current?.blur();
-  });
 
   return (
     <View style={styles.row}>
       <View style={styles.box}>
         <Input
-          {...suffixProps}
           ref={field}
           role="searchbox"
           label={label}
@@ -68,7 +57,15 @@ export function SearchBox({ label, placeholder, value, onChange }: Props): React
           autoComplete="off"
           returnKeyType="search"
           style={[styles.input, value !== '' && styles.filled]}
-          onChange={(event) => change(event.nativeEvent.text, event.timeStamp)}
+          submitBehavior="submit"
+          blurOnSubmit={false}
+          onChangeText={onChange}
+          onSubmitEditing={(event) => submit(event.nativeEvent.text)}
+          onScan={(scan) => {
+            finish(scan);
+            // On Android, a scanner's Tab has moved the focus on.
+            field.current?.focus();
+          }}
         />
         <View style={styles.lens}>
           <Icon name="search" ink="quiet" />

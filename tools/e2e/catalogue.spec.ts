@@ -1,4 +1,4 @@
-import { button, expectAccessible, openTab, shown, signIn } from './support/app';
+import { button, expectAccessible, openTab, scan, shown, signIn } from './support/app';
 import { attachCamera, barcodePicture } from './support/camera';
 import { expect, test } from './support/test';
 
@@ -45,7 +45,7 @@ test('an item is created with barcodes and serial tracking, edited and deleted',
   await input(page, 'Description').fill('Größe "M", blau');
   await page.getByRole('switch', { name: 'Serial tracked' }).click();
   await camera.show(await barcodePicture('4006381333931', 'ean13'));
-  await button(page, 'Scan with the camera').click();
+  await button(page, 'Scan with the camera').first().click();
   await expect(input(page, 'Barcode 1')).toHaveValue('4006381333931');
   await button(page, 'Add barcode').click();
   await input(page, 'Barcode 2').fill(' 4006381333931');
@@ -159,4 +159,84 @@ test('offline, a save keeps its form and the list loads once the connection retu
   await expectAccessible(page);
   await context.setOffline(false);
   await expect(button(page, /NUT/)).toBeVisible();
+});
+
+test("a pack is scanned in with its units, and another item's barcode is refused", async ({
+  page,
+  workspace,
+}) => {
+  await workspace.supervisor.call('POST', '/items', { sku: 'TAPE', barcodes: ['036000291452'] });
+  await openCatalogue(page, workspace);
+  await showItems(page);
+  await button(page, 'New item').click();
+  await input(page, 'SKU').fill('PEN');
+  await expect(input(page, 'Client')).toBeHidden();
+  await input(page, 'Barcode 1').click();
+  await scan(page, ']C1010400638133393110LOT7', '0036000291452');
+  await button(page, 'Add pack').click();
+  await expect(input(page, 'Pack 1 barcode')).toBeFocused();
+  await scan(page, '14006381333938');
+  await expect(input(page, 'Units in pack 1')).toBeFocused();
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('A pack holds a whole number of units');
+  await input(page, 'Units in pack 1').fill('12');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText('0036000291452 already belongs to the item TAPE');
+  await expectAccessible(page);
+  await button(page, 'Remove barcode 2').click();
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Case of 12')).toBeVisible();
+  expect((await workspace.supervisor.call('GET', '/items?q=pen')).items).toMatchObject([
+    { barcodes: ['04006381333931'], packs: [{ barcode: '14006381333938', units: 12 }] },
+  ]);
+});
+
+test('an item that changed since it was opened keeps both changes, and asks where they meet', async ({
+  page,
+  workspace,
+}) => {
+  const { call } = workspace.supervisor;
+  const { id } = await call('POST', '/items', { sku: 'PEN', description: 'Pen' });
+  await openCatalogue(page, workspace);
+  await showItems(page);
+  await button(page, /PEN/).click();
+  await button(page, 'Edit item').click();
+  await call('PATCH', `/items/${id}`, { barcodes: ['NEWER'] });
+  await input(page, 'Description').fill('Blue pen');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'NEWER')).toBeVisible();
+
+  await button(page, 'Edit item').click();
+  await call('PATCH', `/items/${id}`, { description: 'Navy pen' });
+  await input(page, 'Description').fill('Dark blue pen');
+  await page.getByRole('switch', { name: 'Serial tracked' }).click();
+  await button(page, 'Save').click();
+  await expect(shown(page, /Yours: Dark blue pen\s+Theirs: Navy pen/)).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Keep theirs').click();
+  await expect(shown(page, 'No task uses this item')).toBeVisible();
+  expect(await call('GET', `/items/${id}`)).toMatchObject({
+    description: 'Navy pen',
+    barcodes: ['NEWER'],
+    serialTracked: true,
+  });
+});
+
+test('a shared barcode is listed until it is removed', async ({ page, workspace }) => {
+  const { call } = workspace.supervisor;
+  const first = await call('POST', '/locations', { code: 'A1-B1', barcode: 'L-9' });
+  const second = await call('POST', '/locations', { code: 'A1-B2' });
+  // Only an upgraded database holds a clash, so this answer stands in for one.
+  const clashes = [{ code: 'L-9', items: [], locations: [first, { ...second, barcode: 'L-9' }] }];
+  await page.route('**/clashes', (route) => route.fulfill({ json: { clashes } }));
+  await openCatalogue(page, workspace);
+  await expectAccessible(page);
+  await button(page, /1 shared barcode/).click();
+  await expectAccessible(page);
+  await button(page, 'A1-B1').click();
+  await page.unrouteAll();
+  await input(page, 'Barcode').fill('');
+  await button(page, 'Save').click();
+  await expect(button(page, /A1-B2/)).toBeVisible();
+  await expect(button(page, /shared barcode/)).toBeHidden();
 });

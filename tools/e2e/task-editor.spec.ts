@@ -17,6 +17,14 @@ async function addLine(page, fields) {
   await button(page, 'Done').click();
 }
 
+/** The server publishes the task, but its answer is lost. */
+async function publishUnanswered(page) {
+  await page.route('**/tasks', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  const lost = page.waitForEvent('requestfailed', (request) => request.url().endsWith('/tasks'));
+  await button(page, 'Publish').click();
+  await lost;
+}
+
 /** The one task of the workspace, once its detail screen shows. */
 async function saved(page, workspace) {
   await expect(button(page, 'Task actions')).toBeVisible();
@@ -57,26 +65,27 @@ test('a draft is saved, edited and published', async ({ page, workspace }) => {
   });
 });
 
-test('a scanner fills a put away line, and a barcode is offered as its SKU', async ({ page, workspace }) => {
+test('a scanner fills a put away line, and a barcode gives its SKU or code', async ({ page, workspace }) => {
   await workspace.supervisor.call('POST', '/items', {
     sku: 'PEN-BLUE',
     description: 'Blue marker pen',
     barcodes: ['4006381333931'],
   });
+  await workspace.supervisor.call('POST', '/locations', { code: 'A1-B2', barcode: '000102' });
   await newTask(page, workspace, 'PA-1');
   await chooseType(page, 'Put away');
   await button(page, 'Add line').click();
   for (const [name, code] of Object.entries({
-    SKU: '4006381333931',
+    SKU: ']C1010400638133393110LOT7',
     Location: 'DOCK',
-    Destination: 'A1-B2',
+    Destination: '000102',
   })) {
     await expect(input(page, name)).toBeFocused();
     await scan(page, code);
   }
-  await expect(button(page, 'Use PEN-BLUE')).toBeVisible();
+  await expect(input(page, 'SKU')).toHaveValue('PEN-BLUE');
+  await expect(input(page, 'Destination')).toHaveValue('A1-B2');
   await expectAccessible(page);
-  await button(page, 'Use PEN-BLUE').click();
   await expect(shown(page, 'Blue marker pen')).toBeVisible();
   await input(page, 'Quantity').fill('6');
   await page.keyboard.press('Enter');
@@ -160,16 +169,48 @@ test('failed tries to publish keep the form and make one task', async ({ page, c
   await expect(page.getByRole('alert')).toContainText('The server cannot be reached');
   await context.setOffline(false);
 
-  // The server publishes the task, but its answer is lost.
-  await page.route('**/tasks/*', (route) =>
-    route.request().method() === 'PATCH' ? route.fetch().then(() => route.abort()) : route.continue(),
-  );
-  const lost = page.waitForEvent('requestfailed', (request) => request.method() === 'PATCH');
+  await publishUnanswered(page);
+  await button(page, 'Publish').dblclick();
+  expect(await saved(page, workspace)).toMatchObject({ status: 'open', lineCount: 1, assigneeUid: null });
+  await expect(page.getByRole('alert')).toBeHidden();
+});
+
+test('a change that comes after an unanswered Publish is not passed off as saved', async ({
+  page,
+  workspace,
+}) => {
+  await newTask(page, workspace, 'SO-9');
+  await addLine(page, { SKU: 'NUT', Quantity: '1' });
+  await publishUnanswered(page);
+  await input(page, 'Reference').fill('SO-10');
   await button(page, 'Publish').click();
-  await lost;
-  await page.unrouteAll();
+  await expect(shown(page, 'Already published')).toBeVisible();
+  await button(page, 'Open the task').click();
+  expect(await saved(page, workspace)).toMatchObject({ status: 'open', reference: 'SO-9' });
+});
+
+test("a count hides its quantities, and takes its own client's item", async ({ page, workspace }) => {
+  for (const [client, sku] of [
+    ['Acme', 'SHIRT-A'],
+    ['North', 'SHIRT-N'],
+  ]) {
+    await workspace.supervisor.call('POST', '/items', { client, sku, barcodes: ['4006381333931'] });
+  }
+  await newTask(page, workspace, 'CC-7');
+  const hide = page.getByRole('switch', { name: 'Hide expected quantities' });
+  await expect(hide).toBeHidden();
+  await chooseType(page, 'Count');
+  await hide.click();
+  await expectAccessible(page);
+  await button(page, 'Use North').click();
+  await addLine(page, { SKU: '4006381333931', Quantity: '31' });
+  await expect(page.getByTestId('draft-line')).toContainText('SHIRT-N');
   await button(page, 'Publish').click();
-  expect(await saved(page, workspace)).toMatchObject({ status: 'open', lineCount: 1 });
+  const task = await saved(page, workspace);
+  expect(task).toMatchObject({ client: 'North', lines: [{ sku: 'SHIRT-N', expectedQty: 31 }] });
+  expect((await workspace.operator.call('GET', `/tasks/${task.id}`)).lines).toMatchObject([
+    { expectedQty: null },
+  ]);
 });
 
 test('a draft is deleted from its editor', async ({ page, workspace }) => {

@@ -1,10 +1,8 @@
 // Writes the printable sheets in docs/sample/. Run it with `npx tsx tools/scripts/barcode-sheet.ts`.
 import { mkdirSync, writeFileSync } from 'node:fs';
-import { mapRows } from '@warehouse/core/import/map-rows';
-import { mappingFor } from '@warehouse/core/import/mapping';
-import { planImport, type PlannedTask } from '@warehouse/core/import/plan-import';
-import { readTable } from '@warehouse/core/import/read-table';
+import type { PlannedTask } from '@warehouse/core/import/plan-import';
 import { SAMPLE_CSV } from '@warehouse/core/import/sample';
+import { importFile } from '@warehouse/core/import/test/import-file';
 import { compareWalk } from '@warehouse/core/task/working-order';
 import type { LineInput } from '@warehouse/core/wire/tasks';
 import { toSVG } from 'bwip-js/node';
@@ -26,8 +24,7 @@ const PAGE = { width: 760, height: 1040, top: 60, margin: 24 };
 const BAR_WIDTH = 1.4;
 const BAR_HEIGHT = 44;
 
-const table = readTable(new TextEncoder().encode(SAMPLE_CSV));
-const { tasks, items, locations } = planImport(mapRows(table, mappingFor(table, {}, '')).rows);
+const { tasks, items, locations } = importFile(SAMPLE_CSV).plan;
 
 function rowsOf({ type, reference, lines }: PlannedTask): SheetRow[] {
   const stop = (line: LineInput) => locations.find(({ code }) => code === line.locationCode);

@@ -19,16 +19,20 @@ interface Props {
 /** An item's barcodes, or its packs, which are barcodes with a number of units. */
 export function BarcodeFields({ form, list }: Props): ReactNode {
   const { control } = form;
-  const { fields, append, remove, update } = useFieldArray({ control, name: list });
+  const { fields, append, remove } = useFieldArray({ control, name: list });
   const packs = list === 'packs';
   const noun = packs ? 'pack' : 'barcode';
 
+  const fill = (index: number, scan: string): void => {
+    form.setValue(`${list}.${index}.barcode`, barcodeIn(scan), { shouldDirty: true });
+    if (packs) form.setFocus(`packs.${index}.units`);
+  };
   const addScanned = (scan: string): void => {
     const barcode = barcodeIn(scan);
     const rows = form.getValues(list);
     if (rows.some((row) => isSameCode(row.barcode, barcode))) return;
     const blank = rows.findIndex((row) => row.barcode.trim() === '');
-    if (blank >= 0) update(blank, { barcode, units: rows[blank]!.units });
+    if (blank >= 0) fill(blank, scan);
     else append({ barcode, units: '' }, { shouldFocus: packs, focusName: `packs.${rows.length}.units` });
   };
   return (
@@ -45,7 +49,7 @@ export function BarcodeFields({ form, list }: Props): ReactNode {
             control={control}
             name={`${list}.${index}.barcode`}
             label={packs ? `Pack ${index + 1} barcode` : `Barcode ${index + 1}`}
-            onSubmitEditing={packs ? () => form.setFocus(`packs.${index}.units`) : undefined}
+            onScan={addScanned}
             trailing={
               <IconButton
                 label={`Remove ${noun} ${index + 1}`}

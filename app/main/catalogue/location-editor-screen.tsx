@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { positionFromCode } from '@warehouse/core/import/position';
+import { readScan } from '@warehouse/core/scan/read-scan';
 import { hasPosition } from '@warehouse/core/task/working-order';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -27,6 +28,9 @@ export function LocationEditorScreen({ route }: ScreenProps<'LocationEditor'>): 
   // As in an import, a new location that is given no position takes the one in its code.
   const guessed =
     !location && hasPosition(spelled) && POSITION_PARTS.every(({ name }) => !typed[name]?.trim());
+  // Without the prefix that one scanner adds, so that the camera and other scanners match it too.
+  const takeScan = (scan: string): void =>
+    form.setValue('barcode', readScan(scan).text, { shouldDirty: true });
   return (
     <RecordEditor
       kind="location"
@@ -45,7 +49,8 @@ export function LocationEditorScreen({ route }: ScreenProps<'LocationEditor'>): 
           name="barcode"
           label="Barcode (optional)"
           hint="For a label whose barcode is not the code."
-          trailing={<ScanButton onCode={(value) => form.setValue('barcode', value, { shouldDirty: true })} />}
+          onScan={takeScan}
+          trailing={<ScanButton onCode={takeScan} />}
         />
       </Section>
       <Section padded title="Position">

@@ -1,5 +1,4 @@
 import { locationInputSchema, positionPartSchema, type Location } from '@warehouse/core/model/catalogue';
-import { readScan } from '@warehouse/core/scan/read-scan';
 import { z } from 'zod';
 import { blankAsNull } from '@/components/form/blank-as-null';
 import { typedNumber } from '@/components/form/typed-number';
@@ -14,11 +13,6 @@ export const POSITION_PARTS = [
 const part = blankAsNull(typedNumber(positionPartSchema));
 
 export const locationFormSchema = locationInputSchema.extend({
-  // Without the prefix that one scanner adds, so that the camera and other scanners match it too.
-  barcode: z
-    .string()
-    .transform((scan) => readScan(scan).text)
-    .pipe(locationInputSchema.shape.barcode.unwrap()),
   zoneOrder: part,
   aisle: part,
   bay: part,

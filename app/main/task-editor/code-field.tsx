@@ -58,6 +58,7 @@ export function CodeField({ form, lookup, name, next, ...field }: Props): ReactN
         submitBehavior="submit"
         blurOnSubmit={false}
         onSubmitEditing={goOn}
+        onScan={enter}
       />
       {text !== '' && <CodeMatches kind={KINDS[name]} text={text} lookup={lookup} onChoose={enter} />}
     </View>

@@ -30,7 +30,7 @@ export function codesOfLocation({ code, barcode }: LocationInput): RecordCode[] 
 }
 
 /** The codes that `others` lacks, or has in another field. */
-export function codesNotIn(codes: RecordCode[], others: RecordCode[]): RecordCode[] {
+export function codesNotIn<Code extends RecordCode>(codes: Code[], others: RecordCode[]): Code[] {
   if (others.length === 0) return codes;
   const keyOf = ({ field, code }: RecordCode): string => `${field} ${codeKey(code)}`;
   const known = new Set(others.map(keyOf));

@@ -14,20 +14,19 @@ export interface MergeRules {
 /** Barcodes and packs are only ever added, since a file lists some of an item's codes and seldom all. */
 export function mergeItem(known: ItemInput, entry: Partial<ItemInput>, rules: MergeRules): ItemInput {
   const { overwrite, admits } = rules;
-  const barcodes = [...known.barcodes];
+  let { barcodes, packs } = known;
   const unitKeys = new Set(barcodes.flatMap(lookupKeys));
   for (const barcode of entry.barcodes ?? []) {
     const keys = lookupKeys(barcode);
     if (keys.some((key) => unitKeys.has(key)) || !admits('barcodes', barcode)) continue;
-    barcodes.push(barcode);
+    barcodes = barcodes.concat(barcode);
     for (const key of keys) unitKeys.add(key);
   }
 
-  let { packs } = known;
   for (const { barcode, units } of entry.packs ?? []) {
     const same = packs.find((pack) => isSameCode(pack.barcode, barcode));
     if (same && overwrite) packs = packs.map((pack) => (pack === same ? { ...pack, units } : pack));
-    if (!same && admits('packs', barcode)) packs = [...packs, { barcode, units }];
+    if (!same && admits('packs', barcode)) packs = packs.concat({ barcode, units });
   }
 
   const { description = '', serialTracked = known.serialTracked } = entry;

@@ -31,8 +31,8 @@ export function parseQuery(typed: string): Query {
   };
 }
 
-export function holdsWords(text: string, { words }: Query): boolean {
-  for (const word of words) if (!text.includes(word)) return false;
+export function holdsAll(text: string, terms: string[]): boolean {
+  for (const term of terms) if (!text.includes(term)) return false;
   return true;
 }
 
@@ -54,7 +54,7 @@ function holdsPhrase(text: string, phrase: string): boolean {
 
 export function gradeOf(text: string, query: Query): Grade | null {
   if (query.labelled.some((value) => text.includes(value))) return 'value';
-  if (!holdsWords(text, query)) return null;
+  if (!holdsAll(text, query.words)) return null;
   const at = text.indexOf(query.whole);
   if (at >= 0) return at === 0 ? 'name' : 'value';
   return holdsPhrase(text, query.whole.trim()) ? 'phrase' : 'part';

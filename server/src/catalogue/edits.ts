@@ -30,7 +30,7 @@ async function checkAndSave<Input extends object>(
     trx,
     kind.codesOf(record).map(({ code }) => code),
   );
-  const fault = holders.faultOf(record, before);
+  const fault = holders.claim(record, before);
   if (fault) throw invalid(fault.path, fault.message);
   await saveRecords(trx, kind, workspaceId, [{ before, record }]);
   return record;
@@ -124,18 +124,4 @@ export async function addLink(
   );
   if (linked.error) throw refusalOf(linked.error);
   await updateRecord(trx, ITEMS, workspaceId, item.id, { changes: linked.data });
-}
-
-export function saveEdits<Input extends object>(
-  trx: Db,
-  kind: Kind<Input>,
-  workspaceId: string,
-  edits: { before: Stored<Input>; after: Stored<Input> }[],
-): Promise<void> {
-  return saveRecords(
-    trx,
-    kind,
-    workspaceId,
-    edits.map(({ before, after }) => ({ before, record: after })),
-  );
 }

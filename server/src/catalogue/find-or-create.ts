@@ -3,10 +3,11 @@ import { readScan } from '@warehouse/core/scan/read-scan';
 import { invalid } from '@warehouse/core/wire/refusal';
 import { sql } from 'kysely';
 import type { Db } from '../database/tables';
-import { LINE_LINKS, type Kind, type Stored } from './kind';
+import type { Kind, Stored } from './kind';
 import { LOCATIONS } from './locations';
 import { mergeSlice } from './merge';
 import { findAnyByCodes, findByCodes } from './queries';
+import { LINE_LINKS } from './usage';
 
 /**
  * The records that each code names, by the code's key: the one that has it as SKU or code, or else those that
@@ -61,7 +62,7 @@ export async function findOrCreate<Input extends object>(
 
 /** Finds again by code, or creates again, the locations that were deleted while a task was finished. */
 export async function relinkLocations(trx: Db, workspaceId: string, taskId: string): Promise<void> {
-  for (const { link, copy } of LINE_LINKS.location) {
+  for (const { link, copy } of LINE_LINKS.filter(({ kind }) => kind === 'location')) {
     const orphans = await trx
       .selectFrom('lines')
       .leftJoin('locations', 'locations.id', link)

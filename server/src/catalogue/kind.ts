@@ -9,16 +9,6 @@ export type Stored<Input> = Input & { id: string; workspaceId: string };
 export type CatalogueRow = ItemRow | LocationRow;
 export type KindName = 'item' | 'location';
 
-/** The columns by which a line uses a record, each with the line's own copy of the record's code. */
-export const LINE_LINKS = {
-  item: [{ link: 'itemId', copy: 'sku' }],
-  location: [
-    { link: 'locationId', copy: 'locationCode' },
-    { link: 'destinationId', copy: 'destinationCode' },
-  ],
-} as const;
-export type LineLink = (typeof LINE_LINKS)[KindName][number];
-
 /** What differs between items and locations, which share their routes and queries. */
 export interface Kind<Input extends object> {
   name: KindName;

@@ -67,6 +67,7 @@ class MergePlan<Input extends object> {
     private readonly kind: Kind<Input>,
     private readonly workspaceId: string,
     private readonly overwrite: boolean,
+    private readonly idOf: (key: string) => string,
   ) {
     this.holders = new CodeHolders(kind, workspaceId);
   }
@@ -116,12 +117,11 @@ class MergePlan<Input extends object> {
     const before = this.changes.get(key)?.record ?? stored;
     const record = before
       ? { ...before, ...kind.merge(before, given, { overwrite, admits }) }
-      : { id: newId(), workspaceId, ...alone };
+      : { id: this.idOf(key), workspaceId, ...alone };
     if (deepEqual(before, record)) return { index, outcome: 'unchanged', before, record, leftOut };
 
-    const fault = this.overLimit(record) ?? this.holders.faultOf(record, before);
+    const fault = this.overLimit(record) ?? this.holders.claim(record, before);
     if (fault) return { index, outcome: 'refused', field: fault.field, message: fault.message };
-    this.holders.put(record);
     this.changes.set(key, { before: stored, record });
     return { index, outcome: before ? 'changed' : 'added', before, record, leftOut };
   }
@@ -145,7 +145,7 @@ async function storeSlice<Input extends object>(
   entries: Entry<Input>[],
   overwrite: boolean,
 ): Promise<Merged<Input>[]> {
-  const plan = new MergePlan(kind, workspaceId, overwrite);
+  const plan = new MergePlan(kind, workspaceId, overwrite, newId);
   const outcomes = await plan.add(trx, entries);
   await saveRecords(trx, kind, workspaceId, [...plan.changes.values()]);
   return outcomes;
@@ -173,7 +173,8 @@ export async function* mergeRecords<Input extends object>(
   entries: Iterable<Partial<Input>>,
   { overwrite = false, dryRun = false }: MergeOptions = {},
 ): AsyncGenerator<Merged<Input>[]> {
-  const unstored = new MergePlan(kind, workspaceId, overwrite);
+  // A dry run holds every new record to its end, so it lets their keys stand in for ids.
+  const unstored = new MergePlan(kind, workspaceId, overwrite, (key) => key);
   for (const slice of slicesOf(
     prepare(kind, entries),
     ({ alone }) => kind.codesOf(alone).length,

@@ -1,9 +1,8 @@
 import { parseQuery } from '@warehouse/core/search/query';
 import type { Db } from '../database/tables';
 import { catalogueTexts } from '../search/catalogue-texts';
-import { matchRecords } from '../search/match-records';
 import type { Kind, Stored } from './kind';
-import { findByIds } from './queries';
+import { findByIds, idsWithCodes } from './queries';
 
 const PAGE_SIZE = 100;
 
@@ -34,9 +33,14 @@ export async function readPage<Input extends object>(
     return { records: rows.slice(0, PAGE_SIZE).map(kind.fromRow), next: nextOf(rows) };
   }
 
-  const { all } = await matchRecords(db, kind, await catalogueTexts(db, workspaceId), query);
-  const start = all.findIndex(({ key }) => key > after);
-  const entries = start < 0 ? [] : all.slice(start, start + PAGE_SIZE + 1);
+  const [{ lists }, namedIds] = await Promise.all([
+    catalogueTexts(db, workspaceId),
+    idsWithCodes(db, workspaceId, query.reading.codes),
+  ]);
+  const list = lists[kind.name];
+  const named = namedIds.flatMap((id) => list.get(id) ?? []).filter(({ key }) => key > after);
+  const entries = [...new Set([...named, ...list.matching(query.words, PAGE_SIZE + 1, after)])];
+  entries.sort((a, b) => (a.key < b.key ? -1 : 1));
   const ids = entries.slice(0, PAGE_SIZE).map(({ id }) => id);
   return { records: await findByIds(db, kind, workspaceId, ids), next: nextOf(entries) };
 }

@@ -2,9 +2,8 @@ import { naturalKey } from '@warehouse/core/model/catalogue';
 import { codeKey } from '@warehouse/core/model/fields';
 import { lookupKeys } from '@warehouse/core/scan/lookup-keys';
 import { sql } from 'kysely';
-import { saveRecords } from './store';
 import { byId, selectEach } from '../database/bulk';
-import { newId } from '../database/ids';
+import { isAmong } from '../database/engine';
 import type { Db } from '../database/tables';
 import { missing } from '../http/errors';
 import type { Kind, Stored } from './kind';
@@ -21,13 +20,6 @@ export async function findByIds<Input extends object>(
   );
   const found = byId(rows.filter((row) => row.workspaceId === workspaceId).map(kind.fromRow));
   return [...new Set(ids)].flatMap((id) => found.get(id) ?? []);
-}
-
-export function byCodeKey<Input extends object>(
-  kind: Kind<Input>,
-  records: Stored<Input>[],
-): Map<string, Stored<Input>> {
-  return new Map(records.map((record) => [codeKey(kind.codeOf(record)), record]));
 }
 
 /** The records with these keys, as `keyOf` gives them, by key. */
@@ -61,43 +53,25 @@ export async function findByCodes<Input extends object>(
   return new Map([...records.values()].map((record) => [codeKey(kind.codeOf(record)), record]));
 }
 
-/** The records, of any client, that have one of these codes in any form: as SKU, code, barcode or pack. */
+/** The items, of any client, and the locations that have one of these codes, in any form and in any field. */
+export async function idsWithCodes(db: Db, workspaceId: string, codes: string[]): Promise<string[]> {
+  if (codes.length === 0) return [];
+  const rows = await db
+    .selectFrom('codes')
+    .select('recordId')
+    .where('workspaceId', '=', workspaceId)
+    .where(isAmong(db, 'key', codes.flatMap(lookupKeys)))
+    .execute();
+  return rows.map(({ recordId }) => recordId);
+}
+
 export async function findAnyByCodes<Input extends object>(
   db: Db,
   kind: Kind<Input>,
   workspaceId: string,
   codes: string[],
 ): Promise<Stored<Input>[]> {
-  const rows = await selectEach(codes.flatMap(lookupKeys), (keys) =>
-    db
-      .selectFrom('codes')
-      .select('recordId')
-      .where('workspaceId', '=', workspaceId)
-      .where('key', 'in', keys)
-      .execute(),
-  );
-  return findByIds(
-    db,
-    kind,
-    workspaceId,
-    rows.map(({ recordId }) => recordId),
-  );
-}
-
-export async function insertRecords<Input extends object>(
-  trx: Db,
-  kind: Kind<Input>,
-  workspaceId: string,
-  inputs: Input[],
-): Promise<Stored<Input>[]> {
-  const records = inputs.map((input) => ({ id: newId(), workspaceId, ...input }));
-  await saveRecords(
-    trx,
-    kind,
-    workspaceId,
-    records.map((record) => ({ record })),
-  );
-  return records;
+  return findByIds(db, kind, workspaceId, await idsWithCodes(db, workspaceId, codes));
 }
 
 export async function readRecord<Input extends object>(

@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import type { Db } from '../database/tables';
 import { writeWorkspace } from '../database/transactions';
 import { touchTasks, UNFINISHED } from '../tasks/store';
-import { LINE_LINKS, type KindName } from './kind';
+import type { KindName } from './kind';
 import { slicesOf } from './slices';
 import { refreshLineCodes, tasksUsing } from './usage';
 
@@ -27,7 +27,7 @@ async function refreshUsers(db: Db, workspaceId: string, kind: KindName, recordI
           .where('status', 'in', UNFINISHED)
           .execute();
         const ids = tasks.map(({ id }) => id);
-        await refreshLineCodes(trx, ids, [kind]);
+        await refreshLineCodes(trx, ids);
         await touchTasks(trx, workspaceId, ids);
       });
       await setImmediate();
@@ -51,7 +51,7 @@ export async function refreshTasks(db: Db, workspaceId: string): Promise<void> {
       .execute();
     const last = edits.at(-1);
     if (!last) return;
-    for (const kind of Object.keys(LINE_LINKS) as KindName[]) {
+    for (const kind of ['item', 'location'] as const) {
       const ids = edits.filter((edit) => edit.kind === kind).map(({ recordId }) => recordId);
       if (ids.length > 0) await refreshUsers(db, workspaceId, kind, ids);
     }

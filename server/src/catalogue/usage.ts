@@ -1,57 +1,77 @@
 import { setImmediate } from 'node:timers/promises';
-import { codeKey } from '@warehouse/core/model/fields';
 import type { Task, TaskStatus } from '@warehouse/core/model/task';
-import { sql } from 'kysely';
+import { sql, type Expression, type SqlBool } from 'kysely';
 import { chunks } from '../database/bulk';
+import { isAmong, isPostgres } from '../database/engine';
 import type { Db } from '../database/tables';
-import { ITEMS } from './items';
-import { LINE_LINKS, type KindName } from './kind';
-import { LOCATIONS } from './locations';
+import type { KindName } from './kind';
 
-const KINDS = { item: ITEMS, location: LOCATIONS };
+/** The columns by which a line uses a record, each with the line's own copy of the record's code. */
+export const LINE_LINKS = [
+  { kind: 'item', link: 'itemId', copy: 'sku', source: 'sku' },
+  { kind: 'location', link: 'locationId', copy: 'locationCode', source: 'code' },
+  { kind: 'location', link: 'destinationId', copy: 'destinationCode', source: 'code' },
+] as const;
+export type LineLink = (typeof LINE_LINKS)[number];
 
-/** The tasks in these states that have a line with any of these items or locations, a few hundred at a time. */
+const LARGEST_PAGE = 3_200;
+
+/** The lines that pass a test, the newest first, in pages that grow from `size`. Others get a turn in between. */
+export async function* newestLines(
+  db: Db,
+  { link }: LineLink,
+  where: Expression<SqlBool>,
+  size: number = LARGEST_PAGE,
+): AsyncGenerator<{ taskId: string; recordId: string | null }[]> {
+  // SQLite has the row's number in every index. In PostgreSQL, the task's id is the quickest thing that rises.
+  const order = sql.ref<string | number>(isPostgres(db) ? 'taskId' : 'rowid');
+  const lines = db
+    .selectFrom('lines')
+    .select(['taskId', `${link} as recordId`, order.as('place')])
+    .where(where)
+    .orderBy(order, 'desc');
+  for (let following = lines; ; size = Math.min(2 * size, LARGEST_PAGE)) {
+    const rows = await following.limit(size).execute();
+    yield rows;
+    await setImmediate();
+    if (rows.length < size) return;
+    following = lines.where(order, '<', rows.at(-1)!.place);
+  }
+}
+
+/** The tasks in these states that have a line with any of these items or locations, some at a time. */
 export async function* tasksUsing(
   db: Db,
   kind: KindName,
   recordIds: string[],
   statuses: readonly TaskStatus[],
 ): AsyncGenerator<Pick<Task, 'id' | 'reference' | 'lineCount'>[]> {
-  const lines = await db
-    .selectFrom('lines')
-    .select('taskId')
-    .distinct()
-    .where((eb) => eb.or(LINE_LINKS[kind].map(({ link }) => eb(link, 'in', recordIds))))
-    .execute();
-  for (const ids of chunks(lines.map(({ taskId }) => taskId))) {
-    await setImmediate();
-    yield await db
-      .selectFrom('tasks')
-      .select(['id', 'reference', 'lineCount'])
-      .where('id', 'in', ids)
-      .where('status', 'in', statuses)
-      .execute();
+  const seen = new Set<string>();
+  for (const link of LINE_LINKS.filter((candidate) => candidate.kind === kind)) {
+    for await (const lines of newestLines(db, link, isAmong(db, link.link, recordIds))) {
+      const ids = [...new Set(lines.map(({ taskId }) => taskId))].filter((id) => !seen.has(id));
+      for (const id of ids) seen.add(id);
+      yield await db
+        .selectFrom('tasks')
+        .select(['id', 'reference', 'lineCount'])
+        .where(isAmong(db, 'id', ids))
+        .where('status', 'in', statuses)
+        .execute();
+    }
   }
 }
 
 /** Gives the tasks' lines the codes that their items and locations have now. */
-export async function refreshLineCodes(
-  trx: Db,
-  taskIds: string[],
-  kinds: KindName[] = ['item', 'location'],
-): Promise<void> {
-  for (const kind of kinds) {
-    const { table, codeField } = KINDS[kind];
-    for (const { link, copy } of LINE_LINKS[kind]) {
-      const current = sql<string>`(select ${sql.ref(codeField)} from ${sql.table(table)} where id = ${sql.ref(link)})`;
-      for (const ids of chunks(taskIds)) {
-        await trx
-          .updateTable('lines')
-          .set(copy, current)
-          .where('taskId', 'in', ids)
-          .where(copy, '<>', current)
-          .execute();
-      }
+export async function refreshLineCodes(trx: Db, taskIds: string[]): Promise<void> {
+  for (const { kind, link, copy, source } of LINE_LINKS) {
+    const current = sql<string>`(select ${sql.ref(source)} from ${sql.table(`${kind}s`)} where id = ${sql.ref(link)})`;
+    for (const ids of chunks(taskIds)) {
+      await trx
+        .updateTable('lines')
+        .set(copy, current)
+        .where('taskId', 'in', ids)
+        .where(copy, '<>', current)
+        .execute();
     }
   }
 }

@@ -1,4 +1,4 @@
-import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
+import { PostgresIntrospector, sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
 import type { Db } from './tables';
 
 export type EngineName = 'sqlite' | 'postgres';
@@ -24,9 +24,20 @@ export interface Engine {
   /** The matching rows, newest first. */
   findText(query: TextQuery): Promise<FoundText[]>;
   /** The column of `lines` that rises with each new task and is the quickest to sort by. */
-  lineOrder: 'rowid' | 'taskId';
+  lineOrder?: 'rowid' | 'taskId';
   /** Writes a consistent copy to a file, while others go on writing. */
   backup(file: string): Promise<void>;
+}
+
+export function isPostgres(db: Db): boolean {
+  return db.introspection instanceof PostgresIntrospector;
+}
+
+/** `column in (…)` with one parameter for the whole list, which is quicker to build and to prepare. */
+export function isAmong(db: Db, column: string, values: string[]): RawBuilder<SqlBool> {
+  return isPostgres(db)
+    ? sql`${sql.ref(column)} = any(${values})`
+    : sql`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`;
 }
 
 export function holdsText(term: string): RawBuilder<SqlBool> {

@@ -44,7 +44,6 @@ export async function openPostgres(connectionString: string): Promise<Engine> {
   return {
     db,
     findText: (query) => findNewest(db, query, query.terms.map(matches)),
-    lineOrder: 'taskId',
     backup: (file) => dump(connectionString, file),
   };
 }

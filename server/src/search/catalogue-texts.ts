@@ -13,9 +13,9 @@ import { TextList } from './text-list';
 const KEPT_UNUSED_MS = 12 * 3_600_000;
 
 /**
- * The search texts of a workspace's items and locations, held in memory. Reading through 100,000 of them takes
- * a few milliseconds and gives every match in list order, which a text index does not, and an import pays
- * nothing for it. It follows the same changes as a device does, so it also sees other server processes' edits.
+ * The search texts of a workspace's items and locations, held in memory. That gives matches in list order, which
+ * a database's text index does not, and an import of 100,000 items pays nothing for it. It follows the same
+ * changes as a device does, so it also sees the edits of other server processes.
  */
 export class CatalogueTexts {
   readonly lists: Record<KindName, TextList> = { item: new TextList(), location: new TextList() };
@@ -49,12 +49,10 @@ export class CatalogueTexts {
     records: Stored<Input>[],
     deletedIds: string[],
   ): void {
-    const entries = records.map((record) => ({
-      id: record.id,
-      key: kind.keyOf(record),
-      text: kind.textOf(record),
-    }));
-    this.lists[kind.name].update(entries, deletedIds);
+    const list = this.lists[kind.name];
+    for (const id of deletedIds) list.remove(id);
+    for (const record of records)
+      list.put({ id: record.id, key: kind.keyOf(record), text: kind.textOf(record) });
   }
 }
 

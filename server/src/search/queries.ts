@@ -1,18 +1,16 @@
 import type { Member } from '@warehouse/core/model/member';
-import { gradeOf, holdsWords, parseQuery, type Query } from '@warehouse/core/search/query';
-import { bestTasks, type TaskHit } from '@warehouse/core/search/ranking';
+import type { Task } from '@warehouse/core/model/task';
+import { gradeOf, parseQuery, type Grade, type Query } from '@warehouse/core/search/query';
+import { bestRecords, bestTasks, type Hit, type TaskHit } from '@warehouse/core/search/ranking';
 import { MAX_RESULTS, type SearchResults } from '@warehouse/core/wire/lookups';
 import { sql, type SqlBool } from 'kysely';
 import { ITEMS } from '../catalogue/items';
-import { LOCATIONS } from '../catalogue/locations';
-import { findByIds } from '../catalogue/queries';
-import { byId } from '../database/bulk';
+import { findByIds, idsWithCodes } from '../catalogue/queries';
 import type { Engine, FoundText } from '../database/engine';
 import { findTasks } from '../tasks/queries';
 import { taskFor, visibleTo } from '../tasks/visibility';
-import { catalogueTexts } from './catalogue-texts';
-import { closest, matchRecords } from './match-records';
-import { tasksByRecord } from './tasks-by-record';
+import { catalogueTexts, type CatalogueTexts } from './catalogue-texts';
+import { findWanted, tasksByRecord, type Wanted } from './tasks-by-record';
 
 const TEXT_TABLES = { task: 'taskTexts', line: 'lineTexts' } as const;
 
@@ -45,42 +43,49 @@ async function textHits(
   }));
 }
 
+function closestItems({ lists }: CatalogueTexts, exact: Wanted, partial: Wanted, query: Query): string[] {
+  const matches = [...exact.first.item, ...partial.first.item];
+  return bestRecords([
+    ...exact.ids.filter((id) => lists.item.get(id)).map((id): Hit => ({ id, grade: 'name' })),
+    ...matches.map(({ id, text }): Hit => ({ id, grade: gradeOf(text, query) ?? 'part' })),
+  ]);
+}
+
 export async function search(engine: Engine, member: Member, typed: string): Promise<SearchResults> {
   const query = parseQuery(typed);
   if (query.words.length === 0) return { tasks: [], items: [] };
   const { db } = engine;
   const { workspaceId } = member;
 
-  const texts = await catalogueTexts(db, workspaceId);
-  const [items, locations, ...found] = await Promise.all([
-    matchRecords(db, ITEMS, texts, query),
-    matchRecords(db, LOCATIONS, texts, query),
+  const [texts, namedIds, ...found] = await Promise.all([
+    catalogueTexts(db, workspaceId),
+    idsWithCodes(db, workspaceId, query.reading.codes),
     textHits(engine, member, 'task', query),
     textHits(engine, member, 'line', query),
   ]);
   const hits = found.flat();
 
-  const exact = await tasksByRecord(engine, member, texts, {
-    records: { item: items.exact, location: locations.exact },
-    matches: (text) => text.includes(query.whole),
-  });
-  hits.push(...exact.map((id): TaskHit => ({ id, source: 'record', grade: 'value' })));
-  // These rank last, so they are looked for only when there is room for them.
-  if (bestTasks(hits).length < MAX_RESULTS) {
-    const partial = await tasksByRecord(engine, member, texts, {
-      records: { item: items.all, location: locations.all },
-      matches: (text) => holdsWords(text, query),
-    });
-    hits.push(...partial.map((id): TaskHit => ({ id, source: 'record', grade: 'part' })));
+  const tasks = new Map<string, Task>();
+  async function addUsers(wanted: Wanted, grade: Grade): Promise<void> {
+    for (const task of await tasksByRecord(db, member, texts, wanted)) {
+      tasks.set(task.id, task);
+      hits.push({ id: task.id, source: 'record', grade });
+    }
   }
+  const [exact, partial] = [findWanted(texts, [query.whole], namedIds), findWanted(texts, query.words)];
+  await addUsers(exact, 'value');
+  // These rank last, so they are looked for only when there is room for them.
+  if (bestTasks(hits).length < MAX_RESULTS) await addUsers(partial, 'part');
 
   const taskIds = bestTasks(hits);
-  const [tasks, closestItems] = await Promise.all([
-    findTasks(db, workspaceId, taskIds).then(byId),
-    findByIds(db, ITEMS, workspaceId, closest(items, query)),
+  const [others, items] = await Promise.all([
+    findTasks(
+      db,
+      workspaceId,
+      taskIds.filter((id) => !tasks.has(id)),
+    ),
+    findByIds(db, ITEMS, workspaceId, closestItems(texts, exact, partial, query)),
   ]);
-  return {
-    tasks: taskIds.flatMap((id) => tasks.get(id) ?? []).map((task) => taskFor(member, task)),
-    items: closestItems,
-  };
+  for (const task of others) tasks.set(task.id, task);
+  return { tasks: taskIds.flatMap((id) => tasks.get(id) ?? []).map((task) => taskFor(member, task)), items };
 }

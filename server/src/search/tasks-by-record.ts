@@ -1,31 +1,38 @@
-import { setImmediate } from 'node:timers/promises';
 import type { Member } from '@warehouse/core/model/member';
+import type { Task } from '@warehouse/core/model/task';
+import { holdsAll } from '@warehouse/core/search/query';
 import { MAX_RESULTS } from '@warehouse/core/wire/lookups';
 import { sql, type Expression, type SqlBool } from 'kysely';
-import { LINE_LINKS, type KindName, type LineLink } from '../catalogue/kind';
-import { chunks } from '../database/bulk';
-import type { Engine } from '../database/engine';
-import { visibleTo } from '../tasks/visibility';
+import type { KindName } from '../catalogue/kind';
+import { LINE_LINKS, newestLines, type LineLink } from '../catalogue/usage';
+import { idsOf } from '../database/bulk';
+import { isAmong } from '../database/engine';
+import type { Db } from '../database/tables';
+import { findTasks } from '../tasks/queries';
+import { canSee } from '../tasks/visibility';
 import type { CatalogueTexts } from './catalogue-texts';
 import type { TextEntry } from './text-list';
 
-/** Up to this many records, their lines are looked up. With more, reading the newest lines is quicker. */
-const FEW_RECORDS = 1_000;
+/** Below this many records, their lines are looked up. With more, reading the newest lines is quicker. */
+const MANY_RECORDS = 500;
 /** How many of the newest lines are read before turning to lookups after all. */
 const NEWEST_LINES = 10_000;
-const FIRST_PAGE = 400;
-const LARGEST_PAGE = 3_200;
+const FIRST_PAGE = 100;
 
-/** Some of a workspace's items and locations. */
+/** The items and locations whose search texts hold all of `terms`, and those with one of `ids`. */
 export interface Wanted {
-  records: Record<KindName, TextEntry[]>;
-  /** True for the search text of a wanted record. */
-  matches(text: string): boolean;
+  terms: string[];
+  ids: string[];
+  /** The first few hundred whose texts match, in list order. */
+  first: Record<KindName, TextEntry[]>;
 }
 
-interface FoundTask {
-  id: string;
-  number: number;
+export function findWanted({ lists }: CatalogueTexts, terms: string[], ids: string[] = []): Wanted {
+  const [item, location] = [
+    lists.item.matching(terms, MANY_RECORDS),
+    lists.location.matching(terms, MANY_RECORDS),
+  ];
+  return { terms, ids, first: { item, location } };
 }
 
 interface LineFilter {
@@ -34,97 +41,74 @@ interface LineFilter {
   uses?: (recordId: string) => boolean;
 }
 
-/** The ids of the tasks with a line that passes the filter, the newest first. */
-async function* newestTaskIds(
-  { db, lineOrder }: Engine,
-  { link }: LineLink,
-  { where, uses }: LineFilter,
-): AsyncGenerator<string[]> {
-  const order = sql.ref<string | number>(lineOrder);
-  const lines = db
-    .selectFrom('lines')
-    .select(['taskId', link, order.as('place')])
-    .where(where)
-    .orderBy(order, 'desc');
-  let following = lines;
-  for (
-    let size = FIRST_PAGE, read = 0;
-    !uses || read < NEWEST_LINES;
-    size = Math.min(size * 2, LARGEST_PAGE)
-  ) {
-    const rows = await following.limit(size).execute();
-    yield rows.filter((row) => !uses || uses(row[link]!)).map(({ taskId }) => taskId);
-    if (rows.length < size) return;
-    following = lines.where(order, '<', rows.at(-1)!.place);
-    read += size;
-    await setImmediate();
+function* filtersFor(
+  db: Db,
+  { lists, formerCodes }: CatalogueTexts,
+  { kind, link, copy }: LineLink,
+  { terms, ids, first }: Wanted,
+): Generator<LineFilter> {
+  const list = lists[kind];
+  let records = first[kind];
+  if (records.length === MANY_RECORDS) {
+    yield { where: sql`true`, uses: (id) => holdsAll(list.get(id)?.text ?? '', terms) };
   }
+  while (records.length === MANY_RECORDS) {
+    yield { where: isAmong(db, link, idsOf(records)) };
+    records = list.matching(terms, MANY_RECORDS, records.at(-1)!.key);
+  }
+  const rest = new Set([...idsOf(records), ...ids.filter((id) => list.get(id))]);
+  if (rest.size > 0) yield { where: isAmong(db, link, [...rest]) };
+
+  const former = formerCodes.filter((code) => code.kind === kind && holdsAll(code.text, terms));
+  if (former.length === 0) return;
+  const [recordIds, codes] = [former.map(({ recordId }) => recordId), former.map(({ code }) => code)];
+  yield { where: sql`${isAmong(db, link, recordIds)} and ${isAmong(db, copy, codes)}` };
 }
 
-function* filtersFor(
-  texts: CatalogueTexts,
-  kind: KindName,
-  { link, copy }: LineLink,
-  wanted: Wanted,
-): Generator<LineFilter> {
-  const among = (column: string, values: string[]): Expression<SqlBool> =>
-    sql`${sql.ref(column)} in (${sql.join(values)})`;
-  const records = wanted.records[kind];
-  if (records.length > FEW_RECORDS) {
-    const uses = (id: string): boolean => wanted.matches(texts.lists[kind].get(id)?.text ?? '');
-    yield { where: sql`true`, uses };
-  }
-  for (const some of chunks(records, FEW_RECORDS))
-    yield {
-      where: among(
-        link,
-        some.map(({ id }) => id),
-      ),
-    };
-
-  const former = texts.formerCodes.filter((code) => code.kind === kind && wanted.matches(code.text));
-  for (const some of chunks(former)) {
-    const [ids, codes] = [some.map(({ recordId }) => recordId), some.map(({ code }) => code)];
-    yield { where: sql`${among(link, ids)} and ${among(copy, codes)}` };
+/** The ids of the tasks with a line that passes the filter, the newest first. */
+async function* newestTaskIds(db: Db, link: LineLink, { where, uses }: LineFilter): AsyncGenerator<string[]> {
+  let read = 0;
+  for await (const lines of newestLines(db, link, where, uses ? 4 * FIRST_PAGE : FIRST_PAGE)) {
+    yield lines.filter(({ recordId }) => !uses || uses(recordId ?? '')).map(({ taskId }) => taskId);
+    read += lines.length;
+    if (uses && read >= NEWEST_LINES) return;
   }
 }
 
 async function collect(
-  engine: Engine,
+  db: Db,
   member: Member,
   link: LineLink,
   filters: Iterable<LineFilter>,
-): Promise<FoundTask[]> {
+): Promise<Task[]> {
   const seen = new Set<string>();
-  const found: FoundTask[] = [];
+  const unread: string[] = [];
+  const found: Task[] = [];
+  async function readSome(): Promise<void> {
+    const tasks = await findTasks(db, member.workspaceId, unread.splice(0, MAX_RESULTS));
+    found.push(...tasks.filter((task) => canSee(member, task)));
+  }
   for (const filter of filters) {
-    for await (const taskIds of newestTaskIds(engine, link, filter)) {
-      for (const ids of chunks(
-        [...new Set(taskIds)].filter((id) => !seen.has(id)),
-        MAX_RESULTS,
-      )) {
-        for (const id of ids) seen.add(id);
-        const tasks = engine.db.selectFrom('tasks').select(['id', 'number']).where('id', 'in', ids);
-        found.push(...(await tasks.where(visibleTo(member)).execute()));
+    for await (const taskIds of newestTaskIds(db, link, filter)) {
+      for (const id of taskIds) {
+        if (seen.has(id)) continue;
+        seen.add(id);
+        if (unread.push(id) === MAX_RESULTS) await readSome();
         if (found.length >= MAX_RESULTS) return found;
       }
     }
   }
+  await readSome();
   return found;
 }
 
-/** The ids of the newest tasks that use any of the records, or that were finished with a matching code. */
+/** The newest tasks that use any of the records, or that were finished with a code that matches. */
 export async function tasksByRecord(
-  engine: Engine,
+  db: Db,
   member: Member,
   texts: CatalogueTexts,
   wanted: Wanted,
-): Promise<string[]> {
-  const searches = (Object.keys(LINE_LINKS) as KindName[]).flatMap((kind) =>
-    LINE_LINKS[kind].map((link) => collect(engine, member, link, filtersFor(texts, kind, link, wanted))),
-  );
-  return (await Promise.all(searches))
-    .flat()
-    .sort((a, b) => b.number - a.number)
-    .map(({ id }) => id);
+): Promise<Task[]> {
+  const searches = LINE_LINKS.map((link) => collect(db, member, link, filtersFor(db, texts, link, wanted)));
+  return (await Promise.all(searches)).flat().sort((a, b) => b.number - a.number);
 }

@@ -1,4 +1,4 @@
-import { holdsWords, type Query } from '@warehouse/core/search/query';
+import { holdsAll } from '@warehouse/core/search/query';
 
 export interface TextEntry {
   id: string;
@@ -6,32 +6,113 @@ export interface TextEntry {
   text: string;
 }
 
-export function byKey(a: TextEntry, b: TextEntry): number {
-  return a.key < b.key ? -1 : 1;
+const MAX_BLOCK = 128;
+const LONGEST_RUN = 4;
+const FILTER_BITS = 14;
+
+/** Neighbouring entries, with a Bloom filter of the runs of up to four characters in their texts. */
+interface Block {
+  entries: TextEntry[];
+  runs: Int32Array;
 }
 
-/** The search texts of a workspace's items, or of its locations, in the order of their keys. */
+function addRuns(filter: Int32Array, text: string): void {
+  for (let start = 0; start < text.length; start++) {
+    const end = Math.min(start + LONGEST_RUN, text.length);
+    for (let at = start, hash = 0; at < end; at++) {
+      hash = Math.imul(hash + text.charCodeAt(at), 0x9e3779b1);
+      const bit = hash >>> (32 - FILTER_BITS);
+      filter[bit >>> 5]! |= 1 << (bit & 31);
+    }
+  }
+}
+
+function filterOf(texts: string[]): Int32Array {
+  const filter = new Int32Array(2 ** FILTER_BITS / 32);
+  for (const text of texts) addRuns(filter, text);
+  return filter;
+}
+
+function blockOf(entries: TextEntry[]): Block {
+  return { entries, runs: filterOf(entries.map(({ text }) => text)) };
+}
+
+/** How many of a sorted list come at or before a key. */
+function countUpTo<T>(list: T[], key: string, keyOf: (entry: T) => string): number {
+  let [low, high] = [0, list.length];
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (keyOf(list[middle]!) <= key) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/**
+ * The search texts of a workspace's items, or of its locations, in the order of their keys. A search reads only
+ * the blocks whose filter has every run of its terms, and stops when it has enough.
+ */
 export class TextList {
   private readonly byId = new Map<string, TextEntry>();
-  private entries: TextEntry[] = [];
+  private readonly blocks: Block[] = [];
 
   get(id: string): TextEntry | undefined {
     return this.byId.get(id);
   }
 
-  matching(query: Query): TextEntry[] {
-    return this.entries.filter(({ text }) => holdsWords(text, query));
+  /** The first entries after a key whose texts hold all the terms. */
+  matching(terms: string[], limit: number, after: string = ''): TextEntry[] {
+    const needed = filterOf(terms);
+    const places: number[] = [];
+    for (let place = 0; place < needed.length; place++) if (needed[place] !== 0) places.push(place);
+    const found: TextEntry[] = [];
+    let telling = 0;
+    for (const { entries, runs } of this.blocks.slice(this.blockAt(after))) {
+      // The part of the filter that ruled out the last block mostly rules out this one, so it is tried first.
+      const lacks = (place: number): boolean => (needed[place]! & ~runs[place]!) !== 0;
+      telling = lacks(telling) ? telling : (places.find(lacks) ?? telling);
+      if (lacks(telling)) continue;
+      for (const entry of entries) {
+        if (!holdsAll(entry.text, terms) || entry.key <= after) continue;
+        if (found.push(entry) === limit) return found;
+      }
+    }
+    return found;
   }
 
-  update(changed: TextEntry[], deletedIds: string[]): void {
-    const outdated = new Set(
-      [...changed.map(({ id }) => id), ...deletedIds].flatMap((id) => this.byId.get(id) ?? []),
+  put(entry: TextEntry): void {
+    this.remove(entry.id);
+    this.byId.set(entry.id, entry);
+    const place = this.blockAt(entry.key);
+    const { entries, runs } = (this.blocks[place] ??= blockOf([]));
+    entries.splice(
+      countUpTo(entries, entry.key, ({ key }) => key),
+      0,
+      entry,
     );
-    if (outdated.size > 0) this.entries = this.entries.filter((entry) => !outdated.has(entry));
-    for (const id of deletedIds) this.byId.delete(id);
-    for (const entry of changed) this.byId.set(entry.id, entry);
-    if (changed.length === 0) return;
-    this.entries.push(...changed);
-    this.entries.sort(byKey);
+    addRuns(runs, entry.text);
+    if (entries.length < MAX_BLOCK) return;
+    this.blocks.splice(
+      place,
+      1,
+      blockOf(entries.slice(0, MAX_BLOCK / 2)),
+      blockOf(entries.slice(MAX_BLOCK / 2)),
+    );
+  }
+
+  remove(id: string): void {
+    const entry = this.byId.get(id);
+    if (!entry) return;
+    this.byId.delete(id);
+    // Another entry can hold the same key for a moment, when a code passes from one record to another.
+    let place = this.blockAt(entry.key);
+    while (!this.blocks[place]!.entries.includes(entry)) place--;
+    const { entries } = this.blocks[place]!;
+    entries.splice(entries.indexOf(entry), 1);
+    if (entries.length === 0) this.blocks.splice(place, 1);
+  }
+
+  private blockAt(key: string): number {
+    return Math.max(countUpTo(this.blocks, key, ({ entries }) => entries[0]!.key) - 1, 0);
   }
 }
