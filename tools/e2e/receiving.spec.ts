@@ -138,6 +138,8 @@ test('a scan with the keypad open is a scan, and what was typed there stands', a
   await expect(status(page)).toContainText('Item verified · 12 of 48');
   await button(page, /^Counted/).click();
   await expect(page.getByLabel('Quantity')).toBeVisible();
+  await scan(page, '4711');
+  await expect(status(page)).toContainText('Wrong item');
   await scan(page, EAN);
   await counted(page).toHaveText('13');
   await scan(

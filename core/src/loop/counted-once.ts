@@ -12,13 +12,14 @@ function valuesOn({ state }: LineView, line: TaskLine, field: 'serial' | 'contai
 }
 
 /** One unit cannot be in two orders either, so a walk's other tasks count too. */
-export function repeatedSerial(view: LineView, serial: string): Refusal | null {
+export function repeatedSerial(view: LineView, serials: readonly string[]): Refusal | null {
+  if (serials.length === 0) return null;
   const taken = view.walk.lines.flatMap((line) => valuesOn(view, line, 'serial'));
-  return duplicateRefusal([serial], taken);
+  return duplicateRefusal(serials, taken);
 }
 
 export function isSerialTaken(view: LineView, serial: string): boolean {
-  return repeatedSerial(view, serial) !== null;
+  return repeatedSerial(view, [serial]) !== null;
 }
 
 export function serialsOfItem(view: LineView): string[] {

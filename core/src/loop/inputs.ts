@@ -7,6 +7,14 @@ import type { LotMark } from './tally';
 /** What the operator may do about a scan that was a mismatch. */
 export type Offer = 'add line' | 'link' | 'read as GS1' | 'use as tote' | 'bin full';
 
+/** A row of a delivery note, matched to its line. */
+export interface NoteRow {
+  lineId: string;
+  quantity: number;
+  lots: readonly Lot[];
+  serials?: readonly string[];
+}
+
 /** Everything that an operator can do in the loop. */
 export type LoopInput =
   | { type: 'scan'; value: string; mode: ScanMode; scanner?: ScannerProfile; reading?: ScanReading }
@@ -18,8 +26,7 @@ export type LoopInput =
       captured?: readonly Captured[];
       lineId?: string;
     }
-  /** The rows of a delivery note. */
-  | { type: 'fill'; rows: readonly { lineId: string; quantity: number; lots: readonly Lot[] }[] }
+  | { type: 'fill'; rows: readonly NoteRow[] }
   /** The camera sees codes of which any could be the serial. */
   | { type: 'serialsInView'; values: readonly string[] }
   | { type: 'setQuantity'; quantity: number }

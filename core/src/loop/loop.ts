@@ -1,12 +1,13 @@
 import { Refusal } from '../wire/refusal';
 import { answer, takeOffer } from './answers';
+import { fillLines } from './fill-lines';
 import type { LoopInput } from './inputs';
 import type { LineView } from './line-view';
 import { acknowledge } from './list-changes';
 import { confirmReadyLines, discardCount, turnTo } from './moves/confirming';
 import { untieTote } from './moves/totes';
 import { ask, refuse, withDraft, withState, type Outcome, type Result } from './outcome';
-import { fillLines, takeReadings } from './take-readings';
+import { takeReadings } from './take-readings';
 import { scanOf, takeScan } from './take-scan';
 import { transition } from './transitions';
 

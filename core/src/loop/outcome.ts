@@ -119,3 +119,24 @@ export function mismatch(
 export function refusalOf({ feedback }: Pick<Result, 'feedback'>): string | undefined {
   return feedback?.kind === 'wrong' ? feedback.message : undefined;
 }
+
+/** Neither refused, nor held up by a question. */
+export function isTaken({ view, feedback }: Result): boolean {
+  return feedback?.kind !== 'wrong' && view.state.question === null;
+}
+
+/** Takes several things in turn. If one is refused or raises a question, none is taken. */
+export function allOrNone<T>(
+  view: LineView,
+  parts: readonly T[],
+  take: (view: LineView, part: T) => Result,
+): Result {
+  let result: Result = { view };
+  for (const part of parts) {
+    result = take(result.view, part);
+    if (isTaken(result)) continue;
+    const { question } = result.view.state;
+    return { view: withState(view, { question }), feedback: { ...result.feedback!, offers: undefined } };
+  }
+  return result;
+}

@@ -3,7 +3,7 @@ import type { TaskLine } from '../model/line';
 import type { TaskDetail } from '../model/task';
 import { findLocation } from '../task/lookup';
 import { compareWalk } from '../task/working-order';
-import { compareUrgency } from './urgency';
+import { compareUrgency } from '../walk/urgency';
 
 /**
  * The order of the lines of some tasks, with their positions by id, item and location. It holds no

@@ -67,3 +67,19 @@ test('the camera is told which codes could be the serial, and the operator choos
   expect(isSameUnit(view, 'SKU-1', '4006381333931')).toBe(true);
   expect(isSameUnit(view, '010400638133393121A', '010400638133393121B')).toBe(false);
 });
+
+test("a delivery note's serials follow the same rules", () => {
+  const fill = (...listed) => ({
+    type: 'fill',
+    rows: [{ lineId: 'line-2', quantity: listed.length, lots: [], serials: listed }],
+  });
+  const filled = (...inputs) => standing(work(onSerialStep('receiving'), 'SN1', ...inputs))[1];
+  expect(filled(fill('A', 'B'), fill('A', 'B'))).toBe('pending 2');
+  for (const bad of ['a', 'sn1', 'ELSE', 'Z9-B9']) expect(filled(fill('A', bad))).toBe('pending 0');
+});
+
+test('a known code is no serial when it is typed or read either', () => {
+  expect(
+    serials({ type: 'readings', mode: 'manual', readings: [{ text: 'ELSE', codes: [], serial: 'ELSE' }] }),
+  ).toEqual([]);
+});

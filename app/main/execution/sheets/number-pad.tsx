@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { typedQuantitySchema } from '@warehouse/core/model/fields';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
 import { Icon } from '@/components/ui/icon';
@@ -35,9 +35,13 @@ export function NumberPad({ label, placeholder, optional, hint, onType, onSet }:
     if (message) form.setError('quantity', { message });
   });
 
-  const typed = typedQuantitySchema.safeParse(useWatch({ control: form.control, name: 'quantity' })).data;
-  const report = useEffectEvent((quantity: number | undefined) => onType?.(quantity));
-  useEffect(() => report(typed), [typed]);
+  // A scan's digits pass through the field, and are taken out just before the loop gets the scan.
+  // Waiting for a redraw would report them as typed.
+  const report = useEffectEvent((text: string) => onType?.(typedQuantitySchema.safeParse(text).data));
+  useEffect(
+    () => form.subscribe({ formState: { values: true }, callback: ({ values }) => report(values.quantity) }),
+    [form],
+  );
 
   const retype = (change: (text: string) => string): void => {
     form.clearErrors();

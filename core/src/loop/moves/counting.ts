@@ -37,7 +37,7 @@ export function isWrongLot({ task }: LineView, { expectedLot }: TaskLine, lot: s
 }
 
 function refuseRepeat(view: LineView, { serial, container }: Units): Result | null {
-  const repeat = serial && repeatedSerial(view, serial);
+  const repeat = serial && repeatedSerial(view, [serial]);
   if (repeat) return refuse(view, repeat.message);
   return container && isContainerCounted(view, container)
     ? refuse(view, `SSCC ${container} is already counted`)

@@ -1,7 +1,7 @@
 import type { CodeMatch } from '../../scan/code-index';
 import { isExact, isOpen, type LineView } from '../line-view';
 import { linesWithinReach } from '../other-lines';
-import { ask, mismatch, withDraft, type Result, type Scan } from '../outcome';
+import { ask, isTaken, mismatch, withDraft, type Result, type Scan } from '../outcome';
 import { lotMarkOf } from '../tally';
 import { stillNeeded } from '../wording';
 import { countGoods } from './counting';
@@ -25,8 +25,7 @@ export function countItem(view: LineView, scan: ItemScan): Result {
   const units = { quantity, container, ...(quantity > 0 && { serial }), ...lotMarkOf(match.reading) };
   const heading = match.packUnits > 1 ? `Case of ${match.packUnits}` : 'Item verified';
   const result = countGoods(view, { item, units, heading, verifies: true }, scan);
-  const taken = result.feedback?.kind !== 'wrong' && !result.view.state.question;
-  return taken && choices ? ask(result.view, { kind: 'reading', text, choices }) : result;
+  return isTaken(result) && choices ? ask(result.view, { kind: 'reading', text, choices }) : result;
 }
 
 /**

@@ -41,7 +41,9 @@ export function loadCart(view: LineView, scan: Scan): Result {
 
 export function tieAndConfirm(view: LineView, scan: Scan): Result {
   if (view.task.tote !== null) return mismatch(view, scan, 'Wrong tote', view.task.tote);
-  return isDoubtful(view, scan) ? wrongCode(view, scan, ['use as tote']) : tieTote(view, scan);
+  return isDoubtful(view, scan)
+    ? mismatch(view, scan, 'Unknown code', 'a new tote', ['use as tote'])
+    : tieTote(view, scan);
 }
 
 /** With nothing counted, the scan is more likely a repeat of the last line's than the report of an empty bin. */
@@ -51,7 +53,7 @@ export function confirmIntoTote(view: LineView, scan: Scan): Result {
 }
 
 export function wrongTote(view: LineView, scan: ToteScan): Result {
-  const expected = view.task.tote ?? `a tote for slot ${view.slot}`;
+  const expected = view.task.tote ?? 'a new tote';
   return mismatch(view, scan, `Wrong tote: that is slot ${scan.slot}`, expected);
 }
 

@@ -9,10 +9,19 @@ import { enterLot } from './by-hand';
 import { countGoods, remembered } from './counting';
 import { wrongCode } from './mismatches';
 
+/** A code that the workspace knows as a location, an item or a pack is never a serial. */
+export function refuseKnownCode(view: LineView, serial: string): Result | null {
+  const { kind } = view.index.find({ text: serial, codes: [serial] }, view.task.client);
+  return kind === 'unknown' ? null : refuse(view, `${serial} is an item or a location, not a serial`);
+}
+
 /** Takes values that came with no item number, for the line in view. */
 export function takeValues(view: LineView, scan: Scan): Result {
   const { task, line, serialTracked } = view;
   const { units, packCount, serial, container } = scan.reading;
+  // A barcode that marks its value as a serial is believed, even where a short SKU has the same digits.
+  const known = serial && scan.reading.codes.length === 0 && refuseKnownCode(view, serial);
+  if (known) return known;
   const lotMark = lotMarkOf(scan.reading);
   const quantity = (!serialTracked && (units ?? packCount)) || Number(serial !== undefined);
   if (quantity === 0 && !container && isMarked(lotMark))
