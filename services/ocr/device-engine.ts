@@ -1,10 +1,9 @@
 import { centredCrop } from '@warehouse/core/capture/centred-crop';
-import { readLabel } from '@warehouse/core/ocr/read-label';
-import { readLine } from '@warehouse/core/ocr/read-line';
 import { thumbnailSize, toThumbnail } from '@warehouse/core/ocr/steadiness';
 import type { Size, View } from '@warehouse/core/ocr/types';
 import type { CameraView } from 'expo-camera';
 import type { ImageRef } from 'expo-image-manipulator';
+import pLimit from 'p-limit';
 import { Platform } from 'react-native';
 import { liveBarcodes, stillBarcodes } from './ml-kit/barcodes';
 import { deleteStrayFiles, pixelsOf, releasing, render } from './ml-kit/images';
@@ -25,19 +24,19 @@ function framedView({ frame, preview }: Aim, picture: Size): Omit<View, 'subject
 }
 
 const barcodes = Platform.OS === 'ios' ? liveBarcodes() : stillBarcodes;
+/** The shutter can be pressed during a glimpse, and iOS refuses a second picture until the first is done. */
+const oneAtATime = pLimit(1);
 
 async function shoot(camera: CameraView, aim: Aim): Promise<Photo & { source: ImageRef }> {
   const readBarcodes = barcodes.atShutter(aim);
-  const taken = await camera.takePictureAsync({ pictureRef: true, shutterSound: false });
+  const taken = await oneAtATime(() => camera.takePictureAsync({ pictureRef: true, shutterSound: false }));
   // On iOS, a picture's size is the sensor's until it has been rendered upright.
   const upright = await releasing(taken, () => render(taken));
   const image = await releasing(upright, () => render(upright, framedView(aim, upright)));
-  const picture = { ...openPicture(image), readBarcodes: () => readBarcodes(image) };
   return {
-    ...picture,
+    ...openPicture(image),
+    readBarcodes: () => readBarcodes(image),
     source: image,
-    readLine: (request) => readLine(picture, request),
-    readLabel: (request) => readLabel(picture, request),
     release: () => image.release(),
   };
 }

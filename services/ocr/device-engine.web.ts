@@ -1,6 +1,4 @@
 import { centredCrop } from '@warehouse/core/capture/centred-crop';
-import { readLabel } from '@warehouse/core/ocr/read-label';
-import { readLine } from '@warehouse/core/ocr/read-line';
 import { thumbnailSize, toThumbnail } from '@warehouse/core/ocr/steadiness';
 import type { Rect, RgbaPixels, Size } from '@warehouse/core/ocr/types';
 import type { Aim, OcrEngine, Photo } from './ocr-engine';
@@ -44,22 +42,19 @@ async function toPhoto(drawing: Drawing): Promise<Photo> {
   const id = photoCount++;
   let opening: Promise<void> | undefined;
   const opened = (): Promise<void> => (opening ??= client.call('open', id, pixelsOf(drawing)));
-  const photo: Photo = {
+  return {
     width,
     height,
     source: { uri },
     readsAnyTurn: true,
     read: (view) => opened().then(() => client.call('read', id, view)),
     readBarcodes: () => opened().then(() => client.call('readBarcodes', id)),
-    readLine: (request) => readLine(photo, request),
-    readLabel: (request) => readLabel(photo, request),
     release() {
       URL.revokeObjectURL(uri);
       // A worker that fails is ended, and its pictures go with it.
       opening?.then(() => client.call('close', id)).catch(() => {});
     },
   };
-  return photo;
 }
 
 /** PP-OCR and zxing in a worker, in browsers. */

@@ -1,8 +1,6 @@
 import type { OcrPicture, Size } from '@warehouse/core/ocr/types';
 import type { CameraView, CameraViewProps } from 'expo-camera';
 import type { ImageProps } from 'expo-image';
-import type { readLabel } from '@warehouse/core/ocr/read-label';
-import type { readLine } from '@warehouse/core/ocr/read-line';
 
 /** The frame lies in the middle of the preview, so it marks the same pixels in a mirrored or turned picture. */
 export interface Aim {
@@ -13,8 +11,6 @@ export interface Aim {
 /** What was inside the frame. It is held in memory until it is released. */
 export interface Photo extends OcrPicture {
   source: ImageProps['source'];
-  readLine(request: Parameters<typeof readLine>[1]): ReturnType<typeof readLine>;
-  readLabel(request: Parameters<typeof readLabel>[1]): ReturnType<typeof readLabel>;
   release(): void;
 }
 

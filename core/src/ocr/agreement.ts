@@ -13,13 +13,16 @@ export function isSamePlace(a: Quad, b: Quad): boolean {
   );
 }
 
-/** True when two looks found much the same text in the same place. */
-export function isSameValue(a: Cell, b: Cell): boolean {
-  const longest = Math.max(a.text.length, b.text.length);
-  return (
-    isSamePlace(a.quad, b.quad) && editDistance(keyOf(a.text), keyOf(b.text)) <= Math.ceil(0.6 * longest)
-  );
-}
+/** The share of their characters in which two reads differ. */
+const differenceOf = (a: Cell, b: Cell): number =>
+  editDistance(keyOf(a.text), keyOf(b.text)) / Math.max(keyOf(a.text).length, keyOf(b.text).length, 3);
+
+/** True when two looks found a similar text in the same place. */
+export const isSameValue = (a: Cell, b: Cell): boolean =>
+  isSamePlace(a.quad, b.quad) && differenceOf(a, b) < 0.7;
+
+/** True when two reads differ by no more than a slip or two, as reads of sharp print do. */
+export const isMuchTheSame = (a: Cell, b: Cell): boolean => differenceOf(a, b) < 0.34;
 
 /** True when there are several reads and no difference between them, so that another look would add little. */
 export function agree(reads: readonly Cell[]): boolean {

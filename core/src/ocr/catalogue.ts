@@ -1,7 +1,7 @@
 import { codeKey } from '../model/fields';
 import type { CodeIndex } from '../scan/code-index';
 import { itemCodes, locationCodes } from '../scan/lookup-keys';
-import { alignTexts, editDistance } from './align';
+import { alignTexts } from './align';
 import { keyOf } from './characters';
 import type { CodeLookup, NearMatch, ReadContext } from './types';
 
@@ -56,12 +56,12 @@ export function neighboursOf(key: string, context: ReadContext): string[] {
   return [...found];
 }
 
-/** The known code that a read may stand for: an expected one that is close, or else the first of `others`. */
-export function nearMatchOf(key: string, others: readonly string[], context: ReadContext): NearMatch | null {
+/** Of the known codes that a read may be a misreading of, the one to suggest: the expected one, or else the first. */
+export function nearMatchOf(key: string, codes: readonly string[], context: ReadContext): NearMatch | null {
   if (expectedCode(key, context)) return null;
-  const isClose = (code: string): boolean => editDistance(keyOf(code), key) <= Math.min(2, key.length / 3);
-  const listed = knownCode(key, context) ? [] : others.filter((other) => knownCode(keyOf(other), context));
-  const text = [...(context.expected ?? []), ...listed].find(isClose);
+  const text =
+    codes.find((code) => expectedCode(keyOf(code), context)) ??
+    (knownCode(key, context) ? undefined : codes[0]);
   if (!text) return null;
   const differing = alignTexts(text.toUpperCase(), key)
     .filter(([own]) => own)

@@ -20,7 +20,7 @@ const CONFUSIONS: readonly (readonly [string, number])[] = [
 
 /** What else a character may be, with its odds. */
 export const LOOK_ALIKES: Record<string, Record<string, number>> = {
-  l: { '1': 1, I: 1 },
+  l: { '1': 0.9, I: 0.9 },
   '|': { '1': 2, I: 2, '': 2 },
   '!': { '1': 2, I: 2, '': 1 },
   o: { '0': 0.5 },
@@ -37,7 +37,15 @@ for (const [pairs, odds] of CONFUSIONS) {
   }
 }
 
-/** In a code, a lone small letter or one shaped like its capital is a misread capital. */
-export function withLikelyCase(code: string): string {
-  return countOf(code, /[abdefghnqrt]/g) > (/[A-Z]/.test(code) ? 1 : 0) ? code : code.toUpperCase();
+const TWINS: Record<string, string> = { '0': 'O', O: '0', I: '1', '1': 'I' };
+
+/** The text with one O or I swapped for 0 or 1, or the reverse. One typeface's letter is another's digit. */
+export function twinsOf(text: string, which = /[0O1I]/g): string[] {
+  return [...text.matchAll(which)].map(
+    ({ 0: found, index }) => text.slice(0, index) + TWINS[found] + text.slice(index + 1),
+  );
 }
+
+/** A small l, i or o with no other small letter beside it is more often a misread 1, I or 0. */
+export const hasStraySmallLetter = (text: string): boolean =>
+  /[lio]/.test(text) && !/[a-hjkmnp-z]/.test(text);

@@ -1,9 +1,9 @@
-import { findCaptions } from './captions';
+import { findCaptions } from './page/captions';
 import { countOf, substanceOf } from './characters';
 import { clampToPicture } from './frame';
 import { centreOf, heightOf, mapQuad, minus, partOf, viewToPicture } from './geometry';
 import { inReadingOrder, mainDirection, rightOf } from './layout';
-import { evidenceOf, spell, type Evidence } from './slots';
+import { evidenceOf, slice, spell, type Evidence } from './slots';
 import type { OcrPicture, Quad, Rect, Turn, View } from './types';
 
 /** Text that stands together on one line, in the pixels of the whole picture. */
@@ -49,7 +49,12 @@ function cutEnds(quad: Quad, frame: Rect): Evidence['cut'] {
 /** The text of one view, in reading order. */
 export async function look(picture: OcrPicture, view: View): Promise<Cell[]> {
   const cells = (await picture.read(view)).map((box) => {
-    const evidence = evidenceOf(box);
+    const whole = evidenceOf(box);
+    const spelled = spell(whole);
+    const evidence = {
+      ...whole,
+      slots: slice(whole, spelled.search(/\S|$/), spelled.trimEnd().length).slots,
+    };
     return {
       ...evidence,
       text: spell(evidence),
@@ -58,7 +63,11 @@ export async function look(picture: OcrPicture, view: View): Promise<Cell[]> {
   });
   const isBars = (text: string): boolean => /^[Il1i|!\s]{4,}$/.test(text) && !/^[1\s]+$/.test(text);
   const joined = joinPieces(cells.filter(({ text }) => substanceOf(text) > 0 && !isBars(text)));
-  return inReadingOrder(joined.map((cell) => ({ ...cell, line: cell, cut: cutEnds(cell.quad, view.crop) })));
+  return inReadingOrder(
+    joined
+      .map((cell) => ({ ...cell, cut: cutEnds(cell.quad, view.crop) }))
+      .map((line) => ({ ...line, line })),
+  );
 }
 
 /** The same view with its text drawn wider, which makes an engine err in other places. */

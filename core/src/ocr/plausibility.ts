@@ -52,8 +52,8 @@ export function likenessTo(others: readonly string[], read: string): (key: strin
 
 export function plausibilityOf(key: string, field: Field): Plausibility {
   if (field === 'quantity') {
-    const whole = /^\d+$/.test(key);
-    return { odds: /^[\d.,-]+$/.test(key) ? 1 : 0.001, vouchedBy: null, broken: !whole };
+    const isNumber = /^\d+([.,']\d+)*$/.test(key);
+    return { odds: /^[\d.,'-]+$/.test(key) ? 1 : 0.001, vouchedBy: null, broken: !isNumber };
   }
   const formats = formatsShapedLike(key, field);
   const format = formats.find((shaped) => shaped.holds(key));
@@ -67,9 +67,9 @@ export function plausibilityOf(key: string, field: Field): Plausibility {
   };
 }
 
-/** The known code with this key, for a field that has known codes. */
-export function listedAs(key: string, field: Field, context: ReadContext): string | undefined {
-  return isListable(field) ? knownCode(key, context) : undefined;
+/** The known code that a text is, for a field that has known codes. */
+export function listedAs(text: string, field: Field, context: ReadContext): string | undefined {
+  return isListable(field) ? knownCode(text, context) : undefined;
 }
 
 export const isListable = (field: Field): boolean =>

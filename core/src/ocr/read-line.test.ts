@@ -25,7 +25,9 @@ describe('captions', () => {
     ['SKU-1', 'sku', 'SKU-1'],
 
     ['ab12ef', 'serial', 'ab12ef'],
-    ['Kx7742H93', 'serial', 'KX7742H93'],
+    ['kx774223', 'serial', 'kx774223'],
+    ['aB3xY9Zq', 'serial', 'aB3xY9Zq'],
+    ['Lot 2647a', 'lot', '2647a'],
   ])('%s as %s is %s', async (text, field, value) => {
     expect((await read(text, field)).text).toBe(value);
   });

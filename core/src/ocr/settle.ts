@@ -45,7 +45,7 @@ export async function readsOf(
     if (agree(reads) || judge(reads, field, context).confident) break;
     const again = (await look(picture, further))
       .map((cell) => counterpart(value, text, cell))
-      .find((cell) => isSameValue(value, cell));
+      .find((cell) => cell.text && isSameValue(value, cell));
     if (again) reads.push(again);
   }
   return reads;

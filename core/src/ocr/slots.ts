@@ -10,7 +10,7 @@ export interface Evidence {
   /** The ends at which the text runs up to the edge of the picture, and so may go on outside it. */
   cut?: { start: boolean; end: boolean };
   /** The printed line that it is a part of, and how many of that line's characters come before it. */
-  line?: Pick<TextBox, 'text' | 'quad'>;
+  line?: Evidence & Pick<TextBox, 'text' | 'quad'>;
   offset?: number;
 }
 

@@ -17,27 +17,45 @@ export function partOfCell(cell: Cell, from: number, to: number): Cell {
   };
 }
 
-/** FedEx prints the four digits of its form's number in the same row as the twelve of the tracking number. */
-const FEDEX_ROW = /^(\d{4} +)((?:\d{4} *){3})$|^((?:\d{4} *){3}) +0\d{3}$/;
+type Span = [from: number, to: number];
+
+/** A code is printed in at most this many groups. */
+const MAX_GROUPS = 6;
+
+/** The longest run of whole words that `suits`. */
+function longestRun(text: string, suits: (words: string) => unknown): Span | undefined {
+  const words = [...text.matchAll(/\S+/g)];
+  return words
+    .flatMap((first, at) =>
+      words.slice(at, at + MAX_GROUPS).map((last): Span => [first.index, last.index + last[0].length]),
+    )
+    .sort((a, b) => b[1] - b[0] - (a[1] - a[0]))
+    .find((span) => suits(text.slice(...span)));
+}
+
+/** Where a product barcode's number stands in a row that may also have an add-on, or a margin mark read as a digit. */
+export function productNumberIn(text: string): Span | undefined {
+  // A part of a longer number passes the check digit one time in ten, so it must be grouped as under an EAN or UPC.
+  const isWhole = (words: string): boolean =>
+    words === text.trim() || /^\d (\d{6} \d{6}|\d{5} \d{5} \d)$/.test(words);
+  return longestRun(text, (words) => isWhole(words) && checkDigitOf(keyOf(words), 'sku'));
+}
+
+/** FedEx prints its form's number, four digits that start with 0, before or after the twelve of the tracking number. */
+function fedExNumberIn(text: string): Span | undefined {
+  if (!/^0\d{3} [\d ]+$|^[\d ]+ 0\d{3}$/.test(text) || keyOf(text).length !== 16) return undefined;
+  return longestRun(
+    text,
+    (words) => keyOf(words).length === 12 && /^0\d{3}$/.test(text.replace(words, '').trim()),
+  );
+}
 
 /** The code in a cell that may hold other print beside it, such as a shelf's check digits after its location. */
 export function codeIn(cell: Cell, field: Field, context: ReadContext): Cell {
   const { text } = cell;
-  const words = [...text.matchAll(/\S+/g)].map(({ 0: word, index }) => ({
-    start: index,
-    end: index + word.length,
-  }));
-  if (words.length < 2) return cell;
-  const whole = judge([cell], field, context);
-  if (whole.vouchedBy) return cell;
-
-  const [, form = '', after, before] = (field === 'tracking' && FEDEX_ROW.exec(text)) || [];
-  const number = after ?? before;
-  if (number && checkDigitOf(keyOf(number), field))
-    return partOfCell(cell, form.length, form.length + number.length);
-
-  const known = words
-    .flatMap(({ start }, at) => words.slice(at).map(({ end }) => partOfCell(cell, start, end)))
-    .filter((part) => listedAs(part.text, field, context));
-  return known.sort((a, b) => b.text.length - a.text.length)[0] ?? cell;
+  if (!text.includes(' ') || judge([cell], field, context).vouchedBy) return cell;
+  const span =
+    longestRun(text, (words) => listedAs(words, field, context)) ??
+    (field === 'sku' ? productNumberIn(text) : field === 'tracking' ? fedExNumberIn(text) : undefined);
+  return span ? partOfCell(cell, ...span) : cell;
 }

@@ -1,8 +1,8 @@
-import { boundsOf, dot, downFrom, minus } from '@warehouse/core/ocr/geometry';
+import { boundsOf, dot, pointOn, seenFrom } from '@warehouse/core/ocr/geometry';
 import type { Rect } from '@warehouse/core/ocr/types';
 import { drawPlane, isLightOnDark, patchesOf, quantiles, type Plane } from '../pixels/plane';
 import type { Pyramid } from '../pixels/pyramid';
-import type { Region } from './regions';
+import { covers, type Region } from './regions';
 
 /** The surroundings of a region are studied at this many cells to its height, and twice as high. */
 const CELLS = 22;
@@ -13,7 +13,7 @@ const LINE_HEIGHT = 1.5;
 const END_ROOM = 0.25;
 
 /** Positive where there is ink. */
-function inkAround(picture: Pyramid, { centre, direction, width, height }: Region, area: Rect): Plane {
+function inkAround(picture: Pyramid, { centre, direction, width, height }: Region): Plane {
   const step = height / CELLS;
   const inner = Math.ceil(width / step);
   const columns = inner + 2 * REACH * CELLS;
@@ -23,7 +23,6 @@ function inkAround(picture: Pyramid, { centre, direction, width, height }: Regio
     centre,
     direction,
     step: { x: step, y: step },
-    within: area,
   });
   const own = drawPlane(inner, CELLS, (x, y) => ink.data[(y + CELLS / 2) * columns + x + REACH * CELLS]!);
   const [dark, light] = quantiles(own.data, 0.04, 0.96);
@@ -48,8 +47,8 @@ function follow(ink: Plane, glyphs: Rect[], edge: number, way: 1 | -1, size: num
   return edge;
 }
 
-function fitOne(picture: Pyramid, region: Region, area: Rect): Region {
-  const ink = inkAround(picture, region, area);
+function fitOne(picture: Pyramid, region: Region): Region {
+  const ink = inkAround(picture, region);
   const from = REACH * CELLS;
   const to = ink.width - from;
   const marks = patchesOf(ink, 0)
@@ -82,41 +81,35 @@ function fitOne(picture: Pyramid, region: Region, area: Rect): Region {
   const step = region.height / CELLS;
   const along = ((start + end - ink.width) / 2) * step;
   const across = ((top + bottom) / 2 - CELLS) * step;
-  const { centre, direction } = region;
   return {
     ...region,
-    centre: {
-      x: centre.x + direction.x * along - direction.y * across,
-      y: centre.y + direction.y * along + direction.x * across,
-    },
+    centre: pointOn(region, { x: along, y: across }),
     width: (end - start) * step,
     height: Math.max(LINE_HEIGHT * size * step, 0.7 * region.height),
   };
 }
 
-export function covers(line: Region, other: Region): boolean {
-  const offset = minus(other.centre, line.centre);
-  return (
-    Math.abs(dot(offset, line.direction)) + other.width / 2 < line.width / 2 + line.height &&
-    Math.abs(dot(offset, line.direction)) < line.width / 2 &&
-    Math.abs(dot(offset, downFrom(line.direction))) < Math.min(line.height, other.height) / 2.5 &&
-    line.height < 2.5 * other.height
-  );
-}
-
-/** True when `other` is a piece of the line that was read crosswise, such as a colon on its side. */
-export function coversCrosswise(line: Region, other: Region): boolean {
-  const offset = minus(other.centre, line.centre);
-  return (
-    Math.abs(dot(line.direction, other.direction)) < 0.5 &&
-    other.width < Math.min(line.width, line.height) &&
-    Math.abs(dot(offset, line.direction)) < line.width / 2 &&
-    Math.abs(dot(offset, downFrom(line.direction))) < line.height / 2
-  );
+/** The two as one, if they are overlapping parts of a line. */
+function joined(line: Region, other: Region): Region | undefined {
+  if (covers(line, other)) return line;
+  const { x, y } = seenFrom(line, other.centre);
+  const inLine =
+    Math.abs(dot(line.direction, other.direction)) > 0.99 &&
+    Math.abs(y) < 0.25 * line.height &&
+    Math.abs(Math.log(other.height / line.height)) < 0.4;
+  if (!inLine || Math.abs(x) > (line.width + other.width - line.height) / 2) return undefined;
+  const start = Math.min(-line.width / 2, x - other.width / 2);
+  const end = Math.max(line.width / 2, x + other.width / 2);
+  return { ...line, centre: pointOn(line, { x: (start + end) / 2, y: y / 4 }), width: end - start };
 }
 
 /** Fits the detector's rough regions to the characters that are really there, so that no end of a code is cut off. */
-export function fitToInk(picture: Pyramid, regions: Region[], area: Rect): Region[] {
-  const fitted = regions.map((region) => fitOne(picture, region, area)).sort((a, b) => b.width - a.width);
-  return fitted.filter((region, index) => !fitted.slice(0, index).some((line) => covers(line, region)));
+export function fitToInk(picture: Pyramid, regions: Region[]): Region[] {
+  const lines: Region[] = [];
+  for (const region of regions.map((rough) => fitOne(picture, rough)).sort((a, b) => b.width - a.width)) {
+    const index = lines.findIndex((line) => joined(line, region));
+    if (index < 0) lines.push(region);
+    else lines[index] = joined(lines[index]!, region)!;
+  }
+  return lines;
 }

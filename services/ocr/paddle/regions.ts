@@ -1,12 +1,13 @@
-import { distance, dot, downFrom, minus } from '@warehouse/core/ocr/geometry';
-import type { Point, Rect, Size } from '@warehouse/core/ocr/types';
+import { distance, dot, seenFrom, type Axes } from '@warehouse/core/ocr/geometry';
+import type { Point, Size } from '@warehouse/core/ocr/types';
 import { patchesOf, type Plane } from '../pixels/plane';
+import { gridToPicture, type Grid } from '../pixels/pyramid';
 
-/** One line of text, in the pixels of the picture. */
-export interface Region extends Size {
-  centre: Point;
-  /** Along the line. Which end is its start is not known yet. */
-  direction: Point;
+/** A rectangle at any angle, in the pixels of the picture. */
+export interface Area extends Axes, Size {}
+
+/** One line of text. Until it is read, either end may be its start. */
+export interface Region extends Area {
   /** How far the ends hang below the middle, as on a can. */
   sag: number;
 }
@@ -26,18 +27,39 @@ const MIN_PEAK = 0.55;
 const GROWTH = 1.8;
 const MAX_GAP = 4;
 
-function textPatches(map: Plane, area: Rect): Cell[][] {
-  const cellWidth = area.width / map.width;
-  const cellHeight = area.height / map.height;
+export function contains(area: Area, point: Point): boolean {
+  const { x, y } = seenFrom(area, point);
+  return Math.abs(x) < area.width / 2 && Math.abs(y) < area.height / 2;
+}
+
+/** True when `other` is the same line, or a part of it. */
+export function covers(line: Region, other: Region): boolean {
+  const { x, y } = seenFrom(line, other.centre);
+  return (
+    Math.abs(x) + Math.max(0, other.width / 2 - line.height) < line.width / 2 &&
+    Math.abs(y) < Math.min(line.height, other.height) / 2.5 &&
+    line.height < 2.5 * other.height
+  );
+}
+
+/** True when `other` is a piece of the line that was read crosswise, such as a colon on its side. */
+export function coversCrosswise(line: Region, other: Region): boolean {
+  return (
+    Math.abs(dot(line.direction, other.direction)) < 0.5 &&
+    other.width < Math.min(line.width, line.height) &&
+    contains(line, other.centre)
+  );
+}
+
+function textPatches(map: Plane, grid: Grid): Cell[][] {
   const probability = ({ x, y }: Point): number => map.data[y * map.width + x]!;
   return patchesOf(map, TEXT_PROBABILITY)
     .filter((patch) => patch.length >= 4 && patch.some((cell) => probability(cell) > MIN_PEAK))
     .map((patch) =>
-      patch.map((cell) => ({
-        x: area.x + (cell.x + 0.5) * cellWidth,
-        y: area.y + (cell.y + 0.5) * cellHeight,
-        mass: probability(cell) * cellWidth * cellHeight,
-      })),
+      patch.map((cell) => {
+        const { x, y } = gridToPicture(grid, { x: cell.x + 0.5, y: cell.y + 0.5 });
+        return { x, y, mass: probability(cell) * grid.step.x * grid.step.y };
+      }),
     );
 }
 
@@ -70,20 +92,20 @@ function fit(cells: Cell[], cellSize: number, given?: Point): Core {
 }
 
 function continues(line: Core, piece: Core): boolean {
-  const offset = minus(piece.centre, line.centre);
-  const gap = Math.abs(dot(offset, line.direction)) - (line.width + piece.width) / 2;
+  const { x, y } = seenFrom(line, piece.centre);
+  const gap = Math.abs(x) - (line.width + piece.width) / 2;
   return (
     Math.abs(dot(line.direction, piece.direction)) > 0.97 &&
-    Math.abs(dot(offset, downFrom(line.direction))) < 0.8 * line.height &&
+    Math.abs(y) < 0.8 * line.height &&
     Math.abs(Math.log(piece.height / line.height)) < 0.6 &&
     gap < MAX_GAP * Math.min(line.height, piece.height)
   );
 }
 
-/** The lines in the detector's probability `map` of `area`, longest first. */
-export function findRegions(map: Plane, area: Rect, upright: Point): Region[] {
-  const cellSize = area.width / map.width;
-  const patches = textPatches(map, area)
+/** The lines in the detector's probability `map` of a grid, longest first. */
+export function findRegions(map: Plane, grid: Grid): Region[] {
+  const cellSize = grid.step.x;
+  const patches = textPatches(map, grid)
     .map((cells) => fit(cells, cellSize))
     .sort((a, b) => b.width - a.width);
   const long = patches.filter((patch) => patch.width > 4 * patch.height);
@@ -95,7 +117,7 @@ export function findRegions(map: Plane, area: Rect, upright: Point): Region[] {
     const away = (other: Core): number => distance(other.centre, patch.centre);
     const nearest = [...long].sort((a, b) => away(a) - away(b))[0];
     if (!nearest && patch.width > 2.5 * patch.height) return patch;
-    return fit(patch.cells, cellSize, nearest?.direction ?? upright);
+    return fit(patch.cells, cellSize, nearest?.direction ?? grid.direction);
   });
   for (let line = pieces.shift(); line; line = pieces.shift()) {
     const index = pieces.findIndex((piece) => continues(line, piece));

@@ -8,17 +8,23 @@ const MIDDLE = STRIP_HEIGHT / 2;
 /** A square as high as the region, in a strip's cells. The rows that do not fit are blank margin. */
 const SQUARE = { columns: 48, rows: 40 };
 /** The recogniser gives one frame for so many columns. */
-const FRAME_WIDTH = 8;
+export const FRAME_WIDTH = 8;
 /** Recognition time grows with width. This leaves a character the two frames that a doubled one needs. */
 const COLUMNS_PER_STROKE = 11;
 const MIN_SQUEEZE = 0.45;
 const MAX_SQUEEZE = 0.95;
+/** In print of so few pixels the strokes run together, and their count says too little. */
+const COARSE_PRINT = { height: 18, squeeze: 0.85 };
 const MARGIN = 0.15;
 const MAX_WIDTH = 2400;
 
+/** The length of the picture that a region's strip shows. */
+export const stripLength = ({ width, height }: Region): number => width + 2 * MARGIN * height;
+
 /** The region laid flat, at the width that PP-OCR was trained on. */
-function straighten(picture: Pyramid, { centre, direction, width, height, sag }: Region): Plane {
-  const length = width + 2 * MARGIN * height;
+function straighten(picture: Pyramid, region: Region): Plane {
+  const { centre, direction, height, sag } = region;
+  const length = stripLength(region);
   const columns = Math.min(MAX_WIDTH, Math.round((SQUARE.columns * length) / height));
   return picture({
     width: columns,
@@ -95,7 +101,25 @@ function countStrokes({ width, data }: Plane): number {
 export function cutStrip(picture: Pyramid, region: Region, stretch: number): Plane {
   const natural = evenOut(straighten(picture, region));
   const wanted = (countStrokes(natural) + 1.5) * COLUMNS_PER_STROKE;
-  const width =
-    stretch * Math.min(MAX_SQUEEZE * natural.width, Math.max(MIN_SQUEEZE * natural.width, wanted));
+  const least = region.height < COARSE_PRINT.height ? COARSE_PRINT.squeeze : MIN_SQUEEZE;
+  const width = stretch * Math.min(MAX_SQUEEZE * natural.width, Math.max(least * natural.width, wanted));
   return resizeAcross(natural, FRAME_WIDTH * Math.max(4, Math.round(width / FRAME_WIDTH)));
+}
+
+/** The stretches of a strip that blank gaps of at least `gap` columns part, from first column to last. */
+export function inkedSpans({ width, data }: Plane, gap: number): [from: number, to: number][] {
+  const spans: [number, number][] = [];
+  for (let x = 0; x < width; x++) {
+    let [dark, light] = [1, -1];
+    for (let y = MIDDLE - 12; y < MIDDLE + 12; y++) {
+      // An upright stroke is of one tone from top to bottom, and shows only against the column before it.
+      dark = Math.min(dark, data[y * width + x]!, data[y * width + Math.max(0, x - 1)]!);
+      light = Math.max(light, data[y * width + x]!, data[y * width + Math.max(0, x - 1)]!);
+    }
+    if (light - dark < 0.6) continue;
+    const last = spans.at(-1);
+    if (last && x - last[1] < gap) last[1] = x + 1;
+    else spans.push([x, x + 1]);
+  }
+  return spans;
 }

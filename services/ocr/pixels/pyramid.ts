@@ -1,3 +1,4 @@
+import { pointOn } from '@warehouse/core/ocr/geometry';
 import type { Point, Rect, RgbaPixels, Size } from '@warehouse/core/ocr/types';
 import { emptyPlane, halve, interpolate, type Plane } from './plane';
 
@@ -15,6 +16,11 @@ export interface Grid extends Size {
 
 /** The picture's brightness on a grid, from a copy that is smooth enough for the grid's step. */
 export type Pyramid = (grid: Grid) => Plane;
+
+/** Where a point that is given in a grid's cells lies on the picture. */
+export function gridToPicture(grid: Grid, { x, y }: Point): Point {
+  return pointOn(grid, { x: (x - grid.width / 2) * grid.step.x, y: (y - grid.height / 2) * grid.step.y });
+}
 
 function toGrey({ width, height, data: rgba }: RgbaPixels): Plane {
   const grey = emptyPlane(width, height);

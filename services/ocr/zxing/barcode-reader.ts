@@ -1,16 +1,8 @@
-import {
-  centreOf,
-  directionOf,
-  heightOf,
-  lengthOf,
-  mapQuad,
-  pointOn,
-  seenFrom,
-} from '@warehouse/core/ocr/geometry';
+import { centreOf, directionOf, heightOf, lengthOf, mapQuad, seenFrom } from '@warehouse/core/ocr/geometry';
 import type { PictureBarcode, Point, Quad, RgbaPixels } from '@warehouse/core/ocr/types';
 import { prepareZXingModule, readBarcodes, type ReaderOptions, type ReadResult } from 'zxing-wasm/reader';
 import type { Plane } from '../pixels/plane';
-import { createPyramid, type Grid, type Pyramid } from '../pixels/pyramid';
+import { createPyramid, gridToPicture, type Grid, type Pyramid } from '../pixels/pyramid';
 import { gridsOverBars, sharpened } from './strips';
 
 export type BarcodeReader = (pixels: RgbaPixels) => Promise<PictureBarcode[]>;
@@ -46,8 +38,7 @@ async function decode(pixels: RgbaPixels, options: ReaderOptions): Promise<Place
 
 async function decodeBars(picture: Pyramid, grid: Grid): Promise<Placed[]> {
   const strip = picture(grid);
-  const toPicture = ({ x, y }: Point): Point =>
-    pointOn(grid, { x: (x - grid.width / 2) * grid.step.x, y: (y - grid.height / 2) * grid.step.y });
+  const toPicture = (point: Point): Point => gridToPicture(grid, point);
   for (const gain of SHARPENING) {
     const found = await decode(toRgba(sharpened(strip, gain)), {
       formats: ['AllLinear'],
