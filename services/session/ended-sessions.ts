@@ -4,21 +4,12 @@ import { z } from 'zod';
 import type { ApiFactory } from '@/services/api/api-client';
 import { decode, encode } from '@/services/storage/versioned';
 import type { Device } from '@/services/work/local-work';
-import { KEPT_MS } from '@/services/work/queue/sent-log';
 import { openLeftWork, type LeftWork } from '@/services/work/sync/left-work';
 import type { SecretStore } from './secret-store';
 import { storedSessionSchema, type StoredSession } from './stored-session';
 
 /** How often a removed member's device checks that the server still has what it handed in. */
-const RECHECK_MS = 60_000;
-
-const endedSchema = storedSessionSchema.extend({
-  /** False when the server ended it, by refusing the token. */
-  byChoice: z.boolean(),
-  /** By the device's clock. */
-  endedAt: z.number(),
-});
-type Ended = z.infer<typeof endedSchema>;
+const RECHECK_MS = 300_000;
 
 export interface EndedOptions extends Device {
   createApi: ApiFactory;
@@ -41,7 +32,7 @@ async function isAdmitted(call: Promise<void>): Promise<boolean> {
  * their members left in the queue, under those members' own names, and then to be ended.
  */
 export class EndedSessions {
-  private readonly ended = new Map<string, Ended>();
+  private readonly ended = new Map<string, StoredSession>();
   private readonly handedInAt = new Map<string, number>();
   private readonly sending = pLimit(1);
   private readonly storing = pLimit(1);
@@ -60,8 +51,8 @@ export class EndedSessions {
   }
 
   /** False when the device has no room to store it yet. */
-  async add(session: StoredSession, byChoice: boolean): Promise<boolean> {
-    this.ended.set(session.token, { ...session, byChoice, endedAt: this.options.now() });
+  async add(session: StoredSession): Promise<boolean> {
+    this.ended.set(session.token, session);
     await this.store();
     return !this.unstored;
   }
@@ -81,8 +72,8 @@ export class EndedSessions {
     });
   }
 
-  private async finish(session: Ended): Promise<void> {
-    const { serverUrl, token, member, endedAt } = session;
+  private async finish(session: StoredSession): Promise<void> {
+    const { serverUrl, token, member } = session;
     const { createApi, now } = this.options;
     const sinceHandIn = Math.abs(now() - (this.handedInAt.get(token) ?? Infinity));
     if (token === this.signedIn?.token || sinceHandIn < RECHECK_MS) return;
@@ -96,11 +87,12 @@ export class EndedSessions {
     const work = await this.open.work;
     try {
       if (!(await isAdmitted(work.send()))) return await this.forget(token);
-      const isOver = session.byChoice || now() - endedAt > KEPT_MS;
-      if (isOver && (await isAdmitted(api.signOut()))) {
+      if (await isAdmitted(api.signOut())) {
         this.onSent(session, false);
         return await this.forget(token);
       }
+      // Another tab may have ended the token just now.
+      if (!(await isAdmitted(work.send()))) return await this.forget(token);
       // Only a removed member's token can send work and do nothing else. They have lost their tasks, so their
       // half counts go too. The token is kept in case of a restore, until the server stops taking it.
       await work.queueHalfCounts();
@@ -117,8 +109,10 @@ export class EndedSessions {
     return this.store(token);
   }
 
-  private async read(): Promise<Ended[]> {
-    return decode(await this.options.endedSecrets.read().catch(() => null), z.array(endedSchema)) ?? [];
+  private async read(): Promise<StoredSession[]> {
+    return (
+      decode(await this.options.endedSecrets.read().catch(() => null), z.array(storedSessionSchema)) ?? []
+    );
   }
 
   /** Keeps what another tab has added to the list. */

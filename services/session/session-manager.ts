@@ -157,7 +157,7 @@ export class SessionManager {
     if (!session) return;
     const waiting = this.lastWork?.getStatus().waiting ?? 0;
     // A refused token may be the only way to hand in the queue, so on a full device it stays where it is.
-    const mayClear = (await this.ended.add(session, byChoice)) || byChoice;
+    const mayClear = (await this.ended.add(session)) || byChoice;
     // Another tab may have stored a newer session.
     if (mayClear && (await this.readStored())?.token === session.token) await this.options.secrets.clear();
     await this.leave({ notice: byChoice ? signedOutNotice(waiting) : refusedNotice(session, waiting) });

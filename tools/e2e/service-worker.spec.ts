@@ -120,3 +120,18 @@ test('a new release waits for a lone tab to load, and keeps its work', async ({
   await startTask(page);
   await expect(page.getByTestId('counted')).toHaveText('1');
 });
+
+test('the app has a manifest, and asks the browser to keep its storage', async ({
+  page,
+  context,
+  webDir: _,
+}) => {
+  await page.addInitScript('navigator.storage.persist = async () => (window.askedToKeep = true)');
+  await page.goto('/');
+  await page.waitForFunction('window.askedToKeep');
+  const { errors, data } = await (await context.newCDPSession(page)).send('Page.getAppManifest');
+  const { display, icons } = JSON.parse(data);
+  expect([errors, display]).toEqual([[], 'standalone']);
+  for (const { src } of icons)
+    expect((await page.request.get(src)).headers()['content-type']).toBe('image/png');
+});

@@ -10,7 +10,7 @@ import { canSignIn, createWorld, expected, settle, type Count, type World } from
 const EVENTS_PER_SEED = 400;
 const EVENT_MS = 1_000;
 /** Longer than anything that an app puts off. */
-const REST_MS = 120_000;
+const REST_MS = 600_000;
 
 interface Report {
   /** How often each thing happened, over all seeds. */

@@ -4,7 +4,7 @@ import { formatKey, type QueuedOperation, type RecordKey, type Records } from '.
 import { idOf } from './queue';
 
 const HOUR_MS = 3_600_000;
-export const KEPT_MS = 7 * 24 * HOUR_MS;
+const KEPT_MS = 7 * 24 * HOUR_MS;
 // Batches share a page, so that a week's work is a few hundred keys for a phone to list at each start.
 const PAGE_MS = HOUR_MS;
 const PAGE_LENGTH = 30_000;
