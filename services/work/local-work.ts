@@ -6,7 +6,6 @@ import type { KeyValueStore } from '@/services/storage/key-value-store';
 import { CatalogueCache } from './cache/catalogue-cache';
 import { TaskCache } from './cache/task-cache';
 import { FROM_STORE, TaskIndex } from './cache/task-index';
-import { headerOf } from './cache/task-merging';
 import { TaskViews } from './cache/task-views';
 import { Queue } from './queue/queue';
 import { evictOldestSent, SentLog } from './queue/sent-log';
@@ -101,7 +100,7 @@ export class LocalWork {
       store.watch('restore', () => this.outdate()),
       store.watch('task', (id, record) => {
         cache.adoptTask(id, record);
-        if (record) index.note(headerOf(record.detail), FROM_STORE);
+        if (record) index.noteWhole(record.detail, FROM_STORE);
         changed();
       }),
       store.watch('update', (id, update) => {
@@ -113,7 +112,7 @@ export class LocalWork {
     await Promise.all(
       [clock, queue, drafts, lost, seen, errors, walks, cache, index].map((part) => part.load()),
     );
-    for (const task of cache.all()) index.note(headerOf(task), FROM_STORE);
+    for (const task of cache.all()) index.noteWhole(task, FROM_STORE);
   }
 
   /** Resolves when the operations made so far are stored, and the stores will change no more. */

@@ -128,7 +128,7 @@ test('the app has a manifest, and asks the browser to keep its storage', async (
 }) => {
   await page.addInitScript('navigator.storage.persist = async () => (window.askedToKeep = true)');
   await page.goto('/');
-  await page.waitForFunction('window.askedToKeep');
+  await expect.poll(() => page.evaluate('window.askedToKeep')).toBe(true);
   const { errors, data } = await (await context.newCDPSession(page)).send('Page.getAppManifest');
   const { display, icons } = JSON.parse(data);
   expect([errors, display]).toEqual([[], 'standalone']);

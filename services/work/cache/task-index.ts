@@ -1,8 +1,8 @@
-import type { Task } from '@warehouse/core/model/task';
+import type { Task, TaskDetail } from '@warehouse/core/model/task';
 import { compareListed } from '@warehouse/core/task/listing';
 import { deepEqual } from 'fast-equals';
 import type { RecordStore } from '../store/record-store';
-import { OUTDATED } from './task-merging';
+import { headerOf, OUTDATED } from './task-merging';
 
 const LIST_ID = 'top';
 const STORED_TASKS = 200;
@@ -54,10 +54,19 @@ export class TaskIndex {
     if (this.gone.has(task.id)) return false;
     const known = this.entries.get(task.id);
     const overrules = known?.run === FROM_STORE && run !== FROM_STORE;
-    const stands =
-      known && ((!overrules && known.task.revision > task.revision) || deepEqual(known.task, task));
-    this.entries.set(task.id, { task: stands ? known.task : task, run: Math.max(run, known?.run ?? run) });
-    return !stands;
+    if (known && !overrules && known.task.revision > task.revision) return false;
+    const isSame = known && deepEqual(known.task, task);
+    this.entries.set(task.id, { task: isSame ? known.task : task, run: Math.max(run, known?.run ?? run) });
+    return !isSame;
+  }
+
+  /**
+   * A whole task comes with no cursor, so a restore could undo it unnoticed. If it is ahead of the pull, it is
+   * not current until the pull, or a second download, gives the same.
+   */
+  noteWhole(task: TaskDetail, run: number): void {
+    const header = headerOf(task);
+    if (this.note(header, run)) this.entries.set(task.id, { task: header, run: Math.min(run, NO_RUN) });
   }
 
   /** Notes headers that came without their lines. No cached task stores them, so the list has to be saved. */

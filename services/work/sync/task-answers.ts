@@ -1,5 +1,4 @@
 import type { TaskDetail } from '@warehouse/core/model/task';
-import { headerOf } from '../cache/task-merging';
 import type { LocalWork } from '../local-work';
 import { handOverGone, handOverLost } from '../queue/lost-tasks';
 
@@ -7,7 +6,7 @@ import { handOverGone, handOverLost } from '../queue/lost-tasks';
 export async function acceptTask(local: LocalWork, task: TaskDetail, run: number): Promise<void> {
   if (local.index.isGone(task.id)) return;
   const before = local.views([task.id]);
-  local.index.note(headerOf(task), run);
+  local.index.noteWhole(task, run);
   await local.showWhile(Promise.all([local.cache.put(task), handOverLost(local, before)]));
 }
 

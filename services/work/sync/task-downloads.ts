@@ -3,7 +3,7 @@ import { messageOf } from '@warehouse/core/text/words';
 import { Refusal } from '@warehouse/core/wire/refusal';
 import { deepEqual } from 'fast-equals';
 import type { ApiClient } from '@/services/api/api-client';
-import { headerOf } from '../cache/task-merging';
+import { headerOf, OUTDATED } from '../cache/task-merging';
 import type { LocalWork } from '../local-work';
 import type { Restore } from './restore';
 import { acceptTask, forgetTask } from './task-answers';
@@ -32,10 +32,10 @@ export class TaskDownloads {
 
   /** Keeps a task fetched and up to date, until the result is called. */
   watch(taskId: string): () => void {
-    const { watched, cache } = this.local;
+    const { watched, cache, index } = this.local;
     watched.push(taskId);
     cache.touch(taskId);
-    if (this.isDue(taskId)) void this.fetch(taskId);
+    if (index.isGone(taskId) || this.isDue(taskId)) void this.fetch(taskId);
     return () => void watched.splice(watched.indexOf(taskId), 1);
   }
 
@@ -69,6 +69,7 @@ export class TaskDownloads {
   }
 
   private canWait(cached: Task, latest: Task): boolean {
+    if (cached.revision === OUTDATED) return false;
     const heldBySame = latest.assigneeUid !== null && latest.assigneeUid === cached.assigneeUid;
     const recent = Math.abs(this.now() - (this.triedAt.get(cached.id) ?? 0)) < BACKGROUND_MS;
     return heldBySame && latest.status === cached.status && recent && !this.local.isNeeded(latest);

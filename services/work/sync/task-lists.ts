@@ -5,6 +5,7 @@ import type { TaskPage } from '@warehouse/core/wire/task-lists';
 import { shallowEqual } from 'fast-equals';
 import type { ApiClient } from '@/services/api/api-client';
 import type { LocalWork } from '../local-work';
+import { noteSeen } from './history';
 
 /** A list that changes have thinned to fewer tasks than this takes its next page unasked. */
 const SCREENFUL = 10;
@@ -80,8 +81,9 @@ export class TaskLists {
   }
 
   /** Takes a page that was asked for during `run`. */
-  addPage(filter: TaskFilter, { tasks, next }: TaskPage, run: number): void {
+  addPage(filter: TaskFilter, { tasks, next, cursor }: TaskPage, run: number): void {
     if (run !== this.local.index.run) return;
+    void noteSeen(this.local, [], cursor);
     this.local.index.noteListed(tasks, run);
     const listing = this.listing(filter);
     listing.read = { run, last: tasks.at(-1), next };
