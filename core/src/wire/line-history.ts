@@ -10,7 +10,7 @@ export const historyEventSchema = z.object({
   /** The time of the tap, or of its arrival where that is not known. */
   at: timestampSchema,
   /** Null for an operation that format 1 stored, which kept only its scans. */
-  entry: lineEntrySchema.omit({ scanEvents: true }).nullable(),
+  entry: lineEntrySchema.omit({ scanEvents: true, containers: true }).nullable(),
   scanEvents: z.array(scanEventSchema),
   refusal: z.string().nullable(),
   /** What a supervisor did with it after it was refused. */

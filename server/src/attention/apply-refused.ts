@@ -59,6 +59,7 @@ async function findLine(
     .where('targetId', '=', lineId)
     .where('uid', '=', uid)
     .where('kind', '=', 'addLine')
+    .where('body', 'is not', null)
     .executeTakeFirst();
   if (added?.body) return { lineId, addition: { ...(JSON.parse(added.body) as Addition), taskId } };
 

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import type { Member } from '@warehouse/core/model/member';
 import type { AttentionEntry, Settlement } from '@warehouse/core/wire/attention';
 import { Refusal } from '@warehouse/core/wire/refusal';
@@ -8,6 +7,7 @@ import { now } from '../clock';
 import { selectEach } from '../database/bulk';
 import type { Db } from '../database/tables';
 import { writeWorkspace } from '../database/transactions';
+import { giveWay } from '../give-way';
 import { findTasks } from '../tasks/queries';
 import { revised, updateTasks } from '../tasks/store';
 import { applyRefused } from './apply-refused';
@@ -65,7 +65,7 @@ export async function settle(db: Db, supervisor: Member, { ids, action }: Settle
   try {
     for (const { id } of found) {
       await writeWorkspace(db, workspaceId, (trx) => settleEntry(trx, supervisor, id, action));
-      await setImmediate();
+      await giveWay();
     }
   } finally {
     await refreshTasks(db, workspaceId);

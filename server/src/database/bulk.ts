@@ -1,4 +1,5 @@
-import { CompiledQuery, PostgresIntrospector, type Insertable, type Updateable } from 'kysely';
+import { CompiledQuery, type Insertable, type Updateable } from 'kysely';
+import { isPostgres } from './engine';
 import type { Db, Tables } from './tables';
 
 /** Keeps a statement well within both databases' limits on parameters. */
@@ -37,7 +38,7 @@ async function writeRows(
   columns: readonly string[],
   rows: readonly Row[],
 ): Promise<void> {
-  if (trx.introspection instanceof PostgresIntrospector) {
+  if (isPostgres(trx)) {
     await trx.executeQuery(CompiledQuery.raw(statements.postgres, [JSON.stringify(rows, [...columns])]));
     return;
   }

@@ -1,3 +1,4 @@
+import type { Database, Statement } from 'better-sqlite3';
 import { Kysely, SqliteDialect, type SqliteDatabase, type SqliteStatement } from 'kysely';
 import type { Engine } from './engine';
 import { migrate } from './migrate';
@@ -6,8 +7,26 @@ import type { Tables } from './tables';
 
 const MAX_CACHED_SQL = 300_000;
 
+/** The driver takes twice as long to give a row as an object than as a list, so the objects are made here. */
+function withQuickRows(statement: Statement): SqliteStatement {
+  if (!statement.reader) return statement;
+  const names = statement.columns().map(({ name }) => name);
+  const blank = Object.fromEntries<unknown>(names.map((name) => [name, null]));
+  function toRow(values: unknown): object {
+    const row = { ...blank };
+    names.forEach((name, index) => (row[name] = (values as unknown[])[index]));
+    return row;
+  }
+  return {
+    reader: true,
+    all: (parameters) => statement.raw(true).all(parameters).map(toRow),
+    run: (parameters) => statement.run(parameters),
+    iterate: (parameters) => statement.raw(false).iterate(parameters),
+  };
+}
+
 /** Kysely prepares each statement anew, which costs more than running most of them. */
-function withStatementCache(database: SqliteDatabase): SqliteDatabase {
+function withStatementCache(database: Database): SqliteDatabase {
   const statements = new Map<string, SqliteStatement>();
   let cachedLength = 0;
   return {
@@ -23,7 +42,7 @@ function withStatementCache(database: SqliteDatabase): SqliteDatabase {
         statements.clear();
         cachedLength = text.length;
       }
-      const statement = database.prepare(text);
+      const statement = withQuickRows(database.prepare(text));
       statements.set(text, statement);
       return statement;
     },
@@ -31,8 +50,8 @@ function withStatementCache(database: SqliteDatabase): SqliteDatabase {
 }
 
 export async function openSqlite(file: string): Promise<Engine> {
-  const { default: Database } = await import('better-sqlite3');
-  const database = new Database(file, { timeout: 10_000 });
+  const { default: Sqlite } = await import('better-sqlite3');
+  const database = new Sqlite(file, { timeout: 10_000 });
   const db = new Kysely<Tables>({ dialect: new SqliteDialect({ database: withStatementCache(database) }) });
   try {
     database.pragma('journal_mode = WAL');
@@ -52,7 +71,6 @@ export async function openSqlite(file: string): Promise<Engine> {
   return {
     db,
     findText: (query) => findSqliteText(db, query),
-    lineOrder: 'rowid',
     // Unlike the page-by-page backup, this reads one snapshot and never restarts under writes.
     backup: async (target) => void database.prepare('vacuum into ?').run(target),
   };

@@ -1,17 +1,17 @@
-import type { ConflictNote } from '@warehouse/core/model/line';
 import type { Member } from '@warehouse/core/model/member';
 import type { Task } from '@warehouse/core/model/task';
 import { effectOf } from '@warehouse/core/task/apply-operation';
 import type { TaskUpdate } from '@warehouse/core/wire/operations';
 import { attempt, Refusal } from '@warehouse/core/wire/refusal';
+import { now } from '../clock';
 import { insertRows } from '../database/bulk';
 import type { Db } from '../database/tables';
 import { missing } from '../http/errors';
 import { knowsOf } from '../tasks/visibility';
 import { findMembers } from '../team/queries';
 import { lineOf, perform } from './perform';
-import { findReceipts, newReceipt, receiptKey, reusedId } from './receipts';
-import { shareOfValues, type ReceivedOperation } from './received';
+import { findReceipts, receiptFor, receiptKey, replay, type Outcome } from './receipts';
+import { shareOfValues, targetOf, type ReceivedOperation } from './received';
 import type { Receipt } from './tables';
 import { updatesFor, type Named } from './updates';
 import { loadWorkset, saveWorkset, type Workset } from './workset';
@@ -27,19 +27,10 @@ export interface Submission {
   queued: boolean;
 }
 
-export interface Outcome {
-  refusal: Refusal | null;
-  conflict: ConflictNote | null;
-}
-
 export interface Applied {
   /** One for each operation from the first on. Those that the transaction had no time for must be submitted again. */
   outcomes: Outcome[];
   updates: TaskUpdate[];
-}
-
-function targetOf(operation: ReceivedOperation): string {
-  return 'lineId' in operation ? operation.lineId : operation.taskId;
 }
 
 function taskOf(work: Workset, member: Member, operation: ReceivedOperation): Task | undefined {
@@ -47,23 +38,11 @@ function taskOf(work: Workset, member: Member, operation: ReceivedOperation): Ta
   return task && knowsOf(member, task) ? task : undefined;
 }
 
-function replay(
-  { kind, targetId, refusalStatus, refusal, conflict }: Receipt,
-  operation: ReceivedOperation,
-): Outcome {
-  if (kind !== operation.kind || targetId !== targetOf(operation))
-    return { refusal: reusedId(), conflict: null };
-  return {
-    refusal: refusalStatus && refusal ? new Refusal(refusalStatus, refusal) : null,
-    conflict: conflict ? JSON.parse(conflict) : null,
-  };
-}
-
 function applyNew(
   work: Workset,
   { member, queued }: Submission,
   operation: ReceivedOperation,
-  now: string,
+  time: string,
 ): Outcome {
   const task = taskOf(work, member, operation);
   const line = task && lineOf(work, task, targetOf(operation));
@@ -71,7 +50,7 @@ function applyNew(
     if (!member.active) throw new Refusal(401, `${member.displayName} was removed from the workspace`);
     if (operation.kind === 'confirm' && operation.fault) throw operation.fault;
     if (!task) throw missing(operation.kind === 'confirm' ? 'line' : 'task');
-    return perform(work, effectOf, { ...operation, taskId: task.id }, member, now);
+    return perform(work, effectOf, { ...operation, taskId: task.id }, member, time);
   });
   const [refusal, conflict] = result instanceof Refusal ? [result, null] : [null, result];
   if (refusal && !queued) return { refusal, conflict };
@@ -85,16 +64,6 @@ function applyNew(
     if (conflict) findings.conflict(task!, lineOf(work, task!, operation.lineId)!, conflict);
   }
   return { refusal, conflict };
-}
-
-function fillReceipt(receipt: Receipt, operation: ReceivedOperation, { refusal, conflict }: Outcome): void {
-  receipt.refusalStatus = refusal?.status ?? null;
-  receipt.refusal = refusal?.message ?? null;
-  receipt.conflict = conflict && JSON.stringify(conflict);
-  if (operation.kind === 'addLine') receipt.body = JSON.stringify(operation);
-  if (operation.kind !== 'confirm') return;
-  receipt.scanEvents = JSON.stringify(operation.scanEvents);
-  if (!operation.fault) receipt.body = JSON.stringify({ ...operation, scanEvents: [] });
 }
 
 /** Applies each submission's operations in order, each once. */
@@ -113,6 +82,7 @@ export async function applySubmissions(
     all.map(({ operationId }) => operationId),
   );
   const work = await loadWorkset(trx, workspaceId, all);
+  const time = now();
   const newReceipts: Receipt[] = [];
 
   function applyOnce(submission: Submission, operation: ReceivedOperation): Outcome {
@@ -121,10 +91,9 @@ export async function applySubmissions(
     const earlier = receipts.get(key);
     if (earlier) return replay(earlier, operation);
 
-    const receipt = newReceipt(uid, operation.operationId, operation.kind, targetOf(operation));
-    const outcome = applyNew(work, submission, operation, receipt.receivedAt);
+    const outcome = applyNew(work, submission, operation, time);
     if (outcome.refusal && !submission.queued) return outcome;
-    fillReceipt(receipt, operation, outcome);
+    const receipt = receiptFor(uid, operation, outcome, time);
     receipts.set(key, receipt);
     newReceipts.push(receipt);
     return outcome;

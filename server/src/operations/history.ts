@@ -35,7 +35,7 @@ export async function readLineHistory(db: Db, { workspaceId }: Member, lineId: s
   const events = receipts
     .reverse()
     .map(({ uid, operationId, displayName, body, scanEvents, refusal, receivedAt }) => {
-      const confirmation: Confirmation | null = JSON.parse(body ?? 'null');
+      const confirmation: Pick<Confirmation, 'updatedAt'> | null = JSON.parse(body ?? 'null');
       return {
         operationId,
         memberName: displayName,

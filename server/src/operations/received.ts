@@ -53,6 +53,11 @@ export function readOperation(given: unknown): ReceivedOperation | Unreadable {
   return { kind: 'unreadable', operationId: namedSchema.parse(given).operationId, fault };
 }
 
+/** The line that an operation confirms or adds, else its task. */
+export function targetOf(operation: { taskId: string } | { lineId: string }): string {
+  return 'lineId' in operation ? operation.lineId : operation.taskId;
+}
+
 export function lineIdsOf(operation: ReceivedOperation): string[] {
   if (operation.kind === 'addLine' && operation.split) return [operation.lineId, operation.split.fromId];
   return 'lineId' in operation ? [operation.lineId] : [];

@@ -1,8 +1,8 @@
-import { setImmediate } from 'node:timers/promises';
 import type { Member } from '@warehouse/core/model/member';
 import type { BatchResult, TaskUpdate } from '@warehouse/core/wire/operations';
 import { groupCommits } from '../database/group-commits';
 import type { Db } from '../database/tables';
+import { giveWay } from '../give-way';
 import { applySubmissions, type Applied, type Submission } from './apply';
 import { readOperation, shareOf, type ReceivedOperation } from './received';
 import { joinUpdates } from './updates';
@@ -37,6 +37,7 @@ export async function submitBatch(
       });
       updates.push(...applied.updates);
       operations = operations.slice(applied.outcomes.length);
+      if (share >= 1 || operations.length > 0) await giveWay();
     }
     share = 0;
   }
@@ -46,7 +47,7 @@ export async function submitBatch(
     if (operation.kind === 'unreadable') {
       await applyRun();
       results.push({ operationId: operation.operationId, refusal: operation.fault.message });
-      await setImmediate();
+      await giveWay();
       continue;
     }
     operations.push(operation);

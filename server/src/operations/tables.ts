@@ -11,7 +11,7 @@ export interface Receipt {
   refusalStatus: number | null;
   refusal: string | null;
   conflict: string | null;
-  /** A confirmation or an added line as JSON, less its scans. Null if it was malformed, or stored in format 1. */
+  /** What was entered, as JSON. Null for a confirmation that was malformed, or stored in format 1. */
   body: string | null;
   scanEvents: string;
   receivedAt: string;

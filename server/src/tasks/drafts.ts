@@ -3,9 +3,10 @@ import type { Member } from '@warehouse/core/model/member';
 import type { Task } from '@warehouse/core/model/task';
 import { invalid, Refusal } from '@warehouse/core/wire/refusal';
 import type { TaskInput, TaskSave } from '@warehouse/core/wire/tasks';
+import { now } from '../clock';
 import { insertRows } from '../database/bulk';
 import type { Db } from '../database/tables';
-import { findReceipts, newReceipt, receiptKey, reusedId } from '../operations/receipts';
+import { findReceipts, receiptFor, receiptKey, replay } from '../operations/receipts';
 import { indexTasks } from '../search/indexing';
 import { createTasks, fieldsOf, listOf } from './create';
 import { insertLines } from './new-lines';
@@ -52,21 +53,39 @@ async function replaceDraft(trx: Db, before: Task, given: TaskInput): Promise<st
   return id;
 }
 
+async function storeDraft(
+  trx: Db,
+  member: Member,
+  { publish, ...input }: TaskSave,
+  known?: Task,
+): Promise<Task> {
+  const id = await (known ? replaceDraft(trx, known, input) : createDraft(trx, member, input));
+  return publish ? patchTask(trx, member, id, { status: 'open' }) : readTask(trx, member, id);
+}
+
 /** Creates a draft, or with `taskId` replaces one, and publishes it if that is asked for. */
 export async function saveDraft(trx: Db, member: Member, save: TaskSave, taskId?: string): Promise<Task> {
-  const { operationId, publish, ...input } = save;
-  const receipts = await findReceipts(trx, operationId ? [operationId] : []);
-  const earlier = receipts.get(receiptKey(member.uid, operationId ?? ''));
-  const knownId = taskId ?? earlier?.targetId;
-  if (earlier && (earlier.kind !== 'saveDraft' || earlier.targetId !== knownId)) throw reusedId();
+  const { operationId } = save;
+  const known = taskId === undefined ? undefined : await readTask(trx, member, taskId);
+  if (operationId === undefined) return storeDraft(trx, member, save, known);
 
-  const known = knownId === undefined ? undefined : await readTask(trx, member, knownId);
-  if (earlier && known && known.status !== 'draft') return known;
-  const id = await (known ? replaceDraft(trx, known, input) : createDraft(trx, member, input));
-  if (operationId && !earlier) {
-    await insertRows(trx, 'operations', [newReceipt(member.uid, operationId, 'saveDraft', id)]);
+  const operation = { kind: 'saveDraft', operationId } as const;
+  const earlier = (await findReceipts(trx, [operationId])).get(receiptKey(member.uid, operationId));
+  if (earlier) {
+    const { refusal } = replay(earlier, { ...operation, taskId: taskId ?? earlier.targetId });
+    if (refusal) throw refusal;
+    const saved = await readTask(trx, member, earlier.targetId);
+    return saved.status === 'draft' ? storeDraft(trx, member, save, saved) : saved;
   }
-  return publish ? patchTask(trx, member, id, { status: 'open' }) : readTask(trx, member, id);
+  const task = await storeDraft(trx, member, save, known);
+  const receipt = receiptFor(
+    member.uid,
+    { ...operation, taskId: task.id },
+    { refusal: null, conflict: null },
+    now(),
+  );
+  await insertRows(trx, 'operations', [receipt]);
+  return task;
 }
 
 export async function deleteDraft(trx: Db, member: Member, id: string): Promise<void> {

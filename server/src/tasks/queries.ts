@@ -1,17 +1,13 @@
 import type { Member } from '@warehouse/core/model/member';
-import type { Task, TaskDetail } from '@warehouse/core/model/task';
+import type { Task } from '@warehouse/core/model/task';
 import type { Moved } from '@warehouse/core/task/moved';
-import { workingOrder } from '@warehouse/core/task/working-order';
 import type { Selectable, SelectQueryBuilder } from 'kysely';
-import { findByIds } from '../catalogue/queries';
 import { selectEach } from '../database/bulk';
 import type { Db, Tables } from '../database/tables';
 import type { LineRow } from './tables';
 import { missing } from '../http/errors';
-import { ITEMS } from '../catalogue/items';
-import { LOCATIONS } from '../catalogue/locations';
-import { toLine, toTask } from './rows';
-import { canSee, lineFor, taskFor, visibleTo } from './visibility';
+import { toTask } from './rows';
+import { canSee, taskFor, visibleTo } from './visibility';
 
 /** The start of every query that lists tasks for a member. */
 export function visibleTasks(
@@ -50,19 +46,6 @@ export function findLineRows(db: Db, taskIds: string[]): Promise<LineRow[]> {
       .orderBy('lineNo')
       .execute(),
   );
-}
-
-/** The whole task, as the member may see it. */
-export async function detailOf(db: Db, member: Member, task: Task): Promise<TaskDetail> {
-  const rows = await findLineRows(db, [task.id]);
-  const itemIds = rows.map((row) => row.itemId);
-  const locationIds = rows
-    .flatMap((row) => [row.locationId, row.destinationId])
-    .filter((used) => used !== null);
-  const items = await findByIds(db, ITEMS, task.workspaceId, itemIds);
-  const locations = await findByIds(db, LOCATIONS, task.workspaceId, locationIds);
-  const lines = rows.map((row) => lineFor(member, task, toLine(row)));
-  return { ...taskFor(member, task), lines: workingOrder(task.type, lines, locations), items, locations };
 }
 
 export async function findFollowUps(db: Db, member: Member, id: string): Promise<Task[]> {

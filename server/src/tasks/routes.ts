@@ -5,16 +5,20 @@ import type { Engine } from '../database/engine';
 import type { Db } from '../database/tables';
 import { readSnapshot, writeWorkspace } from '../database/transactions';
 import { emptySchema, forMembers, forSupervisors, idParams, MAX_BODY_BYTES, type Api } from '../http/api';
+import { detailFor, readWhole } from './detail';
 import { deleteDraft, saveDraft } from './drafts';
 import { patchTask, takeLock } from './patch';
-import { detailOf, findFollowUps, readTask } from './queries';
+import { findFollowUps, readTask } from './queries';
 import { recount } from './recount';
 
 const response = { 200: taskDetailSchema };
 
 export function taskRoutes(api: Api, { db }: Engine): void {
-  function changeTask(member: Member, change: (trx: Db) => Promise<Task>): Promise<TaskDetail> {
-    return writeWorkspace(db, member.workspaceId, async (trx) => detailOf(trx, member, await change(trx)));
+  async function changeTask(member: Member, change: (trx: Db) => Promise<Task>): Promise<TaskDetail> {
+    const stored = await writeWorkspace(db, member.workspaceId, async (trx) =>
+      readWhole(trx, await change(trx)),
+    );
+    return detailFor(member, stored);
   }
 
   api.get(
@@ -23,8 +27,12 @@ export function taskRoutes(api: Api, { db }: Engine): void {
       ...forMembers,
       schema: { summary: 'A task, with its lines in working order', params: idParams, response },
     },
-    ({ member, params }) =>
-      readSnapshot(db, async (trx) => detailOf(trx, member, await readTask(trx, member, params.id))),
+    async ({ member, params }) => {
+      const stored = await readSnapshot(db, async (trx) =>
+        readWhole(trx, await readTask(trx, member, params.id)),
+      );
+      return detailFor(member, stored);
+    },
   );
 
   api.get(
