@@ -95,7 +95,7 @@ export class Carts {
     let least = Infinity;
     for (let step = 0; step < size; step++) {
       const order = this.slots[cart * size + ((start + step) % size)]!;
-      const cost = this.routes[cart]!.costOfMoving(this.orders[order]!, to);
+      const cost = this.routes[cart]!.costOfMoving(this.orders[order]!, to, least + HOPED_SAVING);
       if (cost >= least) continue;
       cheapest = order;
       least = cost;

@@ -43,12 +43,16 @@ export class Route {
     return length;
   }
 
-  /** About how much longer both routes get together when one of this route's orders moves to the other. */
-  costOfMoving(stops: Stops, to: Route): number {
+  /**
+   * About how much longer both routes get together when one of this route's orders moves to the other.
+   * It stops adding up once that is past `enough`.
+   */
+  costOfMoving(stops: Stops, to: Route, enough: number): number {
     let cost = 0;
     for (const stop of stops) {
       if (to.visits[stop] === 0) cost += to.detour(stop);
       if (this.visits[stop] === 1) cost -= this.detour(stop);
+      if (cost > enough) break;
     }
     return cost;
   }

@@ -1,10 +1,10 @@
-import { setImmediate } from 'node:timers/promises';
 import { codeKey } from '@warehouse/core/model/fields';
 import type { Task } from '@warehouse/core/model/task';
 import type { ExportChoice, ExportTask } from '@warehouse/core/wire/export';
 import { sql, type Expression, type NotNull } from 'kysely';
 import { chunks, idsOf } from '../database/bulk';
 import type { Db } from '../database/tables';
+import { giveWay } from '../give-way';
 import { missing } from '../http/errors';
 import { findTasks } from '../tasks/queries';
 
@@ -52,7 +52,7 @@ async function findCompleted(db: Db, workspaceId: string, choice: ExportChoice):
     const rows = await query.where(afterLast).execute();
     for (const { number: _, ...task } of rows) tasks.set(task.id, task);
     last = rows[TASKS_A_QUERY - 1];
-    await setImmediate();
+    await giveWay();
   }
   return [...tasks.values()];
 }
@@ -70,7 +70,7 @@ export async function chooseTasks(
   );
   for (const ids of chunks([...left])) {
     if ((await findTasks(db, workspaceId, ids)).length < ids.length) throw missing('task');
-    await setImmediate();
+    await giveWay();
   }
   return chosen;
 }
@@ -90,7 +90,7 @@ export async function tasksWith(
   for (const run of runsOfLines(tasks, 2_000)) {
     const lines = db.selectFrom('lines').select('taskId').distinct().where('taskId', 'in', idsOf(run));
     for (const { taskId } of await lines.where(LINES_WITH[values]).execute()) found.add(taskId);
-    await setImmediate();
+    await giveWay();
   }
   return found;
 }

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import type { Member } from '@warehouse/core/model/member';
 import type { ExportChoice } from '@warehouse/core/wire/export';
 import pLimit from 'p-limit';
@@ -7,6 +6,7 @@ import { chunks } from '../database/bulk';
 import { newId } from '../database/ids';
 import type { Db } from '../database/tables';
 import { writeWorkspace } from '../database/transactions';
+import { giveWay } from '../give-way';
 import { touchTasks } from '../tasks/store';
 import { chooseTasks, findUnchanged, type CompletedTask, type Revisions } from './completed-tasks';
 import { storeFile, type FilePlan } from './files';
@@ -39,7 +39,7 @@ async function markTasks(db: Db, workspaceId: string): Promise<void> {
           .onConflict((conflict) => conflict.column('id').doUpdateSet({ exportedAt }))
           .execute();
       });
-      await setImmediate();
+      await giveWay();
     }
     await db.updateTable('exports').set('unmarked', null).where('id', '=', id).execute();
   }
@@ -48,7 +48,7 @@ async function markTasks(db: Db, workspaceId: string): Promise<void> {
 async function anyChanged(db: Db, tasks: CompletedTask[]): Promise<boolean> {
   for (const revisions of chunks(revisionsOf(tasks))) {
     if ((await findUnchanged(db, revisions)).length < revisions.length) return true;
-    await setImmediate();
+    await giveWay();
   }
   return false;
 }

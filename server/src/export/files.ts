@@ -3,6 +3,7 @@ import { BYTE_ORDER_MARK, csvText, safeForSpreadsheets } from '@warehouse/core/e
 import type { Cell, Table } from '@warehouse/core/export/table';
 import type { FileFormat } from '@warehouse/core/wire/export';
 import type { Db } from '../database/tables';
+import { giveWay } from '../give-way';
 import type { CompletedTask } from './completed-tasks';
 import { readResults } from './result-lines';
 import type { ExportRow } from './tables';
@@ -47,7 +48,10 @@ function contentsOf(safe: Part[], asScanned: Part[]): Contents {
 
 async function* readRows(db: Db, { tasks, table, layoutId }: FilePlan): AsyncGenerator<Cell[][]> {
   yield [table.headers];
-  for await (const lines of readResults(db, tasks, layoutId)) yield lines.flatMap(table.rowsOf);
+  for await (const lines of readResults(db, tasks, layoutId)) {
+    yield lines.flatMap(table.rowsOf);
+    await giveWay();
+  }
 }
 
 async function storeCsv(db: Db, plan: FilePlan): Promise<Contents> {

@@ -1,10 +1,10 @@
-import { setImmediate } from 'node:timers/promises';
 import { ownColumns } from '@warehouse/core/export/own-columns';
 import { standardColumns } from '@warehouse/core/export/standard-columns';
 import type { Table } from '@warehouse/core/export/table';
 import type { CsvRequest, ExportSetup } from '@warehouse/core/wire/export';
 import { groupBy, idsOf } from '../database/bulk';
 import type { Db } from '../database/tables';
+import { giveWay } from '../give-way';
 import { runsOfLines, tasksWith, type CompletedTask } from './completed-tasks';
 import type { FilePlan } from './files';
 
@@ -43,7 +43,7 @@ async function findLayouts(
       .where('lines.taskId', 'in', idsOf(run))
       .execute();
     for (const { taskId, layoutId } of rows) if (layoutIds.includes(layoutId)) layouts.set(taskId, layoutId);
-    await setImmediate();
+    await giveWay();
   }
   return layouts;
 }

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import type { ResultLine } from '@warehouse/core/export/table';
 import { sql } from 'kysely';
 import { groupBy, idsOf } from '../database/bulk';
@@ -55,7 +54,7 @@ async function* readRows(db: Db, run: CompletedTask[], layoutId: string | null):
   }
 }
 
-/** The tasks' lines in order, a few at a time, with other requests served in between. */
+/** The tasks' lines in order, a few at a time. */
 export async function* readResults(
   db: Db,
   tasks: readonly CompletedTask[],
@@ -82,10 +81,10 @@ export async function* readResults(
             cells: row.cells ? JSON.parse(row.cells) : undefined,
           };
           lines.push(Object.assign(row, { reference, type, client, completedAt }, lists));
-          if (isLong) yield setImmediate(lines.splice(0));
+          if (isLong) yield lines.splice(0);
         }
       }
-      yield setImmediate(lines);
+      yield lines;
     }
   }
 }

@@ -26,3 +26,11 @@ test('a route that takes little refuses much', async ({ server, supervisor }) =>
     '413 This request can hold at most 100,000 bytes',
   );
 });
+
+test('a long body is read whole, and refused when it is cut off', async ({ server, supervisor }) => {
+  const row = { type: 'count', reference: 'Größe', sku: 'BOLT', unused: 'é'.repeat(1_100_001) };
+  const body = JSON.stringify({ rows: [row] });
+  expect(await send(server, supervisor, '/import', body.slice(0, -1))).toMatch(/^400 .*JSON/);
+  expect(await send(server, supervisor, '/import', `${body}\n`)).toMatch(/^200/);
+  expect((await supervisor.get('/tasks')).tasks).toMatchObject([{ reference: 'Größe' }]);
+});

@@ -1,10 +1,10 @@
-import { setImmediate } from 'node:timers/promises';
 import type { Member } from '@warehouse/core/model/member';
 import { isUnderWay } from '@warehouse/core/task/task-state';
 import type { BulkPatch, BulkResult, SelectionWork } from '@warehouse/core/wire/task-lists';
 import { chunks, idsOf } from '../database/bulk';
 import type { Db } from '../database/tables';
 import { writeWorkspace } from '../database/transactions';
+import { giveWay } from '../give-way';
 import { patchTasks } from '../tasks/patch';
 import { findMoved, findTasks } from '../tasks/queries';
 
@@ -23,7 +23,7 @@ export async function sumWork(db: Db, workspaceId: string, taskIds: string[]): P
       sum.lineCount += lineCount;
       sum.units += units;
     }
-    await setImmediate();
+    await giveWay();
   }
   return sum;
 }
@@ -43,7 +43,7 @@ export async function patchMany(
     for (const { task, refusal } of refused) {
       result.refused.push({ id: task.id, reference: task.reference, message: refusal.message });
     }
-    await setImmediate();
+    await giveWay();
   }
   return result;
 }

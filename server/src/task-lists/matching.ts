@@ -23,13 +23,11 @@ const UNDER_WAY = sql`tasks."listRank" <= ${LIST_RANK.open} and tasks.status <> 
 
 /** Picks with a line left at a bin where that item was reported as not found. */
 function leadsToEmptyBin(dayStart: string): Condition {
-  return sql`tasks.type = 'picking' and tasks.id in (
-    select lines."taskId" from (
-      select distinct "itemId", "locationId" from lines
-      where status in ('short', 'over') and "updatedAt" >= ${dayStart} and lower("exceptionReason") like 'not found%'
-    ) as bin cross join lines
-    where lines."itemId" = bin."itemId" and lines."locationId" = bin."locationId"
-      and lines.status in ('pending', 'skipped'))`;
+  return sql`tasks.type = 'picking' and exists (
+    select 1 from lines as ahead where ahead."taskId" = tasks.id and ahead.status in ('pending', 'skipped') and (
+      select max("updatedAt") from lines
+      where "locationId" = ahead."locationId" and "itemId" = ahead."itemId" and lower("exceptionReason") like 'not found%'
+    ) >= ${dayStart})`;
 }
 
 function inGroup(group: TaskGroup, dayStart: string): Condition {

@@ -9,12 +9,9 @@ const PAGE_SIZE = 100;
 const COUNT = sql<number>`count(*)`.as('count');
 
 function exceptionsSince(db: Db, workspaceId: string, dayStart: string) {
-  // A cross join makes SQLite start from the few lines that differ, and not from all the workspace's tasks.
   return db
     .selectFrom('lines')
-    .crossJoin('tasks')
-    .whereRef('tasks.id', '=', 'taskId')
-    .where('tasks.workspaceId', '=', workspaceId)
+    .where('scannedBy', 'in', db.selectFrom('members').select('uid').where('workspaceId', '=', workspaceId))
     .where(sql<boolean>`lines.status in ('short', 'over')`)
     .where('updatedAt', '>=', dayStart);
 }
@@ -67,6 +64,7 @@ export async function readExceptions(
   after: string = '~',
 ): Promise<ExceptionPage> {
   const lines = await exceptionsSince(db, workspaceId, dayStart)
+    .innerJoin('tasks', 'tasks.id', 'taskId')
     .where(sql`"updatedAt" || lines.id`, '<', after)
     .select(['lines.id', 'taskId', 'sku', 'locationCode', 'expectedQty', 'confirmedQty', 'lines.status'])
     .select(['exceptionReason', 'scannedByName', 'updatedAt', 'type', 'reference', 'client'])

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import type { Member } from '@warehouse/core/model/member';
 import type { WaitingOrder } from '@warehouse/core/walk/plan-walk';
 import { sql } from 'kysely';
@@ -6,6 +5,7 @@ import { LOCATIONS } from '../catalogue/locations';
 import { findByIds } from '../catalogue/queries';
 import { byId, groupBy, idsOf, selectEach } from '../database/bulk';
 import type { Db } from '../database/tables';
+import { giveWay } from '../give-way';
 
 // A walk is planned from the most urgent orders alone, so that its cost does not grow with the backlog.
 const MAX_ORDERS = 1_500;
@@ -53,7 +53,7 @@ export async function findWaitingOrders(
       .where('status', 'in', ['pending', 'skipped'])
       .execute(),
   );
-  await setImmediate();
+  await giveWay();
   const locationIds = lines.flatMap(({ locationId }) => locationId ?? []);
   const locations = byId(await findByIds(db, LOCATIONS, member.workspaceId, locationIds));
   const linesOf = groupBy(lines, ({ taskId }) => taskId);

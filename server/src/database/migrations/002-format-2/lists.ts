@@ -8,6 +8,8 @@ export async function upgradeLists({ run }: Upgrade): Promise<void> {
       status, type, "assigneeUid")`,
     `create index "linesByFinisher" on lines ("scannedBy", "updatedAt", status)
       where status in ('done', 'short', 'over')`,
-    `create index "linesThatDiffer" on lines ("updatedAt") where status in ('short', 'over')`,
+    `create index "linesThatDiffer" on lines ("scannedBy", "updatedAt", status) where status in ('short', 'over')`,
+    `create index "linesNotFound" on lines ("locationId", "itemId", "updatedAt")
+      where lower("exceptionReason") like 'not found%'`,
   );
 }
