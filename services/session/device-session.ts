@@ -9,12 +9,23 @@ import { recallServerUrl, rememberServerUrl } from './server-address';
 import { SessionManager } from './session-manager';
 
 const RETRY_ENDED_MS = 4_000;
+/** An open camera can keep the app busy for good. */
+const LONGEST_IDLE_WAIT_MS = 200;
 
 /** Not `randomUUID`, which browsers withhold on plain HTTP. */
 function newId(): string {
   return Array.from(getRandomValues(new Uint8Array(16)), (byte) => byte.toString(16).padStart(2, '0')).join(
     '',
   );
+}
+
+function whenIdle(): Promise<void> {
+  return new Promise((resolve) => {
+    // Safari has no idle callbacks.
+    if ('requestIdleCallback' in globalThis)
+      requestIdleCallback(() => resolve(), { timeout: LONGEST_IDLE_WAIT_MS });
+    else setTimeout(resolve);
+  });
 }
 
 /** The session on this device's own storage, keychain and clock. */
@@ -29,6 +40,7 @@ export function createDeviceSession(createApi: ApiFactory): SessionManager {
     rememberServerUrl,
     now: () => Date.now(),
     newId,
+    whenIdle,
   });
 }
 

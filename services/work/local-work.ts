@@ -28,6 +28,8 @@ export interface Device {
   /** The device's own clock, which may be wrong. */
   now: () => number;
   newId: () => string;
+  /** Resolves when the app has nothing more urgent to do. */
+  whenIdle?: () => Promise<void>;
 }
 
 export interface LocalWorkOptions extends Device {
@@ -66,7 +68,7 @@ export class LocalWork {
   /** The length of the queue when the last save failed. Once it is shorter, there is room again. */
   private fullAt = Infinity;
 
-  constructor({ store, bulkStore, serverUrl, member, now, newId }: LocalWorkOptions) {
+  constructor({ store, bulkStore, serverUrl, member, now, newId, whenIdle }: LocalWorkOptions) {
     const owner = ownerOf(serverUrl, member.uid);
     const isNeeded = (task: Task): boolean => this.isNeeded(task);
     const makeRoom = async (): Promise<boolean> =>
@@ -88,7 +90,7 @@ export class LocalWork {
     this.walks = new StoredMap(this.store, 'walk', makeRoom);
     this.cache = new TaskCache({ store: this.store, now, newId, isNeeded });
     this.index = new TaskIndex(this.store);
-    this.catalogue = new CatalogueCache(bulkStore, serverUrl, member.workspaceId);
+    this.catalogue = new CatalogueCache(bulkStore, serverUrl, member.workspaceId, whenIdle);
   }
 
   /** Reads what the first screen needs, and from then on keeps up with what other tabs store. */

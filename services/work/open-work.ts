@@ -85,7 +85,7 @@ export async function openWork(options: WorkOptions): Promise<Work> {
       );
     },
 
-    accept: (task) => void acceptTask(local, task, local.index.run),
+    accept: (task) => void acceptTask(local, task, local.index.run, { isOwnChange: true }),
     forget: (taskId) => void forgetTask(local, taskId),
     dismiss,
     setMember(member) {

@@ -47,6 +47,7 @@ export class CatalogueCache implements Catalogue {
     store: KeyValueStore,
     serverUrl: string,
     private readonly workspaceId: string,
+    private readonly whenIdle?: () => Promise<void>,
   ) {
     this.store = new RecordStore(store, ownerOf(serverUrl, workspaceId));
   }
@@ -76,6 +77,7 @@ export class CatalogueCache implements Catalogue {
   private async readPages(): Promise<void> {
     const chain = new Set<string>();
     for (let id = FIRST_PAGE; !chain.has(id) && !this.store.isClosed;) {
+      await this.whenIdle?.();
       const page = await this.store.read('catalogue', id);
       if (!page) break;
       this.take(page);
@@ -91,6 +93,7 @@ export class CatalogueCache implements Catalogue {
     const size = this.items.size + this.locations.size;
     if (this.storedCost > 2 * size + TOLERATED_WASTE) await this.startOver();
     while (this.isBehind && !this.store.isClosed) {
+      await this.whenIdle?.();
       const since = this.cursor;
       this.isBehind = false;
       try {

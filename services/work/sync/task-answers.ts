@@ -2,10 +2,18 @@ import type { TaskDetail } from '@warehouse/core/model/task';
 import type { LocalWork } from '../local-work';
 import { handOverGone, handOverLost } from '../queue/lost-tasks';
 
-/** Takes a whole task from the server. It shows at once, and the result resolves when it is stored. */
-export async function acceptTask(local: LocalWork, task: TaskDetail, run: number): Promise<void> {
+/**
+ * Takes a whole task from the server. It shows at once, and the result resolves when it is stored. If the member
+ * has lost it they are told, unless the change was their own.
+ */
+export async function acceptTask(
+  local: LocalWork,
+  task: TaskDetail,
+  run: number,
+  { isOwnChange = false }: { isOwnChange?: boolean } = {},
+): Promise<void> {
   if (local.index.isGone(task.id)) return;
-  const before = local.views([task.id]);
+  const before = isOwnChange ? [] : local.views([task.id]);
   local.index.noteWhole(task, run);
   await local.showWhile(Promise.all([local.cache.put(task), handOverLost(local, before)]));
 }

@@ -2,10 +2,14 @@ import { expect, test } from 'vitest';
 import { createMemoryServer } from '@/services/api/test/memory-server';
 import { splitLongValues } from '@/services/storage/split-long-values';
 import { createMemoryStore } from '@/services/storage/test/memory-store';
-import stored from './test/format-1.json';
+import { decode } from '@/services/storage/versioned';
+import { decodeRecord, parseKey } from '@/services/work/store/records';
+import { storedSessionSchema } from './stored-session';
+import format1 from './test/format-1.json';
+import format2 from './test/format-2.json';
 import { startManager } from './test/manager';
 
-// The fixture is a device's storage as release 0.1.0 wrote it. Every release must open it, so never edit it.
+// Each fixture is a device's storage as a release wrote it. Every later release must open it, so never edit one.
 
 async function open(values) {
   const store = createMemoryStore(values);
@@ -17,7 +21,7 @@ async function open(values) {
 }
 
 test('format 1 opens whole', async () => {
-  const { member, work } = await open(stored);
+  const { member, work } = await open(format1);
 
   expect(member.email).toBe('picker@example.com');
   expect(work.getStatus()).toMatchObject({ waiting: 1, refused: 2, storageError: null });
@@ -45,10 +49,30 @@ test('format 1 opens whole', async () => {
   expect(work.getQueue().at(-1).madeAt).toMatch(/^2030-01-01T12:00/);
 });
 
+test('format 2 opens whole', async () => {
+  const { work } = await open(format2);
+
+  for (const [key, text] of Object.entries(format2).filter(([name]) => name.startsWith('work/')))
+    expect(decodeRecord(parseKey(key).kind, text), key).toBeDefined();
+  expect(decode(format2['ended-sessions'], storedSessionSchema.array())).toHaveLength(1);
+  expect(work.getStatus()).toMatchObject({ waiting: 5, refused: 1, storageError: null });
+  expect(work.getTask('receipt')).toMatchObject({
+    status: 'completed',
+    links: [{ barcode: 'X1' }],
+    lines: [{ lots: [{ lot: 'L7', expiry: '2038-03-31', quantity: 2 }] }, { added: true, confirmedQty: 12 }],
+  });
+  expect(work.getWalk()).toEqual({ taskIds: ['task', 'task-3'], droppedIds: ['task-3'] });
+  expect(work.getLostTasks()).toMatchObject([{ reference: 'SO-3', reason: 'This task was cancelled' }]);
+  expect((await work.searchCache('14006381333938')).items).toMatchObject([{ sku: 'SKU-9' }]);
+
+  await work.release('task');
+  expect(work.getTask('task')).toMatchObject({ tote: 'TOTE1', lines: [{ serials: ['SN-1', 'SN-2'] }] });
+});
+
 test('work in a later format is left untouched, and the operator is told', async () => {
-  const key = Object.keys(stored).find((name) => name.includes('/change/'));
+  const key = Object.keys(format1).find((name) => name.includes('/change/'));
   const later = '{"format":99,"value":{}}';
-  const { store, work } = await open({ ...stored, [key]: later });
+  const { store, work } = await open({ ...format1, [key]: later });
   expect(work.getStatus().storageError).toMatch(/Update the app/);
   expect(store.values.get(key)).toBe(later);
 });
