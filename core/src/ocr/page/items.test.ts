@@ -1,0 +1,132 @@
+import { expect, test } from 'vitest';
+import { mapQuad } from '../geometry';
+import { among, rows, turned } from '../test/pictures';
+import { itemsIn, page } from './test/labels';
+
+const ON_LINE = { expected: ['CB-2210'], lookUp: among('CB-2210', 'ZZ-9001', 'HD-77', '67890') };
+const BOTH = ['lot=L5501 quantity=6 sku=ZZ-9001', 'lot=2647A quantity=24 sku=CB-2210'];
+
+const PAGES = {
+  'a bare table': `
+    SKU      LOT    QTY
+    ZZ-9001  L5501    6
+    CB-2210  2647A   24`,
+  'a delivery note': `
+    Delivery note 4471            Date: 04.01.2027
+    Pos  Item No.  Description        Batch  Ordered  Shipped  Price
+      1  ZZ-9001   Hex bolt M8 x 40   L5501       10        6   1.20
+                   zinc, box of 100
+      2  CB-2210   Cable 2 m          2647A       24       24  12.00
+                                      Total       34       30`,
+  'a German note with the quantity first': `
+    Menge   Art.-Nr.  Bezeichnung  Charge
+     6 Stk  ZZ-9001   Schraube     L5501
+    24 Stk  CB-2210   Kabel        2647A
+
+    67890 Musterstadt`,
+  'a header of two lines': `
+    Item  Part     Lot     Qty      Qty
+    No.   Number   Number  Ordered  Shipped
+    10    ZZ-9001  L5501   8        6
+    20    CB-2210  2647A   30       24`,
+  'lots under their rows': `
+    Code     Description   Quantity
+    ZZ-9001  Hex bolt          6.00
+             Lot: L5501
+    CB-2210  Cable            24.00
+             Lot: 2647A`,
+  'codes inside the description': `
+    Description          Lot     Qty
+    [ZZ-9001] Hex bolt   L5501     6
+    [CB-2210] Cable      2647A    24`,
+  'a mixed carton': `
+    SKU: ZZ-9001
+    LOT: L5501
+    QTY: 6
+    SKU: CB-2210
+    LOT: 2647A
+    QTY: 24`,
+  'two cartons side by side': `
+    ZZ-9001            CB-2210
+    LOT: L5501         LOT: 2647A
+    QTY: 6             QTY: 24`,
+  'two labels that end in their codes': `
+    LOT: L5501
+    QTY: 6
+    P/N: ZZ-9001
+
+
+    LOT: 2647A
+    QTY: 24
+    P/N: CB-2210`,
+};
+
+test.each(Object.keys(PAGES).flatMap((name) => [[name, 0, false], [name, -7, false], [name, 4, true]]))(
+  'each item of %s keeps its own values, turned by %i degrees, in whole lines: %s',
+  async (name, degrees, whole) => {
+    expect(await itemsIn(turned(page(PAGES[name], { whole }), degrees), ON_LINE)).toEqual(BOTH);
+  },
+);
+
+test('a table needs no columns that line up', async () => {
+  expect(await itemsIn(rows('SKU LOT QTY', 'ZZ-9001 L5501 6', 'CB-2210 2647A 24'), ON_LINE)).toEqual(BOTH);
+});
+
+test('an empty cell takes nothing from its neighbours', async () => {
+  const table = page(`
+    SKU      LOT    EXPIRY   QTY
+    ZZ-9001                    6
+    CB-2210  2647A  12/2027
+    HD-77    55012             3`);
+  expect(await itemsIn(table, ON_LINE)).toEqual([
+    'quantity=6 sku=ZZ-9001',
+    'expiry=2027-12-31 lot=2647A sku=CB-2210',
+    'lot=55012 quantity=3 sku=HD-77',
+  ]);
+});
+
+test('a row whose code was not read is not surely the item above it', async () => {
+  const table = page(`
+    SKU      LOT    QTY
+    CB-2210  2647A   24
+             L5501    6`);
+  expect(await itemsIn(table, ON_LINE)).toEqual([BOTH[1], 'lot=L5501? quantity=6? sku=CB-2210']);
+});
+
+test("a table of lots belongs to the page's one item", async () => {
+  const table = page(`
+    Item: CB-2210
+
+    LOT    QTY
+    2647A   24
+    2648A    6`);
+  expect(await itemsIn(table, ON_LINE)).toEqual([BOTH[1], 'lot=2648A quantity=6 sku=CB-2210']);
+});
+
+test('with the header out of the picture, a row still suggests its own quantity', async () => {
+  const table = page(`
+    ZZ-9001  Hex bolt    6
+    CB-2210  Cable      24`);
+  expect(await itemsIn(table, ON_LINE)).toEqual(['quantity=6? sku=ZZ-9001', 'quantity=24? sku=CB-2210']);
+});
+
+test('twelve rows stay apart on a page that is seen from one side', async () => {
+  const numbers = Array.from({ length: 12 }, (_, index) => 11 + index);
+  const lines = numbers.map((n) => `    AB-10${n}   Widget                                  L77${n}     ${n}`);
+  const flat = page(['    SKU       Description                             Lot      Qty', ...lines].join('\n'));
+  const tilt = ({ x, y }) => ({ x: x / (1 + x / 4000), y: 300 + (y - 300) / (1 + x / 4000) });
+  const seen = turned(flat.map((each) => ({ ...each, quad: mapQuad(each.quad, tilt) })), 6);
+  expect(await itemsIn(seen, { lookUp: among(...numbers.map((n) => `AB-10${n}`)) })).toEqual(
+    numbers.map((n) => `lot=L77${n} quantity=${n} sku=AB-10${n}`),
+  );
+});
+
+test("a code like the line's own is a SKU, though no catalogue has it", async () => {
+  expect(await itemsIn(rows('CB-2218', 'LOT: 9911B', 'QTY: 24', 'Replaces CB-2210'), ON_LINE)).toEqual([
+    'lot=9911B quantity=24 sku=CB-2218?',
+  ]);
+});
+
+test("the maker's number beside a known SKU is no second item", async () => {
+  expect(await itemsIn(rows('Mfr P/N: GRM155R61', 'Cust P/N: CB-2210', 'LOT: 2647A', 'QTY: 24'), ON_LINE)).toEqual([BOTH[1]]);
+});
