@@ -96,8 +96,9 @@ test('the field can be changed before or after the shutter, at any step', async 
   await read(page, camera, linePicture('KX7742H93'));
   await accept(page);
   await expect(field(page, 'Serial')).toBeChecked();
-  await button(page, 'Close camera').click();
   await scan(page, 'A1-B1');
+  await expect(field(page, 'SKU')).toBeChecked();
+  await button(page, 'Close camera').click();
   await page.getByTestId('captured').click();
   await expect(button(page, 'Remove 1Z999AA10123456784')).toBeVisible();
   await expect(button(page, 'Remove KX7742H93')).toBeVisible();

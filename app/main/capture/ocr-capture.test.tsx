@@ -1,9 +1,10 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { unsureReading } from '@warehouse/core/capture/marks';
 import { after, TRACKED, viewOf } from '@warehouse/core/capture/test/views';
-import { viewCurrent } from '@warehouse/core/loop/line-view';
-import { advance } from '@warehouse/core/loop/loop';
+import { tryInput } from '@warehouse/core/loop/loop';
 import { quadAround } from '@warehouse/core/ocr/geometry';
+import { readLabel } from '@warehouse/core/ocr/page/read-label';
+import { readLine } from '@warehouse/core/ocr/read-line';
 import { Modal } from 'react-native';
 import { engine } from '@/services/ocr/device-engine';
 import { OcrCapture } from './ocr-capture';
@@ -13,39 +14,48 @@ jest.mock('expo-camera', () => {
   return { CameraView: (props) => <View testID="camera" {...props} /> };
 });
 jest.mock('@/services/ocr/device-engine', () => ({
-  engine: { load: async () => {}, tuneCamera() {}, shoot: jest.fn() },
+  engine: { load: async () => {}, tuneCamera() {}, shoot: jest.fn(), watch: jest.fn() },
 }));
+jest.mock('@warehouse/core/ocr/page/read-label');
+jest.mock('@warehouse/core/ocr/read-line');
 jest.useFakeTimers();
 
 const quad = quadAround({ x: 200, y: 50 }, { x: 1, y: 0 }, { width: 300, height: 40 });
 const DOUBTFUL = { ...unsureReading('KO1'), doubtful: [1], alternatives: ['K01'], quad };
-const sure = (field, text) => ({
-  text,
-  quad,
-  values: [{ ...unsureReading(text), confident: true, field, sure: true }],
-});
+const sure = (field, text) => ({ ...unsureReading(text), confident: true, field, sure: true, quad });
 
 const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
 const pause = () => act(async () => jest.advanceTimersByTime(500));
 const pressBack = () => act(async () => screen.UNSAFE_getByType(Modal).props.onRequestClose());
 
-/** Opens the camera on a line and presses the shutter. Gives the line as it changes, and the photo. */
-async function shoot(mode, view, reads) {
-  const photo = { width: 400, height: 100, source: null, release: jest.fn(), ...reads };
-  engine.shoot.mockResolvedValue(photo);
+const newPhoto = () => ({ width: 400, height: 100, source: null, release: jest.fn() });
+let holdStill;
+
+/** Opens the camera on a line. Gives the line as it changes. */
+async function openCamera(mode, view) {
+  engine.watch.mockReturnValue({ next: () => new Promise((give) => (holdStill = give)), stop() {} });
   const props = {
     mode,
     view,
     onClose: jest.fn(),
     async send(input) {
-      const outcome = advance(view.task, props.view.state, input, '');
-      props.view = viewCurrent(view.task, outcome.state);
+      const outcome = tryInput(props.view, input);
+      props.view = outcome.view;
       screen.rerender(<OcrCapture {...props} />);
       return outcome;
     },
   };
   render(<OcrCapture {...props} />);
   await act(async () => fireEvent(screen.getByTestId('camera'), 'cameraReady'));
+  return props;
+}
+
+async function shoot(mode, view, reads) {
+  const photo = newPhoto();
+  engine.shoot.mockResolvedValue(photo);
+  readLine.mockImplementation(reads.readLine);
+  readLabel.mockImplementation(reads.readLabel);
+  const props = await openCamera(mode, view);
   await press('Read text');
   return { props, photo };
 }
@@ -81,8 +91,8 @@ test("Android's Back asks before it drops typed text, and closes the camera only
 });
 
 test('a label goes in from a single modal, since iOS freezes when two close at once', async () => {
-  const { props } = await shoot('ocr_multi', viewOf([{}]), {
-    readLabel: async () => [sure('sku', 'SKU-1'), sure('quantity', '2')],
+  const { props } = await shoot('ocr_multi', viewOf([{ locationCode: '' }]), {
+    readLabel: async () => ({ items: [[sure('sku', 'SKU-1'), sure('quantity', '2')]], rest: [] }),
   });
   expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
   await pause();
@@ -101,4 +111,19 @@ test('closing the camera in the middle of a read releases its picture', async ()
   const { photo } = await shoot('ocr_single', atSerials(), { readLine: () => new Promise(() => {}) });
   screen.unmount();
   expect(photo.release).toHaveBeenCalledTimes(1);
+});
+
+test('serials join a list with no shutter, and Back asks before it drops them', async () => {
+  const props = await openCamera('ocr_single', atSerials());
+  for (const serial of ['KX771', 'KX771', 'KX772']) {
+    const photo = newPhoto();
+    readLine.mockResolvedValue(sure('serial', serial));
+    await act(async () => holdStill(photo));
+    expect(photo.release).toHaveBeenCalledTimes(1);
+  }
+  expect(props.view.draft.serials).toEqual([]);
+  await pressBack();
+  await press('Go back');
+  await press('Accept 2');
+  expect(props.view.draft.serials).toEqual(['KX771', 'KX772']);
 });

@@ -1,98 +1,99 @@
 import { expect, test } from 'vitest';
-import { flagRows, labelInput, labelRows, needsCheck } from './label-review';
-import { objectionTo } from './line-capture';
-import { unsureReading } from './marks';
-import { after, TRACKED, viewOf } from './test/views';
+import { makeItem } from '../../test/fixtures';
+import { flagRows, foresee, isFixed, labelRows } from './label-review';
+import { labelInput, needsOrder, withDateOrder } from './label-rows';
+import { after, labelOf, viewOf } from './test/views';
 
-const value = (field, text, more = {}) => ({
-  ...unsureReading(text),
-  confident: true,
-  field,
-  sure: true,
-  ...more,
-});
-const line = (...values) => ({ text: 'CAPTION', quad: [], values });
-const rowsOf = (view, ...values) =>
-  labelRows(
-    view,
-    values.map((one) => line(one)),
-  );
+function onLine({ type = 'receiving', expectedQty = 48, ...item } = {}) {
+  const lines = ['CB-2210', 'ZZ-9001'].map((sku) => ({ sku, expectedQty, locationCode: '' }));
+  return viewOf(lines, { type, items: [makeItem('CB-2210', item), makeItem('ZZ-9001')] });
+}
+const rowsOn = async (view, ...lines) => labelRows(view, await labelOf(view, ...lines));
+const accepted = (view, rows) => after(view, labelInput(rows, view.line.id));
+const take = async (view, ...lines) => accepted(view, await rowsOn(view, ...lines));
+const foreseen = (view, rows) => foresee(view, rows, flagRows(view, rows));
 const ticked = (rows) => rows.filter((row) => row.ticked).map(({ text }) => text);
-const flagged = (view, rows) =>
-  [...flagRows(view, rows)].map(([id, { message }]) => `${rows[id].text}: ${message}`);
-const serials = (...texts) => texts.map((text) => value('serial', text));
+const flagged = (view, rows) => [...flagRows(view, rows)].map(([id, { message }]) => `${rows[id].text}: ${message}`);
 
-test('a clean label goes in as it stands', () => {
-  const view = viewOf([{}]);
-  const rows = labelRows(view, [
-    line(value('sku', 'sku-1'), value('lot', 'L7')),
-    line(value('quantity', '12')),
-  ]);
-  expect(after(view, labelInput(rows)).draft).toMatchObject({
-    quantity: 12,
+test('one look at a carton fills the line, and the next adds to it', async () => {
+  const first = await take(onLine(), 'CB-2210', 'LOT: 2647A 12/2037', 'QTY: 2 x 12');
+  expect((await take(first, 'P/N: CB-2210', 'LOT: 2648A', 'QTY: 6')).draft).toMatchObject({
+    quantity: 30,
     verified: { item: true },
-    capturedText: ['sku:sku-1', 'lot:L7', 'quantity:12'],
+    lots: [
+      { lot: '2647A', expiry: '2037-12-31', quantity: 24 },
+      { lot: '2648A', expiry: null, quantity: 6 },
+    ],
   });
 });
 
-test('every line is listed, and only sure mappings are ticked', () => {
-  const rows = labelRows(viewOf([{}]), [
-    line(),
-    line(value(null, 'Fragile')),
-    line(value('lot', 'L7', { sure: false })),
-    line(value('lot', 'L8', { confident: false })),
-  ]);
-  expect(rows.map(({ text }) => text)).toEqual(['CAPTION', 'Fragile', 'L7', 'L8']);
-  expect(ticked(rows)).toEqual(['L8']);
-  expect(rows.map(needsCheck)).toEqual([false, false, false, true]);
-  expect(needsCheck({ ...rows[3], text: 'LB' })).toBe(false);
+test.each(['SSCC 340428650449381148', '(S) SERIAL: 7740021'])('a carton with the same %s is a duplicate', async (number) => {
+  const carton = ['CB-2210', 'QTY: 24', number];
+  const view = await take(onLine(), ...carton);
+  expect(view.draft.quantity).toBe(24);
+  expect(foreseen(view, await rowsOn(view, ...carton)).refusal.message).toMatch(/already/);
+  expect((await take(view, ...carton)).draft.quantity).toBe(24);
 });
 
-test('duplicate and surplus serials are flagged and left out', () => {
-  const start = viewOf([{ expectedQty: 3 }, { serials: ['other'] }], TRACKED);
-  const view = after(start, labelInput(rowsOf(start, ...serials('MINE'))));
-  const rows = rowsOf(view, ...serials('A', 'mine', 'OTHER', 'a', 'B', 'C'));
-  expect(ticked(rows)).toEqual(['A', 'B']);
-  expect(flagged(view, rows)).toEqual([
-    'mine: Already in this task',
-    'OTHER: Already in this task',
-    'a: Twice on this label',
-    'C: Over the 3 expected',
-  ]);
-  expect(after(view, labelInput(rows)).draft.serials).toEqual(['MINE', 'A', 'B']);
+test('a count of cases is multiplied by what each holds', async () => {
+  const view = onLine({ packs: [{ barcode: '14006381333938', units: 12 }] });
+  expect((await take(view, 'Item: CB-2210', '(02)14006381333938(37)3')).draft.quantity).toBe(36);
 });
 
-test('unticking a serial makes room for a surplus one', () => {
-  const view = viewOf([{}], TRACKED);
-  const [first, ...rest] = rowsOf(view, ...serials('A', 'B', 'C'));
-  expect(flagged(view, [{ ...first, ticked: false }, ...rest])).toEqual([]);
+test('the serials of a carton get its lot, and its IMEIs count nothing', async () => {
+  const label = ['CB-2210', 'LOT: 2647A', 'QTY: 2', 'S/N: KX774223', 'IMEI: 490154203237518', 'S/N: KX774224', 'IMEI: 356938035643809'];
+  expect((await take(onLine({ serialTracked: true }), ...label)).draft).toMatchObject({
+    quantity: 2,
+    serials: ['KX774223', 'KX774224'],
+    lots: [{ lot: '2647A', quantity: 2 }],
+  });
 });
 
-test('a blind count has no surplus', () => {
-  expect(ticked(rowsOf(viewOf([{ expectedQty: null }], TRACKED), ...serials('A', 'B', 'C')))).toHaveLength(3);
+test("of a table, a pick takes its own item's row", async () => {
+  const view = await take(onLine({ type: 'picking' }), 'SKU LOT QTY', 'ZZ-9001 L5501 6', 'CB-2210 2647A 24');
+  expect(view.draft.lots).toEqual([{ lot: '2647A', expiry: null, quantity: 24 }]);
 });
 
-test("another item's label is refused as a whole", () => {
-  const view = viewOf([{}], TRACKED);
-  const rows = rowsOf(view, value('sku', 'SKU-7'), ...serials('A'));
-  expect(flagged(view, rows)).toEqual(['SKU-7: Wrong item']);
-  expect(objectionTo(view, labelInput(rows)).mismatch).toEqual({ expected: 'SKU-1', scanned: 'SKU-7' });
+test.each(['CB-2218', 'P/N: K77120B'])('the label of %s is a wrong item, and none of it goes in', async (code) => {
+  const view = onLine();
+  const rows = await rowsOn(view, code, 'LOT: 9911B', 'QTY: 24');
+  expect(foreseen(view, rows).refusal).toMatchObject({ message: 'Wrong item', mismatch: { expected: 'CB-2210' } });
+  expect(accepted(view, rows).draft).toMatchObject({ quantity: 0, lots: [] });
 });
 
-test("beside the right SKU, a maker's number is left out, but another item of the task is not", () => {
-  const rows = rowsOf(
-    viewOf([{}, {}]),
-    value('sku', 'SKU-1'),
-    value('sku', 'MAKER-9'),
-    value('sku', 'SKU-2'),
-  );
-  expect(ticked(rows)).toEqual(['SKU-1', 'SKU-2']);
+test("another line's label goes to that line, and cannot be made this one's", async () => {
+  const view = onLine();
+  const rows = await rowsOn(view, 'ZZ-9001', 'QTY: 6');
+  expect(rows.map((row) => isFixed(view, row))).toEqual([true, false]);
+  expect(foreseen(view, rows).caution).toContain('This is ZZ-9001');
+  expect(accepted(view, rows)).toMatchObject({ line: { sku: 'ZZ-9001' }, draft: { quantity: 6 } });
 });
 
-test('no quantity is guessed among several, or taken when it is no count', () => {
-  const view = viewOf([{}]);
-  expect(ticked(rowsOf(view, value('quantity', '6'), value('quantity', '24')))).toEqual([]);
-  const rows = rowsOf(view, value('quantity', '2.5'));
-  expect(ticked(rows)).toEqual([]);
+test('a label that names no item says so, and verifies nothing', async () => {
+  const view = onLine();
+  const rows = await rowsOn(view, 'LOT: 9911B', 'QTY: 24');
+  expect(foreseen(view, rows).caution).toBe('No item was read. Check that this is CB-2210');
+  expect(accepted(view, rows).unverified).toBe('item');
+});
+
+test('duplicate and surplus serials are flagged and left out', async () => {
+  const view = await take(onLine({ serialTracked: true, expectedQty: 3 }), 'S/N: KX774222');
+  const rows = await rowsOn(view, 'PO451207', '1. KX774222', '2. KX774223', '3. KX774223', '4. KX774224', '10) KX774225');
+  expect(ticked(rows)).toEqual(['KX774223', 'KX774224']);
+  expect(flagged(view, rows)).toEqual(['KX774222: Already in this task', 'KX774223: Listed twice', 'KX774225: Over the 3 expected']);
+});
+
+test('an expiry in two orders waits for the answer', async () => {
+  const view = onLine();
+  const rows = await rowsOn(view, 'CB-2210', 'EXP 03/04/38');
+  expect(rows.map(needsOrder)).toEqual([false, true]);
+  expect(accepted(view, withDateOrder(rows, 'mdy')).draft.lots).toMatchObject([{ expiry: '2038-03-04' }]);
+});
+
+test('no quantity is guessed among several, or taken when it is no count', async () => {
+  const view = onLine();
+  expect(ticked(await rowsOn(view, 'QTY: 6', 'Menge: 24'))).toEqual([]);
+  const rows = await rowsOn(view, 'CB-2210', 'QTY: 2.5');
   expect(flagged(view, rows)).toEqual(['2.5: Quantity must be a whole number from 0 to 99,999']);
+  expect(foreseen(view, rows).caution).toBe('The quantity is not ticked');
 });

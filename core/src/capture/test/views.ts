@@ -1,17 +1,16 @@
 import { makeItem, makeTask } from '../../../test/fixtures';
-import { viewCurrent } from '../../loop/line-view';
-import { advance } from '../../loop/loop';
-import { resumeLoop } from '../../loop/loop-state';
+import { open, work } from '../../loop/test/work';
+import { page, read } from '../../ocr/page/test/labels';
+import { labelRequest } from '../read-context';
 
 export const TRACKED = { items: [makeItem('SKU-1', { serialTracked: true }), makeItem('SKU-2')] };
 
 /** The first line of a task, as it opens. */
-export function viewOf(lines, fields = {}) {
-  const task = makeTask(lines, fields);
-  return viewCurrent(task, resumeLoop(task, null));
-}
+export const viewOf = (lines, fields = {}) => open(makeTask(lines, fields));
 
-export function after(view, ...inputs) {
-  const state = inputs.reduce((before, input) => advance(view.task, before, input, '').state, view.state);
-  return viewCurrent(view.task, state);
+export const after = (view, ...inputs) => work(view, ...inputs).view;
+
+/** What the reader makes of these printed lines, on this line. */
+export function labelOf(view, ...lines) {
+  return read(page(lines.map((line) => `  ${line}`).join('\n')), labelRequest(view));
 }

@@ -104,6 +104,8 @@ function tied(
   level: Level,
   context: ReadContext,
 ): [Entry, Entry] | undefined {
+  const hasPeers = (entry: Entry): boolean =>
+    entries.some((other) => other !== entry && other.topic === entry.topic && other.value?.text.length === entry.value?.text.length);
   const ties = entries.flatMap((entry): { entry: Entry; tied: Entry; cost: number }[] => {
     const { value, topic } = entry;
     if (entry.decoded || entry.row === -1) return [];
@@ -119,17 +121,17 @@ function tied(
         text.length - form.text.length <= 3;
       if (!value) {
         const isServed = entries.some((other) => other.value && other.caption === entry.caption);
-        const found = { ...unprinted(form.text, quad ?? entry.quad), caption: entry.caption, topic };
+        const found = { ...unprinted(form.text, quad ?? entry.quad), caption: entry.caption, topic, unprinted: false };
         return answers && !isServed ? { entry, tied: found, cost: 1 + away - (form.meaning ? 0.1 : 0) } : [];
       }
       const [printed, coded] = [comparable(value.text, entry), comparable(form.text, entry)];
       if (Math.abs(printed.length - coded.length) > Math.max(2, coded.length / 3)) return [];
       const difference = editDistance(printed, coded) / Math.max(coded.length, 1);
       // The serials of a list are all nearly the same, so there only the barcode's own line will do.
-      const isNearlySame = difference <= 0.3 && (!entry.listed || away < REACH);
+      const isNearlySame = difference <= 0.3 && (away < REACH || !hasPeers(entry));
       if (!isNearlySame && !answers) return [];
       const cost = isNearlySame ? difference + Math.min(away, 5) / 10 : 2 + away + difference;
-      return { entry, tied: { ...entry, decoded: form.text, unprinted: !isNearlySame }, cost };
+      return { entry, tied: { ...entry, decoded: form.text, disputed: !isNearlySame }, cost };
     });
   });
   const [best] = ties.sort((a, b) => a.cost - b.cost);

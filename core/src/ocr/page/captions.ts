@@ -49,7 +49,9 @@ function termAt(text: string, from: number, numberedBefore = false): Caption | u
     const numbered = numberedBefore || end > wordEnd;
     const marked = numbered || /^\.? ?[:=]/.test(text.slice(end)) || (word.length > 3 && text[end] === '.');
     if ((word.endsWith('#') && !numbered) || (word.endsWith(':') && !marked)) continue;
-    if (!marked && (exact ? printed.length < 3 && /^\d|[1L]$/i.test(printed) : word.length < 6)) continue;
+    if (!marked && (exact ? /^\d.$/.test(printed) : word.length < 6)) continue;
+    // In so short a word, an I is not a misread L: "in" is no "L/N".
+    if (printed.length <= 2 && word.includes('l') && !/l/i.test(printed)) continue;
 
     // No quantity, date or tracking number starts with such a word, and no code with S/N, so they need no space.
     const mayTouch = ['quantity', 'tracking', 'expiry'].includes(meaning.topic) && printed.length > 2;
@@ -77,7 +79,7 @@ function wordsAt(text: string, start: number): Caption | undefined {
   return longer ? { ...longer, start } : plain;
 }
 
-/** Words and an identifier, in either order. GS1's numbers mean one thing, but firms bend data identifiers. */
+/** Words and an identifier, in either order. Firms bend data identifiers, so clear words win over them. */
 function captionAt(text: string, start: number): Caption | undefined {
   const before = bracketedIdentifier(text, start);
   const startsWord = /(^|[\s,;(|*]|[a-z.][/:])$/i.test(text.slice(Math.max(0, start - 2), start));
@@ -98,7 +100,10 @@ function captionAt(text: string, start: number): Caption | undefined {
   const named =
     before ?? (after && (!isGs1(after.identifier) || after.topic === words.topic) ? after : undefined);
   if (!named) return words;
-  const wordsWin = !isGs1(named.identifier) && words.topic !== named.topic && words.weight! >= WEIGHT.caption;
+  const differ = words.topic !== named.topic && words.weight! >= WEIGHT.caption;
+  // VDA's labels number their boxes, and "(10) Description" is no lot.
+  if (differ && isGs1(named.identifier) && words.end - words.start > 4) return { ...words, start };
+  const wordsWin = differ && !isGs1(named.identifier);
   return {
     ...(wordsWin && (isLabelField(words.topic) || !before) ? words : named),
     identifier: named.identifier,
@@ -142,8 +147,6 @@ export function findCaptions(text: string): Caption[] {
     captions.push(both ?? found);
     at = found.end - 1;
   }
-  return captions.map((caption) => ({
-    ...caption,
-    end: past(/^(\(s\))?[ :;.,#=)]*(- )?/, text, caption.end),
+  return captions.map((caption) => ({ ...caption, start: /^\(?\d\d?[).] $/.test(text.slice(0, caption.start)) ? 0 : caption.start, end: past(/^(\(s\))?[ :;.,#=)]*(- )?/, text, caption.end),
   }));
 }

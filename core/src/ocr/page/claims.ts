@@ -128,7 +128,7 @@ export function claimsOf(entry: ValueEntry, request: LabelRequest): Claim[] {
     !topic ||
     topic === 'description' ||
     topic === 'serial' ||
-    (topic === 'other' && /^(order|bestell)/i.test(entry.caption!.text));
+    (topic === 'other' && /^(order|bestell)/i.test(entry.caption?.text ?? ''));
   const items =
     mayNameItem || (entry.row !== undefined && !entry.caption?.weight) ? itemClaims(entry, request) : [];
   if (isLabelField(topic)) return items.length > 0 ? items : [captionedClaim(entry, topic, request)];

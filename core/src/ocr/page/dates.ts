@@ -60,7 +60,7 @@ const SPELLINGS: readonly Spelling[] = [
   // Only countries that put the day first write points and a full year.
   [`${SHORT}\\. ?${SHORT}\\. ?${YEAR}`, (d, m, y) => always(dateOf(y, m, d))],
   [SHORT + GAP + SHORT + GAP + ANY_YEAR, anyOrder],
-  [NAME + LOOSE + ANY_YEAR, (m, y) => always(dateOf(y, monthOf(m)))],
+  [`(?<!\\b(?:29|3\\d) )${NAME}${LOOSE}${ANY_YEAR}`, (m, y) => always(dateOf(y, monthOf(m)))],
   [YEAR + LOOSE + NAME, (y, m) => always(dateOf(y, monthOf(m)))],
   [SHORT + GAP + YEAR, (m, y) => always(dateOf(y, m))],
   [YEAR + GAP + SHORT, (y, m) => always(dateOf(y, m))],

@@ -3,6 +3,8 @@ import { checkDigitOf } from '../formats';
 import { partOfCell } from '../trim';
 import { claim, textOf, type Claim } from './claims';
 import { findDates } from './dates';
+import { groupsOf } from './groups';
+import { rowsOf, type Level } from './level';
 import { isBare, type Entry, type ValueEntry } from './phrases';
 import { looksLikeCode } from './shapes';
 import type { LabelField, LabelRequest } from './types';
@@ -81,12 +83,20 @@ function trackingClaims(codes: ValueEntry[], isAddressed: boolean): Claim[] {
     .map((entry) => claim(entry, 'tracking', WEIGHT.hint));
 }
 
+/** Where a table's header is out of the picture, the one plain number after an item's code may be its quantity. */
+function rowQuantityClaims(bare: ValueEntry[], items: Claim[], level: Level): Claim[] {
+  const numbers = bare.filter(({ value }) => /^\d{1,4}([.,]00)?$/.test(value.text));
+  return rowsOf([...items, ...numbers].map((entry) => ({ entry, box: level(entry.value.quad) }))).flatMap((row) => {
+    const at = row.findIndex(({ entry }) => 'field' in entry);
+    const [number, another] = at < 0 ? [] : row.slice(at + 1).filter(({ entry }) => !('field' in entry));
+    return number && !another ? claim(number.entry, 'quantity', WEIGHT.likely) : [];
+  });
+}
+
 /** What the values that have no caption may be, given all else that the page holds. */
 export function guessesFor(
   entries: readonly Entry[],
-  claims: readonly Claim[],
-  request: LabelRequest,
-): Claim[] {
+  claims: readonly Claim[], level: Level, request: LabelRequest): Claim[] {
   const clear = (field: LabelField): Claim[] =>
     claims.filter((each) => each.field === field && (each.known || each.weight >= WEIGHT.sure));
   const has = (field: LabelField): boolean => clear(field).length > 0;
@@ -106,9 +116,11 @@ export function guessesFor(
   const hasSerial = has('serial') || serials.some(({ weight }) => weight >= WEIGHT.sure);
   const isGoods = has('sku') || has('lot') || has('serial') || serials.length > 0;
   const usesDataIdentifiers = entries.some(({ caption }) => /[A-Z]/.test(caption?.identifier ?? ''));
+  const items = groupsOf(claims.filter(({ known }) => known), ({ known }) => known).map(([first]) => first!);
   const isAddressed = entries.some(({ topic }) => topic === 'address');
   return [
     ...serials,
+    ...(items.length > 1 && !has('quantity') ? rowQuantityClaims(bare, items, level) : []),
     ...(hasSerial ? [] : imeiClaims(open.filter(isImei))),
     ...(has('expiry') ? [] : expiryClaims(bare, has('lot') && !usesDataIdentifiers)),
     ...(has('tracking') || isGoods

@@ -29,6 +29,8 @@ export interface Entry {
   row?: number;
   /** The value as a barcode gives it. */
   decoded?: string;
+  /** The print is so unlike its barcode that the barcode may be another value's. */
+  disputed?: boolean;
   /** Only a barcode has it. */
   unprinted?: boolean;
 }
@@ -86,7 +88,7 @@ function phrasesOf(cell: Cell, captions: Caption[], context: ReadContext): Entry
     if (first) return [{ ...first, quad: [quad[0], first.quad[1], first.quad[2], quad[3]] }, ...others];
     // A few more words are part of the caption, as in "Quantity per box". More of them make a sentence.
     const rest = text.slice(end, to);
-    if (/\d/.test(rest) || wordsOf(rest).length > 3) return bareEntries(cell, start, to);
+    if (/\d/.test(rest) || wordsOf(rest).length + (at === 0 && rest ? wordsOf(text.slice(0, start)).length : 0) > 3) return bareEntries(cell, start, to);
     const whole = partOfCell(cell, start, start + text.slice(start, to).trimEnd().length);
     return [
       {

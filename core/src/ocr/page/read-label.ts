@@ -15,6 +15,7 @@ import { levelOf } from './level';
 import type { Entry, ValueEntry } from './phrases';
 import type { Label, LabelRequest, LabelValue } from './types';
 import { valueOf, type PageContext } from './values';
+import { WEIGHT } from './vocabulary';
 
 async function valuesOf(choices: Choice[], page: PageContext): Promise<LabelValue[]> {
   const serials = choices.map(({ claims }) => claims[0]).filter(({ field }) => field === 'serial');
@@ -52,11 +53,13 @@ export async function readLabel(picture: OcrPicture, request: LabelRequest = {})
   const entries = withBarcodes(entriesOf(cells, request, level), barcodes, whole, level, request);
   const valued = entries.filter((entry): entry is ValueEntry => !!entry.value);
   const stated = valued.flatMap((entry) => claimsOf(entry, request));
-  const claims = [...stated, ...guessesFor(entries, stated, request)].sort(
+  const claims = [...stated, ...guessesFor(entries, stated, level, request)].sort(
     (a, b) => entries.indexOf(a.source) - entries.indexOf(b.source),
   );
 
-  const parcel = choose(claims.filter(({ field }) => field === 'tracking'));
+  // Goods bear many numbers, and one of them will pass some carrier's check digit by chance.
+  const isGoods = claims.some(({ field, weight }) => field !== 'tracking' && field !== 'quantity' && weight >= WEIGHT.sure);
+  const parcel = choose(claims.filter(({ field, weight }) => field === 'tracking' && (weight > WEIGHT.hint || !isGoods)));
   const goods = itemsOf(
     claims.filter(({ field }) => field !== 'tracking'),
     level,

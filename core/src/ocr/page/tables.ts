@@ -97,7 +97,7 @@ function recordsUnder(
     if (isTotal && !hasKnown(line)) break;
     const fields = (['quantity', 'lot', 'serial'] as const).filter((topic) => has(line, topic));
     const isNear = gapBetween(previous, row) < ROW_REACH * (records.length > 0 ? 1 : 2);
-    if (!isNear && !(namesItem && (fields.length > 0 || hasKnown(line)))) continue;
+    if (!isNear && !(namesItem && fields.length > 0)) continue;
 
     const repeats = fields.some((topic) => topic !== 'serial' && has(current, topic));
     // A second code under an item's own, with nothing beside it, is that item's barcode or the maker's number.

@@ -81,7 +81,7 @@ function leadingCode(text: string, topic: Topic, context: ReadContext): ValueSpa
 
 /** A lot often has its expiry beside it. A date that stands alone is the lot itself. */
 function lotAndExpiry(text: string, context: ReadContext): ValueSpan[] {
-  const date = findDates(text).findLast(
+  const date = findDates(text, / \d\d\/\d\d$/.test(text)).findLast(
     ({ start, end }) => /(^|[ /,;|])$/.test(text.slice(0, start)) && /^($|[ /,;|])/.test(text.slice(end)),
   );
   if (!date) return leadingCode(text, 'lot', context);

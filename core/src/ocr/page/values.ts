@@ -47,9 +47,14 @@ function countsOf(printed: string, lines: readonly string[]): number[] {
   return mark ? counts([mark]) : possible;
 }
 
-async function quantityOf({ value, decoded }: Claim, page: PageContext): Promise<Reading> {
+function fromBarcode({ disputed, value }: Claim, text: string): Reading {
+  return disputed ? { ...certain(text, null), confident: false, alternatives: [value.text] } : certain(text, 'Barcode');
+}
+
+async function quantityOf(claim: Claim, page: PageContext): Promise<Reading> {
+  const { value, decoded } = claim;
   const factors: Reading[] = [];
-  if (decoded) factors.push(certain(decoded, 'Barcode'));
+  if (decoded) factors.push(fromBarcode(claim, decoded));
   for (const { start, end } of decoded ? [] : wordsOf(value.text, /[^x×* ]([^x×*]*[^x×* ])?/gi))
     factors.push(
       judge(await page.readsOf(partOfCell(value, start, end), 'quantity', page), 'quantity', page),
@@ -97,7 +102,8 @@ async function expiryOf(
   const spelt = claim.decoded ? [{ text: claim.decoded, weight: 1 }] : spellings(pool(reads));
   const dates = new Map<string, { printed: string; weight: number }>();
   for (const { text, weight } of spelt) {
-    const key = JSON.stringify(findDates(text, true)[0]?.meanings);
+    const whole = findDates(text, true).find(({ start, end }) => end - start === text.trim().length);
+    const key = JSON.stringify(whole?.meanings);
     if (key)
       dates.set(key, {
         printed: dates.get(key)?.printed ?? text,
@@ -126,8 +132,8 @@ async function expiryOf(
 
 async function codeOf(claims: Choice['claims'], page: PageContext): Promise<Reading> {
   const [{ field, value }] = claims;
-  const decoded = claims.find((claim) => claim.decoded)?.decoded;
-  if (decoded) return certain((field === 'sku' && knownCode(decoded, page)) || decoded, 'Barcode');
+  const exact = claims.find(({ decoded }) => decoded);
+  if (exact) return fromBarcode(exact, exact.known ?? exact.decoded!);
   // A value that is printed twice has been read twice.
   const prints = claims.map((claim) => claim.value).filter(({ text }) => text.length === value.text.length);
   return judge(prints.length > 1 ? prints : await page.readsOf(value, field, page), field, page);

@@ -55,12 +55,12 @@ export const CAPTIONS: readonly (readonly [Meaning, string])[] = [
   [{ topic: 'expiry', weight: likely }, 'retest, shelf life'],
   [
     { topic: 'tracking', weight: caption },
-    `tracking, trk, track#, sscc, sscc 18, nve, serial shipping container, waybill, air waybill, awb, hawb, consignment,
+    `tracking, trk, track#, sscc, sscc 18, nve, serial shipping container, serial shipping, waybill, air waybill, awb, hawb, consignment,
      con#, parcel#, pro#, license plate, licence plate, sendungs#, sendung:, paket#, ident code, suivi, colis#,
      seguimiento, envio#, expedicion#, spedizione#, lettera di vettura, rastreio, zending#, track trace, kolli#,
      sandnings#, sendings#`,
   ],
-  [{ topic: 'tracking', weight: likely }, 'shipment#, piece#, package#, pallet#, handling unit, lpn'],
+  [{ topic: 'tracking', weight: likely }, 'shipment#, piece#, package#, pallet#, handling unit, lpn, packstuck#'],
   [
     { topic: 'sku', weight: caption },
     `sku, pn, pno, mpn, cpn, item, part, article, artikel, articulo, articolo, artigo, art:, gtin, ean, ean 13, upc,
@@ -85,12 +85,13 @@ export const CAPTIONS: readonly (readonly [Meaning, string])[] = [
   [
     { topic: 'quantity', weight: caption },
     `quantity, qty, qy, qnty, qnt, quant, qte, qta, qtd, qtde, quantite, quantita, quantidade, menge, fullmenge, anzahl,
-     anz, stuckzahl, cantidad, cant, aantal, hoeveelheid, antal, antall, case pack, pack of, box of, case of, carton of`,
+     anz, stuckzahl, cantidad, cant, aantal, hoeveelheid, antal, antall, case pack`,
   ],
   [{ topic: 'quantity', weight: sure, ofPacks: true }, 'count'],
   [
     { topic: 'quantity', weight: sure },
-    'pcs, pieces, units, stuck, stk, unidades, uds, pezzi, stuks, q:, total qty, total quantity',
+    `pcs, pieces, units, stuck, stk, unidades, uds, pezzi, stuks, q:, total qty, total quantity, pack of, box of,
+     case of, carton of`,
   ],
   [
     { topic: 'quantity', weight: likely },

@@ -31,6 +31,7 @@ export function wordFinder<T>(terms: readonly (readonly [word: string, term: T])
   // Two words are one slip apart when they are the same after each has lost at most a letter.
   const misspelt = new Map(
     [...exact]
+      .reverse()
       .filter(([key]) => key.length >= SHORTEST_MISSPELT)
       .flatMap(([key, term]) => [key, ...withOneLetterLess(key)].map((short) => [short, term] as const)),
   );
