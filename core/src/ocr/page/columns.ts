@@ -19,7 +19,7 @@ export interface Column {
 
 /** The part of an entry that stands in one column. */
 export interface TableCell {
-  entry: Entry;
+  entry: ValueEntry;
   column: Column;
   cell: Cell;
 }

@@ -23,6 +23,7 @@ const PAGES = {
      6 Stk  ZZ-9001   Schraube     L5501
     24 Stk  CB-2210   Kabel        2647A
 
+
     67890 Musterstadt`,
   'a header of two lines': `
     Item  Part     Lot     Qty      Qty

@@ -17,6 +17,8 @@ export interface PrintedCaption extends Omit<Caption, 'start' | 'end'> {
 /** A piece of a page: a caption, a value, or a value with the caption that announces it. */
 export interface Entry {
   quad: Quad;
+  /** The box of print that it was cut from. */
+  cell?: Cell;
   caption?: PrintedCaption;
   value?: Cell;
   /** Mostly the caption's. A date after a lot is an expiry. */
@@ -118,8 +120,6 @@ export function splitLines(cells: readonly Cell[], context: ReadContext): Entry[
     const captions = captionsOutsideCodes(cell.text, context);
     return phrasesOf(
       cell,
-      leading ? [leading, ...captions.filter(({ start }) => start >= leading.end)] : captions,
-      context,
-    );
+      leading ? [leading, ...captions.filter(({ start }) => start >= leading.end)] : captions, context).map((entry) => ({ ...entry, cell }));
   });
 }

@@ -2,6 +2,7 @@ import { knownCode } from '../catalogue';
 import { countOf } from '../characters';
 import type { ReadContext } from '../types';
 import { cellsOf, columnsOf, type Column } from './columns';
+import { groupsOf } from './groups';
 import { gapDown, rowsOf, type Box, type Level } from './level';
 import { announced, type Entry, type ValueEntry } from './phrases';
 import { wordsOf } from './shapes';
@@ -38,11 +39,18 @@ function keepsCaption({ caption, topic }: Entry): boolean {
 }
 
 function readRow(row: Row, columns: Column[], level: Level, context: ReadContext): ReadRow {
-  const read: ReadRow = new Map(
-    row.map(({ entry }) => [entry, entry.value && !keepsCaption(entry) ? [] : [entry]]),
-  );
-  const loose = [...read.keys()].filter((entry): entry is ValueEntry => read.get(entry)!.length === 0);
-  for (const { entry, column, cell } of cellsOf(loose, columns, level, context)) {
+  const read: ReadRow = new Map();
+  const loose = new Map<ValueEntry, Entry>();
+  for (const pieces of groupsOf(row.map(({ entry }) => entry), ({ cell }) => cell)) {
+    const isSplit = pieces.some(keepsCaption);
+    for (const entry of pieces) {
+      const isLoose = isSplit && entry.value && !keepsCaption(entry);
+      read.set(entry, isSplit && !isLoose ? [entry] : []);
+      if (isLoose) loose.set(entry as ValueEntry, entry);
+    }
+    if (!isSplit) loose.set({ ...pieces[0]!, value: pieces[0]!.cell! }, pieces[0]!);
+  }
+  for (const { entry, column, cell } of cellsOf([...loose.keys()], columns, level, context)) {
     const { caption } = column;
     const values = announced(cell, caption, context);
     // A short number under "Item" is the row's own.
@@ -56,7 +64,7 @@ function readRow(row: Row, columns: Column[], level: Level, context: ReadContext
     };
     if (values[0]) column.last = level(values[0].quad);
     read
-      .get(entry)!
+      .get(loose.get(entry)!)!
       .push(
         ...(values[0] && !isPosition
           ? values.map((value) => ({ ...plain, ...value, listed: true }))
