@@ -1,17 +1,6 @@
 import { button, chooseMode, expectAccessible, scan, signIn, startTask } from './support/app';
 import { attachCamera } from './support/camera';
-import {
-  accept,
-  field,
-  labelPicture,
-  linePicture,
-  message,
-  read,
-  recognised,
-  review,
-  row,
-  shoot,
-} from './support/ocr';
+import { accept, field, labelPicture, message, read, recognised, review, row, shoot } from './support/ocr';
 import { expect, test } from './support/test';
 
 let camera;
@@ -132,14 +121,19 @@ test('a sheet of 20 serials goes in at once, without its duplicates and surplus'
     .toEqual(serials.filter((serial) => !surplus.includes(serial)));
 });
 
-test('cartons add up, a date is asked about once, and a carton that was read is a duplicate', async ({ page, workspace }) => {
+test('cartons add up, a date is asked about once, and a carton that was read is a duplicate', async ({
+  page,
+  workspace,
+}) => {
   const storedLine = await receive(page, workspace);
-  const carton = (lot, expiry, sscc) => labelPicture(['RT-4471', `LOT/EXP: ${lot} ${expiry}`, 'QTY: 2 x 6', `SSCC ${sscc}`], { width: 700 });
+  const carton = (lot, expiry, sscc) =>
+    labelPicture(['RT-4471', `LOT/EXP: ${lot} ${expiry}`, 'QTY: 2 x 6', `SSCC ${sscc}`], { width: 700 });
   await chooseMode(page, 'OCR multiple lines');
   await read(page, camera, carton('2647A', '03/04/38', '340428650449381148'));
   await expect(button(page, /^Accept/)).toBeDisabled();
   await button(page, '3 Apr 2038').click();
-  for (const name of ['SKU', 'Quantity', 'Lot', 'Expiry', 'Tracking']) await expect(row(page, name)).toBeInViewport();
+  for (const name of ['SKU', 'Quantity', 'Lot', 'Expiry', 'Tracking'])
+    await expect(row(page, name)).toBeInViewport();
   await accept(page);
 
   await read(page, camera, carton('2647A', '03/04/38', '340428650449381148'));

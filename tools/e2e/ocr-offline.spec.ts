@@ -1,6 +1,24 @@
-import { button, chooseMode, countTouches, expectAccessible, scan, startNewTask, startTask } from './support/app';
+import {
+  button,
+  chooseMode,
+  countTouches,
+  expectAccessible,
+  scan,
+  startNewTask,
+  startTask,
+} from './support/app';
 import { attachCamera } from './support/camera';
-import { accept, goOffline, linePicture, message, paperPicture, recognised, review, row, shoot } from './support/ocr';
+import {
+  accept,
+  goOffline,
+  linePicture,
+  message,
+  paperPicture,
+  recognised,
+  review,
+  row,
+  shoot,
+} from './support/ocr';
 import { expect, test } from './support/test';
 
 test.use({ serviceWorkers: 'allow' });
@@ -11,7 +29,11 @@ const IN_FRAME = { width: 0.72, y: 0.5 };
 /** Opens a receipt after a reload with no network, though the text reader has never been used. */
 async function receiveOffline(page, workspace, lines) {
   const camera = await attachCamera(page);
-  const { id } = await startNewTask(page, workspace, lines.map((line) => ({ type: 'receiving', reference: 'PO-7', location: 'DOCK-1', ...line })));
+  const { id } = await startNewTask(
+    page,
+    workspace,
+    lines.map((line) => ({ type: 'receiving', reference: 'PO-7', location: 'DOCK-1', ...line })),
+  );
   const reconnect = await goOffline(page);
   await startTask(page, 'PO-7');
   return { camera, reconnect, storedLines: async () => (await workspace.task(id)).lines };
@@ -19,7 +41,9 @@ async function receiveOffline(page, workspace, lines) {
 
 test('20 serials that are held up in turn take two touches', async ({ page, workspace }) => {
   const serials = Array.from({ length: 20 }, (_, index) => `KX${774_223 + 37 * index}`);
-  const { camera, reconnect, storedLines } = await receiveOffline(page, workspace, [{ sku: 'RT-4471', qty: '20', serialTracked: 'yes' }]);
+  const { camera, reconnect, storedLines } = await receiveOffline(page, workspace, [
+    { sku: 'RT-4471', qty: '20', serialTracked: 'yes' },
+  ]);
   await scan(page, 'DOCK-1', 'RT-4471');
 
   const touches = await countTouches(page);
@@ -38,8 +62,13 @@ test('20 serials that are held up in turn take two touches', async ({ page, work
   await expect.poll(storedLines).toMatchObject([{ status: 'done', serials }]);
 });
 
-test('in a run of serials, a repeat is refused, a doubtful read stops, and each can be edited', async ({ page, workspace }) => {
-  const { camera, reconnect, storedLines } = await receiveOffline(page, workspace, [{ sku: 'RT-4471', qty: '3', serialTracked: 'yes' }]);
+test('in a run of serials, a repeat is refused, a doubtful read stops, and each can be edited', async ({
+  page,
+  workspace,
+}) => {
+  const { camera, reconnect, storedLines } = await receiveOffline(page, workspace, [
+    { sku: 'RT-4471', qty: '3', serialTracked: 'yes' },
+  ]);
   await scan(page, 'DOCK-1', 'RT-4471');
   await chooseMode(page, 'OCR single line');
   for (const serial of ['KX774223', 'KX774224']) {
@@ -79,7 +108,9 @@ test('a delivery note of 12 rows, photographed askew, fills its 12 lines', async
   const note = [
     'DELIVERY NOTE 88213        Order PO-7',
     'Pos  Item     Lot    Expiry      Qty',
-    ...goods.map(({ sku, lot, expiry, quantity }, index) => [String(index + 1).padStart(3), sku, lot, expiry, String(quantity).padStart(3)].join('  ')),
+    ...goods.map(({ sku, lot, expiry, quantity }, index) =>
+      [String(index + 1).padStart(3), sku, lot, expiry, String(quantity).padStart(3)].join('  '),
+    ),
   ];
   await chooseMode(page, 'OCR multiple lines');
   await shoot(page, camera, paperPicture(note, -6), { width: 0.74 });
@@ -92,7 +123,9 @@ test('a delivery note of 12 rows, photographed askew, fills its 12 lines', async
   await button(page, /Not found/).click();
   await button(page, 'Menu').click();
   await button(page, /Summary/).click();
-  await button(page, /^Confirm all/).click();
+  await button(page, 'Confirm 11 lines as counted').click();
   await reconnect();
-  await expect.poll(storedLines).toMatchObject(listed.map(({ sku, ...lot }) => ({ sku, confirmedQty: lot.quantity, lots: [lot] })));
+  await expect
+    .poll(storedLines)
+    .toMatchObject(listed.map(({ sku, ...lot }) => ({ sku, confirmedQty: lot.quantity, lots: [lot] })));
 });

@@ -1,1 +1,0 @@
-export { findCaptions } from './page/captions';

@@ -1,2 +1,0 @@
-export { entriesOf } from './page/entries';
-export type { Entry } from './page/phrases';

@@ -1,1 +1,0 @@
-export { looksLikeCode } from './page/shapes';
