@@ -5,7 +5,11 @@ import type { TaskQuery } from '@warehouse/core/wire/task-lists';
 export type Routes = {
   Home: { screen: 'Tasks' | 'Search' | 'Manage' | 'Settings' } | undefined;
   TaskDetail: { taskId: string };
-  Execution: ({ taskId: string } | { walk: true }) & { lineId?: string };
+  Execution: ({ taskId: string } | { walk: true }) & {
+    lineId?: string;
+    /** A code that was scanned on the Summary. */
+    scanned?: string;
+  };
   Summary: { taskId: string } | { walk: true };
   Sync: undefined;
   Import: undefined;
