@@ -96,6 +96,10 @@ test('the loop asks about a new case, a lost separator, expired stock and an unk
     { lot: 'OLD', quantity: 1, expiry: '2020-01-31' },
   ];
   await storedLines(workspace, task).toMatchObject([{ status: 'done', serials: ['S1'], lots }]);
+
+  await expect(button(page, 'Complete')).toBeVisible();
+  await scan(page, EAN);
+  await expect(status(page)).toContainText('Correcting CAP-220 · 16 of 15');
 });
 
 test('lots and expiries are typed, and damage says how many', async ({ page, workspace }) => {

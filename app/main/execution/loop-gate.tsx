@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { Screen } from '@/components/screen';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -7,6 +7,7 @@ import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import type { Routes } from '@/constants/routes';
 import { useSignedIn } from '@/context/session-context';
+import { useSettings } from '@/context/settings-context';
 import { LeaveWalk } from './leave-walk';
 import { createLoopStore, type LoopScope } from './loop-store';
 import { MovedStock } from './news/moved-stock';
@@ -72,6 +73,15 @@ export function LoopGate({
     follow();
     return () => stops.forEach((stop) => stop());
   }, [work, store, scope]);
+
+  const { settings } = useSettings();
+  const takeScan = useEffectEvent((value: string) =>
+    store.getState().send({ type: 'scan', value, mode: 'bluetooth', scanner: settings }),
+  );
+  useEffect(() => {
+    if (params.scanned) void takeScan(params.scanned);
+  }, [params.scanned]);
+
   return (
     <LoopContext value={store}>
       <WhileWorkable scope={scope}>{children}</WhileWorkable>

@@ -160,3 +160,10 @@ test('a confirmation that cannot be stored is shown as failed, and its count sta
     view: { line: { id: 'line-1', status: 'pending' }, draft: { quantity: 2 } },
   });
 });
+
+test('two loops on one task go on from what the other counted', async () => {
+  const { work } = await createDevice([taskOf('picking')]);
+  const [first, second] = [openLoop(work), openLoop(work)];
+  for (const code of ['A1-B1', 'SKU-1']) await second.getState().send(scan(code));
+  expect((await first.getState().send(scan('SKU-1'))).view.draft.quantity).toBe(2);
+});

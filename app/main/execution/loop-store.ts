@@ -57,6 +57,8 @@ export function createLoopStore(work: Work, member: Actor, scope: LoopScope): St
   const { taskIds, isWalk, lineId } = scope;
   const device = { member, codes: work.getCodes(), newId: work.newId, now: () => new Date().toISOString() };
   const oneAtATime = pLimit(1);
+  // By task, what this loop last read or stored. Anything else is a task that joins, or another tab's work.
+  const knownDrafts = new Map<string, unknown>();
   let leaving: Promise<Outcome> | null = null;
 
   function workableTasks(): TaskDetail[] {
@@ -64,7 +66,7 @@ export function createLoopStore(work: Work, member: Actor, scope: LoopScope): St
     return tasks.filter((task) => task.lines.length > 0 && !workRefusal(task, member.uid));
   }
 
-  /** A view over the device's copies of the tasks. A task that joins brings its stored drafts with it. */
+  /** A view over the device's copies of the tasks. */
   function overLatest(
     shown: LineView | null,
     told: readonly Dropout[],
@@ -75,10 +77,10 @@ export function createLoopStore(work: Work, member: Actor, scope: LoopScope): St
       .flatMap(
         (id) => told.find(({ taskId }) => taskId === id) ?? dropoutOf(work, member.uid, id, shown) ?? [],
       );
-    const joins = ({ id }: TaskDetail): boolean =>
-      told.some(({ taskId }) => taskId === id) || !shown?.walk.tasks.some((task) => task.id === id);
     let view = shown;
-    if (tasks.some(joins)) {
+    for (const { taskId } of dropouts) knownDrafts.delete(taskId);
+    if (tasks.some(({ id }) => knownDrafts.get(id) !== work.getDraft(id))) {
+      for (const { id } of tasks) knownDrafts.set(id, work.getDraft(id));
       view = resumeLoop(
         startWalk(device, tasks, isWalk ? taskIds : []),
         work.getDraft,
@@ -95,15 +97,25 @@ export function createLoopStore(work: Work, member: Actor, scope: LoopScope): St
       const { view: before, dropouts } = get();
       const latest = overLatest(view, dropouts);
       const leftLine = latest.view?.line.id !== before?.line.id;
-      set({ ...(leftLine && { sheet: null, typed: null }), ...change, ...latest });
-      for (const task of latest.workable && before ? latest.view!.walk.tasks : []) {
-        const stored = storedOf(latest.view!, task);
-        if (deepEqual(stored, storedOf(before!, task))) continue;
+      const next = { ...get(), ...(leftLine && { sheet: null, typed: null }), ...change, ...latest };
+      if (!shallowEqual(next, get())) set(next);
+    }
+
+    function catchUp(): void {
+      if (!get().ended) show(get().view);
+    }
+
+    function saveDrafts(view: LineView): void {
+      for (const task of view.walk.tasks) {
+        const stored = storedOf(view, task);
+        if (deepEqual(stored, knownDrafts.get(task.id))) continue;
+        knownDrafts.set(task.id, stored);
         work.saveDraft(task.id, stored).catch((failure: unknown) => set({ feedback: failed(failure) }));
       }
     }
 
     async function apply(input: LoopInput): Promise<Outcome> {
+      catchUp();
       const { view, workable, ended, sheet } = get();
       if (!workable || ended) return { view: view!, operations: [] };
       let outcome = tryInput(view!, input);
@@ -119,6 +131,7 @@ export function createLoopStore(work: Work, member: Actor, scope: LoopScope): St
         ...(closesSheet && { sheet: null }),
         ...(outcome.opens === 'reason' && { sheet: 'reason' }),
       });
+      if (get().workable) saveDrafts(get().view!);
       return outcome;
     }
 
@@ -144,7 +157,7 @@ export function createLoopStore(work: Work, member: Actor, scope: LoopScope): St
           set({ ended: true });
           if (isWalk) await work.saveWalk(null);
         }),
-      follow: () => void oneAtATime(() => get().ended || show(get().view)),
+      follow: () => void oneAtATime(catchUp),
     };
   });
 }

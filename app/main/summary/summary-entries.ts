@@ -2,11 +2,13 @@ import type { LineView } from '@warehouse/core/loop/line-view';
 import { slotOf } from '@warehouse/core/loop/walk';
 import type { TaskLine } from '@warehouse/core/model/line';
 import type { TaskDetail } from '@warehouse/core/model/task';
+import { toPutBack } from '@warehouse/core/task/changed-list';
 
 export type SummaryEntry = { key: string } & (
   | { kind: 'heading' }
   | { kind: 'unconfirmed'; view: LineView }
   | { kind: 'slot'; slot: number; task: TaskDetail }
+  | { kind: 'put back'; task: TaskDetail }
   | { kind: 'line'; line: TaskLine; task: TaskDetail }
 );
 
@@ -26,6 +28,7 @@ export function summaryEntries({ walk, slot }: LineView, unconfirmed: readonly L
   }));
   const results = walk.tasks.flatMap((task): SummaryEntry[] => [
     ...(slot === null ? [] : [{ kind: 'slot', key: task.id, slot: slotOf(walk, task.id)!, task } as const]),
+    ...(toPutBack(task).length > 0 ? [{ kind: 'put back', key: `back ${task.id}`, task } as const] : []),
     ...task.lines.filter(needsALook).map((line) => ({ kind: 'line', key: line.id, line, task }) as const),
   ]);
   const exceptions = results.length > 0 ? 'Exceptions' : 'No exceptions';

@@ -4,6 +4,8 @@ import { unconfirmedLines } from '@warehouse/core/loop/other-lines';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { LineRow } from '@/components/line-row';
+import { PutBackNotice } from '@/components/put-back-notice';
+import { ScannerField } from '@/components/scanner/scanner-field';
 import { Screen } from '@/components/screen';
 import { CardList } from '@/components/ui/card-list';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
@@ -56,6 +58,8 @@ function Summary({ route, navigation }: ScreenProps<'Summary'>): ReactNode {
             </SlotRow>
           </Section>
         );
+      case 'put back':
+        return <PutBackNotice task={entry.task} />;
       case 'line':
         return <LineRow task={entry.task} line={entry.line} onPress={({ id }) => openLine(id)} />;
     }
@@ -79,6 +83,12 @@ function Summary({ route, navigation }: ScreenProps<'Summary'>): ReactNode {
         getItemType={({ kind }) => kind}
         ListHeaderComponent={<SummaryTotals view={view} unconfirmed={unconfirmed.length} />}
         renderItem={({ item }) => renderEntry(item)}
+      />
+      {/* A carton that turns up after the last line is scanned as any other. A pick has no such thing. */}
+      <ScannerField
+        onEntry={(scanned) =>
+          type !== 'picking' && navigation.replace('Execution', { ...route.params, scanned })
+        }
       />
       <News>
         {discarding && (

@@ -1,13 +1,13 @@
 import { labelValues, type ScanReading } from '../scan/reading';
 import type { Offer } from './inputs';
-import { innerCode, undoLabel } from './labels';
+import { innerCode } from './labels';
 import { placeOf, type LineView } from './line-view';
 import type { Question } from './loop-state';
 import { reportFullBin } from './moves/destinations';
 import { tieTote } from './moves/totes';
 import { addSerial } from './moves/values';
 import { ask, record, withState, type Result, type Scan } from './outcome';
-import { scanOf, takeScan } from './take-scan';
+import { moveToNextLabel, scanAfresh, scanOf, takeScan } from './take-scan';
 import { linesAt } from './walk';
 
 // What follows when the operator answers a question, or takes an offer that came with a mismatch.
@@ -17,27 +17,12 @@ function waitingScan(view: LineView): Scan | null {
   return waiting?.type === 'scan' ? scanOf(view, waiting) : null;
 }
 
-/** The waiting scan already holds all of its label, so it is counted as a label of its own. */
-function scanAfresh(view: LineView, scan: Scan, reading: ScanReading = scan.reading): Result {
-  return takeScan(withState(undoLabel(view), { label: null }), { ...scan, reading });
-}
-
 function chooseReading(before: LineView, scan: Scan, text: string, choice: ScanReading): Result {
   const view = withState(before, { chosenReadings: new Map(before.state.chosenReadings).set(text, choice) });
   if (view.state.label?.reading !== scan.reading) return takeScan(view, { ...scan, reading: choice });
   // The item was counted with only the values that were certain, and with 0 units if those were in doubt.
   const certain = labelValues({ ...scan.reading, units: scan.reading.units || undefined });
   return scanAfresh(view, scan, { ...certain, ...choice });
-}
-
-/** Moves the doubted part off the units before it, and on to the label that was scanned after it. */
-function moveToNextLabel(view: LineView, scan: Scan): Result {
-  const { main, part } = view.state.label!.loose!;
-  const without = main ? scanAfresh(view, { ...scan, value: main.text }, main).view : undoLabel(view);
-  return takeScan(withState(without, { label: null }), {
-    ...scan,
-    reading: { ...scan.reading, ...labelValues(part) },
-  });
 }
 
 /** `retry` takes the input that raised the question once more. */

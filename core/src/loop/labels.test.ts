@@ -96,6 +96,7 @@ test("a label's stacked barcodes add up to one reading, in any order", () => {
   }
   expect(count(GTIN, '(10)L7', '(10)L8', GTIN)).toEqual([2, lot('L7', 1), lot('L8', 1)]);
   expect(count('14006381333938', '(10)L7')).toEqual([12, lot('L7', 12)]);
+  expect(count(EAN, amount)).toEqual([12, lot('L7', 12)]);
   expect(count(EAN, amount, item)).toEqual([13, lot('L7', 12)]);
 });
 

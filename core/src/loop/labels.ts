@@ -57,8 +57,6 @@ function addPart(view: LineView, open: OpenLabel, part: ScanReading): OpenLabel 
   if (!reading) return null;
   const hasItem = !isPart(view, open.reading);
   const isPlain = hasItem && innerCode(open.reading) === undefined;
-  // (37) counts what a (02) names, so it never belongs to a plain barcode.
-  if (isPlain && part.packCount !== undefined) return null;
 
   const countedOn = part.container && lineWithContainer(view, part.container);
   if (countedOn && hasItem) {
@@ -104,8 +102,17 @@ export function mayBeSecondHalf({ state: { label } }: LineView, { ifGs1 }: ScanR
 
 /** A part went to the units before it, and now comes a GS1 barcode that lacks just that part. */
 export function doubtAboutLabel(view: LineView, next: ScanReading): Question | null {
-  const part = view.state.label?.loose?.part;
-  const sku = part && innerCode(next) !== undefined && join(next, part) && skuOf(view, next);
-  if (!sku || codeKey(sku) === codeKey(view.line.sku)) return null;
-  return { kind: 'label', part, skus: [view.line.sku, sku] };
+  const { state, index, task, line, draft } = view;
+  const { loose, reading } = state.label ?? {};
+  const joined = loose && innerCode(next) !== undefined && join(next, loose.part);
+  const later = joined && index.findItem(joined, task.client);
+  if (!loose || !later || later.kind === 'clash') return null;
+  const earlier = index.findItem(reading!, task.client);
+  const labels: [string, string] = [
+    `${earlier?.kind === 'item' ? earlier.units : draft.quantity} × ${line.sku}`,
+    `${later.kind === 'item' ? `${later.units} ×` : 'A case of'} ${later.item.sku}`,
+  ];
+  return labels[0] === labels[1] && !loose.part.packCount
+    ? null
+    : { kind: 'label', part: loose.part, labels };
 }

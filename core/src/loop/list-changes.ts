@@ -3,8 +3,8 @@ import type { TaskDetail } from '../model/task';
 import { toPutBack } from '../task/changed-list';
 import type { Draft } from './draft';
 import { countedOn, type LineView, type Loop } from './line-view';
-import { record, withCount, withoutDraft, withState } from './outcome';
-import { quantityOf, split } from './tally';
+import { record, withoutDraft, withState } from './outcome';
+import { quantityOf } from './tally';
 import { lineById } from './walk';
 
 /** Units of an item, and the bin that they came from. */
@@ -82,13 +82,6 @@ export function acknowledge(read: LineView, taskId: string): LineView {
     const lineId = view.walk.device.newId();
     view = record(view, { kind: 'addLine', taskId, lineId, sku, locationCode });
     view = withState(view, { drafts: { ...view.state.drafts, [lineId]: draft } });
-  }
-
-  // The surplus of a half-counted line has been put back, so it is no longer counted.
-  for (const line of task && !keepsUnwanted(task) ? task.lines : []) {
-    const { count, seen } = view.state.drafts[line.id] ?? {};
-    if (!count || line.expectedQty === null || line.expectedQty === seen?.expectedQty) continue;
-    view = withCount(view, { tally: split(count.tally, line.expectedQty)[0] }, line);
   }
 
   const { [taskId]: _read, ...replanned } = view.state.replanned;

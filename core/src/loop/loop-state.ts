@@ -12,7 +12,7 @@ export type Question =
   /** A barcode can be read in several ways, as when a scanner drops the separator. */
   | { kind: 'reading'; text: string; choices: ScanReading[] }
   /** A barcode with no item number was scanned between two items, and could be on the label of either. */
-  | { kind: 'label'; part: ScanReading; skus: [earlier: string, later: string] }
+  | { kind: 'label'; part: ScanReading; labels: [earlier: string, later: string] }
   | { kind: 'serial'; values: readonly string[]; looksLike?: Lookalike };
 
 /** The label whose barcodes are being scanned. Each further one takes back its count, and counts them as one. */

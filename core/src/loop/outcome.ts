@@ -1,5 +1,6 @@
 import { MAX_TEXT_LENGTH } from '../model/fields';
 import type { TaskLine } from '../model/line';
+import type { TaskDetail } from '../model/task';
 import type { ScanReading } from '../scan/reading';
 import { applyOperation } from '../task/apply-operation';
 import { stampOperation } from '../task/stamp-operation';
@@ -47,8 +48,9 @@ export function withDraft(view: LineView, change: Partial<Draft>, line: TaskLine
   return withState(view, { drafts: { ...state.drafts, [line.id]: { ...draftOf(state, line), ...change } } });
 }
 
-export function withoutDraft(view: LineView, lineId: string): LineView {
-  const { [lineId]: _dropped, ...drafts } = view.state.drafts;
+export function withoutDraft(view: LineView, ...lineIds: string[]): LineView {
+  const drafts = { ...view.state.drafts };
+  for (const id of lineIds) delete drafts[id];
   return withState(view, { drafts });
 }
 
@@ -60,16 +62,16 @@ export function withCount(view: LineView, change: Partial<Count>, line: TaskLine
   return withDraft(view, { count }, line);
 }
 
-/** Applies an operation at once, so that the rest of the same input sees its effect. */
-export function record({ walk, state }: LineView, operation: NewOperation): LineView {
+/** Applies operations at once, so that the rest of the same input sees their effect. */
+export function record({ walk, state }: LineView, ...added: NewOperation[]): LineView {
   const { member, now } = walk.device;
   const at = now();
+  const apply = (task: TaskDetail, operation: NewOperation): TaskDetail =>
+    applyOperation(task, stampOperation(task, operation, 'not-stored-yet', at), member, at);
   const tasks = walk.tasks.map((task) =>
-    task.id === operation.taskId
-      ? applyOperation(task, stampOperation(task, operation, 'not-stored-yet', at), member, at)
-      : task,
+    added.filter(({ taskId }) => taskId === task.id).reduce(apply, task),
   );
-  const operations = [...state.operations, operation];
+  const operations = [...state.operations, ...added];
   return viewCurrent({ walk: withTasks(walk, tasks), state: { ...state, operations } });
 }
 

@@ -83,3 +83,9 @@ test('a known code is no serial when it is typed or read either', () => {
     serials({ type: 'readings', mode: 'manual', readings: [{ text: 'ELSE', codes: [], serial: 'ELSE' }] }),
   ).toEqual([]);
 });
+
+test('a serial that only has the shape of GS1 data is never cut short unasked', () => {
+  expect(serials('2100457')).toEqual(['2100457']);
+  expect(serials('1123010521A56')).toEqual([]);
+  expect(serials('1123010521A56', answer(1))).toEqual(['1123010521A56']);
+});

@@ -3,7 +3,7 @@ import { labelValues, type ScanReading } from '../scan/reading';
 import { CAMERA } from '../scan/scanner-profile';
 import { identify, type Identified } from './identify';
 import type { InputOf } from './inputs';
-import { doubtAboutLabel, mayBeSecondHalf, withBarcode } from './labels';
+import { doubtAboutLabel, mayBeSecondHalf, undoLabel, withBarcode } from './labels';
 import type { LineView } from './line-view';
 import type { Question } from './loop-state';
 import { nextToLoad } from './moves/totes';
@@ -28,11 +28,18 @@ function asToteCode(view: LineView, reading: ScanReading): ScanReading {
 
 /** What has to be settled before a barcode can be added to a label. */
 function doubtAbout(view: LineView, { event, detail: { reading } }: Identified): Question | null {
-  const { text, choices, ifGs1 } = reading;
-  if (event === 'scans a lot, serial or pallet number' && choices) return { kind: 'reading', text, choices };
+  const { text, choices, ifGs1, unmarked } = reading;
+  // With no prefix to say that it is GS1 data, the whole code may be the serial.
+  const asSerial = view.step === 'serial' && (unmarked || ifGs1) ? [{ text, codes: [], serial: text }] : [];
+  if (event === 'scans a lot, serial or pallet number' && (choices || asSerial.length > 0)) {
+    return {
+      kind: 'reading',
+      text,
+      choices: [...(choices ?? [{ ...reading, unmarked: false }]), ...asSerial],
+    };
+  }
   if (event === 'scans an unknown code' && ifGs1 && mayBeSecondHalf(view, reading)) {
-    const whole = view.step === 'serial' ? [{ text, codes: [], serial: text }] : [];
-    return { kind: 'reading', text, choices: [...(ifGs1.choices ?? [ifGs1]), ...whole] };
+    return { kind: 'reading', text, choices: [...(ifGs1.choices ?? [ifGs1]), ...asSerial] };
   }
   return doubtAboutLabel(view, reading);
 }
@@ -49,6 +56,8 @@ export function takeScan(shown: LineView, { value, mode, reading }: Scan): Resul
     return transition(withState(view, { label: null }), alone.event, alone.detail);
   }
   const doubt = doubtAbout(view, alone);
+  // (37) counts what a (02) names, so between a plain barcode and a GS1 one there is no doubt whose it is.
+  if (doubt?.kind === 'label' && doubt.part.packCount) return moveToNextLabel(view, waiting);
   if (doubt) return ask(view, doubt);
 
   const { view: labelled, joined } = withBarcode(view, waiting.reading);
@@ -59,4 +68,19 @@ export function takeScan(shown: LineView, { value, mode, reading }: Scan): Resul
   // An unknown code that was taken is a tote or a serial, and opens no label.
   const opensNone = event === 'scans an unknown code' && result.feedback?.kind !== 'wrong';
   return opensNone ? { ...result, view: withState(result.view, { label: null }) } : result;
+}
+
+/** Takes back what the open label counted, and counts this reading in its place. */
+export function scanAfresh(view: LineView, scan: Scan, reading: ScanReading = scan.reading): Result {
+  return takeScan(withState(undoLabel(view), { label: null }), { ...scan, reading });
+}
+
+/** Moves the doubted part off the units before it, and on to the label that was scanned after it. */
+export function moveToNextLabel(view: LineView, scan: Scan): Result {
+  const { main, part } = view.state.label!.loose!;
+  const without = main ? scanAfresh(view, { ...scan, value: main.text }, main).view : undoLabel(view);
+  return takeScan(withState(without, { label: null }), {
+    ...scan,
+    reading: { ...scan.reading, ...labelValues(part) },
+  });
 }

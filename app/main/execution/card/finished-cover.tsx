@@ -1,3 +1,4 @@
+import { nextLine } from '@warehouse/core/loop/other-lines';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { describeConflict } from '@/components/line-row';
@@ -6,10 +7,12 @@ import { IconDisc } from '@/components/ui/icon';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { LINE_STATUS } from '@/constants/labels';
-import { useLine, useLoopActions } from '../use-loop';
+import { useLine, useLoopActions, useLoopStore } from '../use-loop';
 
 export function FinishedCover(): ReactNode {
   const line = useLine((view) => view.line);
+  const isLast = useLine((view) => !nextLine(view));
+  const store = useLoopStore();
   const { send } = useLoopActions();
   const { label, tone } = LINE_STATUS[line.status];
   const conflict = line.conflicts.at(-1);
@@ -32,12 +35,16 @@ export function FinishedCover(): ReactNode {
           <Notice tone="caution">{describeConflict(conflict)}</Notice>
         </View>
       )}
-      <Button label="Edit" icon="pencil" kind="tinted" onPress={() => void send({ type: 'edit' })} />
+      <View style={styles.actions}>
+        <Button label="Edit" icon="pencil" kind="tinted" onPress={() => void send({ type: 'edit' })} />
+        {isLast && <Button label="To the Summary" onPress={() => store.setState({ done: true })} />}
+      </View>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   cover: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8, padding: 12 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 8 },
   wide: { alignSelf: 'stretch' },
 });

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { RADIUS } from '@/constants/layout';
+import { useDebounced } from '@/hooks/use-debounced';
 import { useLine } from '../use-loop';
 import { Counter } from './counter';
 import { FinishedCover } from './finished-cover';
@@ -22,12 +23,14 @@ function Progress(): ReactNode {
 /** Both sides stay mounted, so that locking and unlocking only swap which one shows. */
 function Lockable({ cover, children }: PropsWithChildren<{ cover: ReactNode }>): ReactNode {
   const locked = useLine(({ step }) => step === 'location');
+  // `inert` keeps a keyboard out from under the lock. It restyles the whole card, so the answer is drawn first.
+  const inert = useDebounced(locked ? 'locked' : 'open') === 'locked';
   return (
     <>
-      <View aria-hidden={locked} {...{ inert: locked }} style={styles.face}>
+      <View aria-hidden={locked} {...{ inert }} style={styles.face}>
         {children}
       </View>
-      <View testID="lock" style={locked ? StyleSheet.absoluteFill : styles.gone}>
+      <View testID={locked ? 'lock' : undefined} style={locked ? StyleSheet.absoluteFill : styles.gone}>
         {cover}
       </View>
     </>

@@ -30,6 +30,9 @@ export function ListChangeSheet(): ReactNode {
     <Sheet title="The list has changed" onClose={acknowledge}>
       <Text>{`A new file changed ${task.reference}${slot === null ? '' : `, in slot ${slot}`}.`}</Text>
       <StockList title={keepsUnwanted(task) ? 'Kept as added lines' : 'Put back'} stock={unwanted} />
+      {unwanted.length > 0 && !keepsUnwanted(task) && (
+        <Text ink="quiet">Where the line still shows, lower its count once they are back.</Text>
+      )}
       <PagedRows title="Changes" entries={lines}>
         {(line) => (
           <Row

@@ -45,8 +45,8 @@ function wordingOf(question: Question): Wording {
     case 'label':
       return {
         title: 'Which label was that on?',
-        message: `${sentence(describeValues(question.part))} was scanned between two items.`,
-        choices: question.skus,
+        message: `${sentence(describeValues(question.part))} was scanned between two labels.`,
+        choices: question.labels,
       };
     case 'serial': {
       const serials = question.values.map((value) => readScan(value).text);

@@ -1,6 +1,7 @@
 import { isFinished, type TaskLine } from '../../model/line';
 import { parseReason, varianceOf } from '../../task/line-rules';
 import { counted } from '../../text/words';
+import type { NewOperation } from '../../wire/operations';
 import { entryOf, isUnconfirmed, unusedLot } from '../draft';
 import type { InputOf } from '../inputs';
 import { countedOn, isExact, viewLine, type LineView } from '../line-view';
@@ -9,16 +10,18 @@ import { record, refuse, say, withDraft, withoutDraft, withState, type Result } 
 import { lineById } from '../walk';
 import { describeValues, stillNeeded } from '../wording';
 
-/** Records a line as it is counted, and ends its draft. */
-function commit(view: LineView, line: TaskLine, skipped = false): LineView {
-  const own = viewLine(view, line);
-  const entry = {
-    ...entryOf(own.draft),
-    exceptionReason: givenReason(own),
-    scanEvents: own.draft.scanEvents,
-  };
-  const { id: lineId, taskId } = line;
-  return withoutDraft(record(view, { kind: 'confirm', taskId, lineId, ...entry, skipped }), lineId);
+/** Records lines as they are counted, and ends their drafts. */
+function commit(view: LineView, lines: TaskLine[], skipped = false): LineView {
+  const operations = lines.map((line): NewOperation => {
+    const own = viewLine(view, line);
+    const entry = {
+      ...entryOf(own.draft),
+      exceptionReason: givenReason(own),
+      scanEvents: own.draft.scanEvents,
+    };
+    return { kind: 'confirm', taskId: line.taskId, lineId: line.id, ...entry, skipped };
+  });
+  return withoutDraft(record(view, ...operations), ...lines.map(({ id }) => id));
 }
 
 function confirmation({ line, draft, slot }: LineView): string {
@@ -38,7 +41,7 @@ export function leaveFor(view: LineView, target: TaskLine): Result {
   if (target.id === line.id) return { view };
   const unconfirmed = isUnconfirmed(line, state.drafts[line.id]);
   if (isExact(view) && !unusedLot(draft) && (unconfirmed || !isFinished(line))) {
-    return say(turnTo(commit(view, line), target.id), 'finished', confirmation(view));
+    return say(turnTo(commit(view, [line]), target.id), 'finished', confirmation(view));
   }
   const leavesBin = draft.verified.location && !isFinished(line) && target.locationCode !== line.locationCode;
   const there = turnTo(view, target.id);
@@ -86,8 +89,8 @@ export function confirmLine(before: LineView, { reason }: { reason?: string } = 
   if (varianceOf(line, draft.quantity) && !given) return { view, opens: 'reason' };
 
   const covered = sharesLeftEmpty(view);
-  let done = commit(view, line);
-  for (const share of covered) done = commit(withReason(done, given!, share), share);
+  const explained = covered.reduce((current, share) => withReason(current, given!, share), view);
+  const done = commit(explained, [line, ...covered]);
   const next = nextLine(done);
   const detail = covered.length > 0 ? `Also short: ${counted(covered.length, 'more order')}` : undefined;
   return {
@@ -101,7 +104,7 @@ export function confirmLine(before: LineView, { reason }: { reason?: string } = 
 export function skipLine(view: LineView): Result {
   const { line, draft } = view;
   const next = nextLine(view);
-  let left = isFinished(line) ? view : commit(view, line, true);
+  let left = isFinished(line) ? view : commit(view, [line], true);
   if (draft.note && !isFinished(line)) left = withDraft(left, { note: draft.note });
   const onlySkippedLeft = !next || (line.status === 'skipped' && next.status === 'skipped');
   return {
@@ -116,7 +119,10 @@ export function openForCorrection(view: LineView): Result {
 
 export function confirmReadyLines(view: LineView): Result {
   const ready = unconfirmedLines(view).filter(isReady);
-  const done = ready.reduce((current, { line }) => commit(current, line), view);
+  const done = commit(
+    view,
+    ready.map(({ line }) => line),
+  );
   return say(done, 'finished', `Confirmed ${counted(ready.length, 'line')}`);
 }
 
@@ -125,6 +131,6 @@ export function discardCount(view: LineView, { lineId }: InputOf<'discard'>): Re
   const line = lineById(view.walk, lineId);
   const cleared = withoutDraft(view, lineId);
   return {
-    view: line?.added && line.expectedQty === 0 && !isFinished(line) ? commit(cleared, line) : cleared,
+    view: line?.added && line.expectedQty === 0 && !isFinished(line) ? commit(cleared, [line]) : cleared,
   };
 }

@@ -92,16 +92,19 @@ function describeCounted(tally: Tally, { serial, container, ...units }: Units): 
 
 function countOn(before: LineView, line: TaskLine, goods: Goods, share: Tally | null): LineView {
   const view = remembered(before, line);
-  const { tally, nextLot, verified: done } = viewLine(view, line).draft;
+  const { draft, serialTracked } = viewLine(view, line);
+  const { tally, nextLot } = draft;
   const withLot = (units: Units): Units => (agrees(units, nextLot) ? { ...units, ...nextLot } : units);
   // The label of a carton of serial-tracked goods counts nothing itself. Its lot is for the serials that follow.
-  const announcesLot = goods.units.quantity === 0 && isMarked(goods.units);
+  const announcesLot = serialTracked && goods.units.quantity === 0 && isMarked(goods.units);
   const count = {
     tally: share ? share.map(withLot).reduce(add, tally) : describeCounted(tally, withLot(goods.units)),
     ...(announcesLot && { nextLot: lotMarkOf(goods.units) }),
   };
   const changed = withCount(view, count, line);
-  return goods.verifies ? verified(changed, 'item', line) : withDraft(changed, { typed: !done.item }, line);
+  return goods.verifies
+    ? verified(changed, 'item', line)
+    : withDraft(changed, { typed: !draft.verified.item }, line);
 }
 
 /** The line whose units the goods only describe, since those were counted by hand or without their serials. */

@@ -2,7 +2,7 @@ import { looksLike } from '../../scan/looks-like';
 import { isContainerCounted } from '../counted-once';
 import { countedOn, isOpen, type LineView } from '../line-view';
 import { linesWithinReach } from '../other-lines';
-import { ask, logged, refuse, say, withState, type Result, type Scan } from '../outcome';
+import { ask, isTaken, logged, refuse, say, withState, type Result, type Scan } from '../outcome';
 import { isMarked, lotMarkOf, markLot } from '../tally';
 import { describeValues, sentence } from '../wording';
 import { enterLot } from './by-hand';
@@ -24,15 +24,15 @@ export function takeValues(view: LineView, scan: Scan): Result {
   if (known) return known;
   const lotMark = lotMarkOf(scan.reading);
   const quantity = (!serialTracked && (units ?? packCount)) || Number(serial !== undefined);
-  if (quantity === 0 && !container && isMarked(lotMark))
-    return enterLot(logged(view, scan, 'match'), lotMark);
   const goods = {
     item: { client: task.client, sku: line.sku },
-    units: { quantity, serial, container, ...lotMark },
+    units: { quantity, serial, container, ...(quantity > 0 && lotMark) },
     heading: serial ? 'Serial added' : `Added ${quantity}`,
     verifies: false,
   };
-  return countGoods(view, goods, scan);
+  if (quantity > 0 || !isMarked(lotMark)) return countGoods(view, goods, scan);
+  const noted = container ? countGoods(view, goods, scan) : { view: logged(view, scan, 'match') };
+  return isTaken(noted) ? enterLot(noted.view, lotMark) : noted;
 }
 
 export function addSerial(view: LineView, scan: Scan, serial: string): Result {
@@ -49,9 +49,9 @@ export function takeAsSerial(view: LineView, scan: Scan): Result {
   if (mode.startsWith('ocr')) return wrongCode(view, scan);
   if (view.state.notSerials.includes(scan.value)) return ask(view, { kind: 'serial', values: [scan.value] });
   const lookalike = mode !== 'manual' && looksLike(reading);
-  // The operator has already said that such a code is this item's serial, and its whole series looks alike.
+  // One number in ten passes as a product barcode by chance, so one that continues the line's serials is believed.
   const isOfSeries = (serial: string): boolean =>
-    serial.length === reading.text.length && looksLike({ text: serial, codes: [serial] }) === lookalike;
+    serial.length === reading.text.length && reading.text.startsWith(serial.slice(0, serial.length / 2));
   if (!lookalike || view.draft.serials.some(isOfSeries)) return addSerial(view, scan, reading.text);
   return ask(view, { kind: 'serial', values: [reading.text], looksLike: lookalike });
 }
