@@ -1,7 +1,16 @@
+import { editDistance } from '../align';
 import { bracketedIdentifier, isGs1 } from './identifiers';
 import { isLabelField } from './types';
-import { CAPTIONS, DATE_WORDS, NUMBER_WORDS, QUALIFIERS, WEIGHT, type Meaning } from './vocabulary';
-import { wordFinder, wordsIn, type WordFinder } from './word-list';
+import {
+  CAPTIONS,
+  DATE_WORDS,
+  NUMBER_WORDS,
+  QUALIFIERS,
+  SMALL_PRINT,
+  WEIGHT,
+  type Meaning,
+} from './vocabulary';
+import { wordFinder, wordKey, wordsIn, type WordFinder } from './word-list';
 
 /** With no topic, it is a word that we do not know, and only its colon or its "No." shows a caption. */
 export interface Caption extends Partial<Meaning> {
@@ -118,6 +127,22 @@ function unknownCaptionAt(text: string, start: number): Caption | undefined {
   return end > start ? { start, end } : undefined;
 }
 
+const SMALL_CAPTIONS = wordsIn(SMALL_PRINT).map((words) => ({
+  key: wordKey(words),
+  meaning: termAt(words, 0),
+}));
+
+/** A line's opening words as the common caption that they are nearest to. "Port Number" is spelt well, and is none. */
+function misreadCaption(text: string): Caption | undefined {
+  const end = past(/^[\p{L} /]{9,22}\p{L}(?=\.?( ?:| \S*\d|$))/u, text, 0);
+  const key = wordKey(text.slice(0, end));
+  if (end === 0 || key.endsWith('NUMBER')) return undefined;
+  const [nearest] = SMALL_CAPTIONS.map((each) => ({ ...each, slips: editDistance(each.key, key) })).sort(
+    (a, b) => a.slips - b.slips,
+  );
+  return 4 * nearest!.slips <= key.length ? { ...nearest!.meaning, start: 0, end } : undefined;
+}
+
 /** One caption out of two that have no value between them: "Menge / Qty", "QTY/CTN", "LOT/EXP", "(1P) Codeno:". */
 function joined(first: Caption, second: Caption, between: string): Caption | undefined {
   if (!/^[ .:]*[/&(]? *$/.test(between)) return undefined;
@@ -137,7 +162,12 @@ function joined(first: Caption, second: Caption, between: string): Caption | und
 export function findCaptions(text: string): Caption[] {
   const captions: Caption[] = [];
   for (let at = 0; at < text.length; at++) {
-    const found = text[at] === ' ' ? undefined : (captionAt(text, at) ?? unknownCaptionAt(text, at));
+    const found =
+      text[at] === ' '
+        ? undefined
+        : (captionAt(text, at) ??
+          (at === 0 ? misreadCaption(text) : undefined) ??
+          unknownCaptionAt(text, at));
     if (!found) continue;
     const isUnit = found.topic === 'quantity' && found.weight === WEIGHT.sure && text[found.end] !== ':';
     if (isUnit && /\d ?$/.test(text.slice(0, at))) continue;
@@ -147,6 +177,9 @@ export function findCaptions(text: string): Caption[] {
     captions.push(both ?? found);
     at = found.end - 1;
   }
-  return captions.map((caption) => ({ ...caption, start: /^\(?\d\d?[).] $/.test(text.slice(0, caption.start)) ? 0 : caption.start, end: past(/^(\(s\))?[ :;.,#=)]*(- )?/, text, caption.end),
+  return captions.map((caption) => ({
+    ...caption,
+    start: /^\(?\d\d?[).] $/.test(text.slice(0, caption.start)) ? 0 : caption.start,
+    end: past(/^(\(s\))?[ :;.,#=)]*(- )?/, text, caption.end),
   }));
 }

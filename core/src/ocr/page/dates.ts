@@ -83,12 +83,12 @@ const compiled = (spellings: readonly Spelling[]): (readonly [RegExp, Spelling[1
 const PLAIN = compiled(SPELLINGS);
 const CAPTIONED = [...PLAIN, ...compiled(TERSE_SPELLINGS)];
 
-const DIGITS: Record<string, string> = { O: '0', I: '1', L: '1', Z: '2', S: '5', B: '8' };
+const DIGITS: Record<string, string> = { O: '0', Q: '0', I: '1', L: '1', Z: '2', S: '5', B: '8' };
 
 /** Capitals with no accents, and with misread digits and month names put right. Every character keeps its place. */
 function tidied(text: string, captioned: boolean): string {
   const capitals = text.replace(/[a-zà-ÿ]/gi, (letter) => letter.normalize('NFD')[0]!.toUpperCase());
-  const numbers = captioned ? /(?<![A-Z])[\dOILZSB]+(?![A-Z])|\bO(?=\d)/g : /(?<![A-Z])[\dO]+(?![A-Z])/g;
+  const numbers = captioned ? /(?<![A-Z])[\dOQILZSB]+(?![A-Z])|\bO(?=\d)/g : /(?<![A-Z])[\dO]+(?![A-Z])/g;
   return capitals
     .replace(/0(?=[CK]T)|(?<=N)0(?=V)/g, 'O')
     .replace(numbers, (run) =>
@@ -140,5 +140,5 @@ export function dateOrderOf(lines: readonly string[]): DateOrder | undefined {
 
 /** American wording makes month first the likelier order. It settles nothing. */
 export function soundsAmerican(lines: readonly string[]): boolean {
-  return lines.some((line) => /\b(BEST (IF USED )?BY|SELL BY|EXPIRATION|USA)\b|\d ?(LBS?|OZ)\b/i.test(line));
+  return lines.some((line) => /\b(BEST BY|IF USED BY|SELL BY|EXPIRATION|USA)\b|\d ?(LBS?|OZ)\b/i.test(line));
 }

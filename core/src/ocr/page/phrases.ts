@@ -90,7 +90,11 @@ function phrasesOf(cell: Cell, captions: Caption[], context: ReadContext): Entry
     if (first) return [{ ...first, quad: [quad[0], first.quad[1], first.quad[2], quad[3]] }, ...others];
     // A few more words are part of the caption, as in "Quantity per box". More of them make a sentence.
     const rest = text.slice(end, to);
-    if (/\d/.test(rest) || wordsOf(rest).length + (at === 0 && rest ? wordsOf(text.slice(0, start)).length : 0) > 3) return bareEntries(cell, start, to);
+    if (
+      /\d/.test(rest) ||
+      wordsOf(rest).length + (at === 0 && rest ? wordsOf(text.slice(0, start)).length : 0) > 3
+    )
+      return bareEntries(cell, start, to);
     const whole = partOfCell(cell, start, start + text.slice(start, to).trimEnd().length);
     return [
       {
@@ -110,8 +114,8 @@ export function splitLines(cells: readonly Cell[], context: ReadContext): Entry[
   const unbracketed = cells.map(({ text }): Caption | undefined => {
     const found = leadingIdentifier(text);
     const end = (found?.identifier.length ?? 0) + 1;
-    return found && !isGs1(found.identifier) && /^ \S*\d/.test(text.slice(end - 1))
-      ? { ...found, weight: WEIGHT.sure, start: 0, end }
+    return found && !isGs1(found.identifier) && /^( \S*\d|$)/.test(text.slice(end - 1))
+      ? { ...found, weight: WEIGHT.sure, start: 0, end: Math.min(end, text.length) }
       : undefined;
   });
   const usesThem = unbracketed.some((caption) => /^1[PT]$/.test(caption?.identifier ?? ''));
@@ -120,6 +124,8 @@ export function splitLines(cells: readonly Cell[], context: ReadContext): Entry[
     const captions = captionsOutsideCodes(cell.text, context);
     return phrasesOf(
       cell,
-      leading ? [leading, ...captions.filter(({ start }) => start >= leading.end)] : captions, context).map((entry) => ({ ...entry, cell }));
+      leading ? [leading, ...captions.filter(({ start }) => start >= leading.end)] : captions,
+      context,
+    ).map((entry) => ({ ...entry, cell }));
   });
 }

@@ -31,13 +31,19 @@ async function valuesOf(choices: Choice[], page: PageContext): Promise<LabelValu
   return values;
 }
 
-/** An entry as it is listed. A number with a check digit is listed as that digit mends it. */
-function lineOf(entry: Entry, claims: readonly Claim[], entries: readonly Entry[]): string {
-  const { caption, value, decoded } = entry;
+/** An entry's value as it is listed: a code with its likeliest characters, and a number as its check digit mends it. */
+function listedText(entry: ValueEntry, claims: readonly Claim[]): string {
+  const { value, decoded } = entry;
   const number = claims.find(
     (claim) => claim.value === value && (claim.field === 'sku' || claim.field === 'tracking'),
   );
-  const text = decoded ?? (number ? judge([number.value], number.field, {}).text : value?.text);
+  const isCode = !entry.topic && /^(?=.*\d)[A-Z\d-]{5,}$/.test(value.text);
+  return decoded ?? (number || isCode ? judge([value], number?.field ?? 'serial', {}).text : value.text);
+}
+
+function lineOf(entry: Entry, claims: readonly Claim[], entries: readonly Entry[]): string {
+  const { caption, value } = entry;
+  const text = value && listedText({ ...entry, value }, claims);
   const ownsCaption = entries.find((other) => other.caption === caption) === entry && (entry.row ?? -1) < 0;
   return [(ownsCaption || !value) && caption?.text, text].filter(Boolean).join(' ');
 }
@@ -58,8 +64,12 @@ export async function readLabel(picture: OcrPicture, request: LabelRequest = {})
   );
 
   // Goods bear many numbers, and one of them will pass some carrier's check digit by chance.
-  const isGoods = claims.some(({ field, weight }) => field !== 'tracking' && field !== 'quantity' && weight >= WEIGHT.sure);
-  const parcel = choose(claims.filter(({ field, weight }) => field === 'tracking' && (weight > WEIGHT.hint || !isGoods)));
+  const isGoods = claims.some(
+    ({ field, weight }) => field !== 'tracking' && field !== 'quantity' && weight >= WEIGHT.sure,
+  );
+  const parcel = choose(
+    claims.filter(({ field, weight }) => field === 'tracking' && (weight > WEIGHT.hint || !isGoods)),
+  );
   const goods = itemsOf(
     claims.filter(({ field }) => field !== 'tracking'),
     level,
@@ -82,7 +92,7 @@ export async function readLabel(picture: OcrPicture, request: LabelRequest = {})
     tracking,
     rest: valued
       .filter((entry) => !used.has(entry))
-      .map((entry) => ({ text: textOf(entry), quad: entry.value.quad })),
+      .map((entry) => ({ text: listedText(entry, claims), quad: entry.value.quad })),
     lines: entries.map((entry) => lineOf(entry, claims, entries)),
   };
 }

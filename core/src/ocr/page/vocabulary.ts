@@ -60,7 +60,10 @@ export const CAPTIONS: readonly (readonly [Meaning, string])[] = [
      seguimiento, envio#, expedicion#, spedizione#, lettera di vettura, rastreio, zending#, track trace, kolli#,
      sandnings#, sendings#`,
   ],
-  [{ topic: 'tracking', weight: likely }, 'shipment#, piece#, package#, pallet#, handling unit, lpn, packstuck#'],
+  [
+    { topic: 'tracking', weight: likely },
+    'shipment#, piece#, package#, pallet#, handling unit, lpn, packstuck#',
+  ],
   [
     { topic: 'sku', weight: caption },
     `sku, pn, pno, mpn, cpn, item, part, article, artikel, articulo, articolo, artigo, art:, gtin, ean, ean 13, upc,
@@ -147,3 +150,8 @@ export const NUMBER_WORDS = `number, numbers, no, nos, nr, num, nbr, nummer, num
   codigo, id`;
 
 export const DATE_WORDS = 'date, datum, dt';
+
+/** Labels print these so small that up to a quarter of their letters are misread. */
+export const SMALL_PRINT = `batch number, lot number, serial number, part number, item number, material number,
+  article number, model number, tracking number, order number, delivery number, customer number, expiry date,
+  expiration date, use before date, best before date, chargennummer, seriennummer, artikelnummer`;

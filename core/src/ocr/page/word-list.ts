@@ -18,6 +18,8 @@ function folded(character: string): string {
   return TWINS[capital] ?? capital;
 }
 
+export const wordKey = (words: string): string => [...words.replace(/[^\p{L}\d]/gu, '')].map(folded).join('');
+
 const withOneLetterLess = (key: string): string[] =>
   [...key].map((_, at) => key.slice(0, at) + key.slice(at + 1));
 
@@ -25,17 +27,19 @@ export const wordsIn = (list: string): string[] => list.split(/,\s*/);
 
 /** Finds words however they are spaced, punctuated or accented, and longer ones with one slip in them. */
 export function wordFinder<T>(terms: readonly (readonly [word: string, term: T])[]): WordFinder<T> {
-  const exact = new Map(
-    terms.map(([word, term]) => [[...word.replace(/\W/g, '')].map(folded).join(''), term]),
-  );
-  // Two words are one slip apart when they are the same after each has lost at most a letter.
+  const keys = terms.map(([word]) => wordKey(word));
+  const exact = new Map(keys.map((key, at) => [key, terms[at]![1]]));
+  // Two words are one slip apart when they are the same after each has lost at most a letter. The earlier term wins.
   const misspelt = new Map(
-    [...exact]
-      .reverse()
-      .filter(([key]) => key.length >= SHORTEST_MISSPELT)
-      .flatMap(([key, term]) => [key, ...withOneLetterLess(key)].map((short) => [short, term] as const)),
+    keys
+      .flatMap((key, at) =>
+        key.length < SHORTEST_MISSPELT
+          ? []
+          : [key, ...withOneLetterLess(key)].map((short) => [short, at] as const),
+      )
+      .reverse(),
   );
-  const longest = Math.max(...[...exact.keys()].map(({ length }) => length));
+  const longest = Math.max(...keys.map(({ length }) => length));
 
   return (text, from) => {
     const matches: WordMatch<T>[] = [];
@@ -52,8 +56,8 @@ export function wordFinder<T>(terms: readonly (readonly [word: string, term: T])
       if (term !== undefined) matches.unshift({ term, end, exact: true });
       const endsWord = /^\p{L}{2}(?![\p{L}\d])/u.test(text.slice(end - 2, end + 1));
       if (term !== undefined || !endsWord || /\b\d+\b/.test(text.slice(from, end))) continue;
-      const near = [key, ...withOneLetterLess(key)].find((short) => misspelt.has(short));
-      if (near) matches.unshift({ term: misspelt.get(near)!, end, exact: false });
+      const near = [key, ...withOneLetterLess(key)].flatMap((short) => misspelt.get(short) ?? []);
+      if (near.length > 0) matches.unshift({ term: terms[Math.min(...near)]![1], end, exact: false });
     }
     return matches;
   };
