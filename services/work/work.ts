@@ -3,7 +3,7 @@ import type { TaskDetail } from '@warehouse/core/model/task';
 import type { CodeIndex } from '@warehouse/core/scan/code-index';
 import type { TaskFilter } from '@warehouse/core/task/listing';
 import type { SearchResults } from '@warehouse/core/wire/lookups';
-import type { LineEntry, NewOperation } from '@warehouse/core/wire/operations';
+import type { NewOperation } from '@warehouse/core/wire/operations';
 import type { Catalogue } from './cache/catalogue-cache';
 import type { LostTask, QueuedOperation, Walk } from './store/records';
 import type { TaskListState } from './sync/task-lists';
