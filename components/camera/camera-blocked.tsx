@@ -35,5 +35,6 @@ export function CameraBlocked({ reason }: { reason: string }): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   reason: { flex: 1 },
-  link: { paddingHorizontal: 4 },
+  // The button reaches into the padding around the row, which leaves the line's card more room on a small phone.
+  link: { paddingHorizontal: 4, minHeight: 44, marginTop: -4, marginBottom: -8 },
 });

@@ -46,6 +46,10 @@ export function useFieldScans(props: TextInputProps, onScan?: (value: string) =>
       if (suffix) endsScan(suffix);
       else if (expectedSuffix === 'none') awaitPause();
     },
+    onSelectionChange(event) {
+      watch.selects(event.nativeEvent.selection);
+      props.onSelectionChange?.(event);
+    },
     onSubmitEditing(event) {
       if (!endsScan('enter')) props.onSubmitEditing?.(event);
     },

@@ -15,6 +15,8 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
 jest.mock('@shopify/flash-list', () => ({ FlashList: jest.requireActual('react-native').FlatList }));
+// Each real icon loads its font, and redraws at a time that no test awaits.
+jest.mock('@expo/vector-icons/Ionicons', () => () => null);
 
 jest.mock('expo-secure-store', () => {
   const secrets = new Map();

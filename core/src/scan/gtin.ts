@@ -1,14 +1,17 @@
+function checkDigit(digits: string, length: number): number {
+  let sum = 0;
+  for (let index = 0; index < length; index++)
+    sum += Number(digits[index]) * ((length - index) % 2 === 1 ? 3 : 1);
+  return (10 - (sum % 10)) % 10;
+}
+
 /** The digits with GS1's check digit after them, as on a GTIN or an SSCC. */
 export function withGs1CheckDigit(digits: string): string {
-  let sum = 0;
-  for (let index = 0; index < digits.length; index++) {
-    sum += Number(digits[index]) * ((digits.length - index) % 2 === 1 ? 3 : 1);
-  }
-  return `${digits}${(10 - (sum % 10)) % 10}`;
+  return `${digits}${checkDigit(digits, digits.length)}`;
 }
 
 export function hasGs1CheckDigit(digits: string): boolean {
-  return /^\d{2,}$/.test(digits) && withGs1CheckDigit(digits.slice(0, -1)) === digits;
+  return /^\d{2,}$/.test(digits) && checkDigit(digits, digits.length - 1) === Number(digits.at(-1));
 }
 
 /** The UPC-A number that an 8-digit UPC-E abbreviates. Its seventh digit says where the zeros were. */

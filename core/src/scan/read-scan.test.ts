@@ -36,6 +36,8 @@ test.each([
   ],
   ['[)>\x1e06\x1dP\x1d1PCAP-220\x1dQ2.5\x1e\x04', 'CAP-220', {}],
   [`]d1[)>\x1e05\x1d01${GTIN}\x1d10L7\x1d3012\x1e\x04`, GTIN, { units: 12, lot: 'L7' }],
+  [`(01)${GTIN}(17)2803(10)${'L'.repeat(25)}(30)12`, GTIN, { lot: 'L'.repeat(25), units: 12 }],
+  [`01${GTIN}89XX\x1d3012`, GTIN, { units: 12 }],
   [']E04006381333931', '4006381333931', {}],
 ])('%j names %s, with %j', (scan, code, values) => {
   const reading = readScan(scan);
@@ -55,13 +57,19 @@ test.each([
   expect(labelValues(readScan(scan, CAMERA))).toEqual(values);
 });
 
-test.each(['4006381333931', '10452', '21A7733', '3012', '17280331', '(A) 12', 'https://example.com/01/7'])(
-  '%j is only a code',
-  (scan) => {
-    expect(readScan(scan)).toMatchObject({ text: scan, codes: [scan] });
-    expect(labelValues(readScan(scan))).toEqual({});
-  },
-);
+test.each([
+  '4006381333931',
+  '10452',
+  '21A7733',
+  '3012',
+  '17280331',
+  '(A) 12',
+  '(01)04006381333932(10)L7',
+  'https://example.com/01/7',
+])('%j is only a code', (scan) => {
+  expect(readScan(scan)).toMatchObject({ text: scan, codes: [scan] });
+  expect(labelValues(readScan(scan))).toEqual({});
+});
 
 test('a bare code that could be GS1 data is offered, and not taken', () => {
   expect(readScan('10L7').ifGs1).toMatchObject({ lot: 'L7' });

@@ -74,7 +74,7 @@ export function readScan(scan: string, { separator }: ScannerProfile = UNKNOWN_S
 
   const linked = readDigitalLink(text);
   if (linked) return withContents(plain, gs1Contents(linked));
-  if (text.startsWith('(')) return withContents(plain, gs1Contents(readBracketed(text).fields));
+  if (text.startsWith('(')) return withContents(plain, gs1Contents(readBracketed(text)));
 
   const data = separator ? text.replaceAll(separator, GROUP_SEPARATOR) : text;
   const separated = sent.includes(GROUP_SEPARATOR) || data.includes(GROUP_SEPARATOR);

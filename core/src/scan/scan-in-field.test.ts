@@ -6,7 +6,9 @@ function field(start, batchesKeys = false) {
   const watch = new ScanInField({ batchesKeys });
   let [head, tail] = start.split(/\||\[.*]/);
   let now = 0;
-  watch.holds(start.replace(/[|[\]]/g, ''));
+  const text = start.replace(/[|[\]]/g, '');
+  watch.holds(text);
+  watch.selects({ start: head.length, end: text.length - tail.length });
   const self = {
     type(keys, gap) {
       for (const key of keys) watch.change((head += key) + tail, (now += gap));
@@ -35,12 +37,14 @@ test('typing, a paste and a completed word are no scans', () => {
   expect(field('|').type('wet carton', 80).end()).toBeNull();
   expect(field('|').type('12', 20).end()).toBeNull();
   expect(field('|').type(['L-2647'], 0).end()).toBeNull();
+  expect(field('|', true).type(['2 are wet'], 0).end('none')).toBeNull();
   expect(field('wet c|', true).type(['arton'], 0).end()).toBeNull();
   expect(field('|').type('L-2647', 5).wait(400).end()).toBeNull();
 });
 
 test('a scan can come all at once, end with a character, or have no suffix', () => {
   expect(field('|', true).type(['L-2647'], 0).end()?.value).toBe('L-2647');
+  expect(field('[L-1000]', true).type(['L-2647'], 0).end()?.value).toBe('L-2647');
   expect(field('|').type(['NUT\r'], 0).end()?.value).toBe('NUT');
   expect(field('|').type('L-2647', 5).wait(400).end('none')?.value).toBe('L-2647');
 });

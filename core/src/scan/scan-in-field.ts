@@ -27,6 +27,7 @@ function insertion(before: string, after: string): string {
 export class ScanInField {
   private readonly batchesKeys: boolean;
   private text = '';
+  private allSelected = false;
   /** The changes since the last pause. */
   private changes: Change[] = [];
   private endedAt = -Infinity;
@@ -38,16 +39,22 @@ export class ScanInField {
 
   /** The app has put this text into the field. */
   holds(text: string): void {
+    if (text !== this.text) this.allSelected = false;
     this.text = text;
+  }
+
+  /** Text that replaces all of the old may begin as the old did, so comparing the two would cut it short. */
+  selects({ start, end }: { start: number; end: number }): void {
+    this.allSelected = start === 0 && end === this.text.length;
   }
 
   /** Keys have changed the field's text. Gives the suffix, if they ended with one. */
   change(text: string, now: number): Suffix | undefined {
-    const keys = insertion(this.text, text);
+    const keys = this.allSelected ? text : insertion(this.text, text);
     const pasted = keys.length > 1 && !this.batchesKeys && !suffixOf(keys);
     if (!keys || pasted || this.hasPaused(now)) this.changes = [];
     if (keys && !pasted) this.changes.push({ textBefore: this.text, keys, at: now });
-    this.text = text;
+    this.holds(text);
     this.endedAt = -Infinity;
     return suffixOf(keys);
   }
@@ -65,8 +72,10 @@ export class ScanInField {
     const [first, ...rest] = changes.slice(start);
     if (!first || slow.slice(start).filter(Boolean).length > (1 + rest.length) * MOST_SLOW_KEYS) return null;
     const keys = [first, ...rest].map((change) => change.keys).join('');
-    // One change may also be a word that the keyboard completed. Words have no digits.
-    if (keys.length < MIN_SCAN_LENGTH || (rest.length === 0 && !/[\d\t\r\n]/.test(keys))) return null;
+    // One change may also be words that were completed or dictated. A code has a digit and no space.
+    const isCode =
+      rest.length > 0 || suffixOf(keys) !== undefined || (/\d/.test(keys) && !keys.includes(' '));
+    if (keys.length < MIN_SCAN_LENGTH || !isCode) return null;
     this.text = first.textBefore;
     this.endedAt = now;
     return { value: keys.trim(), textBefore: first.textBefore };

@@ -1,11 +1,27 @@
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createTestApp, PASSWORD } from '../../test/test-app';
 import { draft, entry, finish, importTask, queued, queuedConfirm, row } from '../../test/work';
 
 // Every text of the workspace holds SECRET, and the draft's reference holds UNPUBLISHED too.
-let server, supervisor, operator, removed, task, done, unpublished, item, location;
+let server,
+  supervisor,
+  operator,
+  removed,
+  task,
+  done,
+  unpublished,
+  item,
+  location,
+  upload,
+  pastExport,
+  attention;
 
-/** For each route: who may call it, and a valid call that aims at the workspace's records. */
+const FILE = 'type,reference,sku,location,qty\npicking,SECRET-3,SECRET-SKU,SECRET-BIN,1';
+
+/**
+ * For each route: who may call it, and a valid call that aims at the workspace's records, or repeats its
+ * operationId. `outsider` is what another workspace must be told, where the answer has no text to give away.
+ */
 const ROUTES = {
   'GET /health': ['anyone'],
   'GET /openapi.json': ['anyone'],
@@ -22,18 +38,54 @@ const ROUTES = {
   'POST /team/{uid}/sign-out': ['supervisor', () => ({ id: supervisor.member.uid })],
   'DELETE /team/{uid}': ['supervisor', () => ({ id: operator.member.uid })],
   'GET /tasks': ['member'],
+  'POST /errors': [
+    'member',
+    () => ({ body: { message: 'x', stack: '', componentStack: '', at: task.createdAt } }),
+  ],
+  'GET /known-member': [
+    'member',
+    () => ({ query: `?uid=${operator.member.uid}`, outsider: { known: false } }),
+  ],
   'GET /task-list': ['member'],
+  'GET /task-list/ids': ['supervisor'],
+  'POST /tasks/moved': [
+    'supervisor',
+    () => ({ body: { taskIds: [task.id, done.id] }, outsider: { heldCount: 0, units: 0 } }),
+  ],
+  'PATCH /tasks': [
+    'supervisor',
+    () => ({ body: { taskIds: [task.id], status: 'cancelled' }, outsider: { changed: 0 } }),
+  ],
+  'POST /walks': ['member', () => ({ body: { operationId: 'shared' }, outsider: { taskIds: [] } })],
+  'GET /today': ['supervisor', () => ({ outsider: { shortCount: 0, tasks: { done: 0 } } })],
+  'GET /today/exceptions': ['supervisor'],
   'POST /tasks': ['supervisor', () => ({ body: draft() })],
   'GET /tasks/{id}': ['member', (aim) => ({ id: aim.id })],
   'PUT /tasks/{id}': ['supervisor', () => ({ id: unpublished.id, body: draft() })],
   'PATCH /tasks/{id}': ['member', (aim) => ({ id: aim.id, body: { status: 'cancelled' } })],
   'DELETE /tasks/{id}': ['supervisor', () => ({ id: unpublished.id })],
   'POST /tasks/{id}/claim': ['member', (aim) => ({ id: aim.id, body: {} })],
+  'GET /tasks/{id}/follow-ups': ['member', (aim) => ({ id: aim.id })],
+  'POST /tasks/{id}/recount': ['supervisor', () => ({ id: done.id, body: {} })],
+  'GET /lines/{id}/history': ['supervisor', () => ({ id: done.lines[0].id })],
   'POST /lines/{id}/confirm': ['member', (aim) => ({ id: aim.lines[0].id, body: entry(aim.lines[0]) })],
   'POST /sync': [
-    'member',
+    'handIn',
     (aim) => ({ body: { operations: [queued('claim', aim), queuedConfirm(aim.lines[0])] } }),
   ],
+  'GET /attention': ['supervisor'],
+  'GET /attention/count': ['supervisor', () => ({ outsider: { count: 0 } })],
+  'POST /attention/settle': [
+    'supervisor',
+    () => ({ id: attention.id, body: { ids: [attention.id], action: 'discard' } }),
+  ],
+  'POST /attention/files': [
+    'supervisor',
+    () => ({ body: { operationId: 'shared', name: 'a.csv', reason: 'No SKU' }, outsider: { count: 1 } }),
+  ],
+  'GET /catalogue': ['member'],
+  'GET /clients': ['member'],
+  'GET /clashes': ['supervisor'],
   'GET /search': ['member', () => ({ query: '?q=secret' })],
   'GET /items': ['member'],
   'POST /items': ['supervisor', () => ({ body: { sku: 'NEW', workspaceId: item.workspaceId } })],
@@ -52,19 +104,50 @@ const ROUTES = {
     'supervisor',
     () => ({ body: { rows: [row({ reference: 'SECRET-1', sku: 'SECRET-SKU', barcode: '1' })] } }),
   ],
-  'GET /export': ['supervisor'],
+  'POST /uploads': ['supervisor', () => ({ file: FILE })],
+  'POST /uploads/{id}/preview': ['supervisor', () => ({ id: upload.id, body: {} })],
+  'POST /uploads/{id}/import': ['supervisor', () => ({ id: upload.id, body: { choices: {} } })],
+  'GET /imports/{id}': ['supervisor', () => ({ id: upload.id })],
+  'POST /import/choices': ['supervisor', () => ({ body: { entries: [] } })],
+  'GET /export': ['supervisor', () => ({ query: '?operationId=shared' })],
   'POST /export': ['supervisor', () => ({ id: done.id, body: { taskIds: [done.id] } })],
   'GET /export/tasks': ['supervisor'],
+  'GET /export/settings': ['supervisor', () => ({ outsider: { layouts: [] } })],
+  'PUT /export/settings': ['supervisor', () => ({ body: { format: 'xlsx' } })],
+  'POST /exports': [
+    'supervisor',
+    () => ({ id: done.id, body: { operationId: 'shared', taskIds: [done.id] } }),
+  ],
+  'GET /exports': ['supervisor', () => ({ outsider: { exports: [] } })],
+  'GET /exports/{id}/file': ['supervisor', () => ({ id: pastExport.id })],
 };
 
+async function sendFile({ token = '' }, url, payload) {
+  const headers = { authorization: `Bearer ${token}`, 'content-type': 'text/csv' };
+  const answer = await server.app.inject({ method: 'POST', url, headers, payload });
+  return { status: answer.statusCode, body: answer.json() };
+}
+
 beforeAll(async () => {
-  server = await createTestApp();
+  server = await createTestApp({ env: { LOG_LEVEL: 'silent' } });
   ({ supervisor, operator, other: removed } = await server.addWorkspace());
   await operator.patch('/me', { displayName: 'SECRET name' });
   await supervisor.delete(`/team/${removed.member.uid}`);
   const cells = { sku: 'SECRET-SKU', location: 'SECRET-BIN' };
   task = await importTask(supervisor, { ...cells, reference: 'SECRET-1' });
-  done = await finish(operator, await importTask(supervisor, { ...cells, reference: 'SECRET-2' }));
+  const count = await importTask(supervisor, {
+    ...cells,
+    type: 'count',
+    reference: 'SECRET-2',
+    client: 'SECRET',
+  });
+  done = await finish(operator, count, { confirmedQty: 1, exceptionReason: 'not found' });
+  upload = (await sendFile(supervisor, '/uploads?name=SECRET.csv', FILE)).body;
+  await supervisor.post(`/uploads/${upload.id}/import`, { choices: {} });
+  await operator.post('/walks', { operationId: 'shared' });
+  [pastExport] = (await supervisor.post('/exports', { operationId: 'shared' })).exports;
+  await supervisor.post('/attention/files', { operationId: 'shared', name: 'SECRET.csv', reason: 'No SKU' });
+  [attention] = (await supervisor.get('/attention')).entries;
   const lines = [{ sku: 'SECRET-SKU', expectedQty: 1 }];
   unpublished = await supervisor.post('/tasks', draft({ reference: 'SECRET-UNPUBLISHED', lines }));
   item = await supervisor.post('/items', { sku: 'SECRET-SPARE' });
@@ -77,19 +160,27 @@ function everything() {
     '/team',
     '/items',
     '/locations',
+    '/exports',
+    '/export/settings',
     ...[task, done, unpublished].map(({ id }) => `/tasks/${id}`),
   ];
-  return Promise.all([...paths, '/task-list'].map((path) => supervisor.get(path)));
+  // An operator's refused work is added to Needs attention, and that moves the list's cursor.
+  return Promise.all([
+    ...paths.map((path) => supervisor.get(path)),
+    supervisor.get('/task-list').then(({ tasks }) => tasks),
+    supervisor.get('/attention').then(({ entries }) => entries.filter(({ kind }) => kind !== 'refused')),
+  ]);
 }
 
 /** Makes the route's call, and checks that it changed nothing in the workspace. */
 async function call(caller, route, aim = task) {
   const [method, path] = route.split(' ');
-  const { id, query = '', body } = ROUTES[route][1]?.(aim) ?? {};
+  const { id, query = '', body, file, outsider } = ROUTES[route][1]?.(aim) ?? {};
+  const url = path.replace(/{\w+}/, id) + query;
   const before = await everything();
-  const answer = await caller.send(method, path.replace(/{\w+}/, id) + query, body);
+  const answer = await (file ? sendFile(caller, url, file) : caller.send(method, url, body));
   expect(await everything()).toEqual(before);
-  return { status: answer.status, text: JSON.stringify(answer.body), aimed: id !== undefined };
+  return { ...answer, text: JSON.stringify(answer.body), aimed: id !== undefined, outsider };
 }
 
 test('the table covers every route', async () => {
@@ -103,7 +194,8 @@ test('the table covers every route', async () => {
 
 describe.each(Object.keys(ROUTES).filter((route) => ROUTES[route][0] !== 'anyone'))('%s', (route) => {
   test('is closed to nobody, a made-up token and a removed member', async () => {
-    for (const caller of [server.client(), server.client('made-up'), removed]) {
+    const strangers = [server.client(), server.client('made-up')];
+    for (const caller of ROUTES[route][0] === 'handIn' ? strangers : [...strangers, removed]) {
       expect(await call(caller, route)).toMatchObject({
         status: 401,
         text: '{"message":"Sign in to continue"}',
@@ -120,8 +212,11 @@ describe.each(Object.keys(ROUTES).filter((route) => ROUTES[route][0] !== 'anyone
   });
 
   test("gives another workspace's supervisor nothing", async () => {
-    const { status, text, aimed } = await call(await server.addMember('Supervisor'), route);
+    const waiting = await supervisor.get('/attention/count');
+    const { status, body, text, aimed, outsider } = await call(await server.addMember('Supervisor'), route);
+    expect(await supervisor.get('/attention/count')).toEqual(waiting);
     expect(status).toBe(aimed ? 404 : 200);
+    if (outsider) expect(body).toMatchObject(outsider);
     expect(text).not.toMatch(new RegExp(`SECRET|${supervisor.member.workspaceId}|${task.id}`));
   });
 });
@@ -139,4 +234,20 @@ test("another workspace's line cannot be reached through a task of one's own", a
     (await outsider.send('PATCH', `/tasks/${own.id}`, { assigneeUid: operator.member.uid })).status,
   ).toBe(422);
   expect(await everything()).toEqual(before);
+});
+
+test("a removed member's token hands work in for 7 days, and reads and changes nothing", async () => {
+  const handIn = () => removed.send('POST', '/sync', ROUTES['POST /sync'][1](task).body);
+  const before = await supervisor.get(`/tasks/${task.id}`);
+  const { count } = await supervisor.get('/attention/count');
+  onTestFinished(() => void vi.useRealTimers());
+  vi.setSystemTime(Date.now() + 6.9 * 86_400_000);
+  const { status, body } = await handIn();
+  expect([status, body.updates]).toEqual([200, []]);
+  expect(JSON.stringify(body)).not.toContain('SECRET');
+  expect(await supervisor.get(`/tasks/${task.id}`)).toEqual(before);
+  expect(await supervisor.get('/attention/count')).toEqual({ count: count + 1 });
+
+  vi.setSystemTime(Date.now() + 0.2 * 86_400_000);
+  expect((await handIn()).status).toBe(401);
 });

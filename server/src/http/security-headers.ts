@@ -1,12 +1,13 @@
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { Settings } from '../settings';
 
 const SELF = "'self'";
 const LOCAL = [SELF, 'blob:', 'data:'];
 
-export async function sendSecurityHeaders(app: FastifyInstance, { lan }: Settings): Promise<void> {
-  await app.register(helmet, {
+/** Helmet itself, since its Fastify plugin works the headers out again for every request. */
+export function sendSecurityHeaders(app: FastifyInstance, { lan }: Settings): void {
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       // The defaults upgrade requests to HTTPS, which breaks a server on plain HTTP in a LAN.
       useDefaults: false,
@@ -31,4 +32,5 @@ export async function sendSecurityHeaders(app: FastifyInstance, { lan }: Setting
     strictTransportSecurity: lan ? false : { includeSubDomains: false },
     xFrameOptions: { action: 'deny' },
   });
+  app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
 }

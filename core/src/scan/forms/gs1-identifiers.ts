@@ -1,3 +1,4 @@
+import { MAX_CODE_LENGTH } from '../../model/fields';
 import { hasGs1CheckDigit } from '../gtin';
 
 /** The values that a GS1 application identifier takes. */
@@ -68,7 +69,8 @@ export function isValidField([identifier, value]: Gs1Field): boolean {
   const found = identifierAt(identifier);
   if (found?.identifier !== identifier) return false;
   const { digitsOnly, min, max } = found.format;
-  if (value.length < min || value.length > max) return false;
+  // Real labels carry lots and serials that are longer than GS1 allows.
+  if (value.length < min || value.length > (digitsOnly ? max : MAX_CODE_LENGTH)) return false;
   if (isNumberedKey(identifier)) return hasGs1CheckDigit(value);
   return digitsOnly ? /^\d+$/.test(value) : !/\p{Cc}/u.test(value);
 }
