@@ -33,10 +33,11 @@ function runsOf(scans: ScanEvent[]): (ScanEvent & { times: number })[] {
   return runs;
 }
 
-function titleOf({ entry }: HistoryEvent, isCorrection: boolean): string {
+function titleOf({ entry, conflicted }: HistoryEvent, isCorrection: boolean): string {
   if (!entry) return 'Entered';
   if (entry.skipped)
     return entry.confirmedQty > 0 ? `Left for later at ${entry.confirmedQty}` : 'Left for later';
+  if (conflicted) return `Confirmed ${entry.confirmedQty}, in conflict with another entry`;
   return `${isCorrection ? 'Corrected to' : 'Confirmed'} ${entry.confirmedQty}`;
 }
 

@@ -61,7 +61,7 @@ function History({ task, lineId }: { task: TaskDetail; lineId: string }): ReactN
         renderItem={({ item, index }) => (
           <HistoryCard
             event={item}
-            isCorrection={hasEarlier || (firstConfirmed >= 0 && index > firstConfirmed)}
+            isCorrection={item.refusal === null && (hasEarlier || index > firstConfirmed)}
           />
         )}
         ListHeaderComponent={

@@ -10,7 +10,7 @@ import { Refusal } from '@warehouse/core/wire/refusal';
 import { now } from '../clock';
 import type { Db } from '../database/tables';
 import { lineOf, perform } from '../operations/perform';
-import { findReceipts, receiptKey } from '../operations/receipts';
+import { findReceipt } from '../operations/receipts';
 import { loadWorkset, saveWorkset } from '../operations/workset';
 import { findFormerLines } from '../tasks/former-lines';
 import { findTasks } from '../tasks/queries';
@@ -85,8 +85,7 @@ function afterCorrection(task: Task, supervisor: Member): Task {
 export async function applyRefused(trx: Db, supervisor: Member, entry: AttentionEntry): Promise<void> {
   const { workspaceId } = supervisor;
   const member: Actor = { ...entry.member!, role: 'operator' };
-  const receipts = await findReceipts(trx, [entry.operationId!]);
-  const body = receipts.get(receiptKey(member.uid, entry.operationId!))?.body;
+  const body = (await findReceipt(trx, member.uid, entry.operationId!))?.body;
   if (!body)
     throw new Refusal(409, 'This work arrived malformed. Enter it on the line by hand, and discard it here');
 

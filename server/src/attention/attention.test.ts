@@ -73,6 +73,8 @@ test('a correction of refused work stands in its place', async ({ supervisor, op
   await sync(operator, first);
   await sync(operator, second, correct(second, 3));
   expect(await entriesOf(supervisor)).toMatchObject([{ lines: [{ quantity: 3 }] }]);
+  const { events } = await supervisor.get(`/lines/${task.lines[0].id}/history`);
+  expect(events.map(({ entry }) => entry.confirmedQty)).toEqual([5, 4, 3]);
 });
 
 test.for([

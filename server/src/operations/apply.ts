@@ -4,13 +4,11 @@ import { effectOf } from '@warehouse/core/task/apply-operation';
 import type { TaskUpdate } from '@warehouse/core/wire/operations';
 import { attempt, Refusal } from '@warehouse/core/wire/refusal';
 import { now } from '../clock';
-import { insertRows } from '../database/bulk';
 import type { Db } from '../database/tables';
 import { missing } from '../http/errors';
 import { knowsOf } from '../tasks/visibility';
-import { findMembers } from '../team/queries';
 import { lineOf, perform } from './perform';
-import { findReceipts, receiptFor, receiptKey, replay, type Outcome } from './receipts';
+import { receiptFor, receiptKey, replay, type Outcome } from './receipts';
 import { shareOfValues, targetOf, type ReceivedOperation } from './received';
 import type { Receipt } from './tables';
 import { updatesFor, type Named } from './updates';
@@ -73,17 +71,10 @@ export async function applySubmissions(
   submissions: Submission[],
 ): Promise<Applied[]> {
   const all = submissions.flatMap(({ operations }) => operations);
-  const members = await findMembers(trx, workspaceId, [
-    ...new Set(submissions.map(({ member }) => member.uid)),
-  ]);
-  const present = new Map(members.map((member) => [member.uid, member]));
-  const receipts = await findReceipts(
-    trx,
-    all.map(({ operationId }) => operationId),
-  );
-  const work = await loadWorkset(trx, workspaceId, all);
+  const uids = submissions.map(({ member }) => member.uid);
+  const work = await loadWorkset(trx, workspaceId, all, uids);
+  const { senders, receipts, newReceipts } = work;
   const time = now();
-  const newReceipts: Receipt[] = [];
 
   function applyOnce(submission: Submission, operation: ReceivedOperation): Outcome {
     const { uid } = submission.member;
@@ -93,7 +84,7 @@ export async function applySubmissions(
 
     const outcome = applyNew(work, submission, operation, time);
     if (outcome.refusal && !submission.queued) return outcome;
-    const receipt = receiptFor(uid, operation, outcome, time);
+    const receipt = receiptFor(uid, operation, outcome, time, newReceipts.length);
     receipts.set(key, receipt);
     newReceipts.push(receipt);
     return outcome;
@@ -101,7 +92,7 @@ export async function applySubmissions(
 
   const applied = submissions.map(({ member: caller, operations, queued }): Applied => {
     // The member may have been renamed or removed while the request waited.
-    const member = present.get(caller.uid) ?? { ...caller, active: false };
+    const member = { ...caller, ...senders.get(caller.uid), active: senders.has(caller.uid) };
     const outcomes: Outcome[] = [];
     const named: Named[] = [];
     // A small operation can replace thousands of stored serials, which its own size did not show.
@@ -115,9 +106,6 @@ export async function applySubmissions(
     }
     return { outcomes, updates: member.active ? updatesFor(work, member, named) : [] };
   });
-  if (newReceipts.length > 0) {
-    await saveWorkset(trx, workspaceId, work);
-    await insertRows(trx, 'operations', newReceipts);
-  }
+  if (newReceipts.length > 0) await saveWorkset(trx, workspaceId, work);
   return applied;
 }

@@ -24,6 +24,7 @@ export async function readLineHistory(db: Db, { workspaceId }: Member, lineId: s
     .where('kind', '=', 'confirm')
     .where('workspaceId', '=', workspaceId)
     .orderBy('receivedAt', 'desc')
+    .orderBy('place', 'desc')
     .limit(MAX_EVENTS + 1)
     .execute();
   const hasEarlier = receipts.splice(MAX_EVENTS).length > 0;
@@ -34,7 +35,7 @@ export async function readLineHistory(db: Db, { workspaceId }: Member, lineId: s
 
   const events = receipts
     .reverse()
-    .map(({ uid, operationId, displayName, body, scanEvents, refusal, receivedAt }) => {
+    .map(({ uid, operationId, displayName, body, scanEvents, refusal, conflict, receivedAt }) => {
       const confirmation: Pick<Confirmation, 'updatedAt'> | null = JSON.parse(body ?? 'null');
       return {
         operationId,
@@ -42,9 +43,10 @@ export async function readLineHistory(db: Db, { workspaceId }: Member, lineId: s
         at: notAfter(confirmation?.updatedAt ?? receivedAt, receivedAt),
         entry: historyEventSchema.shape.entry.parse(confirmation),
         scanEvents: JSON.parse(scanEvents),
+        conflicted: conflict !== null,
         refusal,
         settlement: settled.find(({ key }) => key === refusedKey(uid, operationId))?.settlement ?? null,
       };
     });
-  return { events: events.sort((a, b) => Date.parse(a.at) - Date.parse(b.at)), hasEarlier };
+  return { events, hasEarlier };
 }

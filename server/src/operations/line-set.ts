@@ -1,7 +1,7 @@
 import type { TaskLine } from '@warehouse/core/model/line';
-import { groupBy, insertRows, selectEach, updateRows } from '../database/bulk';
+import { groupBy } from '../database/bulk';
 import type { Db } from '../database/tables';
-import { indexLines } from '../search/indexing';
+import { insertion, update, type Write } from '../database/together';
 import { asDropped, findFormerLines } from '../tasks/former-lines';
 import { toLine, toLineRow, type LineRecords } from '../tasks/rows';
 import type { LineRow } from '../tasks/tables';
@@ -25,27 +25,19 @@ export class LineSet {
   private former = new Map<string, LineRow[]>();
   readonly serialTrackedItems = new Set<string>();
 
-  static async load(trx: Db, ids: string[]): Promise<LineSet> {
+  /** `rows` are those of the `ids` that are stored, each with whether its item is serial tracked. */
+  static async load(
+    trx: Db,
+    ids: string[],
+    rows: (LineRow & { tracked: number | null })[],
+  ): Promise<LineSet> {
     const set = new LineSet();
-    const rows = await selectEach(ids, (some) =>
-      trx
-        .selectFrom('lines')
-        .selectAll()
-        .select((eb) =>
-          eb.selectFrom('items').select('serialTracked').whereRef('items.id', '=', 'itemId').as('tracked'),
-        )
-        .where('id', 'in', some)
-        .execute(),
-    );
     for (const row of rows) {
       set.held.set(row.id, { line: toLine(row), records: row, stored: row, dropped: false });
       if (row.tracked) set.serialTrackedItems.add(row.itemId);
     }
-    for (const row of await findFormerLines(
-      trx,
-      'lineId',
-      ids.filter((id) => !set.held.has(id)),
-    )) {
+    const absent = ids.filter((id) => !set.held.has(id));
+    for (const row of await findFormerLines(trx, 'lineId', absent)) {
       set.held.set(row.id, { line: asDropped(row), records: row, dropped: true });
     }
     return set;
@@ -74,7 +66,8 @@ export class LineSet {
     this.changed.set(line.id, held);
   }
 
-  async save(trx: Db, workspaceId: string): Promise<void> {
+  /** What stores the changes, and the lines that search has to index again. */
+  changes(): { writes: Write[]; searched: TaskLine[] } {
     const added: LineRow[] = [];
     const updates: Record<'before' | 'after', LineRow>[] = [];
     const searched: TaskLine[] = [];
@@ -84,8 +77,6 @@ export class LineSet {
       else added.push(after);
       if (SEARCHED.some((column) => before?.[column] !== after[column])) searched.push(line);
     }
-    await updateRows(trx, 'lines', updates);
-    await insertRows(trx, 'lines', added);
-    await indexLines(trx, workspaceId, searched);
+    return { writes: [update('lines', updates), insertion('lines', added)], searched };
   }
 }

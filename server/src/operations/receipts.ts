@@ -33,6 +33,7 @@ export function receiptFor(
   operation: Identified,
   outcome: Outcome,
   receivedAt: string,
+  place: number = 0,
 ): Receipt {
   const { refusal, conflict } = outcome;
   const body = bodyOf(operation, outcome);
@@ -47,6 +48,7 @@ export function receiptFor(
     body: body && JSON.stringify(body),
     scanEvents: JSON.stringify(operation.kind === 'confirm' ? operation.scanEvents : []),
     receivedAt,
+    place,
   };
 }
 
@@ -67,10 +69,15 @@ export function replay(
   };
 }
 
-/** By `receiptKey`. */
-export async function findReceipts(db: Db, operationIds: string[]): Promise<Map<string, Receipt>> {
-  const receipts = await selectEach(operationIds, (ids) =>
-    db.selectFrom('operations').selectAll().where('operationId', 'in', ids).execute(),
-  );
+export function byReceiptKey(receipts: Receipt[]): Map<string, Receipt> {
   return new Map(receipts.map((receipt) => [receiptKey(receipt.uid, receipt.operationId), receipt]));
+}
+
+export function findReceipt(db: Db, uid: string, operationId: string): Promise<Receipt | undefined> {
+  return db
+    .selectFrom('operations')
+    .selectAll()
+    .where('operationId', '=', operationId)
+    .where('uid', '=', uid)
+    .executeTakeFirst();
 }

@@ -15,6 +15,8 @@ export interface Receipt {
   body: string | null;
   scanEvents: string;
   receivedAt: string;
+  /** Orders the receipts of one transaction, which share their time. */
+  place: number;
 }
 
 export interface OperationTables extends AttentionTables {

@@ -6,7 +6,7 @@ import type { TaskInput, TaskSave } from '@warehouse/core/wire/tasks';
 import { now } from '../clock';
 import { insertRows } from '../database/bulk';
 import type { Db } from '../database/tables';
-import { findReceipts, receiptFor, receiptKey, replay } from '../operations/receipts';
+import { findReceipt, receiptFor, replay } from '../operations/receipts';
 import { indexTasks } from '../search/indexing';
 import { createTasks, fieldsOf, listOf } from './create';
 import { insertLines } from './new-lines';
@@ -70,7 +70,7 @@ export async function saveDraft(trx: Db, member: Member, save: TaskSave, taskId?
   if (operationId === undefined) return storeDraft(trx, member, save, known);
 
   const operation = { kind: 'saveDraft', operationId } as const;
-  const earlier = (await findReceipts(trx, [operationId])).get(receiptKey(member.uid, operationId));
+  const earlier = await findReceipt(trx, member.uid, operationId);
   if (earlier) {
     const { refusal } = replay(earlier, { ...operation, taskId: taskId ?? earlier.targetId });
     if (refusal) throw refusal;

@@ -2,8 +2,9 @@ import type { Member } from '@warehouse/core/model/member';
 import type { Task, TaskStatus } from '@warehouse/core/model/task';
 import { deepEqual } from 'fast-equals';
 import { sql } from 'kysely';
-import { chunks, insertRows, updateRows } from '../database/bulk';
+import { chunks, insertRows } from '../database/bulk';
 import type { Db } from '../database/tables';
+import { update, writeTogether, type Write } from '../database/together';
 import { reserve } from '../database/transactions';
 import { toTaskRow } from './rows';
 
@@ -28,14 +29,22 @@ export async function insertTasks(trx: Db, workspaceId: string, tasks: Task[]): 
   await insertRows(trx, 'tasks', rows);
 }
 
-/** Stores what differs in tasks that were read in this transaction. Takes a change number even for none. */
-export async function updateTasks(trx: Db, workspaceId: string, changes: TaskChange[]): Promise<void> {
+/**
+ * Stores what differs in tasks that were read in this transaction, with any other writes in the same round trip.
+ * It takes a change number even for no task, so that a device can tell when a restore has undone those writes.
+ */
+export async function updateTasks(
+  trx: Db,
+  workspaceId: string,
+  changes: TaskChange[],
+  ...others: Write[]
+): Promise<void> {
   const first = await reserve(trx, workspaceId, 'changeSeq', Math.max(1, changes.length));
   const rows = changes.map(({ before, after }, index) => ({
     before: toTaskRow(before, 0),
     after: toTaskRow(after, first + index),
   }));
-  await updateRows(trx, 'tasks', rows);
+  await writeTogether(trx, update('tasks', rows), ...others);
 }
 
 /** Raises the revision of many tasks, and gives them all the same values. */

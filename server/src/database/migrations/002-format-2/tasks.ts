@@ -41,6 +41,7 @@ async function addColumns({ run, text }: Upgrade): Promise<void> {
 async function addTables({ run, text, serial, engine }: Upgrade): Promise<void> {
   await run(
     `alter table operations add column body ${text}`,
+    `alter table operations add column place integer not null default 0`,
     `create index "operationsByTarget" on operations ("targetId")`,
     `create index "tasksByFollowed" on tasks ("followsId") where "followsId" is not null`,
 
