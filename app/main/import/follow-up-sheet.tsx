@@ -29,7 +29,7 @@ export function FollowUpSheet({ task, accepted, onChange, onClose }: Props): Rea
         <CheckRow
           code
           label={name}
-          detail={[qty === null ? 'Blind' : `${qty} in the file`, done > 0 && `${done} done already`]
+          detail={[qty === null ? 'Blind' : `${qty} in the file`, done > 0 && `${done} done earlier`]
             .filter(Boolean)
             .join(', ')}
           value={accepted.has(row)}

@@ -41,7 +41,10 @@ function offerInWords(task: TaskPreview, accepted: AcceptedLines | undefined): s
   const lines = task.lines.filter(({ row }) => quantities.has(row));
   const named = lines
     .slice(0, NAMED_LINES)
-    .map(({ row, name }) => `${name}: ${quantities.get(row) ?? 'blind'}`);
+    .map(
+      ({ row, name, done }) =>
+        `${name}: ${quantities.get(row) ?? 'blind'}${done > 0 ? ` more, after ${done}` : ''}`,
+    );
   return lines.length > NAMED_LINES
     ? [...named, `and ${counted(lines.length - NAMED_LINES, 'more line')}`]
     : named;

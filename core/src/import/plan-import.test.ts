@@ -163,6 +163,7 @@ test.each([
   ['qty', '1e3', 'not a number'],
   ['qty', '1.23E+03', 'cut by a spreadsheet'],
   ['sku', 'X\ud83d', 'SKU'],
+  ['location', '#N/A', "a spreadsheet's error"],
   ['status', 'Wave 3', 'is not known'],
   ['due', 'soon', 'is not a date'],
   ['due', '03/04/2028', 'can mean 3 April 2028 or 4 March 2028'],

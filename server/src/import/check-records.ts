@@ -20,8 +20,8 @@ export interface CheckedRecords<Entry> {
   /** The rows that the catalogue cannot take, by number. */
   refused: Map<number, Fault>;
   summary: RecordChanges;
-  /** The entries to store, when only some rows may add a record and only some may change one. */
-  toStore(mayAdd: (row: number) => boolean, mayChange: (row: number) => boolean): OnRow<Entry>[];
+  /** The entries to store. A new record is stored only if one of its rows is `used` for a line. */
+  toStore(used: ReadonlySet<number>, skipped: ReadonlyMap<number, Fault>): OnRow<Entry>[];
 }
 
 /** Finds what a file's rows would do to the items or the locations, and stores nothing. */
@@ -73,15 +73,15 @@ export async function checkRecords<Input extends ItemInput | LocationInput, Entr
   return {
     refused,
     summary,
-    toStore(mayAdd, mayChange) {
-      // A row that only repeats an earlier one is needed when that earlier one is left out.
+    toStore(used, skipped) {
+      const usedIds = new Set(recordIds.filter((_, at) => used.has(entries[at]!.row)));
+      // A row that only repeats an earlier one is needed when that earlier one is skipped.
       const lacking = new Set<string>();
       return entries.filter(({ row }, at) => {
         const id = recordIds[at];
-        if (!id) return false;
-        const isAllowed = fates.get(id) === 'added' ? mayAdd(row) : mayChange(row);
-        if (!isAllowed && hasEffect[at]) lacking.add(id);
-        return isAllowed && (hasEffect[at] || lacking.has(id));
+        if (!id || (fates.get(id) === 'added' && !usedIds.has(id))) return false;
+        if (skipped.has(row) && hasEffect[at]) lacking.add(id);
+        return !skipped.has(row) && (hasEffect[at] || lacking.has(id));
       });
     },
   };

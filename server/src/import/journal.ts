@@ -8,7 +8,7 @@ import { slicesOf } from '../catalogue/slices';
 import { now } from '../clock';
 import { insertRows } from '../database/bulk';
 import { newId } from '../database/ids';
-import type { Db } from '../database/tables';
+import type { Db, Tables } from '../database/tables';
 import { writeWorkspace } from '../database/transactions';
 import type { Slice } from './slices';
 import { storeSlice } from './store-slice';
@@ -19,6 +19,8 @@ import type { ImportRecord } from './tables';
 // the end, a slice to a transaction: by this request, or after a crash by the next start of the server.
 
 const KEPT_DAYS = 7;
+/** An import that is unfinished for this long keeps failing, and no longer holds later ones back. */
+const STUCK_MINUTES = 5;
 const CHARACTERS_PER_WRITE = 500_000;
 
 export function findImport(
@@ -58,32 +60,35 @@ async function forgetOldImports(db: Db, workspaceId: string): Promise<void> {
     .execute();
 }
 
-/** Gives false when there was no slice left. Under the workspace's lock, each is stored by one server only. */
-async function storeNextSlice(trx: Db, { id, member, sliceCount }: ImportRecord): Promise<boolean> {
-  const { storedCount: place } = await trx
-    .selectFrom('imports')
-    .select('storedCount')
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow();
-  if (place === sliceCount) return false;
-  const key = { importId: id, place };
+function sliceRow({ id, importedAt }: ImportRecord, place: number, slice: Slice): Tables['importSlices'] {
+  return { importId: id, place, createdAt: importedAt, work: JSON.stringify(slice), outcome: null };
+}
+
+/** Gives whether more are left. Under the workspace's lock, each slice is stored by one server only. */
+async function storeNextSlice(trx: Db, id: string): Promise<boolean> {
+  const record = await trx.selectFrom('imports').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
+  const { storedCount, sliceCount } = record;
+  if (storedCount === sliceCount) return false;
+  const key = { importId: id, place: storedCount };
   const { work } = await trx
     .selectFrom('importSlices')
     .select('work')
     .where((eb) => eb.and(key))
     .executeTakeFirstOrThrow();
-  const outcome = JSON.stringify(await storeSlice(trx, JSON.parse(member), JSON.parse(work!)));
+  const { outcome, later } = await storeSlice(trx, JSON.parse(record.member), JSON.parse(work!));
   await trx
     .updateTable('importSlices')
-    .set({ work: null, outcome })
+    .set({ work: null, outcome: JSON.stringify(outcome) })
     .where((eb) => eb.and(key))
     .execute();
-  await trx
-    .updateTable('imports')
-    .set({ storedCount: place + 1 })
-    .where('id', '=', id)
-    .execute();
-  return true;
+  await insertRows(
+    trx,
+    'importSlices',
+    later.map((slice, at) => sliceRow(record, sliceCount + at, slice)),
+  );
+  const counts = { storedCount: storedCount + 1, sliceCount: sliceCount + later.length };
+  await trx.updateTable('imports').set(counts).where('id', '=', id).execute();
+  return counts.storedCount < counts.sliceCount;
 }
 
 /** Gives the earlier import, when another server has accepted this operation meanwhile. */
@@ -103,35 +108,35 @@ export async function acceptImport(
     sliceCount: 0,
     storedCount: 0,
   };
-  function* rows() {
-    for (const slice of slices) {
-      yield {
-        importId: record.id,
-        place: record.sliceCount++,
-        createdAt: record.importedAt,
-        work: JSON.stringify(slice),
-        outcome: null,
-      };
-    }
+  function* rows(): Generator<Tables['importSlices']> {
+    for (const slice of slices) yield sliceRow(record, record.sliceCount++, slice);
   }
-  for (const some of slicesOf(rows(), ({ work }) => work.length, CHARACTERS_PER_WRITE)) {
+  for (const some of slicesOf(rows(), ({ work }) => work!.length, CHARACTERS_PER_WRITE)) {
     await writeWorkspace(db, workspaceId, (trx) => insertRows(trx, 'importSlices', some));
     await setImmediate();
   }
-  return writeWorkspace(db, workspaceId, async (trx) => {
-    const earlier = await findImport(trx, workspaceId, record.operationId);
-    if (earlier) return earlier;
-    await forgetOldImports(trx, workspaceId);
-    await trx.insertInto('imports').values(record).execute();
-    // With its first slice, so that an import which cannot be stored at all is not accepted either.
-    await storeNextSlice(trx, record);
-    return record;
-  });
+  for (;;) {
+    const next = await writeWorkspace(db, workspaceId, async (trx) => {
+      // The slices of two imports must not mix, so one that another server is storing is finished first.
+      const running = (await findUnfinished(trx, workspaceId)).find(
+        ({ importedAt }) => dayjs().diff(importedAt, 'minute') < STUCK_MINUTES,
+      );
+      const other = (await findImport(trx, workspaceId, record.operationId)) ?? running;
+      if (other) return other;
+      await forgetOldImports(trx, workspaceId);
+      await trx.insertInto('imports').values(record).execute();
+      // With its first slice, so that an import which cannot be stored at all is not accepted either.
+      await storeNextSlice(trx, record.id);
+      return record;
+    });
+    if (next.operationId === record.operationId) return next;
+    await finishImport(db, next);
+  }
 }
 
 export async function finishImport(db: Db, record: ImportRecord): Promise<void> {
   do await setImmediate();
-  while (await writeWorkspace(db, record.workspaceId, (trx) => storeNextSlice(trx, record)));
+  while (await writeWorkspace(db, record.workspaceId, (trx) => storeNextSlice(trx, record.id)));
   await refreshTasks(db, record.workspaceId);
 }
 

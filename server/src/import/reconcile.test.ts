@@ -1,5 +1,5 @@
 import { expect } from 'vitest';
-import { confirm, finish, importTask, row } from '../../test/work';
+import { confirm, finish, importTask, row, times } from '../../test/work';
 import { test } from '../../test/workspace-test';
 
 /** `A5` is a line of 5 of the item A. */
@@ -112,3 +112,18 @@ test('a follow-up takes the rows that are accepted, and an update leaves the oth
   await send(supervisor, lines('A5 B2 C1'), { update: true });
   expect(await listOf(supervisor, id)).toBe('B2 C1');
 });
+
+test(
+  'a long list is stored whole and in order, and so is its update',
+  { timeout: 30_000 },
+  async ({ supervisor }) => {
+    const list = (from, qty) => times(2_100, (n) => ({ type: 'count', sku: `S${from + n}`, qty }));
+    const inWords = (rows) => rows.map(({ sku, qty }) => sku + qty).join(' ');
+    const task = await importTask(supervisor, ...list(0, '1'));
+    expect(task).toMatchObject({ lineCount: 2_100, replannedAt: null });
+    expect(await listOf(supervisor, task.id)).toBe(inWords(list(0, '1')));
+    await send(supervisor, list(1_100, '2'), { update: true });
+    expect(await listOf(supervisor, task.id)).toBe(inWords(list(1_100, '2')));
+    expect((await supervisor.get(`/tasks/${task.id}`)).lineCount).toBe(2_100);
+  },
+);

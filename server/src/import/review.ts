@@ -94,14 +94,11 @@ export async function reviewRows(
     file ? withOwnRows(plan.tasks, file.table, file.mapping.shown) : plan.tasks,
     approvals,
   );
-  // Any good row fills the gaps of a known record, but a new record is added only for a line that is stored.
   const used = new Set(tasks.flatMap(({ usedRows }) => usedRows));
-  const mayAdd = (row: number): boolean => used.has(row);
-  const mayChange = (row: number): boolean => !refused.has(row);
   return {
     tasks,
-    items: items.toStore(mayAdd, mayChange),
-    locations: locations.toStore(mayAdd, mayChange),
+    items: items.toStore(used, refused),
+    locations: locations.toStore(used, refused),
     errors: plan.errors,
     overwrite: false,
   };

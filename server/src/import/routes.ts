@@ -20,7 +20,7 @@ import { refusalOf } from '../http/json';
 import { Importer } from './importer';
 import { findImport } from './journal';
 import { adoptChoices } from './saved-choices';
-import { readUpload, saveUpload } from './uploads';
+import { deleteUpload, readUpload, saveUpload } from './uploads';
 
 const FILE_TYPES = [
   'text/csv',
@@ -34,7 +34,7 @@ const FILE_TYPES = [
 const fileName = text('Name', MAX_TEXT_LENGTH).default('');
 const flag = z.stringbool().optional();
 
-/** For a file. Rows that are sent as JSON have their options beside them. */
+/** A file's options. Rows that are sent as JSON can have theirs beside them too. */
 const fileQuery = choicesSchema
   .pick({
     kind: true,
@@ -69,7 +69,7 @@ function fileRoutes(api: Api, { db }: Engine, importer: Importer): void {
     ({ member, body, query, validationError }) => {
       if (!Buffer.isBuffer(body)) {
         if (validationError) throw validationError;
-        return importer.importRows(member, body);
+        return importer.importRows(member, { ...query, ...body });
       }
       // Fastify stops at the body, and so has not checked the query.
       const { data, error } = queryOf(fileQuery).safeParse(query);
@@ -136,11 +136,15 @@ export async function importRoutes(api: Api, engine: Engine): Promise<void> {
         response: { 200: importResultSchema },
       },
     },
-    ({ member, params, body }) =>
-      importer.importFile(member, () => readUpload(db, member.workspaceId, params.id), {
+    async ({ member, params: { id }, body }) => {
+      const { workspaceId } = member;
+      const result = await importer.importFile(member, () => readUpload(db, workspaceId, id), {
         ...body,
-        operationId: params.id,
-      }),
+        operationId: id,
+      });
+      await deleteUpload(db, { id, workspaceId });
+      return result;
+    },
   );
 
   api.get(

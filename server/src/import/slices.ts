@@ -8,9 +8,10 @@ import { digestOf } from './digest';
 import type { FileReading } from './file/read-file';
 import type { Review } from './review';
 import type { SavedChoices } from './saved-choices';
+import type { ListPart } from './store-lists';
 import type { FileLayoutRow } from './tables';
 
-/** A slice stores about this many lines, codes and tasks, which takes some 20 ms. */
+/** A slice stores about this many lines, codes and tasks. */
 const SLICE_WEIGHT = 800;
 /** This much of a file's own text takes as long to store as a line. */
 const CHARACTERS_PER_LINE = 1_000;
@@ -20,6 +21,8 @@ export interface Slice extends Omit<ImportPlan, 'errors'> {
   overwrite: boolean;
   approvals: Approvals;
   layoutId?: string;
+  /** More of a long list, whose task an earlier slice created or updated. */
+  parts?: ListPart[];
   /** On the first slice: what belongs to the import as a whole. */
   opening?: { result: Partial<ImportResult>; layouts: FileLayoutRow[]; choices: SavedChoices[] };
 }

@@ -1,6 +1,6 @@
 import type { OnRow } from '@warehouse/core/import/plan-import';
 import { outcomeOf } from '@warehouse/core/import/reconcile/describe';
-import { decide, type Decision, type UpdatedLine } from '@warehouse/core/import/reconcile/reconcile';
+import { decide, type Decision } from '@warehouse/core/import/reconcile/reconcile';
 import type { Member } from '@warehouse/core/model/member';
 import { hasPosition } from '@warehouse/core/task/working-order';
 import type { ImportError, ImportResult } from '@warehouse/core/wire/import';
@@ -8,15 +8,13 @@ import { ITEMS } from '../catalogue/items';
 import type { Kind } from '../catalogue/kind';
 import { LOCATIONS } from '../catalogue/locations';
 import { mergeSlice } from '../catalogue/merge';
-import { chunks, idsOf, insertRows, upsertRows } from '../database/bulk';
+import { idsOf, upsertRows } from '../database/bulk';
 import type { Db } from '../database/tables';
-import { createTasks } from '../tasks/create';
 import { patchTasks } from '../tasks/patch';
-import { replanTasks } from '../tasks/replan';
 import { FIELD_AT_FAULT } from './check-records';
 import { findEarlierTasks, withLists } from './earlier-tasks';
 import type { Slice } from './slices';
-import type { FileRow } from './tables';
+import { storeLists, storeParts } from './store-lists';
 
 async function storeRecords<Input extends object>(
   trx: Db,
@@ -49,52 +47,6 @@ async function storeRecords<Input extends object>(
   return { added: [...added.values()], changed: changed.size, errors };
 }
 
-function fileRowsOf(lines: UpdatedLine[], lineIds: string[], layoutId: string | undefined): FileRow[] {
-  return lines.flatMap(({ row, cells }, at) =>
-    layoutId && row && cells
-      ? { lineId: lineIds[at]!, layoutId, rowNo: row, cells: JSON.stringify(cells) }
-      : [],
-  );
-}
-
-async function createNew(
-  trx: Db,
-  member: Member,
-  decisions: Decision[],
-  layoutId?: string,
-): Promise<Partial<ImportResult>> {
-  const inputs = decisions.flatMap(({ planned, create }) => (create ? { ...planned, ...create } : []));
-  const created = await createTasks(trx, member, 'import', inputs);
-  await insertRows(
-    trx,
-    'fileRows',
-    inputs.flatMap(({ lines }, at) => fileRowsOf(lines, created[at]!.lineIds, layoutId)),
-  );
-  await insertRows(
-    trx,
-    'followUps',
-    inputs.flatMap(({ taken }, at) => (taken ? { id: created[at]!.id, taken: JSON.stringify(taken) } : [])),
-  );
-  return { taskIds: idsOf(created), lineCount: inputs.reduce((sum, { lines }) => sum + lines.length, 0) };
-}
-
-async function updateOpen(trx: Db, member: Member, decisions: Decision[], layoutId?: string): Promise<void> {
-  const inputs = decisions.flatMap(({ existing, update }) => (update ? { task: existing!, ...update } : []));
-  if (inputs.length === 0) return;
-  const lineIds = await replanTasks(trx, member, inputs);
-  const fileRows = inputs.flatMap(({ lines }, at) => fileRowsOf(lines, lineIds[at]!, layoutId));
-  for (const ids of chunks(fileRows.map(({ lineId }) => lineId))) {
-    await trx.deleteFrom('fileRows').where('lineId', 'in', ids).execute();
-  }
-  await insertRows(trx, 'fileRows', fileRows);
-  await upsertRows(
-    trx,
-    'followUps',
-    inputs.flatMap(({ task, taken }) => (taken ? { id: task.id, taken: JSON.stringify(taken) } : [])),
-    ['taken'],
-  );
-}
-
 async function setStatuses(trx: Db, member: Member, decisions: Decision[]): Promise<void> {
   const cancelled = idsOf(decisions.flatMap(({ cancel }) => cancel ?? []));
   if (cancelled.length > 0) await patchTasks(trx, member, cancelled, { status: 'cancelled' });
@@ -104,8 +56,12 @@ async function setStatuses(trx: Db, member: Member, decisions: Decision[]): Prom
   }
 }
 
-/** Stores a slice in the caller's transaction, and gives its parts of the result. */
-export async function storeSlice(trx: Db, member: Member, slice: Slice): Promise<Partial<ImportResult>[]> {
+/** Stores a slice in the caller's transaction, and gives its parts of the result and any slices that it leaves to store. */
+export async function storeSlice(
+  trx: Db,
+  member: Member,
+  slice: Slice,
+): Promise<{ outcome: Partial<ImportResult>[]; later: Slice[] }> {
   const { workspaceId } = member;
   const { opening, overwrite, layoutId } = slice;
   await upsertRows(trx, 'fileLayouts', opening?.layouts ?? [], ['usedAt']);
@@ -116,15 +72,16 @@ export async function storeSlice(trx: Db, member: Member, slice: Slice): Promise
   // Decided again under the workspace's lock, since operators went on working after the review.
   const earlier = await withLists(trx, await findEarlierTasks(trx, workspaceId, slice.tasks));
   const decisions = slice.tasks.map((planned, at) => decide(planned, earlier[at]!, slice.approvals));
-  const created = await createNew(trx, member, decisions, layoutId);
-  await updateOpen(trx, member, decisions, layoutId);
+  const { taskIds, later } = await storeLists(trx, member, decisions, layoutId);
+  await storeParts(trx, member, slice.parts ?? [], layoutId);
   await setStatuses(trx, member, decisions);
 
   const errors = [...locations.errors, ...items.errors];
-  return [
+  const outcome = [
     opening?.result ?? {},
     {
-      ...created,
+      taskIds,
+      lineCount: decisions.reduce((sum, { create }) => sum + (create?.lines.length ?? 0), 0),
       existing: decisions.flatMap(outcomeOf),
       errors,
       errorCount: errors.length,
@@ -135,4 +92,6 @@ export async function storeSlice(trx: Db, member: Member, slice: Slice): Promise
       unpositionedLocations: locations.added.filter((location) => !hasPosition(location)).length,
     },
   ];
+  const empty = { locations: [], items: [], tasks: [], approvals: {}, overwrite, layoutId };
+  return { outcome, later: later.map((part) => ({ ...empty, parts: [part] })) };
 }

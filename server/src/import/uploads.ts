@@ -12,14 +12,14 @@ export interface NamedFile {
   bytes: Buffer;
 }
 
-/** Keeps a file for a day, so that it is sent once however often its preview changes. */
+/** Keeps a file for up to a day, so that it is sent once however often its preview changes. */
 export async function saveUpload(db: Db, workspaceId: string, { name, bytes }: NamedFile): Promise<string> {
   const expired = db
     .selectFrom('uploadParts')
-    .select('id')
+    .select(['id', 'workspaceId'])
     .distinct()
     .where('createdAt', '<', dayjs().subtract(1, 'day').toISOString());
-  for (const { id } of await expired.execute()) await deleteUpload(db, id);
+  for (const upload of await expired.execute()) await deleteUpload(db, upload);
 
   const id = newId();
   const createdAt = now();
@@ -48,7 +48,10 @@ export async function readUpload(db: Db, workspaceId: string, id: string): Promi
   }
 }
 
-async function deleteUpload(db: Db, id: string): Promise<void> {
-  await db.deleteFrom('uploadParts').where('id', '=', id).execute();
+export async function deleteUpload(db: Db, upload: { id: string; workspaceId: string }): Promise<void> {
+  await db
+    .deleteFrom('uploadParts')
+    .where((eb) => eb.and(upload))
+    .execute();
   await setImmediate();
 }

@@ -26,6 +26,7 @@ type TextField = keyof typeof TEXT_RULES;
 const GARBLED = /[\ufffd\ud800-\udfff\0-\x08\x0e-\x1c\x7f-\x9f]|[ÃÂ][¡-¿Ÿœ„]|â€|ï¿½/u;
 /** A spreadsheet always writes the plus sign, so the code 8136E1 is not taken for this. */
 const CUT_NUMBER = /^\d(?:[.,]\d+)?E\+\d+$/i;
+const FORMULA_ERROR = /^(#(N\/A|DIV\/0!|[A-Z]+[!?])|#{3,})$/;
 export const DIGITS_CUT = 'had its digits cut by a spreadsheet. Export it again with the column as text';
 
 export function fault(field: ImportField, cell: string, problem: string): Fault {
@@ -40,6 +41,7 @@ export function textFault(field: TextField, cell: string): Fault | undefined {
     return fault(field, cell, 'has garbled letters. Export the file again as CSV UTF-8');
   if (field === 'description') return undefined;
   if (/[\r\n]/.test(cell)) return fault(field, cell, 'runs over more than one line');
+  if (FORMULA_ERROR.test(cell)) return fault(field, cell, "is a spreadsheet's error. Correct the cell");
   return CUT_NUMBER.test(cell) ? fault(field, cell, DIGITS_CUT) : undefined;
 }
 

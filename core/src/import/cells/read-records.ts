@@ -43,7 +43,7 @@ function readPacks(row: ImportRow, barcodes: string[], mark: DecimalMark | undef
 
 export function readItem(row: ImportRow, client: string, mark: DecimalMark | undefined): ItemEntry | Fault {
   const sku = row.sku?.trim() ?? '';
-  const description = row.description?.trim().replace(/[\r\n\t]+/g, ' ') ?? '';
+  const description = valueIn(row.description).replace(/[\r\n\t]+/g, ' ');
   const listed = (row.barcode ?? '').split(/\|+/, MAX_BARCODES + 3);
   const barcodes = listed.map(barcodeIn).filter(Boolean);
   if (barcodes.length > MAX_BARCODES || listed.length > MAX_BARCODES + 2) {

@@ -22,23 +22,23 @@ export interface EarlierTask {
 }
 
 /**
- * A file's lines beside the work that is completed. A file that repeats a line which was done in full is the
+ * A file's lines beside the work that is completed. A file that repeats a line which was worked is the
  * whole order again, so only what is not done yet is suggested. Any other file is a backorder or a second truck.
  */
 export function offeredLines({ type, lines }: PlannedTask, completed: readonly EarlierTask[]): OfferedLine[] {
   // Counts do not add up, so an earlier one leaves a later one no less to do.
   const worked = type === 'count' ? [] : completed.flatMap(({ listed, added }) => [...listed, ...added]);
-  const inFull = new Set(worked.filter((line) => line.confirmedQty >= (line.expectedQty || 1)).map(exactKey));
-  const isWholeOrder = lines.some((line) => inFull.has(exactKey(line)));
+  const workedKeys = new Set(worked.filter((line) => line.confirmedQty > 0).map(exactKey));
+  const isWholeOrder = lines.some((line) => workedKeys.has(exactKey(line)));
   const unspent = new Map<string, number>();
   for (const line of worked)
     unspent.set(lineKey(line), (unspent.get(lineKey(line)) ?? 0) + line.confirmedQty);
 
   return lines.map((line) => {
-    const confirmed = unspent.get(lineKey(line)) ?? 0;
-    const done = Math.min(confirmed, line.expectedQty ?? 0);
-    unspent.set(lineKey(line), confirmed - done);
-    const rest = done === line.expectedQty ? 'none' : 'rest';
+    const done = unspent.get(lineKey(line)) ?? 0;
+    const surplus = done - (line.expectedQty ?? 0);
+    unspent.set(lineKey(line), Math.max(surplus, 0));
+    const rest = surplus >= 0 ? 'none' : 'rest';
     return {
       row: line.row,
       name: lineName(line),

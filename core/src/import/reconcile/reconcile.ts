@@ -30,8 +30,12 @@ export interface Decision {
   differences?: string[];
   offered?: OfferedLine[];
 
-  create?: { lines: PlannedLine[]; followsId?: string; taken?: Taken };
-  update?: { lines: UpdatedLine[]; taken?: Taken } & Partial<Pick<Task, 'dueAt' | 'details' | 'lostRows'>>;
+  create?: { lines: PlannedLine[]; followsId?: string };
+  update?: { lines: UpdatedLine[]; unwantedIds: string[] } & Partial<
+    Pick<Task, 'dueAt' | 'details' | 'lostRows'>
+  >;
+  /** When the task that is created or updated is a follow-up. */
+  taken?: Taken;
   /** The lines that `update` drops because their status is cancelled. */
   dropped?: ListedLine[];
   cancel?: Task[];
@@ -44,14 +48,19 @@ function isApproved(approval: Approvals['update'], { row }: PlannedTask): boolea
   return Array.isArray(approval) ? approval.includes(row) : Boolean(approval);
 }
 
-function isUnfinished({ task }: EarlierTask): boolean {
+export function isUnfinished(task: Task): boolean {
   return task.status !== 'completed' && task.status !== 'cancelled';
 }
 
-/** Whether a task was made from these very lines. A row that the file lost may be any of the task's others. */
-export function cameFrom({ listed, taken }: EarlierTask, { lines, partial }: PlannedTask): boolean {
+/** Whether a task was made from these very lines. */
+export function cameFrom(
+  { task, listed, taken }: EarlierTask,
+  { lines, lostRows, partial }: PlannedTask,
+): boolean {
+  // A skipped row may be any of the task's other lines. But beside rows that were shipped, the rest is a backorder.
+  const mayHaveMore = task.status === 'completed' ? lostRows.length > 0 : partial;
   const count = (taken ?? listed).length;
-  if (partial ? count < lines.length : count !== lines.length) return false;
+  if (mayHaveMore ? count < lines.length : count !== lines.length) return false;
   const take = takerOf(taken?.map(([key]) => key) ?? listed.map(exactKey), (key) => key);
   return lines.every((line) => take(exactKey(line)));
 }
@@ -96,7 +105,7 @@ function decideUnfinished(
   // A status needs no approval. But a task keeps its last line until the update that brings its new ones.
   const byStatus =
     dropped.size > 0 && remaining.length > 0
-      ? { update: { lines: remaining }, dropped: [...dropped] }
+      ? { update: { lines: remaining, unwantedIds: [...dropped].map(({ id }) => id) }, dropped: [...dropped] }
       : undefined;
   // The file that the completed task came from says nothing new of its follow-up.
   if (
@@ -120,7 +129,8 @@ function decideUnfinished(
   const changed: Decision = { ...unchanged, ...byStatus, differs: true, offer: 'update', differences };
   if (!isApproved(approvals.update, planned)) return changed;
   const lines = [...pairs.map(({ line, stored }) => ({ ...line, id: stored?.id })), ...kept];
-  return { ...changed, differs: false, update: { lines, taken, dueAt, details, lostRows } };
+  const unwantedIds = (planned.partial ? [...dropped] : absent).map(({ id }) => id);
+  return { ...changed, differs: false, taken, update: { lines, unwantedIds, dueAt, details, lostRows } };
 }
 
 /** A file against an order of which some task is completed and none is being worked. */
@@ -139,13 +149,13 @@ function decideCompleted(
   const taken = takeAccepted(planned.lines, offered, approvals.followUp);
   const lines = takenLines(planned.lines, taken);
   return lines.length > 0
-    ? { ...decision, differs: false, create: { lines, followsId: existing.id, taken } }
+    ? { ...decision, differs: false, taken, create: { lines, followsId: existing.id } }
     : decision;
 }
 
 /** Holds a file's task against the stored tasks with its type, reference and client, which come newest first. */
 export function decide(planned: PlannedTask, earlier: EarlierTask[], approvals: Approvals): Decision {
-  const unfinished = earlier.filter(isUnfinished);
+  const unfinished = earlier.filter(({ task }) => isUnfinished(task));
   const completed = earlier.filter(({ task }) => task.status === 'completed');
   const existing = (unfinished[0] ?? earlier[0])?.task;
   const unchanged: Decision = { planned, existing, differs: false };

@@ -11,7 +11,7 @@ export interface TableRow {
 /** The text is parsed this many characters at a time, so no row can be longer. */
 const PART_LENGTH = 100_000;
 const MAX_CELLS = 2_600_000;
-const NEEDS_CLEANING = /^['=\s]|\s$|[\u200b\u00a0\x1a]/;
+const NEEDS_CLEANING = /^['=\s]|\s$|[\u200b\u00a0\x1a０-９]/;
 
 /** `="00123"` and `'00123` are how exports keep a spreadsheet from turning text into a number or a formula. */
 function cleanCell(cell: string): string {
@@ -21,6 +21,7 @@ function cleanCell(cell: string): string {
     .replace(/\u00a0/g, ' ')
     .replace(/^(?:=| +)"([^"]*)"\s*$/, '$1')
     .trim()
+    .replace(/^[\d０-９.,．，/:-]+$/, (digits) => digits.normalize('NFKC'))
     .replace(/^'(?=[\d=+@-][^']*$)/, '');
 }
 

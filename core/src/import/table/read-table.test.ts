@@ -39,6 +39,7 @@ test.each(
     'other spellings': CLEAN.replace(HEADER, HEADER.toUpperCase())
       .replace('picking', 'PICK')
       .replace('putaway', 'Put away'),
+    'full-width digits': CLEAN.replace('00123', '００１２３').replace('20', '２０'),
     'guarded text': CLEAN.replace('00123', '="00123"').replace('8136E1', "'8136E1"),
     'another column order': CLEAN.replace(/^(\w+),(.*)$/gm, '$2,$1'),
     'trailing separators': CLEAN.replace('Café', 'Café,,'),

@@ -81,7 +81,8 @@ export async function openTable(
 
   const kind = given.kind ?? (given.type ? 'tasks' : saved.kind) ?? (saved.type ? 'tasks' : guessKind(top));
   const isLong = top.rows.length > MAX_ROWS;
-  if (isLong && kind === 'tasks') throw invalid('file', TOO_MANY_ROWS);
+  if (isLong && kind === 'tasks')
+    throw invalid('file', `${TOO_MANY_ROWS}. An item list or a location list can be longer`);
   const table = isLong ? await paced(readTable(text, MAX_LIST_ROWS + 1)) : top;
   if (table.rows.length > MAX_LIST_ROWS) throw invalid('file', TOO_MANY_LIST_ROWS);
   return { table, top, kind, saved, isUnicode, unreadHeaders };

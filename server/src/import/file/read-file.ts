@@ -113,7 +113,8 @@ export async function readFile(
   // A column that was found by its values is kept, since the next file may have only new codes in it.
   const lasting = {
     ...mergeChoices({ columns: byValues }, choices),
-    kind,
+    // Reading a file of orders once for its items must not turn the next day's orders into an item list.
+    kind: saved.kind === 'tasks' ? saved.kind : kind,
     sheet: undefined,
     reference: undefined,
     sameList: undefined,

@@ -15,16 +15,20 @@ export const WORKBOOK_TOO_LARGE =
   'This workbook unpacks to over 50 MB, or has a sheet of over 100,000 rows or 500 columns. Save the sheet by itself as CSV';
 
 /** Refuses a workbook that is past the limits, while holding none of its unpacked data. */
-export function* checkWorkbookSize(bytes: Uint8Array): Steps<void> {
+export function* scanWorkbook(bytes: Uint8Array): Steps<{ hasErrorCells: boolean }> {
   let declared = 0;
   let unpacked = 0;
   let reachesTooFar = false;
+  let hasErrorCells = false;
   const unzip = new Unzip((file) => {
+    let xml = '';
     declared += file.originalSize ?? 0;
     file.ondata = (error, data) => {
       if (error) throw error;
       unpacked += data.length;
-      const xml = Buffer.from(data.buffer, data.byteOffset, data.length).toString('latin1');
+      // With the end of the part before, in which a tag may have started.
+      xml = xml.slice(-200) + Buffer.from(data.buffer, data.byteOffset, data.length).toString('latin1');
+      hasErrorCells ||= xml.includes(' t="e"');
       for (const [, column, row] of xml.matchAll(FAR_CELL))
         reachesTooFar ||= column!.length > 2 || Number(row) > MAX_SHEET_ROWS;
     };
@@ -38,4 +42,5 @@ export function* checkWorkbookSize(bytes: Uint8Array): Steps<void> {
       throw invalid('file', WORKBOOK_TOO_LARGE);
     yield;
   }
+  return { hasErrorCells };
 }

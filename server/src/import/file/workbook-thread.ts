@@ -1,3 +1,8 @@
+export interface Workbook {
+  bytes: Uint8Array;
+  hasErrorCells: boolean;
+}
+
 export interface Sheet {
   name: string;
   /** As CSV, with its empty rows, so that rows keep their numbers. */
@@ -8,13 +13,16 @@ export interface Sheet {
  * A workbook's sheets that are not empty. This function's own text runs in a thread, so it can use only its
  * arguments: no imports, and no named functions inside or outside it.
  */
-export async function sheetsAsText(load: NodeJS.Require, packed: Uint8Array): Promise<Sheet[]> {
+export async function sheetsAsText(
+  load: NodeJS.Require,
+  { bytes: packed, hasErrorCells }: Workbook,
+): Promise<Sheet[]> {
   const readWorkbook: typeof import('read-excel-file/node').default = load('read-excel-file/node').default;
   const { strFromU8, strToU8, unzipSync, zipSync }: typeof import('fflate') = load('fflate');
   const Papa: typeof import('papaparse') = load('papaparse');
 
   // A code such as 00123 may be stored as the number 123 with the format 00000. The reader gives no formats,
-  // so such cells are first rewritten as the text that the sheet shows.
+  // and gives an error such as #N/A as a blank. So such cells are first rewritten as the text that the sheet shows.
   const [stylesFile] = Object.values(
     unzipSync(packed, {
       filter({ name }) {
@@ -30,7 +38,7 @@ export async function sheetsAsText(load: NodeJS.Require, packed: Uint8Array): Pr
     (tag) => formats.find(([id]) => id && tag.includes(id))?.[1],
   );
   let bytes = packed;
-  if (widths.some(Boolean)) {
+  if (hasErrorCells || widths.some(Boolean)) {
     const files = unzipSync(packed);
     for (const name of Object.keys(files).filter((path) => /worksheets\/[^/]+\.xml$/.test(path))) {
       const xml = strFromU8(files[name]!).replace(
@@ -42,7 +50,7 @@ export async function sheetsAsText(load: NodeJS.Require, packed: Uint8Array): Pr
             : cell;
         },
       );
-      files[name] = strToU8(xml);
+      files[name] = strToU8(xml.replaceAll(' t="e"', ' t="str"'));
     }
     bytes = zipSync(files, { level: 0 });
   }

@@ -1,4 +1,4 @@
-import { strToU8, unzipSync, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { expect } from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
 import { test } from '../test/files';
@@ -30,6 +30,20 @@ test("a workbook's codes stay as its sheet shows them, and its rows keep their n
       {},
     ],
     effects: { errors: [{ row: 6, message: expect.stringContaining('digits cut') }] },
+  });
+});
+
+test('a cell with an error does not pass for a blank, which would continue the order above', async ({
+  files,
+}) => {
+  const parts = unzipSync(
+    await workbook({ Orders: [HEADER, ['pick', 'SO-1', 'X', 1], ['pick', 777, 'Y', 1]] }),
+  );
+  const path = 'xl/worksheets/sheet1.xml';
+  parts[path] = strToU8(strFromU8(parts[path]).replace('><v>777<', ' t="e"><v>#REF!<'));
+  expect(await files.send(Buffer.from(zipSync(parts)))).toMatchObject({
+    lineCount: 1,
+    errors: [{ row: 3, field: 'reference' }],
   });
 });
 

@@ -1,0 +1,100 @@
+import { type Decision, isUnfinished, type UpdatedLine } from '@warehouse/core/import/reconcile/reconcile';
+import type { Member } from '@warehouse/core/model/member';
+import { chunks, idsOf, insertRows, upsertRows } from '../database/bulk';
+import type { Db } from '../database/tables';
+import { createTasks } from '../tasks/create';
+import { findTasks } from '../tasks/queries';
+import { type NewPlan, replanTasks } from '../tasks/replan';
+import type { FileRow } from './tables';
+
+/** A task with more lines than this gets them over several transactions. */
+const LINES_PER_PART = 15_000;
+
+export interface ListPart extends NewPlan {
+  lines: UpdatedLine[];
+  unwantedIds: string[];
+  isFirstList?: boolean;
+}
+
+/** Unwanted lines go last, so that a task is never without lines in between. */
+function partsOf({ lines, unwantedIds, ...plan }: ListPart): ListPart[] {
+  return chunks([...lines, ...unwantedIds], LINES_PER_PART).map((entries) => ({
+    ...plan,
+    lines: entries.filter((entry) => typeof entry !== 'string'),
+    unwantedIds: entries.filter((entry) => typeof entry === 'string'),
+  }));
+}
+
+function fileRowsOf(lists: { lines: UpdatedLine[] }[], lineIds: string[][], layoutId?: string): FileRow[] {
+  if (!layoutId) return [];
+  return lists.flatMap(({ lines }, list) =>
+    lines.flatMap(({ row, cells }, at) =>
+      row && cells ? { lineId: lineIds[list]![at]!, layoutId, rowNo: row, cells: JSON.stringify(cells) } : [],
+    ),
+  );
+}
+
+/** At most one part for each task. A task that has ended since its first part keeps the lines that it ended with. */
+export async function storeParts(trx: Db, member: Member, all: ListPart[], layoutId?: string): Promise<void> {
+  const tasks = await findTasks(
+    trx,
+    member.workspaceId,
+    all.map(({ task }) => task.id),
+  );
+  const unfinished = new Set(idsOf(tasks.filter(isUnfinished)));
+  const parts = all.filter(({ task }) => unfinished.has(task.id));
+  if (parts.length === 0) return;
+  const fileRows = fileRowsOf(parts, await replanTasks(trx, member, parts), layoutId);
+  for (const ids of chunks(fileRows.map(({ lineId }) => lineId))) {
+    await trx.deleteFrom('fileRows').where('lineId', 'in', ids).execute();
+  }
+  await insertRows(trx, 'fileRows', fileRows);
+}
+
+/** Creates and updates tasks as decided. Gives the new tasks' ids, and the parts of long lists that are left to store. */
+export async function storeLists(
+  trx: Db,
+  member: Member,
+  decisions: Decision[],
+  layoutId?: string,
+): Promise<{ taskIds: string[]; later: ListPart[] }> {
+  const fresh = decisions.flatMap(({ planned, create }) => (create ? { ...planned, ...create } : []));
+  const starts = fresh.map((task) => ({ ...task, lines: task.lines.slice(0, LINES_PER_PART) }));
+  const created = await createTasks(trx, member, 'import', starts);
+  const taskIds = idsOf(created);
+  await insertRows(
+    trx,
+    'fileRows',
+    fileRowsOf(
+      starts,
+      created.map(({ lineIds }) => lineIds),
+      layoutId,
+    ),
+  );
+  const rests = fresh.flatMap(({ lines }, at) =>
+    partsOf({
+      task: { id: taskIds[at]! },
+      lines: lines.slice(LINES_PER_PART),
+      unwantedIds: [],
+      isFirstList: true,
+    }),
+  );
+
+  const updates = decisions.flatMap(({ existing, update }) =>
+    update ? [partsOf({ task: { id: existing!.id }, ...update })] : [],
+  );
+  await storeParts(
+    trx,
+    member,
+    updates.map(([first]) => first!),
+    layoutId,
+  );
+
+  const followUps = [
+    ...decisions.filter(({ create }) => create).map(({ taken }, at) => ({ id: taskIds[at]!, taken })),
+    ...decisions.filter(({ update }) => update).map(({ taken, existing }) => ({ id: existing!.id, taken })),
+  ].flatMap(({ id, taken }) => (taken ? { id, taken: JSON.stringify(taken) } : []));
+  await upsertRows(trx, 'followUps', followUps, ['taken']);
+
+  return { taskIds, later: [...rests, ...updates.flatMap((parts) => parts.slice(1))] };
+}
