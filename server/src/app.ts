@@ -63,7 +63,7 @@ export async function buildApp(engine: Engine, settings: Settings): Promise<Fast
   });
   logRequests(app);
   answerErrors(app);
-  await sendSecurityHeaders(app, settings);
+  sendSecurityHeaders(app, settings);
   await serveWebApp(app, settings.webDir);
   app.register((api) => serveApi(api.withTypeProvider(), engine));
   return app;

@@ -1,16 +1,22 @@
-import { join } from 'node:path';
+import { rm } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
 import { build } from 'esbuild';
 import { dependencies } from '@/package.json';
 
 const ROOT = join(__dirname, '../..');
+export const BUILT_SERVER = join(ROOT, 'dist/server/cli.mjs');
 
-/** Bundles the server and core into one file, and gives its path. Only `dependencies` stay outside it. */
+/** Bundles the server and core, and gives the command's path. Only `dependencies` stay outside it. */
 export async function buildServer(): Promise<string> {
-  const outfile = join(ROOT, 'dist/server/cli.mjs');
+  const outdir = dirname(BUILT_SERVER);
+  await rm(outdir, { recursive: true, force: true });
   await build({
     absWorkingDir: ROOT,
     entryPoints: ['server/src/cli.ts'],
-    outfile,
+    outdir,
+    outExtension: { '.js': '.mjs' },
+    // Otherwise the libraries of what is imported only when needed, such as --lan's, would load at every start.
+    splitting: true,
     bundle: true,
     platform: 'node',
     format: 'esm',
@@ -19,5 +25,5 @@ export async function buildServer(): Promise<string> {
     banner: { js: '#!/usr/bin/env node' },
     logLevel: 'warning',
   });
-  return outfile;
+  return BUILT_SERVER;
 }
