@@ -1,24 +1,10 @@
 import type { BarcodeScanningResult, BarcodeSettings } from 'expo-camera';
 import { useState, type RefObject } from 'react';
 import type { View } from 'react-native';
+import { BARCODE_TYPES } from '@/services/camera/barcode-types';
 import type { Decoder, Sighting } from './sightings';
 
-const SETTINGS: BarcodeSettings = {
-  barcodeTypes: [
-    'ean13',
-    'ean8',
-    'upc_a',
-    'upc_e',
-    'itf14',
-    'code128',
-    'code39',
-    'code93',
-    'codabar',
-    'qr',
-    'datamatrix',
-    'pdf417',
-  ],
-};
+const SETTINGS: BarcodeSettings = { barcodeTypes: BARCODE_TYPES };
 
 /** Both systems give bounds in the preview's points. iOS gives none for Code 39, Codabar and PDF417. */
 function centreOf(bounds: BarcodeScanningResult['bounds'] | undefined): Sighting['centre'] {

@@ -1,6 +1,6 @@
 import type { Suffix } from '@warehouse/core/scan/wedge';
 import { useEffect, useEffectEvent, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { Platform, StyleSheet, View, type TextInput } from 'react-native';
 import { useSettings } from '@/context/settings-context';
 import { IconButton } from '../ui/button';
 import { PlainInput } from '../ui/plain-input';
@@ -9,6 +9,9 @@ import { useHeldKeys } from './use-held-keys';
 import { useKeyCapture } from './use-key-capture';
 import { usePause } from './use-pause';
 import { useSuffix } from './use-suffix';
+
+/** Safari and Firefox ignore `showSoftInputOnFocus`, and would raise their keyboard for the hidden field. */
+const HIDDEN_INPUT_MODE = Platform.OS === 'web' && !('virtualKeyboard' in navigator) ? 'none' : undefined;
 
 export interface KeyFieldProps extends ScanListener, PropsWithChildren {
   /** This field has the keyboard. */
@@ -71,6 +74,7 @@ export function KeyField(props: KeyFieldProps): ReactNode {
         defaultValue={leftOver}
         style={shown ? styles.fill : styles.hidden}
         showSoftInputOnFocus={typing}
+        inputMode={typing ? undefined : HIDDEN_INPUT_MODE}
         returnKeyType="go"
         onChange={(event) => change(event.nativeEvent.text, event.timeStamp)}
         {...suffixProps}

@@ -2,6 +2,10 @@ import type { Wedge } from '@warehouse/core/scan/wedge';
 import { useEffectEvent, useLayoutEffect, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
 
+function fill(input: TextInput | null, text: string): void {
+  if (input instanceof HTMLInputElement && input.value !== text) input.value = text;
+}
+
 /**
  * Reports a scan's characters without putting each into the hidden field, which would lay the page out again
  * for every one. The field gets them before any other key or input, and when it comes into view.
@@ -17,10 +21,7 @@ export function useHeldKeys(
     if (!active) return;
     const isOurs = ({ target }: Event): boolean =>
       target instanceof HTMLInputElement && target === (field.current as unknown);
-    const catchUp = (): void => {
-      const input = field.current;
-      if (input instanceof HTMLInputElement && input.value !== wedge.pending) input.value = wedge.pending;
-    };
+    const catchUp = (): void => fill(field.current, wedge.pending);
     const hold = (event: Event, text: string): void => {
       event.preventDefault();
       event.stopPropagation();

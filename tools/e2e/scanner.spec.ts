@@ -98,3 +98,19 @@ test('GS1 scans match by their product number, and fill lot and serial', async (
     .poll(async () => (await workspace.task(task.id)).lines[0])
     .toMatchObject({ confirmedQty: 3, serials: ['S1'], capturedText: ['lot:L7'] });
 });
+
+test('control characters that come as Ctrl keys end the fields of a distributor label', async ({ page }) => {
+  await scan(page, 'A1-B1');
+  for (const [text, key] of [
+    ['[)>', '^'],
+    ['06', ']'],
+    ['1P4006381333931', ']'],
+    ['Q20', '6'],
+    ['', 'd'],
+  ]) {
+    await page.keyboard.type(text);
+    await page.keyboard.press(`Control+${key}`);
+  }
+  await page.keyboard.press('Enter');
+  await counted(page).toHaveText('20');
+});

@@ -4,8 +4,8 @@ const LEFT_VIEW_MS = 1_100;
 const TURN_MS = 5_000;
 /** The time that a camera needs to focus after it starts. */
 const FOCUS_MS = 600;
-/** After a longer gap between two calls the camera was closed or the app stood still, and nothing could be seen. */
-const UNWATCHED_MS = 500;
+/** For the rest of a longer gap between two calls, the camera was closed or the app was busy, and saw nothing. */
+const LONGEST_STEP_MS = 150;
 /** How long a serial or an unexpected code waits for the rest of its label. */
 const WAIT_FOR_OTHERS_MS = 400;
 /** Added to every wait where the codes of one label come in different frames. */
@@ -50,10 +50,7 @@ export class CodesInView {
   /** The camera has been opened. Android's reports one code a frame, so the codes in its view take turns. */
   resume({ takesTurns }: { takesTurns: boolean }): void {
     this.takesTurns = takesTurns;
-    for (const sighting of this.sightings.values()) {
-      if (sighting.state === 'waiting') this.sightings.delete(sighting.value);
-      else sighting.lastAt = this.clock;
-    }
+    for (const { value } of this.inState('waiting')) this.sightings.delete(value);
     this.focusedAt = this.clock + FOCUS_MS;
   }
 
@@ -70,7 +67,7 @@ export class CodesInView {
 
   /** Lets time pass, and forgets the codes that have left the view. */
   advance(now: number): void {
-    if (now - this.calledAt < UNWATCHED_MS) this.clock += now - this.calledAt;
+    this.clock += Math.min(now - this.calledAt, LONGEST_STEP_MS);
     this.calledAt = now;
     const busy = this.takesTurns && this.clock - this.reportedAt <= LEFT_VIEW_MS;
     for (const { value, lastAt } of this.sightings.values()) {
