@@ -10,6 +10,20 @@ import { lineById } from './walk';
 
 // A label's stacked barcodes add up to one reading, in either order.
 
+type Untimed = Omit<OpenLabel, 'at'>;
+
+/** The barcodes of one label are scanned quicker than this, and turning to the next carton takes longer. */
+const SAME_LABEL_MS = 2_000;
+
+export function timeNow({ walk }: LineView): number {
+  return Date.parse(walk.device.now());
+}
+
+/** Of two pauses between scans, whether the first is where the operator turned to another carton. */
+export function isChangeOfCarton(pause: number, otherPause: number): boolean {
+  return pause > Math.max(SAME_LABEL_MS, otherPause);
+}
+
 /** The item number inside a structured code, such as a GS1 label's (01). A plain barcode has none. */
 export function innerCode({ codes, text }: ScanReading): string | undefined {
   return codes.find((code) => !code.endsWith(text));
@@ -24,9 +38,15 @@ function skuOf(view: LineView, reading: ScanReading): string | undefined {
   return match && match.kind !== 'clash' ? match.item.sku : undefined;
 }
 
+/** Null when they disagree. A label gives its quantity only once, as units or as packs. */
+function addUp(main: ScanReading, part: ScanReading): ScanReading | null {
+  const givesBoth = (main.units && part.packCount) || (main.packCount && part.units);
+  return givesBoth ? null : joinReadings(main, part);
+}
+
 /** Null unless the part says something new, and nothing against the rest. */
-function join(main: ScanReading, part: ScanReading): ScanReading | null {
-  const joined = joinReadings(main, part);
+export function join(main: ScanReading, part: ScanReading): ScanReading | null {
+  const joined = addUp(main, part);
   return joined && !deepEqual(labelValues(joined), labelValues(main)) ? joined : null;
 }
 
@@ -52,7 +72,7 @@ export function undoLabel(view: LineView): LineView {
   return withState(view, { drafts, lineId: first.id, label: { ...state.label, before: {} } });
 }
 
-function addPart(view: LineView, open: OpenLabel, part: ScanReading): OpenLabel | null {
+function addPart(view: LineView, open: OpenLabel, part: ScanReading): Untimed | null {
   const reading = join(open.reading, part);
   if (!reading) return null;
   const hasItem = !isPart(view, open.reading);
@@ -65,22 +85,26 @@ function addPart(view: LineView, open: OpenLabel, part: ScanReading): OpenLabel 
     const isLoad = match?.kind === 'item' && (match.units > 1 || !isPlain);
     if (!isLoad || codeKey(match.item.sku) !== codeKey(countedOn.sku)) return null;
   }
-  const earlier = open.loose ?? (isPlain && !part.container ? { main: open.reading, part } : undefined);
-  const loose = earlier && { ...earlier, part: { ...earlier.part, ...labelValues(part) } };
+  const pauseBefore = timeNow(view) - open.at;
+  const continues = open.loose && !isChangeOfCarton(pauseBefore, open.loose.pauseBefore);
+  let loose = hasItem ? { main: open.reading, part, pauseBefore } : open.loose;
+  if (open.loose && (continues || !hasItem)) {
+    loose = { ...open.loose, part: { ...open.loose.part, ...labelValues(part) } };
+  }
   return { reading, before: {}, loose, onlyFor: countedOn ? countedOn.sku : open.onlyFor };
 }
 
-function addItem(view: LineView, open: OpenLabel, main: ScanReading): OpenLabel | null {
+function addItem(view: LineView, open: OpenLabel, main: ScanReading): Untimed | null {
   if (!isPart(view, open.reading) || open.loose) return null;
   const isOther = open.onlyFor !== undefined && codeKey(open.onlyFor) !== codeKey(skuOf(view, main) ?? '');
-  const reading = !isOther && joinReadings(main, open.reading);
+  const reading = !isOther && addUp(main, open.reading);
   return reading ? { reading, before: {} } : null;
 }
 
 /** A part that is scanned a second time may open the next carton of the same item, but no other item's. */
-function openWith(view: LineView, reading: ScanReading): OpenLabel {
+function openWith(view: LineView, reading: ScanReading): Untimed {
   const { label: last } = view.state;
-  const repeats = last && !isPart(view, last.reading) && joinReadings(last.reading, reading);
+  const repeats = last && !isPart(view, last.reading) && addUp(last.reading, reading);
   const countedOn = reading.container ? lineWithContainer(view, reading.container) : undefined;
   const repeated = repeats && !join(last.reading, reading) ? skuOf(view, last.reading) : undefined;
   return { reading, before: {}, onlyFor: countedOn?.sku ?? repeated };
@@ -90,29 +114,6 @@ function openWith(view: LineView, reading: ScanReading): OpenLabel {
 export function withBarcode(view: LineView, reading: ScanReading): { view: LineView; joined: boolean } {
   const { label: open } = view.state;
   const joined = open && (isPart(view, reading) ? addPart : addItem)(view, open, reading);
-  const label = joined ?? openWith(view, reading);
+  const label = { ...(joined ?? openWith(view, reading)), at: timeNow(view) };
   return { view: withState(joined ? undoLabel(view) : view, { label }), joined: joined !== null };
-}
-
-/** A bare code such as `10L7`, straight after a GS1 barcode that lacks just that, is likely its second half. */
-export function mayBeSecondHalf({ state: { label } }: LineView, { ifGs1 }: ScanReading): boolean {
-  if (!label || !ifGs1 || innerCode(label.reading) === undefined) return false;
-  return (ifGs1.choices ?? [ifGs1]).some((choice) => join(label.reading, choice));
-}
-
-/** A part went to the units before it, and now comes a GS1 barcode that lacks just that part. */
-export function doubtAboutLabel(view: LineView, next: ScanReading): Question | null {
-  const { state, index, task, line, draft } = view;
-  const { loose, reading } = state.label ?? {};
-  const joined = loose && innerCode(next) !== undefined && join(next, loose.part);
-  const later = joined && index.findItem(joined, task.client);
-  if (!loose || !later || later.kind === 'clash') return null;
-  const earlier = index.findItem(reading!, task.client);
-  const labels: [string, string] = [
-    `${earlier?.kind === 'item' ? earlier.units : draft.quantity} × ${line.sku}`,
-    `${later.kind === 'item' ? `${later.units} ×` : 'A case of'} ${later.item.sku}`,
-  ];
-  return labels[0] === labels[1] && !loose.part.packCount
-    ? null
-    : { kind: 'label', part: loose.part, labels };
 }

@@ -23,8 +23,13 @@ export interface OpenLabel {
   before: Record<string, Draft & { count: Count }>;
   /** The only item that it can belong to, when it has none yet. */
   onlyFor?: string;
-  /** Its last barcode, when nothing but the order of scanning ties that to the units counted before it. */
-  loose?: { part: ScanReading; main: ScanReading | null };
+  /** When its last barcode was scanned, in milliseconds. */
+  at: number;
+  /**
+   * Barcodes with no item number that came after the units were counted, and so might open the next label
+   * instead. `main` is the label without them, or null for units that were counted by hand.
+   */
+  loose?: { part: ScanReading; main: ScanReading | null; pauseBefore: number };
 }
 
 export interface LoopState {

@@ -1,11 +1,11 @@
 import { readScan } from '../scan/read-scan';
 import { labelValues, type ScanReading } from '../scan/reading';
 import { CAMERA } from '../scan/scanner-profile';
-import { identify, type Identified } from './identify';
+import { belongsToNext, doubtAbout } from './doubts';
+import { identify } from './identify';
 import type { InputOf } from './inputs';
-import { doubtAboutLabel, mayBeSecondHalf, undoLabel, withBarcode } from './labels';
+import { undoLabel, withBarcode } from './labels';
 import type { LineView } from './line-view';
-import type { Question } from './loop-state';
 import { nextToLoad } from './moves/totes';
 import { nextLine } from './other-lines';
 import { ask, withState, type Result, type Scan } from './outcome';
@@ -26,24 +26,6 @@ function asToteCode(view: LineView, reading: ScanReading): ScanReading {
   return awaitsTote && isBare ? { text: reading.text, codes: [reading.text] } : reading;
 }
 
-/** What has to be settled before a barcode can be added to a label. */
-function doubtAbout(view: LineView, { event, detail: { reading } }: Identified): Question | null {
-  const { text, choices, ifGs1, unmarked } = reading;
-  // With no prefix to say that it is GS1 data, the whole code may be the serial.
-  const asSerial = view.step === 'serial' && (unmarked || ifGs1) ? [{ text, codes: [], serial: text }] : [];
-  if (event === 'scans a lot, serial or pallet number' && (choices || asSerial.length > 0)) {
-    return {
-      kind: 'reading',
-      text,
-      choices: [...(choices ?? [{ ...reading, unmarked: false }]), ...asSerial],
-    };
-  }
-  if (event === 'scans an unknown code' && ifGs1 && mayBeSecondHalf(view, reading)) {
-    return { kind: 'reading', text, choices: [...(ifGs1.choices ?? [ifGs1]), ...asSerial] };
-  }
-  return doubtAboutLabel(view, reading);
-}
-
 /** What a scanned or typed code does, whatever the input mode. */
 export function takeScan(shown: LineView, { value, mode, reading }: Scan): Result {
   // A picker who looked back at a finished card and scans on means the next line.
@@ -55,9 +37,8 @@ export function takeScan(shown: LineView, { value, mode, reading }: Scan): Resul
   if ('location' in alone.detail || 'slot' in alone.detail) {
     return transition(withState(view, { label: null }), alone.event, alone.detail);
   }
+  if (belongsToNext(view, waiting.reading)) return moveToNextLabel(view, waiting);
   const doubt = doubtAbout(view, alone);
-  // (37) counts what a (02) names, so between a plain barcode and a GS1 one there is no doubt whose it is.
-  if (doubt?.kind === 'label' && doubt.part.packCount) return moveToNextLabel(view, waiting);
   if (doubt) return ask(view, doubt);
 
   const { view: labelled, joined } = withBarcode(view, waiting.reading);

@@ -24,7 +24,7 @@ export async function signIn(page: Page, { email, password }: Login) {
 }
 
 export async function openTask(page: Page, reference = 'SO-1001') {
-  await page.getByRole('button').filter({ hasText: reference }).click();
+  await page.getByRole('button').filter({ hasText: reference, hasNotText: 'Next:' }).click();
   await expect(page.getByRole('heading', { name: reference })).toBeVisible();
 }
 

@@ -92,6 +92,6 @@ export function takeOrWait(view: LineView, scan: PartScan): Result {
   const isLotAlone = [units, packCount, serial, container].every((value) => value === undefined);
   if (followsLabel || !isLotAlone || markLot(view.draft.tally, reading)[1] === 0)
     return waitForItem(view, scan);
-  const label = { reading, before: {}, loose: { part: reading, main: null } };
+  const label = { ...view.state.label!, loose: { part: reading, main: null, pauseBefore: 0 } };
   return takeValues(remembered(withState(view, { label }), view.line), scan);
 }
