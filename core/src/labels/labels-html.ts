@@ -6,6 +6,8 @@ import type { Label } from './labels';
 const INSET = 2.5;
 /** A monospace character's width, against its font size. */
 const CHARACTER_WIDTH = 0.62;
+/** A title goes on to another line only where it would be smaller than this. */
+const EASILY_READ = 3.5;
 
 function escapeHtml(text: string): string {
   return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
@@ -48,7 +50,8 @@ function styleOf({ paper, label, columns, rows, gap }: LabelSheet): string {
 function titleSize(title: string, { width, height }: Size): number {
   const sizeOn = (lines: number): number =>
     Math.min(width / Math.ceil(title.length / lines) / CHARACTER_WIDTH, height / lines / 1.1);
-  return Math.max(...[1, 2, 3, 4, 5, 6].map(sizeOn));
+  const sizes = [1, 2, 3, 4, 5, 6].map(sizeOn);
+  return sizes.find((size) => size >= EASILY_READ) ?? Math.max(...sizes);
 }
 
 function labelHtml({ code, title, note }: Label, room: Size, code128: Code128): string {

@@ -2,7 +2,7 @@ import { naturalKey } from '@warehouse/core/model/catalogue';
 import { codeKey } from '@warehouse/core/model/fields';
 import { lookupKeys } from '@warehouse/core/scan/lookup-keys';
 import { sql } from 'kysely';
-import { byId, selectEach } from '../database/bulk';
+import { byId } from '../database/bulk';
 import { isAmong } from '../database/engine';
 import type { Db } from '../database/tables';
 import { missing } from '../http/errors';
@@ -15,9 +15,12 @@ export async function findByIds<Input extends object>(
   workspaceId: string,
   ids: string[],
 ): Promise<Stored<Input>[]> {
-  const rows = await selectEach(ids, (some) =>
-    db.selectFrom(kind.table).selectAll().where('id', 'in', some).execute(),
-  );
+  if (ids.length === 0) return [];
+  const rows = await db
+    .selectFrom(kind.table)
+    .selectAll()
+    .where(isAmong(db, 'id', ids))
+    .execute();
   const found = byId(rows.filter((row) => row.workspaceId === workspaceId).map(kind.fromRow));
   return [...new Set(ids)].flatMap((id) => found.get(id) ?? []);
 }
@@ -29,14 +32,13 @@ export async function findByKeys<Input extends object>(
   workspaceId: string,
   keys: string[],
 ): Promise<Map<string, Stored<Input>>> {
-  const rows = await selectEach(keys, (some) =>
-    db
-      .selectFrom(kind.table)
-      .selectAll()
-      .where('workspaceId', '=', workspaceId)
-      .where('key', 'in', some)
-      .execute(),
-  );
+  if (keys.length === 0) return new Map();
+  const rows = await db
+    .selectFrom(kind.table)
+    .selectAll()
+    .where('workspaceId', '=', workspaceId)
+    .where(isAmong(db, 'key', keys))
+    .execute();
   return new Map(rows.map((row) => [row.key, kind.fromRow(row)]));
 }
 

@@ -8,7 +8,6 @@ export interface TextEntry {
 
 const MAX_BLOCK = 128;
 const LONGEST_RUN = 4;
-const FILTER_BITS = 14;
 
 /** Neighbouring entries, with a Bloom filter of the runs of up to four characters in their texts. */
 interface Block {
@@ -21,14 +20,14 @@ function addRuns(filter: Int32Array, text: string): void {
     const end = Math.min(start + LONGEST_RUN, text.length);
     for (let at = start, hash = 0; at < end; at++) {
       hash = Math.imul(hash + text.charCodeAt(at), 0x9e3779b1);
-      const bit = hash >>> (32 - FILTER_BITS);
-      filter[bit >>> 5]! |= 1 << (bit & 31);
+      // The hash's top ten bits choose a place, and the next ten choose two bits there.
+      filter[hash >>> 22]! |= (1 << (hash >>> 17)) | (1 << (hash >>> 12));
     }
   }
 }
 
 function filterOf(texts: string[]): Int32Array {
-  const filter = new Int32Array(2 ** FILTER_BITS / 32);
+  const filter = new Int32Array(1_024);
   for (const text of texts) addRuns(filter, text);
   return filter;
 }
