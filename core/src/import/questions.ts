@@ -162,3 +162,21 @@ export function sameListQuestion(earlier: string, fresh: string, hasSameLines: b
     ],
   };
 }
+
+export function clientQuestion(reference: string, column: number): Question {
+  return {
+    title: `${reference} is here already, with no client. Is the file's ${reference} the same order?`,
+    options: [
+      {
+        label: 'The same order',
+        detail: 'Do not use the client column',
+        choices: { columns: { client: null } },
+      },
+      {
+        label: 'Another order',
+        detail: "Keep each client's orders and items apart",
+        choices: { columns: { client: column } },
+      },
+    ],
+  };
+}

@@ -1,14 +1,17 @@
-import type { Fault } from '@warehouse/core/import/cells/faults';
 import type { OnRow } from '@warehouse/core/import/plan-import';
 import { recordDifferences } from '@warehouse/core/import/reconcile/describe';
 import type { ItemInput, LocationInput } from '@warehouse/core/model/catalogue';
+import type { ImportError, ImportField } from '@warehouse/core/wire/import';
 import type { RecordChanges } from '@warehouse/core/wire/import-preview';
 import type { Kind } from '../catalogue/kind';
-import { mergeRecords } from '../catalogue/merge';
+import { type Merged, mergeRecords } from '../catalogue/merge';
+import { groupBy } from '../database/bulk';
 import type { Db } from '../database/tables';
 
+// What a file's rows would do to the items or the locations. Nothing here stores anything.
+
 const MAX_LISTED_CHANGES = 200;
-export const FIELD_AT_FAULT = {
+const FIELD_AT_FAULT = {
   sku: 'sku',
   code: 'location',
   barcode: 'barcode',
@@ -16,50 +19,80 @@ export const FIELD_AT_FAULT = {
   packs: 'caseBarcode',
 } as const;
 
-export interface CheckedRecords<Entry> {
-  /** The rows that the catalogue cannot take, by number. */
-  refused: Map<number, Fault>;
-  summary: RecordChanges;
-  /** The entries to store. A new record is stored only if one of its rows is `used` for a line. */
-  toStore(used: ReadonlySet<number>, skipped: ReadonlyMap<number, Fault>): OnRow<Entry>[];
+type RowError = ImportError & { field: ImportField };
+
+export function errorOn(
+  row: number,
+  { field, message }: Extract<Merged<object>, { outcome: 'refused' }>,
+): RowError {
+  return { row, field: FIELD_AT_FAULT[field], message };
 }
 
-/** Finds what a file's rows would do to the items or the locations, and stores nothing. */
-export async function checkRecords<Input extends ItemInput | LocationInput, Entry extends Partial<Input>>(
+interface CheckedRecords<Entry> {
+  /** The rows that the catalogue cannot take. */
+  errors: RowError[];
+  /** The entries to store. A new record is stored only if one of its rows is `used` for a line. */
+  toStore(used: ReadonlySet<number>, skipped: ReadonlyMap<number, unknown>): OnRow<Entry>[];
+}
+
+/** For a file of tasks, whose rows repeat their items and locations. */
+export async function checkRecords<Input extends object, Entry extends Partial<Input>>(
   db: Db,
   kind: Kind<Input>,
   workspaceId: string,
   entries: OnRow<Entry>[],
-  overwrite: boolean,
 ): Promise<CheckedRecords<Entry>> {
-  const refused = new Map<number, Fault>();
-  const summary: RecordChanges = { added: 0, changed: 0, unchanged: 0, changes: [] };
-  const fates = new Map<string, 'added' | 'changed' | 'unchanged'>();
-  const recordIds: (string | undefined)[] = [];
-  const hasEffect: boolean[] = [];
+  const groups = [...groupBy(entries, ({ entry }) => JSON.stringify(entry)).values()];
+  const errors: RowError[] = [];
+  const accepted: { id: string; alike: OnRow<Entry>[] }[] = [];
+  const ids = { added: new Set<string>(), changed: new Set<string>(), unchanged: new Set<string>() };
+  const distinct = groups.map(([first]) => first!.entry);
+  for await (const slice of mergeRecords(db, kind, workspaceId, distinct, { dryRun: true })) {
+    for (const merged of slice) {
+      const alike = groups[merged.index]!;
+      if (merged.outcome === 'refused') {
+        errors.push(...alike.map(({ row }) => errorOn(row, merged)));
+      } else {
+        ids[merged.outcome].add(merged.record.id);
+        accepted.push({ id: merged.record.id, alike });
+      }
+    }
+  }
+  return {
+    errors,
+    toStore(used, skipped) {
+      const usedIds = new Set(
+        accepted.filter(({ alike }) => alike.some(({ row }) => used.has(row))).map(({ id }) => id),
+      );
+      return accepted
+        .filter(({ id }) => (ids.added.has(id) ? usedIds : ids.changed).has(id))
+        .flatMap(({ alike }) => alike.find(({ row }) => !skipped.has(row)) ?? []);
+    },
+  };
+}
 
-  for await (const slice of mergeRecords(
-    db,
-    kind,
-    workspaceId,
-    entries.map(({ entry }) => entry),
-    { overwrite, dryRun: true },
-  )) {
+export async function previewRecords<Input extends ItemInput | LocationInput>(
+  db: Db,
+  kind: Kind<Input>,
+  workspaceId: string,
+  entries: OnRow<Partial<Input>>[],
+  overwrite: boolean,
+): Promise<{ summary: RecordChanges; errors: ImportError[] }> {
+  const errors: ImportError[] = [];
+  const summary: RecordChanges = { added: 0, changed: 0, unchanged: 0, changes: [] };
+  const outcomes = new Map<string, 'added' | 'changed' | 'unchanged'>();
+  const given = entries.map(({ entry }) => entry);
+  for await (const slice of mergeRecords(db, kind, workspaceId, given, { overwrite, dryRun: true })) {
     for (const merged of slice) {
       const { row } = entries[merged.index]!;
-      recordIds.push(merged.outcome === 'refused' ? undefined : merged.record.id);
-      hasEffect.push(merged.outcome !== 'unchanged');
       if (merged.outcome === 'refused') {
-        refused.set(row, { field: FIELD_AT_FAULT[merged.field], message: merged.message });
+        errors.push(errorOn(row, merged));
         continue;
       }
       const { outcome, before, record } = merged;
-      if ((fates.get(record.id) ?? 'unchanged') === 'unchanged') fates.set(record.id, outcome);
-      if (
-        outcome === 'changed' &&
-        fates.get(record.id) === 'changed' &&
-        summary.changes.length < MAX_LISTED_CHANGES
-      ) {
+      if ((outcomes.get(record.id) ?? 'unchanged') === 'unchanged') outcomes.set(record.id, outcome);
+      const changesStored = outcome === 'changed' && outcomes.get(record.id) === 'changed';
+      if (changesStored && summary.changes.length < MAX_LISTED_CHANGES) {
         summary.changes.push({
           row,
           code: kind.codeOf(record),
@@ -68,21 +101,6 @@ export async function checkRecords<Input extends ItemInput | LocationInput, Entr
       }
     }
   }
-  for (const fate of fates.values()) summary[fate] += 1;
-
-  return {
-    refused,
-    summary,
-    toStore(used, skipped) {
-      const usedIds = new Set(recordIds.filter((_, at) => used.has(entries[at]!.row)));
-      // A row that only repeats an earlier one is needed when that earlier one is skipped.
-      const lacking = new Set<string>();
-      return entries.filter(({ row }, at) => {
-        const id = recordIds[at];
-        if (!id || (fates.get(id) === 'added' && !usedIds.has(id))) return false;
-        if (skipped.has(row) && hasEffect[at]) lacking.add(id);
-        return !skipped.has(row) && (hasEffect[at] || lacking.has(id));
-      });
-    },
-  };
+  for (const outcome of outcomes.values()) summary[outcome] += 1;
+  return { summary, errors };
 }

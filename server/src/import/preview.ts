@@ -4,7 +4,7 @@ import type { Choices, ImportEffects, Preview } from '@warehouse/core/wire/impor
 import { ITEMS } from '../catalogue/items';
 import { LOCATIONS } from '../catalogue/locations';
 import type { Db } from '../database/tables';
-import { checkRecords } from './check-records';
+import { previewRecords } from './check-records';
 import { type FileReading, isAnswered, readFile } from './file/read-file';
 import { reviewFile } from './review';
 import type { NamedFile } from './uploads';
@@ -14,10 +14,9 @@ const NAMED_PASSED_OVER = 10;
 
 async function effectsOf(db: Db, workspaceId: string, file: FileReading): Promise<ImportEffects> {
   const { tasks, overwrite, ...review } = await reviewFile(db, workspaceId, file, {});
-  const locations = await checkRecords(db, LOCATIONS, workspaceId, review.locations, overwrite);
-  const items = await checkRecords(db, ITEMS, workspaceId, review.items, overwrite);
-  const refused = [...locations.refused, ...items.refused].map(([row, fault]) => ({ row, ...fault }));
-  const errors = [...review.errors, ...refused].sort((a, b) => a.row - b.row);
+  const locations = await previewRecords(db, LOCATIONS, workspaceId, review.locations, overwrite);
+  const items = await previewRecords(db, ITEMS, workspaceId, review.items, overwrite);
+  const errors = [...review.errors, ...locations.errors, ...items.errors].sort((a, b) => a.row - b.row);
   const lines = tasks.flatMap(({ planned }) => planned.lines);
   return {
     items: items.summary,

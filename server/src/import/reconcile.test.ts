@@ -52,7 +52,10 @@ test('statuses hold, release, drop and cancel with no approval', async ({ superv
   const claim = async () => (await operator.send('POST', `/tasks/${id}/claim`, {})).status;
   await send(supervisor, lines('A5 B2'));
   expect(await claim()).not.toBe(200);
-  await send(supervisor, [...lines('A5', { status: 'Released' }), ...lines('B2', { status: 'Cancelled' })]);
+  await send(supervisor, [
+    ...lines('A5', { status: 'Released' }),
+    ...lines('B2', { status: 'Cancelled', location: '' }),
+  ]);
   expect(await claim()).toBe(200);
   expect(await listOf(supervisor, id)).toBe('A5');
 

@@ -77,15 +77,15 @@ export async function reviewRows(
   approvals: Approvals,
 ): Promise<Review> {
   let plan = await paced(planImport(rows, rules));
-  const locations = await checkRecords(db, LOCATIONS, workspaceId, plan.locations, false);
+  const locations = await checkRecords(db, LOCATIONS, workspaceId, plan.locations);
+  const refused = new Map(locations.errors.map((error) => [error.row, error]));
   const items = await checkRecords(
     db,
     ITEMS,
     workspaceId,
-    plan.items.filter(({ row }) => !locations.refused.has(row)),
-    false,
+    plan.items.filter(({ row }) => !refused.has(row)),
   );
-  const refused = new Map([...locations.refused, ...items.refused]);
+  for (const error of items.errors) refused.set(error.row, error);
   if (refused.size > 0) plan = await paced(planImport(rows, rules, refused));
 
   const tasks = await reviewTasks(

@@ -11,7 +11,7 @@ import { mergeSlice } from '../catalogue/merge';
 import { idsOf, upsertRows } from '../database/bulk';
 import type { Db } from '../database/tables';
 import { patchTasks } from '../tasks/patch';
-import { FIELD_AT_FAULT } from './check-records';
+import { errorOn } from './check-records';
 import { findEarlierTasks, withLists } from './earlier-tasks';
 import type { Slice } from './slices';
 import { storeLists, storeParts } from './store-lists';
@@ -33,13 +33,7 @@ async function storeRecords<Input extends object>(
     entries.map(({ entry }) => entry),
     { overwrite },
   )) {
-    // The rows were checked before, so this is a code that someone gave to another record since.
-    if (merged.outcome === 'refused')
-      errors.push({
-        row: entries[merged.index]!.row,
-        field: FIELD_AT_FAULT[merged.field],
-        message: merged.message,
-      });
+    if (merged.outcome === 'refused') errors.push(errorOn(entries[merged.index]!.row, merged));
     else if (merged.outcome === 'added' || added.has(merged.record.id))
       added.set(merged.record.id, merged.record);
     else if (merged.outcome === 'changed') changed.add(merged.record.id);

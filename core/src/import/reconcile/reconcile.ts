@@ -1,10 +1,9 @@
-import { deepEqual } from 'fast-equals';
 import type { Task } from '../../model/task';
 import { lineKey, type WantedLine } from '../../task/replan-lines';
-import { counted } from '../../text/words';
 import type { Approvals } from '../../wire/import';
 import type { OfferedLine } from '../../wire/import-preview';
 import type { PlannedLine, PlannedTask } from '../plan-import';
+import { lineDifferences, otherDifferences } from './differences';
 import {
   type EarlierTask,
   offeredLines,
@@ -13,7 +12,7 @@ import {
   type Taken,
   takenLines,
 } from './follow-up';
-import { compareLines, type Comparison, exactKey, lineName, type ListedLine, takerOf } from './lines';
+import { compareLines, exactKey, type ListedLine, takerOf } from './lines';
 
 /** A line of an updated task: from the file, or kept as it is. */
 export type UpdatedLine = WantedLine & Partial<PlannedLine>;
@@ -42,8 +41,6 @@ export interface Decision {
   onHold?: boolean;
 }
 
-const MAX_DIFFERENCES = 10;
-
 function isApproved(approval: Approvals['update'], { row }: PlannedTask): boolean {
   return Array.isArray(approval) ? approval.includes(row) : Boolean(approval);
 }
@@ -65,20 +62,12 @@ export function cameFrom(
   return lines.every((line) => take(exactKey(line)));
 }
 
-function describeChanges({ pairs, absent }: Comparison<PlannedLine>, { type }: Task): string[] {
-  const units = (qty: number | null): string => String(qty ?? 'blind');
-  const changes = [
-    ...pairs.filter(({ line, stored }) => line.expectedQty !== stored?.expectedQty),
-    ...absent.map((stored) => ({ line: undefined, stored })),
-  ];
-  const words = changes.slice(0, MAX_DIFFERENCES).map(({ line, stored }) => {
-    if (!stored) return `${lineName(line!)}: new line of ${units(line!.expectedQty)}`;
-    const change = line ? `${units(stored.expectedQty)} → ${units(line.expectedQty)}` : 'no longer listed';
-    const surplus = type === 'picking' ? stored.confirmedQty - (line?.expectedQty ?? 0) : 0;
-    return `${lineName(stored)}: ${change}${surplus > 0 ? `, ${surplus} to put back` : ''}`;
-  });
-  const more = changes.length - words.length;
-  return more > 0 ? [...words, `and ${counted(more, 'more line')}`] : words;
+/** A cancelled row may have lost its bin and lot, and then stands for its item wherever that is. */
+function cancelledAmong(lines: ListedLine[], { cancelled }: PlannedTask): ListedLine[] {
+  if (cancelled.length === 0) return [];
+  const keys = new Set(cancelled.map(lineKey));
+  const unplaced = { locationCode: '', destinationCode: null, expectedQty: null };
+  return lines.filter((line) => keys.has(lineKey(line)) || keys.has(lineKey({ ...unplaced, sku: line.sku })));
 }
 
 /** A file against the task that is being worked under its reference. */
@@ -95,10 +84,7 @@ function decideUnfinished(
   const wanted = taken ? takenLines(planned.lines, taken) : planned.lines;
   const { pairs, absent } = compareLines(listed, wanted);
 
-  const cancelledKeys = new Set(planned.cancelled.map(lineKey));
-  const dropped = new Set(
-    cancelledKeys.size > 0 ? absent.filter((line) => cancelledKeys.has(lineKey(line))) : [],
-  );
+  const dropped = new Set(cancelledAmong(absent, planned));
   const remaining = listed.filter((line) => !dropped.has(line));
   if (wanted.length === 0 && remaining.length === 0)
     return { ...unchanged, onHold: undefined, cancel: [task] };
@@ -117,13 +103,10 @@ function decideUnfinished(
 
   const kept = planned.partial ? absent.filter((line) => !dropped.has(line)) : [];
   const unwanted = absent.filter((line) => (dropped.has(line) ? !byStatus : !planned.partial));
-  const { dueAt = task.dueAt, details = task.details, lostRows } = planned;
+  const { dueAt, details, lostRows } = planned;
   const differences = [
-    ...describeChanges({ pairs, absent: unwanted }, task),
-    ...(dueAt === task.dueAt
-      ? []
-      : [!task.dueAt ? 'Has a due time' : `Due ${dueAt! < task.dueAt ? 'earlier' : 'later'}`]),
-    ...(deepEqual(details, task.details) ? [] : ['Other details']),
+    ...lineDifferences({ pairs, absent: unwanted }, task),
+    ...otherDifferences(planned, task),
   ];
   if (differences.length === 0) return { ...unchanged, ...byStatus };
   const changed: Decision = { ...unchanged, ...byStatus, differs: true, offer: 'update', differences };

@@ -6,8 +6,11 @@ import { dueCells, planImport, quantityCells } from '@warehouse/core/import/plan
 import * as ask from '@warehouse/core/import/questions';
 import type { Table } from '@warehouse/core/import/table/read-table';
 import { MAX_CODE_LENGTH } from '@warehouse/core/model/fields';
+import type { ImportRow } from '@warehouse/core/wire/import';
 import { type Choices, isChosen, mergeChoices, type Question } from '@warehouse/core/wire/import-preview';
+import { chunks } from '../../database/bulk';
 import type { Db } from '../../database/tables';
+import { findEarlierTasks } from '../earlier-tasks';
 import { paced } from '../paced';
 import { choicesToSave, type SavedChoices } from '../saved-choices';
 import type { NamedFile } from '../uploads';
@@ -38,6 +41,27 @@ export function isAnswered({ options }: Question, choices: Choices): boolean {
 
 function openQuestion(questions: Question[], choices: Choices): string | undefined {
   return questions.find((question) => !isAnswered(question, choices))?.title;
+}
+
+/** A client column that is new to the workspace would double the orders that came in without it. */
+async function clientQuestions(
+  db: Db,
+  workspaceId: string,
+  rows: ImportRow[],
+  column: number,
+): Promise<Question[]> {
+  const { tasks } = await paced(planImport(rows));
+  for (const some of chunks(tasks.filter(({ client }) => client))) {
+    const [earlier] = (
+      await findEarlierTasks(
+        db,
+        workspaceId,
+        some.map((task) => ({ ...task, client: '' })),
+      )
+    ).flat();
+    if (earlier) return [ask.clientQuestion(earlier.reference, column)];
+  }
+  return [];
 }
 
 /** Asks whether a file that goes by its name is a list that is here already, and names its task by the answer. */
@@ -109,6 +133,10 @@ export async function readFile(
     ...(dateOrder ? [] : ask.dateQuestions(rows)),
     ...ask.statusQuestions(rows),
   );
+  const { client } = mapping.columns;
+  if (kind === 'tasks' && client !== undefined && saved.kind !== 'tasks') {
+    questions.push(...(await clientQuestions(db, workspaceId, rows, client)));
+  }
 
   // A column that was found by its values is kept, since the next file may have only new codes in it.
   const lasting = {
