@@ -4,7 +4,7 @@ import { linesOfItem } from '../loop/walk';
 import { codeKey } from '../model/fields';
 import { isFinished, type Lot, type TaskLine } from '../model/line';
 import { groupsOf } from '../ocr/page/groups';
-import type { Label, LabelField } from '../ocr/page/types';
+import type { Label, LabelField, LabelValue } from '../ocr/page/types';
 import { mergeLots } from '../task/lots';
 import type { Flag } from './label-review';
 import { expiryIn, faultOf, needsCheck, needsOrder, rowsOf, textsOf, type LabelRow } from './label-rows';
@@ -130,18 +130,14 @@ export function doubtsIn({ values, flag, lines, sku, quantity }: NoteRow): Label
 
 /** The values of a note. A row is ticked where it agrees with the list, and all its values are surely its own. */
 export function noteValues(view: LineView, { items }: Label): LabelRow[] {
-  const complete = items.map((values) => [
-    ...NOTE_FIELDS.map(
-      (field) =>
-        values.find((value) => value.field === field) ?? {
-          ...unsureReading(''),
-          field,
-          sure: true,
-          quad: values[0]!.quad,
-        },
-    ),
-    ...values.filter(({ field }) => field === 'serial'),
-  ]);
+  const complete = items.map((values) => {
+    const serials = values.filter(({ field }) => field === 'serial');
+    const blank = (field: LabelField): LabelValue => {
+      const text = field === 'quantity' && serials.length > 0 ? String(serials.length) : '';
+      return { ...unsureReading(text), confident: true, field, sure: true, quad: values[0]!.quad };
+    };
+    return [...NOTE_FIELDS.map((field) => values.find((value) => value.field === field) ?? blank(field)), ...serials];
+  });
   return noteRows(view, rowsOf(complete)).flatMap(({ values, flag }) => {
     const ticked = !flag && values.every(({ reading }) => reading.sure);
     return values.map((value) => ({ ...value, ticked }));

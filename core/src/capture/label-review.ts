@@ -74,7 +74,7 @@ export function labelRows(view: LineView, { items, tracking, rest }: Label): Lab
   const named = items.filter(codeOf);
   const [first = [], ...others] = own.length > 0 ? own : named.length > 0 ? named.slice(0, 1) : items;
   // Several blocks or rows that name no item may be anyone's.
-  const isAnyones = named.length === 0 && items.length > 1;
+  const isAnyones = named.length === 0 && items.length > 1 && !view.serialTracked;
   const inOrder = (values: LabelValue[]): LabelValue[] =>
     LABEL_FIELDS.flatMap((field) => values.filter((value) => value.field === field));
   const rows = rowsOf(

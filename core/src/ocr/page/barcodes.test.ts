@@ -20,6 +20,15 @@ test('a barcode that differs from the print beside it wins', async () => {
   expect(await firstValue(['LOT: 2647A'], onLine(1, '9911B'))).toMatchObject({ text: '9911B', confident: false, alternatives: ['2647A'] });
 });
 
+test("a barcode's first letter is an identifier only where the print says so", async () => {
+  expect((await firstValue(['(T) Batch No: Z5315'], bars('TZ5315'))).text).toBe('Z5315');
+  expect((await firstValue(['S/N: X774223'], bars('KX774223'))).text).toBe('KX774223');
+});
+
+test('a barcode does not choose between a lot and a batch', async () => {
+  expect(await itemsIn(rows('Lot 1: 54334265', 'Batch No.: 2013AB'), { barcodes: [bars('2013AB')] })).toEqual(['lot=2013AB?']);
+});
+
 test('a barcode answers the caption above it', async () => {
   const barcodes = [onLine(1, 'CAP-220'), onLine(4, '7731'), onLine(7, 'Q20')];
   expect(await itemsIn(rows('Part No.', '', '', 'Lot', '', '', 'Quantity'), { barcodes, lookUp })).toEqual([

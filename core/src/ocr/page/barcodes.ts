@@ -60,9 +60,12 @@ function withoutRouting(text: string): string {
 }
 
 /** What the print of a plain barcode may say: all of it, what follows its data identifier, or one of its parts. */
-function printedForms(text: string): { text: string; meaning?: Meaning }[] {
+function printedForms(text: string, { caption, topic }: Entry): { text: string; meaning?: Meaning }[] {
   return [...new Set([text, ...text.split(/[\p{Cc}\s,;|:="{}$&]+/u)])].filter(Boolean).flatMap((part) => {
-    const meaning = leadingIdentifier(part);
+    const own = caption?.identifier;
+      const found = own && part.startsWith(own) ? meaningOf(own) : leadingIdentifier(part);
+      // The K of KX7742 is no identifier of a serial, though it is one of an order.
+      const meaning = !isLabelField(topic) || found?.topic === topic || found?.identifier === own ? found : undefined;
     return [
       { text: part },
       ...(meaning ? [{ text: part.slice(meaning.identifier.length).trim(), meaning }] : []),
@@ -77,7 +80,7 @@ const comparable = (text: string, { topic }: Entry): string =>
 function agreeing(entry: ValueEntry, text: string): Entry | undefined {
   const printed = comparable(entry.value.text, entry);
   if (printed.length < (isLabelField(entry.topic) ? 1 : 3)) return undefined;
-  const form = printedForms(text).find((each) => comparable(each.text, entry) === printed);
+  const form = printedForms(text, entry).find((each) => comparable(each.text, entry) === printed);
   if (form) {
     const meaning = entry.topic ? undefined : form.meaning;
     return {
@@ -111,8 +114,7 @@ function tied(
     if (entry.decoded || entry.row === -1) return [];
     const [box, bars] = [level(entry.quad), quad && level(quad)];
     const away = bars ? Math.max(0, gapDown(box, bars), gapAcross(box, bars) / 2) / box.height : Infinity;
-    return printedForms(text).flatMap((form) => {
-      if (form.meaning && topic && form.meaning.topic !== topic) return [];
+    return printedForms(text, entry).flatMap((form) => {
       const [span] = isLabelField(topic) ? valueSpans(form.text, topic, context) : [];
       const answers =
         away < REACH &&
@@ -152,8 +154,10 @@ export function withBarcodes(
   for (const { value, quad } of new Map(barcodes.map((barcode) => [barcode.value, barcode])).values()) {
     const text = withoutRouting(readScan(value, CAMERA).text);
     const named = knownCode(text, context) ? [] : namedValues(value);
+    const codes = named.filter(([identifier]) => meaningOf(identifier).topic === 'sku');
+    const vague = codes.length > 0 && !codes.some(([, code]) => knownCode(code, context));
     for (const [identifier, content] of named)
-      added.push(unprinted(content, quad ?? whole, { ...meaningOf(identifier), weight: WEIGHT.barcode }));
+      added.push({ ...unprinted(content, quad ?? whole, { ...meaningOf(identifier), weight: WEIGHT.barcode }), vague });
     const says = named.length > 0 ? named.map(([, content]) => content).join('\n') : text;
     const agreed = entries.map((entry) => entry.value && agreeing(entry as ValueEntry, says));
     entries = entries.map((entry, at) => agreed[at] ?? entry);

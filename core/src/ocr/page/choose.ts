@@ -1,4 +1,5 @@
 import { lookupKeys } from '../../scan/lookup-keys';
+import { editDistance } from '../align';
 import { textOf, type Claim } from './claims';
 import { findDates } from './dates';
 import { groupsOf } from './groups';
@@ -41,6 +42,11 @@ function scoreOf(claims: Claim[]): number {
   return weightOf(claims[0]!) + (claims.length > 1 ? 0.5 : 0) + (isDistinct ? 20 : kin ? 10 : 0);
 }
 
+const isStated = (claims: Claim[]): boolean =>
+  claims.some(({ unprinted, weight, caption }) => !unprinted && weight >= WEIGHT.caption && caption?.identifier !== '15');
+
+const isMisreadOf = (a: Claim, b: Claim): boolean => 3 * editDistance(valueKey(a), valueKey(b)) <= valueKey(a).length;
+
 /** Every serial, and the best value for each other field. A close rival makes it unsure. */
 export function choose(claims: readonly Claim[]): Choice[] {
   const namesKnownItem = claims.some(({ known }) => known);
@@ -69,8 +75,10 @@ export function choose(claims: readonly Claim[]): Choice[] {
       best[0].caption
     )
       return [];
-    const isContested =
-      field !== 'tracking' && field !== 'sku' && second && scoreOf(best) - scoreOf(second) < 1;
+    // A barcode settles what the print says, but not which of two printed values is meant, as of a lot and a batch.
+    // Nor does one overrule the print when it names an item that nobody knows.
+    const isRival = (group: Claim[]): boolean => scoreOf(best) - scoreOf(group) < 1 || ((isStated(best) || !!best[0].vague) && isStated(group) && !isMisreadOf(best[0], group[0]!));
+    const isContested = field !== 'tracking' && field !== 'sku' && second && isRival(second);
     return { claims: best, sure: isSure(best) && !isContested };
   });
 }

@@ -1,14 +1,15 @@
 import { knownCode } from '../catalogue';
+import { partOf } from '../geometry';
 import type { Cell } from '../look';
 import { partOfCell } from '../trim';
-import type { ReadContext } from '../types';
+import type { Quad, ReadContext } from '../types';
 import { findCaptions } from './captions';
 import { findDates } from './dates';
 import { gapAcross, type Box, type Level } from './level';
 import type { Entry, PrintedCaption, ValueEntry } from './phrases';
 import { isCountUnit, leadingAmount, wordsOf, type Word } from './shapes';
 import { isLabelField } from './types';
-import { WEIGHT } from './vocabulary';
+import { WEIGHT, type Meaning } from './vocabulary';
 
 export interface Column {
   caption: PrintedCaption;
@@ -24,29 +25,50 @@ export interface TableCell {
   cell: Cell;
 }
 
-function headingOf({ caption, value }: Entry): PrintedCaption {
-  const text = caption?.text ?? value!.text;
-  return caption?.topic && !value
-    ? caption
-    : { text, topic: /^(#|N[or°º]\.?)$/i.test(text) ? 'position' : (caption?.topic ?? 'other') };
+/** Over a column, some words mean what they do not on a label. */
+const HEADINGS: readonly (readonly [RegExp, Partial<Meaning>])[] = [
+  [/^(#|N[or°º]\.?)$/i, { topic: 'position' }],
+  [/(\/|per|pro|je) ?(ctn|carton|karton|box|case|pack|pal)|^case pack/i, { topic: 'other' }],
+  [/^(ship|shp|shpd|sent|del|picked|packed|total (qty|quantity|pcs|units)|gesamtmenge)\W*$/i, { topic: 'quantity', weight: WEIGHT.preferred }],
+  [/^ord\W*$/i, { topic: 'quantity', weight: WEIGHT.likely }],
+];
+
+function asHeading(caption: PrintedCaption): PrintedCaption {
+  return { ...caption, ...HEADINGS.find(([pattern]) => pattern.test(caption.text))?.[1] };
+}
+
+/** The headings in an entry. A word that is a caption only over a column has run on after the one before it. */
+export function headingsIn({ caption, value, quad }: Entry): { caption: PrintedCaption; quad: Quad }[] {
+  const { text } = caption ?? value!;
+  const from = findCaptions(text)[0]?.end ?? 1;
+  const later = wordsOf(text).filter(({ word, start }) => start >= from && asHeading({ text: word }).topic === 'quantity');
+  const starts = [0, ...later.map(({ start }) => start)];
+  return starts.map((start, at) => {
+    const words = text.slice(start, starts[at + 1]).trimEnd();
+    return {
+      caption: asHeading({ ...(at === 0 && caption), text: words }),
+      quad: partOf(quad, start / text.length, (start + words.length) / text.length),
+    };
+  });
 }
 
 /** A heading of two lines, such as "Qty" over "Ordered". */
 function stacked(upper: PrintedCaption, lower: PrintedCaption): PrintedCaption {
   const text = `${upper.text} ${lower.text}`;
   const [whole, second] = findCaptions(text);
-  return { ...(whole?.topic && !second ? whole : upper.topic === 'other' ? lower : upper), text };
+  return asHeading({ ...(whole?.topic && !second ? whole : isLabelField(upper.topic) ? upper : lower), text });
 }
 
 /** The columns that the rows of a header name, from left to right. */
-export function columnsOf(header: readonly (readonly { entry: Entry; box: Box }[])[]): Column[] {
+export function columnsOf(header: readonly (readonly { entry: Entry }[])[], level: Level): Column[] {
   const columns: Column[] = [];
   for (const row of header) {
     const above = [...columns];
-    for (const { entry, box } of row) {
+    for (const { caption, quad } of row.flatMap(({ entry }) => headingsIn(entry))) {
+      const box = level(quad);
       const upper = above.find((column) => gapAcross(column.box, box) < -box.height / 2);
-      if (upper) upper.caption = stacked(upper.caption, headingOf(entry));
-      else columns.push({ caption: headingOf(entry), box });
+      if (upper) upper.caption = stacked(upper.caption, caption);
+      else columns.push({ caption, box });
     }
   }
   columns.sort((a, b) => a.box.left - b.box.left);

@@ -72,6 +72,7 @@ const TERSE_SPELLINGS: readonly Spelling[] = [
   [`(\\d\\d)${YEAR}`, (m, y) => always(dateOf(y, m))],
   [`(\\d\\d)${LOOSE}(\\d\\d)${LOOSE}${ANY_YEAR}`, anyOrder],
   [`${SHORT}${GAP}(\\d\\d)`, (m, y) => always(dateOf(y, m))],
+  ['(\\d\\d)[-/.]?(\\d\\d)', (a, b) => always(dateOf(b, a) ?? dateOf(a, b))],
 ];
 
 const compiled = (spellings: readonly Spelling[]): (readonly [RegExp, Spelling[1]])[] =>

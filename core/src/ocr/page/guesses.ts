@@ -6,7 +6,7 @@ import { findDates } from './dates';
 import { groupsOf } from './groups';
 import { rowsOf, type Level } from './level';
 import { isBare, type Entry, type ValueEntry } from './phrases';
-import { looksLikeCode } from './shapes';
+import { looksLikeCode, wordsOf } from './shapes';
 import type { LabelField, LabelRequest } from './types';
 import { WEIGHT } from './vocabulary';
 
@@ -49,6 +49,15 @@ function serialClaims(codes: ValueEntry[], captioned: Claim[], request: LabelReq
     if (new Set(peers).size >= SHEET && (request.serialTracked || starts.size <= 2))
       return found(request.serialTracked && !(isOddOne && starts.size === 2) ? WEIGHT.sure : WEIGHT.likely);
     return request.serialTracked || /^SN-?\d/.test(key) ? found(WEIGHT.hint) : [];
+  });
+}
+
+/** A lot whose caption has run into it, or that has only the L with which food and drugs mark one. */
+function lotClaims(bare: ValueEntry[], hasExpiry: boolean): Claim[] {
+  return bare.flatMap((entry) => {
+    const { text } = entry.value;
+    const [found] = [...wordsOf(text, /(?<=\bL[O0]T)[A-Z]{0,3}\d[\w-]+/g), ...(hasExpiry ? wordsOf(text, /\bL\d[A-Z\d]{3,}/g) : [])];
+    return found ? claim(entry, 'lot', WEIGHT.hint, partOfCell(entry.value, found.start, found.end)) : [];
   });
 }
 
@@ -122,6 +131,7 @@ export function guessesFor(
     ...serials,
     ...(items.length > 1 && !has('quantity') ? rowQuantityClaims(bare, items, level) : []),
     ...(hasSerial ? [] : imeiClaims(open.filter(isImei))),
+    ...(has('lot') ? [] : lotClaims(bare, has('expiry'))),
     ...(has('expiry') ? [] : expiryClaims(bare, has('lot') && !usesDataIdentifiers)),
     ...(has('tracking') || isGoods
       ? []

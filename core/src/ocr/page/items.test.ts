@@ -40,6 +40,31 @@ const PAGES = {
     Description          Lot     Qty
     [ZZ-9001] Hex bolt   L5501     6
     [CB-2210] Cable      2647A    24`,
+  'a packing list by cartons': `
+    Item Code  Lot    Cartons  Qty/Ctn  Total Qty
+    ZZ-9001    L5501  1        6        6
+    CB-2210    2647A  2        12       24`,
+  'a slip with back orders': `
+    Part No  Lot    Ord  Ship  B/O
+    ZZ-9001  L5501  6    6     0
+    CB-2210  2647A  30   24    6`,
+  'a web shop that prints the SKU under the name': `
+    Product             Quantity
+    Hex bolt            6
+    SKU: ZZ-9001
+    Lot: L5501
+    Cable               24
+    SKU: CB-2210
+    Lot: 2647A`,
+  'a note whose lots add up to their item': `
+    Artikel  Bezeichnung       Menge
+    ZZ-9001  Schraube          6,000 ST
+             Charge: L5501     6,000 ST
+    CB-2210  Kabel            24,000 ST
+             Charge: 2647A    24,000 ST`,
+  'a list with no header': `
+    6 x ZZ-9001 Lot L5501
+    24 x CB-2210 Lot 2647A`,
   'a mixed carton': `
     SKU: ZZ-9001
     LOT: L5501

@@ -83,12 +83,18 @@ function tableItems(rows: Claim[][], outside: Claim[]): Claim[][] {
     const shared = isOneItem ? outside.filter(({ field }) => field === 'sku' || field === 'expiry') : [];
     return rows.map((row) => [...shared, ...row]);
   }
-  let above: Claim[] = [];
-  return rows.map((row) => {
+  const families: Claim[][][] = [];
+  for (const row of rows) {
     const goesOn = codesIn(row).length === 0 && row.some(({ field }) => field === 'lot');
-    if (!goesOn) above = codesIn(row);
-    // The row's own code may just have been missed, so the operator has the last word.
-    return goesOn ? [...above, ...row.map((claim) => ({ ...claim, stray: true }))] : row;
+    if (goesOn && families.length > 0) families.at(-1)!.push(row);
+    else families.push([row]);
+  }
+  const countIn = (row: Claim[]): number => parseInt(row.find(({ field }) => field === 'quantity')?.value.text ?? '');
+  return families.flatMap(([head = [], ...lots]) => {
+    const isTotal = !head.some(({ field }) => field === 'lot') && lots.length > 0 && lots.reduce((left, row) => left - countIn(row), countIn(head)) === 0;
+    // Unless the lots add up to the item's quantity, a row's own code may just have been missed.
+    const own = lots.map((row) => [...codesIn(head), ...row.map((claim) => ({ ...claim, stray: !isTotal }))]);
+    return isTotal ? own : [head, ...own];
   });
 }
 

@@ -1,5 +1,5 @@
 import { substanceOf } from '../characters';
-import { centreOf, directionOf, distance, dot, downFrom, heightOf, minus } from '../geometry';
+import { centreOf, directionOf, distance, dot, downFrom, heightOf, mapQuad, minus } from '../geometry';
 import { below, rightOf } from '../layout';
 import type { ReadContext } from '../types';
 import { announced, isBare, type Entry } from './phrases';
@@ -31,6 +31,13 @@ function pairsFor(caption: Entry, entries: readonly Entry[]): Pair[] {
       value: beside,
       cost: 0.4 + gap * (caption.caption!.text.endsWith(':') ? 0.07 : 0.14),
     });
+  }
+  // Values that are stamped onto a printed form often miss their captions' lines.
+  for (const shift of isLabelField(caption.topic) ? [0.7, -0.7] : []) {
+    const down = downFrom(directionOf(quad));
+    const moved = mapQuad(quad, ({ x, y }) => ({ x: x + shift * heightOf(quad) * down.x, y: y + shift * heightOf(quad) * down.y }));
+    const value = rightOf({ quad: moved }, entries, 4);
+    if (value && !beside) pairs.push({ caption, value, cost: NEAR - shift });
   }
   const next = below(caption, entries, CAPTION_REACH);
   // A caption may have a second line, in another language.

@@ -56,6 +56,9 @@ test.each([
   ['1Z 999 AA1 01 2345 6784', 'tracking=1Z999AA10123456784'],
   ['S/N: KX774223, KX774260', 'serial=KX774223 serial=KX774260'],
   ['S/N: KX774223 MO: PF9XB7625', 'serial=KX774223'],
+  ['SN:KX774223/PN:RT-4471', 'serial=KX774223 sku=RT-4471'],
+  ['LOT2647A EXP 0428', 'expiry=2028-04-30 lot=2647A?'],
+  ['L: 22145', 'lot=22145'],
   ['MODEL: AX-4400', 'sku=AX-4400?'],
   ['(01) 04006381333931 (17) 310400 (1O) L7 (21)KX7742(37)12', 'expiry=2031-04-30 lot=L7 quantity=12 serial=KX7742 sku=04006381333931'],
 ])('%s gives %s', async (text, values) => {

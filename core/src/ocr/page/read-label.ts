@@ -2,7 +2,7 @@ import { isSameCode } from '../../scan/lookup-keys';
 import { substanceOf } from '../characters';
 import { quadAround } from '../geometry';
 import { judge } from '../judge';
-import { firstLook } from '../look';
+import { firstLook, type Cell } from '../look';
 import { readsOf } from '../settle';
 import type { OcrPicture } from '../types';
 import { withBarcodes } from './barcodes';
@@ -24,8 +24,9 @@ async function valuesOf(choices: Choice[], page: PageContext): Promise<LabelValu
     // The serials of a list settle each other's look-alikes.
     const siblings =
       serials.length > 2 ? serials.filter((serial) => serial !== choice.claims[0]).map(textOf) : [];
-    values.push(
-      await valueOf(choice, { ...page, otherSerials: [...(page.otherSerials ?? []), ...siblings] }),
+    // A value that will not be ticked gets the operator's own look, so it is not worth a further one.
+    const readsOf = choice.sure ? page.readsOf : async (value: Cell) => [value];
+    values.push(await valueOf(choice, { ...page, readsOf, otherSerials: [...(page.otherSerials ?? []), ...siblings] }),
     );
   }
   return values;
@@ -70,11 +71,9 @@ export async function readLabel(picture: OcrPicture, request: LabelRequest = {})
   const parcel = choose(
     claims.filter(({ field, weight }) => field === 'tracking' && (weight > WEIGHT.hint || !isGoods)),
   );
-  const goods = itemsOf(
-    claims.filter(({ field }) => field !== 'tracking'),
-    level,
-    request,
-  ).map(choose);
+  const blocks = itemsOf(claims.filter(({ field }) => field !== 'tracking'), level, request);
+  // Among several items, a barcode with no place could be any one's.
+  const goods = blocks.map((block) => choose(block.filter(({ quad }) => blocks.length === 1 || quad !== whole)));
   const page: PageContext = {
     ...request,
     lines: cells.map(({ text }) => text),

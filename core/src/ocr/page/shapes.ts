@@ -40,7 +40,7 @@ export const isCountUnit = (word: string): boolean => COUNT_UNIT.test(word);
 
 /** Letters that stand for digits in a number, such as the O of 1O, become digits. They keep their places. */
 const withDigits = (text: string): string =>
-  text.replace(/(?<![a-z])[\dOIlSBZ][\dOIlSBZ,.]*?(?=$|[^a-z\d,.]|x|pc|ea|st)/gi, (run) =>
+  text.replace(/(?<![A-Za-z\d])[\dOoIlSBZ][\dOoIlSBZ,.]*?(?=$|[^A-Za-z\d,.]|[xX]|[pP][cC]|[eE][aA]|[sS][tT])/g, (run) =>
     /\d/.test(run) || (run === text && run.length <= 2) ? run.replace(/[a-z]/gi, '1') : run,
   );
 

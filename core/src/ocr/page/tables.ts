@@ -1,7 +1,7 @@
 import { knownCode } from '../catalogue';
 import { countOf } from '../characters';
 import type { ReadContext } from '../types';
-import { cellsOf, columnsOf, type Column } from './columns';
+import { cellsOf, columnsOf, headingsIn, type Column } from './columns';
 import { groupsOf } from './groups';
 import { gapDown, rowsOf, type Box, type Level } from './level';
 import { announced, type Entry, type ValueEntry } from './phrases';
@@ -19,16 +19,11 @@ const ROW_REACH = 2;
 
 const isWords = (row: Row): boolean =>
   row.every(({ entry }) => !/(?<![a-z])\d(?![a-z]{2})/i.test(entry.value?.text ?? ''));
-const headings = (row: Row): number => row.filter(({ entry }) => entry.topic).length;
 const gapBetween = (a: Row, b: Row): number => gapDown(a[0]!.box, b[0]!.box) / b[0]!.box.height;
 
 function isHeader(row: Row): boolean {
-  const numbered = /^(#|N[or°º]\.?)$/i.test(row[0]!.entry.value?.text ?? '');
-  return (
-    isWords(row) &&
-    headings(row) + Number(numbered) >= 2 &&
-    row.some(({ entry }) => isLabelField(entry.topic))
-  );
+  const topics = row.flatMap(({ entry }) => headingsIn(entry)).flatMap(({ caption }) => caption.topic ?? []);
+  return isWords(row) && topics.length >= 2 && topics.some(isLabelField);
 }
 
 /** A row's own "Lot: 2647A" stands. A word in a description that happens to be a caption does not. */
@@ -141,7 +136,7 @@ export function readTables(entries: readonly Entry[], level: Level, context: Rea
       row.every(({ entry }) => countOf(entry.value?.text ?? '', /\S+/g) < 3);
     const header = [rows[at - 1], main, rows[at + 1]].filter((row) => row === main || goesWith(row)) as Row[];
     if (header.at(-1) !== main) at++;
-    const columns = columnsOf(header);
+    const columns = columnsOf(header, level);
     const records = recordsUnder(
       header.at(-1)!,
       rows.slice(at + 1),
@@ -151,7 +146,7 @@ export function readTables(entries: readonly Entry[], level: Level, context: Rea
 
     // Captions in boxes side by side look like a header too. Their values need help only where they ran together.
     const isFull = (line: ReadRow): boolean =>
-      [...line.values()].flat().filter(({ listed }) => listed).length >= 2;
+      new Set([...line.values()].flat().map(({ caption }) => caption)).size >= 2 && [...line.values()].flat().some(({ listed }) => listed);
     const isTable = records.filter(([first]) => isFull(first!)).length >= (columns.length > 3 ? 1 : 2);
     if (!isTable) {
       for (const [entry, parts] of records[0]?.[0] ?? [])

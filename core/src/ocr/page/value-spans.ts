@@ -65,7 +65,7 @@ function leadingCode(text: string, topic: Topic, context: ReadContext): ValueSpa
     }
     if (!isGroup && !isBroken) {
       vague = true;
-      if (words[at]!.word.length >= 5 && next.word.length >= 5) break;
+      if (code.length >= 10 || (words[at]!.word.length >= 5 && next.word.length >= 5)) break;
     }
     end = next.end;
   }

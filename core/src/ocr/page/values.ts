@@ -1,4 +1,4 @@
-import { readQuantity, twoMeanings } from '../../import/cells/quantity';
+import { readQuantity } from '../../import/cells/quantity';
 import type { DecimalMark } from '../../wire/import';
 import { knownCode } from '../catalogue';
 import { judge } from '../judge';
@@ -36,15 +36,14 @@ function decimalMarkOf(lines: readonly string[]): DecimalMark | undefined {
 }
 
 /** The whole numbers that a printed number may be. 1,200 can only be 1200, but 5.000 may be 5. */
-function countsOf(printed: string, lines: readonly string[]): number[] {
-  const counts = (marks: (DecimalMark | undefined)[]): number[] =>
-    marks
-      .map((mark) => readQuantity(printed, mark))
-      .filter((count) => typeof count === 'number')
-      .sort((a, b) => b - a);
-  const possible = counts(twoMeanings(printed) ? ['.', ','] : [undefined]);
+function countsOf(printed: string, { caption }: Claim, { lines }: PageContext): number[] {
+  const counts = (...marks: DecimalMark[]): number[] => [
+    ...new Set(marks.map((mark) => readQuantity(printed, mark)).filter((count) => typeof count === 'number')),
+  ];
+  const possible = counts(',', '.');
   const mark = possible.length > 1 && decimalMarkOf(lines);
-  return mark ? counts([mark]) : possible;
+  if (mark) return counts(mark);
+  return caption?.continental ? possible : possible.sort((a, b) => b - a);
 }
 
 function fromBarcode({ disputed, value }: Claim, text: string): Reading {
@@ -59,7 +58,7 @@ async function quantityOf(claim: Claim, page: PageContext): Promise<Reading> {
     factors.push(
       judge(await page.readsOf(partOfCell(value, start, end), 'quantity', page), 'quantity', page),
     );
-  const counts = factors.map(({ text }) => countsOf(text, page.lines));
+  const counts = factors.map(({ text }) => countsOf(text, claim, page));
   if (counts.some(({ length }) => length === 0)) return { ...certain(value.text, null), confident: false };
 
   const text = String(counts.reduce((product, [count]) => product * count!, 1));
@@ -67,7 +66,7 @@ async function quantityOf(claim: Claim, page: PageContext): Promise<Reading> {
   const [only, another] = factors as [Reading, ...Reading[]];
   if (another) return { ...certain(text, null), confident };
   const others = [only.text, ...only.alternatives]
-    .flatMap((printed) => countsOf(printed, page.lines))
+    .flatMap((printed) => countsOf(printed, claim, page))
     .map(String);
   const alternatives = [...new Set(others)].filter((other) => other !== text).slice(0, 3);
   return { ...only, text, confident, alternatives, doubtful: text === only.text ? only.doubtful : [] };
@@ -80,7 +79,7 @@ function meaningsOf(printed: string, { caption }: Claim, page: PageContext): Dat
   const settled = [
     isGs1(caption?.identifier) ? ('ymd' as const) : undefined,
     dateOrderOf(page.lines),
-    caption?.dayFirst ? ('dmy' as const) : undefined,
+    caption?.continental ? ('dmy' as const) : undefined,
     page.dateOrder,
   ].find((order) => order && meanings[order]);
   const orders = settled

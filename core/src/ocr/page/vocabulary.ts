@@ -9,8 +9,8 @@ export const WEIGHT = { hint: 1, likely: 2, sure: 3, caption: 4, preferred: 5, b
 export interface Meaning {
   topic: Topic;
   weight: number;
-  /** The caption is in a language whose dates start with the day. */
-  dayFirst?: boolean;
+  /** The caption is in a language whose dates start with the day, and whose numbers have a decimal comma. */
+  continental?: boolean;
   /** The quantity counts what the label's product number names, which may be a case. */
   ofPacks?: boolean;
 }
@@ -34,15 +34,15 @@ export const CAPTIONS: readonly (readonly [Meaning, string])[] = [
     `lot, lots:, lote, lotto, batch, charge, chargen#, chargenbezeichnung, ch b, ch#, chg:, partij, partie#, partita:,
      parti:, b#, bn, lot batch, batch lot`,
   ],
-  [{ topic: 'lot', weight: sure }, 'ln, l:, l#, lt:, heat#, trace#, control#, sarza, los#'],
+  [{ topic: 'lot', weight: sure }, 'ln:, l:, l#, lt:, heat#, trace#, control#, sarza, los#'],
   [
     { topic: 'expiry', weight: caption },
     `exp, expiry, expires, expire, expiration, expires on, exp dt, date of expiry, date of expiration, use by,
      use before, used by, best before, best before end, best by, best if used by, best if used before, sell by, bbe, bbd,
-     bb, ed:, e:, valid until, good until`,
+     bb, ed:, ex:, e:, valid until, good until`,
   ],
   [
-    { topic: 'expiry', weight: caption, dayFirst: true },
+    { topic: 'expiry', weight: caption, continental: true },
     `mhd, haltbar bis, haltbar bis ende, mindestens haltbar bis, mindestens haltbar bis ende, verwendbar bis, verw bis,
      zu verbrauchen bis, verfall, verfallsdatum, verfalldatum, ablaufdatum, haltbarkeit, dlc, dluo, ddm, per:,
      peremption, date de peremption, date d expiration, date limite, a consommer avant, a consommer avant le,
@@ -82,13 +82,16 @@ export const CAPTIONS: readonly (readonly [Meaning, string])[] = [
   [
     { topic: 'quantity', weight: preferred },
     `shipped, delivered, supplied, despatched, dispatched, qty shipped, quantity shipped, ship qty, shipped qty,
-     qty ship, qty sent, qty delivered, quantity delivered, delivered qty, delivery qty, del qty, qty supplied, geliefert,
-     liefermenge, menge geliefert, livre, livree, qte livree, quantite livree, entregado, servido, consegnato, geleverd`,
+     qty ship, qty sent, qty delivered, quantity delivered, delivered qty, delivery qty, del qty, qty supplied`],
+  [{ topic: 'quantity', weight: preferred, continental: true },
+    `geliefert, liefermenge, menge geliefert, livre, livree, qte livree, quantite livree, entregado, servido, consegnato, geleverd`,
   ],
   [
     { topic: 'quantity', weight: caption },
-    `quantity, qty, qy, qnty, qnt, quant, qte, qta, qtd, qtde, quantite, quantita, quantidade, menge, fullmenge, anzahl,
-     anz, stuckzahl, cantidad, cant, aantal, hoeveelheid, antal, antall, case pack`,
+    `quantity, qty, qy, qnty, qnt, quant, case pack`],
+  [{ topic: 'quantity', weight: caption, continental: true },
+    `qte, qta, qtd, qtde, quantite, quantita, quantidade, menge, fullmenge, anzahl,
+     anz, stuckzahl, cantidad, cant, aantal, hoeveelheid, antal, antall`,
   ],
   [{ topic: 'quantity', weight: sure, ofPacks: true }, 'count'],
   [
@@ -99,7 +102,7 @@ export const CAPTIONS: readonly (readonly [Meaning, string])[] = [
   [
     { topic: 'quantity', weight: likely },
     `ordered, order qty, qty ordered, qty ord, ord qty, ordered qty, quantity ordered, order quantity, bestellt,
-     bestellmenge, menge bestellt, commandee, qte commandee, quantite commandee, ordinato, besteld, contents, contains,
+     bestellmenge, menge bestellt, commandee, qte cdee, qte commandee, quantite commandee, ordinato, besteld, contents, contains,
      inhalt, contenu, inhoud`,
   ],
   [{ topic: 'location', weight: caption }, 'location, loc, bin'],

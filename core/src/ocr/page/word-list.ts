@@ -28,7 +28,8 @@ export const wordsIn = (list: string): string[] => list.split(/,\s*/);
 /** Finds words however they are spaced, punctuated or accented, and longer ones with one slip in them. */
 export function wordFinder<T>(terms: readonly (readonly [word: string, term: T])[]): WordFinder<T> {
   const keys = terms.map(([word]) => wordKey(word));
-  const exact = new Map(keys.map((key, at) => [key, terms[at]![1]]));
+  const exact = new Map<string, T[]>();
+  keys.forEach((key, at) => exact.set(key, [...(exact.get(key) ?? []), terms[at]![1]]));
   // Two words are one slip apart when they are the same after each has lost at most a letter. The earlier term wins.
   const misspelt = new Map(
     keys
@@ -52,10 +53,10 @@ export function wordFinder<T>(terms: readonly (readonly [word: string, term: T])
       if (/\d/.test(character)) digits++;
       if (2 * digits > key.length) continue;
 
-      const term = exact.get(key);
-      if (term !== undefined) matches.unshift({ term, end, exact: true });
+      const spelt = exact.get(key) ?? [];
+      matches.unshift(...spelt.map((term) => ({ term, end, exact: true })));
       const endsWord = /^\p{L}{2}(?![\p{L}\d])/u.test(text.slice(end - 2, end + 1));
-      if (term !== undefined || !endsWord || /\b\d+\b/.test(text.slice(from, end))) continue;
+      if (spelt.length > 0 || !endsWord || /\b\d+\b/.test(text.slice(from, end))) continue;
       const near = [key, ...withOneLetterLess(key)].flatMap((short) => misspelt.get(short) ?? []);
       if (near.length > 0) matches.unshift({ term: terms[Math.min(...near)]![1], end, exact: false });
     }
