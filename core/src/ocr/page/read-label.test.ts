@@ -13,7 +13,12 @@ const LAYOUTS = {
   'as data identifiers': rows('(1P) RT-4471', '(Q) 24', '(1T) 2647A', '(9D) 2447', '(4L) CN'),
   'as on a reel': rows('(1P)MFG P/N: RT-4471', '(Q)QTY: 24  (D)DC: 2447', '(31T)LOT: 2647A', '(K) PO: 45001'),
   'with no brackets': rows('1P RT-4471', 'QUANTITY:', 'Q 24', '1T 2647A', 'K 37547'),
-  'as VDA has them': rows('(8) Sach-Nr. Kunde (P)', 'RT-4471', ['(9) Füllmenge (Q)', '(16) Chargen-Nr. (H)'], ['24', '2647A']),
+  'as VDA has them': rows(
+    '(8) Sach-Nr. Kunde (P)',
+    'RT-4471',
+    ['(9) Füllmenge (Q)', '(16) Chargen-Nr. (H)'],
+    ['24', '2647A'],
+  ),
   'in French': rows('Réf. RT-4471', 'N° de lot : 2647A', 'Quantité : 24', 'Poids net : 3,5 kg'),
   'in Spanish': rows('Artículo: RT-4471', 'Lote: 2647A', 'Cantidad: 24 uds'),
   'in Italian': rows('Codice articolo RT-4471', 'Lotto 2647A', 'Q.tà 24'),
@@ -26,7 +31,9 @@ const LAYOUTS = {
 test.each(Object.keys(LAYOUTS).flatMap((name) => [0, 9, 90, 183].map((degrees) => [name, degrees])))(
   'captions %s, turned by %i degrees',
   async (name, degrees) => {
-    expect(await itemsIn(turned(LAYOUTS[name], degrees), KNOWN)).toEqual(['lot=2647A quantity=24 sku=RT-4471']);
+    expect(await itemsIn(turned(LAYOUTS[name], degrees), KNOWN)).toEqual([
+      'lot=2647A quantity=24 sku=RT-4471',
+    ]);
   },
 );
 
@@ -39,6 +46,7 @@ test.each([
   ['Menge: 1.200 Stk', 'quantity=1200'],
   ['Qté: 16 300', 'quantity=16300'],
   ['QTY: 24.00', 'quantity=24'],
+  ['QTY/BOX 20 PCS', 'quantity=20'],
   ['QTY/CTN: 48PCS', 'quantity=48'],
   ['QTY: 2 12', 'quantity=2?'],
   ['QTY: 2 boxes of 12', 'quantity=2?'],
@@ -60,16 +68,22 @@ test.each([
   ['LOT2647A EXP 0428', 'expiry=2028-04-30 lot=2647A?'],
   ['L: 22145', 'lot=22145'],
   ['MODEL: AX-4400', 'sku=AX-4400?'],
-  ['(01) 04006381333931 (17) 310400 (1O) L7 (21)KX7742(37)12', 'expiry=2031-04-30 lot=L7 quantity=12 serial=KX7742 sku=04006381333931'],
+  [
+    '(01) 04006381333931 (17) 310400 (1O) L7 (21)KX7742(37)12',
+    'expiry=2031-04-30 lot=L7 quantity=12 serial=KX7742 sku=04006381333931',
+  ],
 ])('%s gives %s', async (text, values) => {
   expect(await itemsIn(rows(text), KNOWN)).toEqual([values]);
 });
 
-test.each(['QTY: 2.5', 'QTY: -3', 'QTY: 5.000', 'QTY: 250000'])('%s is marked, and never rounded', async (text) => {
-  const [[quantity]] = (await read(rows(text))).items;
-  expect(quantity.confident).toBe(false);
-  expect(quantity.text.replace('.', '')).toBe(text.slice(5).replace('.', ''));
-});
+test.each(['QTY: 2.5', 'QTY: -3', 'QTY: 5.000', 'QTY: 250000'])(
+  '%s is marked, and never rounded',
+  async (text) => {
+    const [[quantity]] = (await read(rows(text))).items;
+    expect(quantity.confident).toBe(false);
+    expect(quantity.text.replace('.', '')).toBe(text.slice(5).replace('.', ''));
+  },
+);
 
 test("a label's prices show what the point in 5.000 is", async () => {
   const [[quantity]] = (await read(rows('Menge: 5.000', 'Preis 12,50 EUR'))).items;
@@ -77,7 +91,8 @@ test("a label's prices show what the point in 5.000 is", async () => {
 });
 
 describe('expiry', () => {
-  const expiryOn = async (lines, request) => (await read(rows(...lines), request)).items.flat().find(({ field }) => field === 'expiry');
+  const expiryOn = async (lines, request) =>
+    (await read(rows(...lines), request)).items.flat().find(({ field }) => field === 'expiry');
 
   test.each([
     'EXP 2028-03-31',
@@ -102,7 +117,10 @@ describe('expiry', () => {
   });
 
   test('03/04/28 is a question', async () => {
-    expect(await expiryOn(['EXP 03/04/28'])).toMatchObject({ confident: false, orders: { dmy: '2028-04-03', mdy: '2028-03-04' } });
+    expect(await expiryOn(['EXP 03/04/28'])).toMatchObject({
+      confident: false,
+      orders: { dmy: '2028-04-03', mdy: '2028-03-04' },
+    });
   });
 
   test.each([
@@ -115,9 +133,12 @@ describe('expiry', () => {
     expect(await expiryOn(lines, request)).toMatchObject({ text, confident: true });
   });
 
-  test.each(['EXP 31/02/2028', 'EXP 2028-13-01', 'EXP 31 FEB 2028', 'MFG 2028-03-31'])('%s is none', async (text) => {
-    expect(await expiryOn([text])).toBeUndefined();
-  });
+  test.each(['EXP 31/02/2028', 'EXP 2028-13-01', 'EXP 31 FEB 2028', 'MFG 2028-03-31'])(
+    '%s is none',
+    async (text) => {
+      expect(await expiryOn([text])).toBeUndefined();
+    },
+  );
 });
 
 describe('serials', () => {
@@ -127,7 +148,16 @@ describe('serials', () => {
   test.each([
     [['PO451207', '1. KX774223', '2. KX774224', '3 KX774225', '4.KX774226', '10) KX774223']],
     [['Serial numbers', '(1) KX774223', '(2) KX774224', '(3) KX774225', '4KX774226', '(10) KX774223']],
-    [['DN551207', ['1', 'KX774223'], ['2', 'KX774224'], ['3', 'KX774225'], ['4', 'KX774226'], ['5', 'KX774223']].map((row) => [row].flat().join('    '))],
+    [
+      [
+        'DN551207',
+        ['1', 'KX774223'],
+        ['2', 'KX774224'],
+        ['3', 'KX774225'],
+        ['4', 'KX774226'],
+        ['5', 'KX774223'],
+      ].map((row) => [row].flat().join('    ')),
+    ],
     [['No.  Serial', '1    KX774223', '2    KX774224', '3    KX774225', '4    KX774226', '5    KX774223']],
   ])('a list loses its heading and row numbers, and keeps its repeat: %j', async (lines) => {
     expect(await itemsIn(page(lines.map((line) => `  ${line}`).join('\n')), TRACKED)).toEqual(
@@ -146,11 +176,15 @@ describe('serials', () => {
   });
 
   test('with no serial, the first IMEI is the unit', async () => {
-    expect(await itemsIn(rows('IMEI 1: 490154203237518', 'IMEI 2: 356938035643809'), TRACKED)).toEqual(serials('490154203237518'));
+    expect(await itemsIn(rows('IMEI 1: 490154203237518', 'IMEI 2: 356938035643809'), TRACKED)).toEqual(
+      serials('490154203237518'),
+    );
   });
 
   test('a list under a caption ends where other text begins', async () => {
-    expect(await itemsIn(rows('S/N:', 'KX774223', '9TR4H7742A', 'Box 4 of 11', 'DC 18V 3.8A'))).toEqual(serials('KX774223', '9TR4H7742A'));
+    expect(await itemsIn(rows('S/N:', 'KX774223', '9TR4H7742A', 'Box 4 of 11', 'DC 18V 3.8A'))).toEqual(
+      serials('KX774223', '9TR4H7742A'),
+    );
   });
 
   test('a sheet of 20 goes in at once, and they settle each other', async () => {
@@ -163,11 +197,16 @@ describe('serials', () => {
 });
 
 test('the groups of digits under a barcode are one number', async () => {
-  expect(await itemsIn([box('4', 100), box('006381', 130), box('333931', 220)], KNOWN)).toEqual(['sku=4006381333931']);
+  expect(await itemsIn([box('4', 100), box('006381', 130), box('333931', 220)], KNOWN)).toEqual([
+    'sku=4006381333931',
+  ]);
 });
 
 test.each(['BX-1O50', 'BX-1058'])('%s keeps its own SKU on the line of BX-1050', async (sku) => {
-  const { items } = await read(rows(`SKU: ${sku}`), { expected: ['BX-1050'], lookUp: among('BX-1050', 'BX-1O50') });
+  const { items } = await read(rows(`SKU: ${sku}`), {
+    expected: ['BX-1050'],
+    lookUp: among('BX-1050', 'BX-1O50'),
+  });
   expect(items[0][0].text).toBe(sku);
 });
 
@@ -177,16 +216,42 @@ test('a SKU that the frame may have cut is not confident', async () => {
 });
 
 test('a sentence holds no captions, and specks and bars are nothing readable', async () => {
-  expect(await itemsIn(rows('THIS ITEM IS FRAGILE', 'Quote the serial number in all letters to us', '4002 Dort Hwy'))).toEqual([]);
+  expect(
+    await itemsIn(
+      rows('THIS ITEM IS FRAGILE', 'Quote the serial number in all letters to us', '4002 Dort Hwy'),
+    ),
+  ).toEqual([]);
   expect(await read(rows('x', '|Il1||lI', '7-'))).toBeNull();
 });
 
 test('any text and barcodes give values with text, and at most three alternatives', async () => {
-  const pieces = fc.constantFrom('S/N', 'QTY ', 'SKU ', 'LOT ', 'EXP ', '(10)', '(Q)', ' ', '1Z', '|', 'ß', '😀', '1. ', '12/2027', '24', ' x ');
-  const text = fc.array(fc.oneof(fc.string({ maxLength: 8 }), pieces, pieces), { maxLength: 6 }).map((parts) => parts.join(''));
+  const pieces = fc.constantFrom(
+    'S/N',
+    'QTY ',
+    'SKU ',
+    'LOT ',
+    'EXP ',
+    '(10)',
+    '(Q)',
+    ' ',
+    '1Z',
+    '|',
+    'ß',
+    '😀',
+    '1. ',
+    '12/2027',
+    '24',
+    ' x ',
+  );
+  const text = fc
+    .array(fc.oneof(fc.string({ maxLength: 8 }), pieces, pieces), { maxLength: 6 })
+    .map((parts) => parts.join(''));
   const lines = fc.array(fc.array(text, { maxLength: 3 }), { maxLength: 5 });
   const property = fc.asyncProperty(lines, fc.array(text, { maxLength: 2 }), async (texts, codes) => {
-    const label = await read(rows(...texts), { serialTracked: true, barcodes: codes.map((code) => bars(code, 200, 260)) });
+    const label = await read(rows(...texts), {
+      serialTracked: true,
+      barcodes: codes.map((code) => bars(code, 200, 260)),
+    });
     for (const value of label?.items.flat() ?? []) {
       expect(value.text).not.toBe('');
       expect(value.alternatives.length).toBeLessThanOrEqual(3);
