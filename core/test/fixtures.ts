@@ -1,3 +1,5 @@
+import { newLine } from '../src/task/add-line';
+
 const CREATED = '2027-01-04T08:00:00.000Z';
 
 export const operator = { uid: 'operator-1', displayName: 'Operator 1', role: 'operator' } as const;
@@ -27,29 +29,10 @@ export function makeItem(sku, fields = {}) {
 export function makeTask(lines, fields = {}) {
   const id = fields.id ?? 'task';
   const full = lines.map((line, index) => ({
-    id: `line-${index + 1}`,
-    taskId: id,
-    lineNo: index + 1,
-    sku: `SKU-${index + 1}`,
-    locationCode: `A1-B${index + 1}`,
-    destinationCode: null,
-    expectedQty: 2,
-    confirmedQty: 0,
-    status: 'pending',
-    exceptionReason: null,
-    serials: [],
-    lots: [],
-    containers: [],
-    plannedDestinationCode: null,
-    expectedLot: null,
-    added: false,
-    splitFromId: null,
-    capturedText: [],
-    scannedBy: null,
-    scannedByName: null,
-    updatedAt: CREATED,
-    operationId: null,
-    conflicts: [],
+    ...newLine(
+      { id: `line-${index + 1}`, taskId: id, lineNo: index + 1, updatedAt: CREATED },
+      { sku: `SKU-${index + 1}`, locationCode: `A1-B${index + 1}`, destinationCode: null, expectedQty: 2 },
+    ),
     ...line,
   }));
   const distinct = (key) => [...new Set(full.map((line) => line[key]))].filter(Boolean);

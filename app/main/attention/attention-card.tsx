@@ -82,7 +82,7 @@ export function AttentionCard({ group, unticked, busy, onTick, onSettle }: Props
         </Text>
       </View>
       <Subject {...first} />
-      <Text>{first.kind === 'refused' ? `Not stored on the task: ${first.message}` : first.message}</Text>
+      <Text>{first.kind === 'refused' ? `Not on the task. ${first.message}.` : first.message}</Text>
       {group.flatMap(({ id, lines }) =>
         lines.map((line) =>
           group.length === 1 ? (

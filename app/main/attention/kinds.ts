@@ -20,6 +20,7 @@ export const KINDS: Record<AttentionKind, Kind> = {
     discard: 'Reject',
   },
   cancelled: { badge: { label: 'Cancelled task', icon: 'arrow-undo', tone: 'caution' }, discard: 'Done' },
+  surplus: { badge: { label: 'Changed list', icon: 'arrow-undo', tone: 'caution' }, discard: 'Done' },
   conflict: { badge: { label: 'Conflict', icon: 'git-compare', tone: 'caution' }, discard: 'Done' },
   expired: { badge: { label: 'Expired stock', icon: 'hourglass', tone: 'caution' }, discard: 'Done' },
   serial: { badge: { label: 'Repeated serial', icon: 'copy', tone: 'caution' }, discard: 'Done' },

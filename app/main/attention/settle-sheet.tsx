@@ -22,7 +22,7 @@ function describeApplying(entries: Group, task: TaskDetail | undefined): string 
   return [
     `The work goes on the task in the name of ${entries[0].member?.displayName}.`,
     replaced && `It replaces ${replaced}, and is not added to it.`,
-    task?.status === 'cancelled' && 'The task stays cancelled.',
+    task?.status === 'cancelled' && 'The task stays cancelled, so this stock is not exported.',
     task?.exportedAt && 'The task has been exported, so its next export corrects that file.',
   ]
     .filter(Boolean)

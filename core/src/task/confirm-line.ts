@@ -9,6 +9,9 @@ import { withExpected } from './changed-list';
 import { entryRefusal, impliedReason, reasonRefusal, varianceOf, type SerialFacts } from './line-rules';
 import { capturedWithLots, mergeLots } from './lots';
 
+/** Keeps a line's size bounded. Earlier notes remain under Needs attention. */
+const MAX_NOTES = 20;
+
 /** A device's clock may run ahead, and a stamp from the future would win every later conflict. */
 export function notAfter(stamp: string, now: string): string {
   return new Date(Math.min(Date.parse(stamp), Date.parse(now))).toISOString();
@@ -60,7 +63,7 @@ function merge(standing: TaskLine, entered: TaskLine, isCorrection: boolean): Co
   const [winner, loser] = wins ? [entered, standing] : [standing, entered];
   if (!isWorthNoting(winner, loser)) return { line: winner, conflict: null };
   const conflict = noteOf(loser);
-  return { line: { ...winner, conflicts: [...standing.conflicts, conflict] }, conflict };
+  return { line: { ...winner, conflicts: [...standing.conflicts, conflict].slice(-MAX_NOTES) }, conflict };
 }
 
 function withDestination(line: TaskLine, destinationCode: string | null): TaskLine {

@@ -12,7 +12,7 @@ export type AttentionLine = z.infer<typeof attentionLineSchema>;
 
 export const attentionEntrySchema = z.object({
   id: idSchema,
-  kind: z.enum(['refused', 'cancelled', 'conflict', 'link', 'expired', 'serial', 'file']),
+  kind: z.enum(['refused', 'cancelled', 'surplus', 'conflict', 'link', 'expired', 'serial', 'file']),
   createdAt: timestampSchema,
   /** What happened, as a sentence for the supervisor. */
   message: z.string(),

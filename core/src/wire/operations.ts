@@ -12,6 +12,7 @@ import {
   timestampSchema,
 } from '../model/fields';
 import { conflictNoteSchema, lotSchema, SCAN_MODES, taskLineSchema } from '../model/line';
+import { listOf } from '../model/lists';
 import { linkSchema, TASK_TYPES, taskSchema } from '../model/task';
 
 export const MAX_SCAN_EVENTS = 500;
@@ -29,19 +30,21 @@ export type ScanEvent = z.infer<typeof scanEventSchema>;
 export const lineEntrySchema = z.object({
   confirmedQty: quantitySchema,
   exceptionReason: text('Reason').nullable().default(null),
-  serials: z.array(code('Serial')).max(MAX_SERIALS, 'A line can have at most 5,000 serials').default([]),
-  lots: z.array(lotSchema).max(MAX_CAPTURED, `A line can have at most ${MAX_CAPTURED} lots`).default([]),
-  containers: z
-    .array(code('Container'))
-    .max(MAX_SERIALS, 'A line can have at most 5,000 pallet or carton numbers')
-    .default([]),
+  serials: listOf(code('Serial'), MAX_SERIALS, 'A line can have at most 5,000 serials').default([]),
+  lots: listOf(lotSchema, MAX_CAPTURED, `A line can have at most ${MAX_CAPTURED} lots`).default([]),
+  containers: listOf(
+    code('Container'),
+    MAX_SERIALS,
+    'A line can have at most 5,000 pallet or carton numbers',
+  ).default([]),
   /** Where a put away's stock went, if that is not the line's destination. */
   destinationCode: code('Destination').nullable().default(null),
-  capturedText: z
-    .array(text('Captured text'))
-    .max(MAX_CAPTURED, `A line can have at most ${MAX_CAPTURED} captured values`)
-    .default([]),
-  scanEvents: z.array(scanEventSchema).max(MAX_SCAN_EVENTS).default([]),
+  capturedText: listOf(
+    text('Captured text'),
+    MAX_CAPTURED,
+    `A line can have at most ${MAX_CAPTURED} captured values`,
+  ).default([]),
+  scanEvents: listOf(scanEventSchema, MAX_SCAN_EVENTS).default([]),
   /** The line is left for later, with what was counted so far. */
   skipped: z.boolean().default(false),
 });
@@ -51,7 +54,7 @@ export type LineEntry = z.infer<typeof lineEntrySchema>;
  * The line as the device showed it. An entry is checked against the quantity that the operator saw,
  * and the rest describes the work to a supervisor when the server no longer has the line.
  */
-export const seenSchema = z.object({
+const seenSchema = z.object({
   type: z.enum(TASK_TYPES),
   reference: code('Reference'),
   client: clientSchema,

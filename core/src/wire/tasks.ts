@@ -9,6 +9,7 @@ import {
   text,
   timestampSchema,
 } from '../model/fields';
+import { listOf } from '../model/lists';
 import { TASK_STATUSES, TASK_TYPES, taskSchema } from '../model/task';
 
 export const lineInputSchema = z.object({
@@ -27,7 +28,7 @@ export const taskInputSchema = z
     client: clientSchema.unwrap().optional(),
     dueAt: timestampSchema.nullish(),
     hidesExpected: z.boolean().optional(),
-    lines: z.array(lineInputSchema).max(MAX_ROWS, 'A task can have at most 5,000 lines').default([]),
+    lines: listOf(lineInputSchema, MAX_ROWS, 'A task can have at most 5,000 lines').default([]),
   })
   .superRefine(({ type, lines }, context) => {
     if (type === 'count') return;

@@ -51,7 +51,7 @@ async function findLine(
 ): Promise<{ lineId: string; addition?: Addition }> {
   const lines = trx.selectFrom('lines').select(['id', 'operationId']).where('taskId', '=', taskId);
   if (await lines.where('id', '=', lineId).executeTakeFirst()) return { lineId };
-  if ((await findFormerLines(trx, 'lineId', [lineId])).length > 0) return { lineId };
+  if ((await findFormerLines(trx, [lineId])).length > 0) return { lineId };
 
   const added = await trx
     .selectFrom('operations')

@@ -96,9 +96,9 @@ export class Findings {
     });
   }
 
-  conflict(task: Task, line: TaskLine, note: ConflictNote): void {
+  conflict(task: Task, line: TaskLine, note: ConflictNote, operationId: string): void {
     this.raise({
-      key: `conflict ${line.id} ${line.conflicts.length}`,
+      key: `conflict ${line.id} ${operationId}`,
       kind: 'conflict',
       message: `${note.enteredBy} entered ${note.confirmedQty}, but ${line.confirmedQty} by ${line.scannedByName} stands`,
       task,

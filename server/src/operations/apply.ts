@@ -10,7 +10,6 @@ import { knowsOf } from '../tasks/visibility';
 import { lineOf, perform } from './perform';
 import { receiptFor, receiptKey, replay, type Outcome } from './receipts';
 import { shareOfValues, targetOf, type ReceivedOperation } from './received';
-import type { Receipt } from './tables';
 import { updatesFor, type Named } from './updates';
 import { loadWorkset, saveWorkset, type Workset } from './workset';
 
@@ -59,7 +58,8 @@ function applyNew(
   if (operation.kind === 'confirm') {
     if (!operation.fault) findings.corrected(member, operation, line);
     if (refusal) findings.refused({ member, confirmation: operation, refusal, task, line });
-    if (conflict) findings.conflict(task!, lineOf(work, task!, operation.lineId)!, conflict);
+    if (conflict)
+      findings.conflict(task!, lineOf(work, task!, operation.lineId)!, conflict, operation.operationId);
   }
   return { refusal, conflict };
 }

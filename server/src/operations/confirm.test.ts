@@ -30,6 +30,7 @@ test('a bad entry names its field, stores nothing, and can be sent again correct
     ...[-1, 2.5, 100_000, '5'].map((confirmedQty) => ['confirmedQty', { confirmedQty }]),
     ['exceptionReason', { confirmedQty: 3 }],
     ['exceptionReason', { confirmedQty: 6 }],
+    ['serials', { serials: [...times(5_001, String), ...times(1_000, () => '')] }],
     ['updatedAt', { updatedAt: 'today' }],
   ]) {
     const { status, body } = await confirm(operator, task.lines[0], { operationId: 'op-1', ...change });

@@ -1,5 +1,5 @@
 import type { TaskLine } from '@warehouse/core/model/line';
-import { groupBy } from '../database/bulk';
+import { byId, groupBy } from '../database/bulk';
 import type { Db } from '../database/tables';
 import { insertion, update, type Write } from '../database/together';
 import { asDropped, findFormerLines } from '../tasks/former-lines';
@@ -10,8 +10,6 @@ import type { LineRow } from '../tasks/tables';
 export interface HeldLine {
   line: TaskLine;
   records: LineRecords;
-  /** Undefined for a line that is new, or that comes back after being dropped. */
-  stored?: LineRow;
   /** An import took the line out of its task. Work that arrives for it brings it back. */
   dropped: boolean;
 }
@@ -23,7 +21,12 @@ export class LineSet {
   private readonly held = new Map<string, HeldLine>();
   private readonly changed = new Map<string, HeldLine>();
   private former = new Map<string, LineRow[]>();
-  readonly serialTrackedItems = new Set<string>();
+
+  private constructor(
+    private readonly stored: Map<string, LineRow>,
+    private readonly dropped: Map<string, LineRow>,
+    readonly serialTrackedItems: Set<string>,
+  ) {}
 
   /** `rows` are those of the `ids` that are stored, each with whether its item is serial tracked. */
   static async load(
@@ -31,28 +34,28 @@ export class LineSet {
     ids: string[],
     rows: (LineRow & { tracked: number | null })[],
   ): Promise<LineSet> {
-    const set = new LineSet();
-    for (const row of rows) {
-      set.held.set(row.id, { line: toLine(row), records: row, stored: row, dropped: false });
-      if (row.tracked) set.serialTrackedItems.add(row.itemId);
-    }
-    const absent = ids.filter((id) => !set.held.has(id));
-    for (const row of await findFormerLines(trx, 'lineId', absent)) {
-      set.held.set(row.id, { line: asDropped(row), records: row, dropped: true });
-    }
-    return set;
+    const stored = byId(rows);
+    const absent = ids.filter((id) => !stored.has(id));
+    const tracked = rows.flatMap((row) => (row.tracked ? row.itemId : []));
+    return new LineSet(stored, byId(await findFormerLines(trx, absent)), new Set(tracked));
   }
 
-  all(): TaskLine[] {
-    return [...this.held.values()].map(({ line }) => line);
+  all(): Pick<TaskLine, 'id' | 'taskId'>[] {
+    return [...this.stored.values(), ...this.dropped.values()];
   }
 
+  /** Parses a row only now, since a transaction may have no time left for it. */
   get(id: string): HeldLine | undefined {
+    if (!this.held.has(id)) {
+      const [stored, dropped] = [this.stored.get(id), this.dropped.get(id)];
+      if (stored) this.held.set(id, { line: toLine(stored), records: stored, dropped: false });
+      if (dropped) this.held.set(id, { line: asDropped(dropped), records: dropped, dropped: true });
+    }
     return this.held.get(id);
   }
 
   async loadFormerQuantities(trx: Db, ids: string[]): Promise<void> {
-    this.former = groupBy(await findFormerLines(trx, 'lineId', ids), ({ id }) => id);
+    this.former = groupBy(await findFormerLines(trx, ids), ({ id }) => id);
   }
 
   /** The quantities that the list gave a line before, the latest first. */
@@ -61,7 +64,7 @@ export class LineSet {
   }
 
   put(line: TaskLine, records: LineRecords): void {
-    const held = { line, records, stored: this.held.get(line.id)?.stored, dropped: false };
+    const held = { line, records, dropped: false };
     this.held.set(line.id, held);
     this.changed.set(line.id, held);
   }
@@ -71,7 +74,8 @@ export class LineSet {
     const added: LineRow[] = [];
     const updates: Record<'before' | 'after', LineRow>[] = [];
     const searched: TaskLine[] = [];
-    for (const { line, records, stored: before } of this.changed.values()) {
+    for (const { line, records } of this.changed.values()) {
+      const before = this.stored.get(line.id);
       const after = toLineRow(line, records);
       if (before) updates.push({ before, after });
       else added.push(after);

@@ -1,6 +1,5 @@
 import type { ConflictNote } from '@warehouse/core/model/line';
 import { Refusal } from '@warehouse/core/wire/refusal';
-import { selectEach } from '../database/bulk';
 import type { Db } from '../database/tables';
 import { targetOf, type ReceivedOperation } from './received';
 import type { Receipt } from './tables';

@@ -1,3 +1,4 @@
+import { listOf } from '@warehouse/core/model/lists';
 import { lineHistorySchema } from '@warehouse/core/wire/line-history';
 import {
   batchResultSchema,
@@ -6,7 +7,7 @@ import {
   MAX_BATCH,
   operationSchema,
 } from '@warehouse/core/wire/operations';
-import { cursorSchema } from '@warehouse/core/wire/pull';
+import { seenSchema } from '@warehouse/core/wire/pull';
 import { z } from 'zod';
 import { now } from '../clock';
 import type { Engine } from '../database/engine';
@@ -22,11 +23,12 @@ import { createSubmit, submitBatch } from './submit';
 const { $schema: _dialect, ...operationDescription } = z.toJSONSchema(operationSchema, { io: 'input' });
 
 const batchSchema = z.object({
-  operations: z
-    .array(z.unknown().meta(operationDescription))
-    .max(MAX_BATCH, `A batch can have at most ${MAX_BATCH} operations`),
-  /** Cursors that the device was given. If a restore undid any, the batch is refused whole. */
-  seen: z.array(cursorSchema).max(20).default([]),
+  operations: listOf(
+    z.unknown().meta(operationDescription),
+    MAX_BATCH,
+    `A batch can have at most ${MAX_BATCH} operations`,
+  ),
+  seen: seenSchema,
 });
 
 export function operationRoutes(api: Api, { db }: Engine): void {

@@ -156,3 +156,12 @@ test('a half count goes to the next holder', async ({ supervisor, operator, othe
   );
   expect((await other.post(`/tasks/${task.id}/claim`)).lines).toMatchObject([{ status: 'skipped', serials }]);
 });
+
+test('the API document describes each kind of operation, with its limits', async ({ server }) => {
+  const { paths } = await server.client().get('/openapi.json');
+  const { operations } = paths['/sync'].post.requestBody.content['application/json'].schema.properties;
+  expect(operations.maxItems).toBe(200);
+  expect(JSON.stringify(operations.items)).toMatch(
+    /"serials".*"maxItems":5000.*"confirm".*"addLine".*"link".*"tote"/,
+  );
+});

@@ -2,6 +2,7 @@ import type { Actor } from '@warehouse/core/model/member';
 import type { Task } from '@warehouse/core/model/task';
 import { Findings } from '../attention/findings';
 import { findRefusedLines } from '../attention/refused-lines';
+import { reportUnwantedStock } from '../attention/unwanted-stock';
 import { byId, idsOf } from '../database/bulk';
 import { isAmong } from '../database/engine';
 import type { Db } from '../database/tables';
@@ -112,4 +113,5 @@ export async function saveWorkset(trx: Db, workspaceId: string, work: Workset): 
   await indexLines(trx, workspaceId, searched);
   await work.serials.save(trx);
   await work.findings.save(trx, workspaceId);
+  await reportUnwantedStock(trx, workspaceId, changes);
 }

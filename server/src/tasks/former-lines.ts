@@ -17,9 +17,24 @@ export function keepFormerLines(trx: Db, rows: LineRow[]): Promise<void> {
 }
 
 /** A line stands once for each time that it changed, the latest first. */
-export async function findFormerLines(db: Db, by: 'lineId' | 'taskId', ids: string[]): Promise<LineRow[]> {
+export async function findFormerLines(db: Db, ids: string[]): Promise<LineRow[]> {
   const rows = await selectEach(ids, (some) =>
-    db.selectFrom('formerLines').select('line').where(by, 'in', some).orderBy('seq', 'desc').execute(),
+    db.selectFrom('formerLines').select('line').where('lineId', 'in', some).orderBy('seq', 'desc').execute(),
+  );
+  return rows.map(({ line }): LineRow => JSON.parse(line));
+}
+
+/** The lines that these tasks once had and have no longer, the latest first. */
+export async function findDroppedLines(db: Db, taskIds: string[]): Promise<LineRow[]> {
+  const rows = await selectEach(taskIds, (some) =>
+    db
+      .selectFrom('formerLines')
+      .leftJoin('lines', 'lines.id', 'formerLines.lineId')
+      .select('line')
+      .where('formerLines.taskId', 'in', some)
+      .where('lines.id', 'is', null)
+      .orderBy('formerLines.seq', 'desc')
+      .execute(),
   );
   return rows.map(({ line }): LineRow => JSON.parse(line));
 }

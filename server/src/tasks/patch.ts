@@ -3,8 +3,8 @@ import type { Task } from '@warehouse/core/model/task';
 import { assignTask, claimTask, moveTask, setTaskTerms } from '@warehouse/core/task/task-state';
 import { attempt, invalid, Refusal } from '@warehouse/core/wire/refusal';
 import type { TaskPatch } from '@warehouse/core/wire/tasks';
-import { reportCancelled } from '../attention/cancelled';
 import { completionRefusal, findRefusedLines } from '../attention/refused-lines';
+import { reportUnwantedStock } from '../attention/unwanted-stock';
 import { relinkLocations } from '../catalogue/find-or-create';
 import { refreshLineCodes } from '../catalogue/usage';
 import { now } from '../clock';
@@ -32,14 +32,9 @@ async function storeChanges(trx: Db, member: Member, all: TaskChange[]): Promise
   const changes = all.filter(({ before, after }) => before !== after);
   if (changes.length === 0) return;
   await updateTasks(trx, member.workspaceId, changes);
-  const moved = changes.flatMap(({ before, after }) => (before.status === after.status ? [] : after));
-  await reportCancelled(
-    trx,
-    member,
-    moved.filter(({ status }) => status === 'cancelled'),
-  );
+  await reportUnwantedStock(trx, member.workspaceId, changes);
   // A finished task keeps its codes as they were. Reopened, it needs today's.
-  for (const { id } of moved.filter(({ status }) => status === 'in_progress')) {
+  for (const id of changes.flatMap(({ before }) => (before.status === 'completed' ? before.id : []))) {
     await relinkLocations(trx, member.workspaceId, id);
     await refreshLineCodes(trx, [id]);
   }

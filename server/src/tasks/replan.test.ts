@@ -1,7 +1,7 @@
 import { toPutBack } from '@warehouse/core/task/changed-list';
 import { expect } from 'vitest';
 import { refusals, sync } from '../../test/queue';
-import { confirm, importTask, queued, queuedConfirm } from '../../test/work';
+import { confirm, finish, importTask, queued, queuedConfirm } from '../../test/work';
 import { test as base } from '../../test/workspace-test';
 import { writeWorkspace } from '../database/transactions';
 import { replanTasks } from './replan';
@@ -18,8 +18,9 @@ const test = base.extend({
         locationCode: 'A1-B1',
         destinationCode: null,
       }));
+      const unwantedIds = task.lines.filter(({ sku }) => !(sku in list)).map((line) => line.id);
       const [ids] = await writeWorkspace(server.db, workspaceId, (trx) =>
-        replanTasks(trx, supervisor.member, [{ task, lines }]),
+        replanTasks(trx, supervisor.member, [{ task, lines, unwantedIds }]),
       );
       const after = await supervisor.get(`/tasks/${id}`);
       expect(ids.map((lineId) => after.lines.find((line) => line.id === lineId).sku)).toEqual(
@@ -99,3 +100,18 @@ test.for([
     expect(await supervisor.get('/attention/count')).toEqual({ count: 0 });
   },
 );
+
+test('a pick that was completed offline beyond its changed list needs attention until it is corrected', async ({
+  supervisor,
+  operator,
+  replan,
+}) => {
+  const task = await order(supervisor, 'A');
+  await replan(task, { A: 3 });
+  await sync(operator, queuedConfirm(task.lines[0]), queued('complete', task));
+  expect((await supervisor.get('/attention')).entries).toMatchObject([
+    { kind: 'surplus', lines: [{ sku: 'A', quantity: 2 }] },
+  ]);
+  await finish(supervisor, await supervisor.patch(`/tasks/${task.id}`, { status: 'in_progress' }));
+  expect(await supervisor.get('/attention/count')).toEqual({ count: 0 });
+});

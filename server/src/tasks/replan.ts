@@ -4,20 +4,24 @@ import type { Task } from '@warehouse/core/model/task';
 import { withProgress } from '@warehouse/core/task/progress';
 import { replanLines, type Replanned, type WantedLine } from '@warehouse/core/task/replan-lines';
 import { now } from '../clock';
-import { byId, chunks, groupBy, idsOf, insertRows, updateRows } from '../database/bulk';
+import { byId, chunks, groupBy, idsOf, insertRows, selectEach, updateRows } from '../database/bulk';
 import type { Db } from '../database/tables';
 import { indexLines, indexTasks } from '../search/indexing';
-import { asDropped, findFormerLines, findLastLineNos, keepFormerLines } from './former-lines';
+import { asDropped, findDroppedLines, findLastLineNos, keepFormerLines } from './former-lines';
 import { insertLines, type ListedLine } from './new-lines';
-import { findLineRows, findTasks } from './queries';
+import { findTasks } from './queries';
 import { inUtc, toLine, toLineRow } from './rows';
 import { revised, revisedIfChanged, updateTasks, type TaskChange } from './store';
 import type { LineRow } from './tables';
 
-/** An unfinished task with its whole new list. A field that is left out stays as it is. */
+/** An unfinished task with its new list, or with a part of a long one. A field that is left out stays as it is. */
 export interface NewPlan extends Partial<Pick<Task, 'dueAt' | 'details' | 'lostRows'>> {
   task: Pick<Task, 'id'>;
   lines: WantedLine[];
+  /** The stored lines that are no longer wanted. One that is named neither here nor in `lines` stays as it is. */
+  unwantedIds: string[];
+  /** The lines are more of the list that the task was created from, and so are no change to it. */
+  isFirstList?: boolean;
 }
 
 interface Fitted extends Replanned {
@@ -32,7 +36,7 @@ interface Fitted extends Replanned {
 function fit(plan: NewPlan, before: Task, rows: LineRow[], former: LineRow[]): Fitted {
   const stored = rows.map(toLine);
   const storedById = byId(stored);
-  const dropped = former.filter(({ id }) => !storedById.has(id)).map(asDropped);
+  const dropped = former.map(asDropped);
   const { kept, ids } = replanLines(before.type, { stored, dropped }, plan.lines);
   const keptById = byId(kept);
   const changed = kept.filter((line) => line !== storedById.get(line.id));
@@ -54,16 +58,37 @@ function changeOf({ plan, before, stored, kept, changed, goneIds }: Fitted, adde
     return { before, after: revisedIfChanged(before, task) };
   return {
     before,
-    after: revised({ ...withProgress(task, stored, [...kept, ...added]), replannedAt: now() }),
+    after: revised({
+      ...withProgress(task, stored, [...kept, ...added]),
+      replannedAt: plan.isFirstList ? before.replannedAt : now(),
+    }),
   };
+}
+
+/** The lines that plans name, the added lines that a new one can take over, and the rests that were split from either. */
+async function findAffectedRows(trx: Db, plans: NewPlan[]): Promise<LineRow[]> {
+  const lines = trx.selectFrom('lines').selectAll();
+  const named = await selectEach(
+    plans.flatMap((plan) => [...plan.lines.flatMap(({ id }) => id ?? []), ...plan.unwantedIds]),
+    (ids) => lines.where('id', 'in', ids).execute(),
+  );
+  const added = await selectEach(
+    plans.map(({ task }) => task.id),
+    (ids) => lines.where('taskId', 'in', ids).where('added', '=', 1).orderBy('lineNo').execute(),
+  );
+  const rows = byId([...named, ...added]);
+  return [...rows.values()].filter(({ splitFromId }) => !splitFromId || rows.has(splitFromId));
 }
 
 /** Gives tasks a changed list, keeping confirmed work. Gives the id of each line, in input order. */
 export async function replanTasks(trx: Db, { workspaceId }: Member, plans: NewPlan[]): Promise<string[][]> {
   const taskIds = plans.map(({ task }) => task.id);
   const tasks = byId(await findTasks(trx, workspaceId, taskIds));
-  const rows = await findLineRows(trx, taskIds);
-  const former = await findFormerLines(trx, 'taskId', taskIds);
+  const rows = await findAffectedRows(trx, plans);
+  const former = await findDroppedLines(
+    trx,
+    plans.flatMap(({ task, lines }) => (lines.every(({ id }) => id) ? [] : task.id)),
+  );
   const lastLineNos = await findLastLineNos(trx, taskIds);
   const rowsOf = groupBy(rows, ({ taskId }) => taskId);
   const formerOf = groupBy(former, ({ taskId }) => taskId);
