@@ -152,7 +152,7 @@ export class LocalWork {
 
   /** The cached task with waiting operations applied. It is the same object until it changes. */
   view(taskId: string): TaskDetail | null {
-    const base = this.cache.get(taskId);
+    const base = !this.index.isGone(taskId) && this.cache.get(taskId);
     return base ? this.taskViews.get(base, this.queue.waitingFor(taskId), this.member) : null;
   }
 

@@ -51,7 +51,6 @@ export async function openWork(options: WorkOptions): Promise<Work> {
     record: recordAndPush,
     claim: (taskId) => recordAndPush([{ kind: 'claim', taskId }]),
     release: (taskId) => recordAndPush([{ kind: 'release', taskId }]),
-    complete: (taskId) => recordAndPush([{ kind: 'complete', taskId }]),
     newId: local.newId,
 
     getDraft: (taskId) => local.drafts.get(taskId)?.content ?? null,
@@ -60,7 +59,7 @@ export async function openWork(options: WorkOptions): Promise<Work> {
     saveWalk: (walk) => local.saveWalk(walk),
 
     getTask: (taskId) => local.view(taskId),
-    getTaskError: (taskId) => (local.cache.get(taskId) ? null : downloads.errorOf(taskId)),
+    getTaskError: (taskId) => (local.view(taskId) ? null : downloads.errorOf(taskId)),
     getList: (filter) => lists.state(filter, pulling.failure),
     getWalk: () => local.walk(),
     getStatus,
@@ -70,7 +69,6 @@ export async function openWork(options: WorkOptions): Promise<Work> {
 
     getCachedTasks,
     getCodes: () => local.catalogue.codes,
-    getCatalogue: () => local.catalogue,
 
     watchTask: (taskId) => downloads.watch(taskId),
     retryTask: (taskId) => downloads.retry(taskId),

@@ -4,11 +4,10 @@ import type { CodeIndex } from '@warehouse/core/scan/code-index';
 import type { TaskFilter } from '@warehouse/core/task/listing';
 import type { SearchResults } from '@warehouse/core/wire/lookups';
 import type { NewOperation } from '@warehouse/core/wire/operations';
-import type { Catalogue } from './cache/catalogue-cache';
 import type { LostTask, QueuedOperation, Walk } from './store/records';
 import type { TaskListState } from './sync/task-lists';
 
-export type { Catalogue, LostTask, QueuedOperation, TaskListState, Walk };
+export type { LostTask, QueuedOperation, TaskListState, Walk };
 
 export interface SyncStatus {
   online: boolean;
@@ -29,7 +28,6 @@ export interface Work {
   record(operations: readonly NewOperation[]): Promise<void>;
   claim(taskId: string): Promise<void>;
   release(taskId: string): Promise<void>;
-  complete(taskId: string): Promise<void>;
   /** For a line that is added, or a call that must act only once. */
   newId(): string;
 
@@ -56,9 +54,8 @@ export interface Work {
   subscribe(listener: () => void): () => void;
 
   getCachedTasks(): TaskDetail[];
-  // These two always give the same object. It fills in the background, and changes without notice.
+  /** The whole catalogue's codes. Always the same index: it fills in the background, and changes without notice. */
   getCodes(): CodeIndex;
-  getCatalogue(): Catalogue;
 
   /** Keeps a task fetched and up to date, until the result is called. */
   watchTask(taskId: string): () => void;

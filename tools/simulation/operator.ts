@@ -87,7 +87,10 @@ const ON_A_TASK = {
   complete(shift, { id }) {
     // The Summary has the operator discard a half count before it lets them complete.
     withdrawHalfCounts(shift, id);
-    Promise.all([shift.work.saveDraft(id, null), shift.work.complete(id)]).catch(expected);
+    Promise.all([
+      shift.work.saveDraft(id, null),
+      shift.work.record([{ kind: 'complete', taskId: id }]),
+    ]).catch(expected);
   },
 } satisfies Record<string, (shift: Shift, task: TaskDetail) => unknown>;
 

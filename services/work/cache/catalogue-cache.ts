@@ -1,4 +1,4 @@
-import type { Item, Location } from '@warehouse/core/model/catalogue';
+import type { Item } from '@warehouse/core/model/catalogue';
 import { CodeIndex } from '@warehouse/core/scan/code-index';
 import { expandItem, expandLocation, type CatalogueChanges } from '@warehouse/core/wire/catalogue';
 import { isRestored } from '@warehouse/core/wire/pull';
@@ -11,12 +11,6 @@ const FIRST_PAGE = 'first';
 const PAGE_COST = 20;
 const TOLERATED_WASTE = 10_000;
 
-/** The workspace's items and locations, by id. */
-export interface Catalogue {
-  items: ReadonlyMap<string, Item>;
-  locations: ReadonlyMap<string, Location>;
-}
-
 type FetchChanges = (since: string | null) => Promise<CatalogueChanges>;
 
 /**
@@ -27,13 +21,13 @@ type FetchChanges = (since: string | null) => Promise<CatalogueChanges>;
  * edit therefore costs one small write. Whatever a crash, another tab or an eviction does to the pages, those
  * that still chain up from the first are true, and the server has the rest.
  */
-export class CatalogueCache implements Catalogue {
+export class CatalogueCache {
   readonly codes = new CodeIndex();
   readonly items = new Map<string, Item>();
-  readonly locations = new Map<string, Location>();
   /** The server has changes, or may have. */
   isBehind = true;
   private readonly store: RecordStore;
+  private readonly locationIds = new Set<string>();
   private cursor: string | null = null;
   /** The id of the next stored page. Null once a page did not fit. */
   private nextPage: string | null = FIRST_PAGE;
@@ -65,7 +59,7 @@ export class CatalogueCache implements Catalogue {
   /** Has the whole catalogue fetched again. */
   async startOver(): Promise<void> {
     await this.load();
-    this.unconfirmed = new Set([...this.items.keys(), ...this.locations.keys()]);
+    this.unconfirmed = new Set([...this.items.keys(), ...this.locationIds]);
     [this.cursor, this.nextPage, this.storedCost, this.isBehind] = [null, FIRST_PAGE, 0, true];
     await this.removePages(new Set());
   }
@@ -90,7 +84,7 @@ export class CatalogueCache implements Catalogue {
   private async fetchPages(fetchChanges: FetchChanges): Promise<void> {
     await this.load();
     // Edits pile up as pages, which the next start would have to read through.
-    const size = this.items.size + this.locations.size;
+    const size = this.items.size + this.locationIds.size;
     if (this.storedCost > 2 * size + TOLERATED_WASTE) await this.startOver();
     while (this.isBehind && !this.store.isClosed) {
       await this.whenIdle?.();
@@ -127,7 +121,7 @@ export class CatalogueCache implements Catalogue {
     }
     for (const location of locations.map((compact) => expandLocation(compact, this.workspaceId))) {
       this.unconfirmed.delete(location.id);
-      this.locations.set(location.id, location);
+      this.locationIds.add(location.id);
       this.codes.putLocation(location);
     }
     const records = items.length + locations.length + deletedIds.length;
@@ -137,7 +131,7 @@ export class CatalogueCache implements Catalogue {
   }
 
   private remove(id: string): void {
-    for (const records of [this.unconfirmed, this.items, this.locations]) records.delete(id);
+    for (const records of [this.unconfirmed, this.items, this.locationIds]) records.delete(id);
     this.codes.remove(id);
   }
 

@@ -36,9 +36,8 @@ export async function handOverLost(local: LocalWork, before: readonly TaskDetail
 }
 
 /** For a task that the server no longer shows to the member. */
-export async function handOverGone(local: LocalWork, taskId: string): Promise<void> {
-  const task = local.view(taskId);
-  if (task) await lose(local, task, GONE);
+export function handOverGone(local: LocalWork, task: TaskDetail): Promise<void> {
+  return lose(local, task, GONE);
 }
 
 /** For a member who was removed, and so has lost every task. */

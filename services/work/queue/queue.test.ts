@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { makeTask, otherOperator } from '@/core/test/fixtures';
 import { Unreachable } from '@/services/api/api-client';
 import { members } from '@/services/api/test/memory-server';
-import { confirm, createDevice, lines, manyTasks, MINE, statuses } from '../test/device';
+import { complete, confirm, createDevice, lines, manyTasks, MINE, statuses } from '../test/device';
 
 const DAY_MS = 86_400_000;
 const idsOf = (work) => work.getQueue().map(({ operation }) => operation.operationId);
@@ -19,7 +19,7 @@ test('a task is started and completed offline, across a restart, and arrives onc
   expect(statuses(restarted.getTask('task'))).toEqual(['done', 'pending']);
   expect(restarted.getDraft('task')).toEqual({ counted: 1 });
   await confirm(restarted, 'task', 'line-2', 1, { exceptionReason: 'damaged' });
-  await restarted.complete('task');
+  await complete(restarted, 'task');
   await restarted.refresh();
   expect(restarted.getStatus()).toMatchObject({ online: false, waiting: 4 });
   expect(restarted.getList({}).tasks).toMatchObject([{ status: 'completed', finishedCount: 2 }]);
@@ -47,7 +47,7 @@ test('a double tap on Start or Complete queues it once', async () => {
   await work.retryTask('task');
   server.offline = true;
   await Promise.all([work.claim('task'), work.claim('task'), confirm(work, 'task', 'line-1', 2)]);
-  await Promise.all([work.complete('task'), work.complete('task')]);
+  await Promise.all([complete(work, 'task'), complete(work, 'task')]);
   expect(work.getStatus().waiting).toBe(3);
 });
 

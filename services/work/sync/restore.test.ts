@@ -2,7 +2,7 @@ import { afterEach, expect, test, vi } from 'vitest';
 import { makeTask } from '@/core/test/fixtures';
 import { Unreachable } from '@/services/api/api-client';
 import { members } from '@/services/api/test/memory-server';
-import { confirm, createDevice, lines, manyTasks, MINE, statuses } from '../test/device';
+import { complete, confirm, createDevice, lines, manyTasks, MINE, statuses } from '../test/device';
 
 const DAY_MS = 86_400_000;
 
@@ -18,7 +18,7 @@ test('work that a restore undid is sent again, ahead of the queue, and what the 
 
   server.offline = true;
   await confirm(work, 'task', 'line-3', 2);
-  await work.complete('task');
+  await complete(work, 'task');
   const shown = new Set();
   work.subscribe(() => shown.add(statuses(work.getTask('task')).join()));
   restore();

@@ -20,7 +20,10 @@ export async function acceptTask(
 
 /** For a task that the server no longer has, or no longer shows to this member. */
 export async function forgetTask(local: LocalWork, taskId: string): Promise<void> {
+  const task = local.view(taskId);
   local.index.noteGone(taskId);
-  await local.showWhile(handOverGone(local, taskId));
-  if (local.index.isGone(taskId)) await local.showWhile(local.cache.remove(taskId));
+  if (task) await local.showWhile(handOverGone(local, task));
+  // Screens have lost the task already. Its copy goes last, since a draft cannot be read without it.
+  const mayGo = local.index.isGone(taskId) && !local.drafts.get(taskId);
+  await local.showWhile(mayGo ? local.cache.remove(taskId) : Promise.resolve());
 }

@@ -9,6 +9,7 @@ export const MINE = { assigneeUid: operator.uid, assigneeName: operator.displayN
 
 export const confirm = (work, taskId, lineId, confirmedQty, fields = {}) =>
   work.record([{ kind: 'confirm', taskId, lineId, confirmedQty, ...fields }]);
+export const complete = (work, taskId) => work.record([{ kind: 'complete', taskId }]);
 export const lines = (count) => Array.from({ length: count }, () => ({}));
 export const statuses = (task) => task.lines.map(({ status }) => status);
 
