@@ -117,7 +117,7 @@ test("the camera reads GS1 data from Android's raw value, and counts a held code
       fireEvent(screen.getByTestId('camera'), 'barcodeScanned', { raw, data: raw.replace('\x1d', '') }),
     );
   }
-  expect(screen.getByTestId('camera-count')).toHaveTextContent('1 / 1');
+  await until(() => expect(screen.getByTestId('camera-count')).toHaveTextContent('1 / 1'));
   await act(async () => fireEvent.press(screen.getByText('Confirm')));
   await until(() =>
     expect(server.task('task').lines).toMatchObject([{ serials: ['S1'], capturedText: ['lot:L7'] }]),

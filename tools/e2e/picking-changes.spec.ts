@@ -59,14 +59,30 @@ test("a cancelled task's Summary says what to put back, and offers no Complete",
   await expect(button(page, 'Complete')).toHaveCount(0);
 });
 
-test('a picker is told when a supervisor releases the task', async ({ page, workspace }) => {
-  const { id } = await startNewTask(page, workspace, [line(1, '5')]);
-  await scan(page, 'A1-B1', 'SKU-1', 'SKU-1');
-  await expect.poll(async () => (await workspace.task(id)).assigneeUid).not.toBeNull();
-  await workspace.supervisor.call('PATCH', `/tasks/${id}`, { assigneeUid: null });
-  await expect(shown(page, 'A supervisor released this task')).toBeVisible(NEXT_PULL);
-  await expect(shown(page, '2 × SKU-1')).toBeVisible();
-});
+for (const [told, takeAway] of [
+  [
+    'A supervisor released this task',
+    ({ supervisor }, id) => supervisor.call('PATCH', `/tasks/${id}`, { assigneeUid: null }),
+  ],
+  [
+    'In progress by Supervisor',
+    ({ supervisor }, id) => supervisor.call('PATCH', `/tasks/${id}`, { assigneeUid: supervisor.member.uid }),
+  ],
+  [
+    'on hold',
+    ({ supervisor }) =>
+      supervisor.call('POST', '/import', { rows: [{ ...line(1, '5'), status: 'On Hold' }], update: true }),
+  ],
+]) {
+  test(`a picker who loses a task is told why, and what they hold: ${told}`, async ({ page, workspace }) => {
+    const { id } = await startNewTask(page, workspace, [line(1, '5')]);
+    await scan(page, 'A1-B1', 'SKU-1', 'SKU-1');
+    await expect.poll(async () => (await workspace.task(id)).assigneeUid).not.toBeNull();
+    await takeAway(workspace, id);
+    await expect(shown(page, told)).toBeVisible(NEXT_PULL);
+    await expect(shown(page, '2 × SKU-1')).toBeVisible();
+  });
+}
 
 test('a picker is told what a new file changed, and what to put back', async ({ page, workspace }) => {
   await startNewTask(page, workspace, [line(1, '5'), line(2, '1')]);
@@ -80,5 +96,5 @@ test('a picker is told what a new file changed, and what to put back', async ({ 
   await expectAccessible(page);
   await button(page, 'Understood').click();
   await expect(page.getByTestId('expected')).toHaveText('1');
-  await expect(page.getByTestId('counted')).toHaveText('1');
+  await expect(page.getByTestId('counted')).toHaveText('3');
 });

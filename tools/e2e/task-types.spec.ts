@@ -110,3 +110,19 @@ test('a full bin takes a part, and the rest goes to another', async ({ page, wor
     { confirmedQty: 6, destinationCode: 'SPARE', plannedDestinationCode: 'A3-B2', added: true },
   ]);
 });
+
+test('a count that hides its quantities is worked as blind, and the server finds the difference', async ({
+  page,
+  workspace,
+}) => {
+  const { id } = await workspace.addTask([{ type: 'count', sku: 'BIT', location: 'A1-B1', qty: '7' }]);
+  await workspace.supervisor.call('PATCH', `/tasks/${id}`, { hidesExpected: true });
+  await signIn(page, workspace.operator);
+  await startTask(page);
+  await scan(page, 'A1-B1', 'BIT');
+  await expect(status(page)).toContainText('1 counted');
+  for (const name of ['Confirm', 'Complete']) await button(page, name).click();
+  await expect
+    .poll(() => workspace.task(id))
+    .toMatchObject({ status: 'completed', lines: [{ status: 'short', confirmedQty: 1 }] });
+});

@@ -18,7 +18,7 @@ function Target(): ReactNode {
   const { slot, code, goods, count } = useLine(({ line, draft, codes, ...view }) => ({
     slot: view.slot,
     code: draft.binFull ? 'Another bin' : codes[view.unverified ?? 'item'][0],
-    goods: view.description || line.sku,
+    goods: `${line.expectedLot === null ? '' : `Lot ${line.expectedLot} · `}${view.description || line.sku}`,
     count: line.expectedQty === null ? draft.quantity : `${draft.quantity} / ${line.expectedQty}`,
   }));
   return (

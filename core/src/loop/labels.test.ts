@@ -106,6 +106,11 @@ test('a second barcode with no prefix is offered as a part of the label, and nev
   expect(count('10L7', take('read as GS1'), answer(0), '0104006381333931')).toEqual([1, lot('L7', 1)]);
 });
 
+test('two items can share a lot, but a lot that is scanned twice does not spread to the next item', () => {
+  expect(count('(10)L7', GTIN, '(10)L7', OTHER_GTIN)).toEqual([1, lot('L7', 1)]);
+  expect(count(GTIN, '(10)L7', '(10)L7', OTHER_GTIN)).toEqual([1]);
+});
+
 test("a wrong item's lot never goes to the right item", () => {
   const wrong = ']C10100036000291452';
   expect(count('(10)BAD', wrong, EAN)).toEqual([1]);

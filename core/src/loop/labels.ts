@@ -4,7 +4,7 @@ import { joinReadings, labelValues, type ScanReading } from '../scan/reading';
 import { lineWithContainer } from './counted-once';
 import { countFrom } from './draft';
 import { draftOf, type LineView } from './line-view';
-import type { OpenLabel, Question } from './loop-state';
+import type { OpenLabel } from './loop-state';
 import { withState } from './outcome';
 import { lineById } from './walk';
 
@@ -98,15 +98,19 @@ function addItem(view: LineView, open: OpenLabel, main: ScanReading): Untimed | 
   if (!isPart(view, open.reading) || open.loose) return null;
   const isOther = open.onlyFor !== undefined && codeKey(open.onlyFor) !== codeKey(skuOf(view, main) ?? '');
   const reading = !isOther && addUp(main, open.reading);
-  return reading ? { reading, before: {} } : null;
+  return reading ? { reading, before: {}, partFirst: true } : null;
 }
 
-/** A part that is scanned a second time may open the next carton of the same item, but no other item's. */
+/**
+ * A part that at once repeats the last label is a second pull of the trigger, or opens a carton of the same item.
+ * It can be another item's when the operator scans such parts first.
+ */
 function openWith(view: LineView, reading: ScanReading): Untimed {
   const { label: last } = view.state;
-  const repeats = last && !isPart(view, last.reading) && addUp(last.reading, reading);
+  const isPrompt = last && !last.partFirst && timeNow(view) - last.at <= SAME_LABEL_MS;
+  const repeats = isPrompt && addUp(last.reading, reading) && !join(last.reading, reading);
+  const repeated = repeats && !reading.packCount ? skuOf(view, last.reading) : undefined;
   const countedOn = reading.container ? lineWithContainer(view, reading.container) : undefined;
-  const repeated = repeats && !join(last.reading, reading) ? skuOf(view, last.reading) : undefined;
   return { reading, before: {}, onlyFor: countedOn?.sku ?? repeated };
 }
 

@@ -23,6 +23,8 @@ export interface OpenLabel {
   before: Record<string, Draft & { count: Count }>;
   /** The only item that it can belong to, when it has none yet. */
   onlyFor?: string;
+  /** Its item number came after another of its barcodes. */
+  partFirst?: boolean;
   /** When its last barcode was scanned, in milliseconds. */
   at: number;
   /**

@@ -59,14 +59,14 @@ function Item(): ReactNode {
       <Text variant="code" ink="accent" testID="line-sku" style={description ? styles.sku : styles.loneSku}>
         {sku}
       </Text>
-      {description !== '' && (
-        <Text variant="strong" numberOfLines={2}>
-          {description}
-        </Text>
-      )}
       {lot !== null && (
         <Text variant="code" ink="caution" testID="expected-lot">
           {`Lot ${lot}`}
+        </Text>
+      )}
+      {description !== '' && (
+        <Text variant="strong" numberOfLines={2}>
+          {description}
         </Text>
       )}
     </>
