@@ -153,3 +153,19 @@ test('cartons add up, a date is asked about once, and a carton that was read is 
     ],
   });
 });
+
+test('a SKU with a look-alike verifies nothing until the operator says which it is', async ({
+  page,
+  workspace,
+}) => {
+  await workspace.addTask([{ reference: 'SO-9', sku: 'BX-1O50', location: 'A1-B1', qty: '1' }]);
+  await receive(page, workspace, { sku: 'BX-1050' });
+  await chooseMode(page, 'OCR multiple lines');
+  await read(page, camera, labelPicture(['SKU: BX-1O50', 'QTY: 24']));
+  await expect(button(page, /^Accept/)).toBeDisabled();
+  await expectAccessible(page);
+  await button(page, 'It says BX-1O50').click();
+  await expect(review(page).getByRole('alert')).toContainText('Expected BX-1050');
+  await scan(page, 'BX-1050');
+  await expect(message(page)).toContainText('1 of 24');
+});

@@ -25,7 +25,7 @@ export function fieldOptions<Value extends Field>(fields: readonly Value[]): Seg
 
 /** An expiry is shown with its month in letters, so that the order in which it was read is plain. */
 export function shownText(row: LabelRow): string {
-  if (needsOrder(row)) return Object.values(row.reading.orders!).map(formatDay).join(' or ');
+  if (needsOrder(row)) return 'Choose the date';
   const expiry = row.field === 'expiry' && expiryIn(row.text);
   return expiry ? formatDay(expiry) : row.text;
 }

@@ -6,7 +6,10 @@ import { after, labelOf, viewOf } from './test/views';
 
 function receipt(...lines) {
   const items = [makeItem('CB-2210'), makeItem('ZZ-9001'), makeItem('HD-7700', { serialTracked: true })];
-  return viewOf(lines.map(([sku, expectedQty]) => ({ sku, expectedQty, locationCode: '' })), { type: 'receiving', items });
+  return viewOf(
+    lines.map(([sku, expectedQty]) => ({ sku, expectedQty, locationCode: '' })),
+    { type: 'receiving', items },
+  );
 }
 const rowsOn = async (view, ...lines) => noteRows(view, noteValues(view, await labelOf(view, ...lines)));
 const marks = (rows) => rows.map(({ ticked, flag }) => flag?.message ?? ticked);
@@ -15,7 +18,12 @@ function filled(view, rows) {
   return next.task.lines.map((line) => ({ status: line.status, ...viewLine(next, line).draft }));
 }
 
-const NOTE = ['SKU      LOT    EXP      QTY', 'ZZ-9001  L5501  12/2037    6', 'CB-2210  2647A            24', 'XY-1234  7731              2'];
+const NOTE = [
+  'SKU      LOT    EXP      QTY',
+  'ZZ-9001  L5501  12/2037    6',
+  'CB-2210  2647A            24',
+  'XY-1234  7731              2',
+];
 
 test('rows are matched to lines, and those that differ wait for a tick', async () => {
   const view = receipt(['CB-2210', 30], ['ZZ-9001', 6]);
@@ -38,20 +46,29 @@ test("an item's lots add up, and fill its lines in turn", async () => {
   const view = receipt(['CB-2210', 10], ['CB-2210', 20], ['ZZ-9001', 6]);
   const rows = await rowsOn(view, ...NOTE.slice(0, 3), 'CB-2210  2648A             6');
   expect(marks(rows)).toEqual([true, true, true]);
-  expect(filled(view, rows).map(({ lots }) => lots.map(({ lot, quantity }) => `${quantity} ${lot}`))).toEqual([
-    ['10 2647A'],
-    ['14 2647A', '6 2648A'],
-    ['6 L5501'],
-  ]);
+  expect(filled(view, rows).map(({ lots }) => lots.map(({ lot, quantity }) => `${quantity} ${lot}`))).toEqual(
+    [['10 2647A'], ['14 2647A', '6 2648A'], ['6 L5501']],
+  );
 });
 
 test('serials under a row go to its line', async () => {
   const view = receipt(['HD-7700', 2], ['ZZ-9001', 6]);
-  const rows = await rowsOn(view, 'Code     Description     Qty', 'HD-7700  Drill             2', '         S/N: KX774223', '         S/N: KX774224', 'ZZ-9001  Bolt              6');
-  expect(filled(view, rows)).toMatchObject([{ serials: ['KX774223', 'KX774224'] }, { quantity: 6, serials: [] }]);
+  const rows = await rowsOn(
+    view,
+    'Code     Description     Qty',
+    'HD-7700  Drill             2',
+    '         S/N: KX774223',
+    '         S/N: KX774224',
+    'ZZ-9001  Bolt              6',
+  );
+  expect(filled(view, rows)).toMatchObject([
+    { serials: ['KX774223', 'KX774224'] },
+    { quantity: 6, serials: [] },
+  ]);
 });
 
 test('a carton is no delivery note, and neither is the note of another order', async () => {
   const view = receipt(['HD-7700', 2]);
-  for (const lines of [['HD-7700', 'QTY: 2'], NOTE]) expect(isDeliveryNote(view, await labelOf(view, ...lines))).toBe(false);
+  for (const lines of [['HD-7700', 'QTY: 2'], NOTE])
+    expect(isDeliveryNote(view, await labelOf(view, ...lines))).toBe(false);
 });

@@ -6,7 +6,7 @@ import { isFinished, type Lot, type TaskLine } from '../model/line';
 import { groupsOf } from '../ocr/page/groups';
 import type { Label, LabelField, LabelValue } from '../ocr/page/types';
 import { mergeLots } from '../task/lots';
-import type { Flag } from './label-review';
+import { rivalsOf, type Flag } from './label-review';
 import { expiryIn, faultOf, needsCheck, needsOrder, rowsOf, textsOf, type LabelRow } from './label-rows';
 import { objectionTo } from './line-capture';
 import { unsureReading } from './marks';
@@ -89,6 +89,8 @@ function flagOf(view: LineView, row: NoteRow, rows: readonly NoteRow[]): Flag | 
   const objection = objectionTo(view, fillInput(view, siblings));
   if (objection) return refused(objection.message);
 
+  const [, rival] = rivalsOf(view, row.sku);
+  if (rival) return { kind: 'difference', message: `It may be ${rival}` };
   const listed = lines.flatMap(({ expectedLot }) => expectedLot ?? []);
   if (lot.text && listed.length === lines.length && !listed.map(codeKey).includes(codeKey(lot.text)))
     return { kind: 'difference', message: `The list has lot ${listed.join(', ')}` };
@@ -136,7 +138,10 @@ export function noteValues(view: LineView, { items }: Label): LabelRow[] {
       const text = field === 'quantity' && serials.length > 0 ? String(serials.length) : '';
       return { ...unsureReading(text), confident: true, field, sure: true, quad: values[0]!.quad };
     };
-    return [...NOTE_FIELDS.map((field) => values.find((value) => value.field === field) ?? blank(field)), ...serials];
+    return [
+      ...NOTE_FIELDS.map((field) => values.find((value) => value.field === field) ?? blank(field)),
+      ...serials,
+    ];
   });
   return noteRows(view, rowsOf(complete)).flatMap(({ values, flag }) => {
     const ticked = !flag && values.every(({ reading }) => reading.sure);

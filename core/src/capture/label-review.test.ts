@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { makeItem } from '../../test/fixtures';
-import { flagRows, foresee, isFixed, labelRows } from './label-review';
+import { flagRows, foresee, isFixed, labelRows, rivalsOf } from './label-review';
 import { labelInput, needsOrder, withDateOrder } from './label-rows';
 import { after, labelOf, viewOf } from './test/views';
 
@@ -13,7 +13,8 @@ const accepted = (view, rows) => after(view, labelInput(rows, view.line.id));
 const take = async (view, ...lines) => accepted(view, await rowsOn(view, ...lines));
 const foreseen = (view, rows) => foresee(view, rows, flagRows(view, rows));
 const ticked = (rows) => rows.filter((row) => row.ticked).map(({ text }) => text);
-const flagged = (view, rows) => [...flagRows(view, rows)].map(([id, { message }]) => `${rows[id].text}: ${message}`);
+const flagged = (view, rows) =>
+  [...flagRows(view, rows)].map(([id, { message }]) => `${rows[id].text}: ${message}`);
 
 test('one look at a carton fills the line, and the next adds to it', async () => {
   const first = await take(onLine(), 'CB-2210', 'LOT: 2647A 12/2037', 'QTY: 2 x 12');
@@ -27,13 +28,16 @@ test('one look at a carton fills the line, and the next adds to it', async () =>
   });
 });
 
-test.each(['SSCC 340428650449381148', '(S) SERIAL: 7740021'])('a carton with the same %s is a duplicate', async (number) => {
-  const carton = ['CB-2210', 'QTY: 24', number];
-  const view = await take(onLine(), ...carton);
-  expect(view.draft.quantity).toBe(24);
-  expect(foreseen(view, await rowsOn(view, ...carton)).refusal.message).toMatch(/already/);
-  expect((await take(view, ...carton)).draft.quantity).toBe(24);
-});
+test.each(['SSCC 340428650449381148', '(S) SERIAL: 7740021'])(
+  'a carton with the same %s is a duplicate',
+  async (number) => {
+    const carton = ['CB-2210', 'QTY: 24', number];
+    const view = await take(onLine(), ...carton);
+    expect(view.draft.quantity).toBe(24);
+    expect(foreseen(view, await rowsOn(view, ...carton)).refusal.message).toMatch(/already/);
+    expect((await take(view, ...carton)).draft.quantity).toBe(24);
+  },
+);
 
 test('a count of cases is multiplied by what each holds', async () => {
   const view = onLine({ packs: [{ barcode: '14006381333938', units: 12 }] });
@@ -41,7 +45,15 @@ test('a count of cases is multiplied by what each holds', async () => {
 });
 
 test('the serials of a carton get its lot, and its IMEIs count nothing', async () => {
-  const label = ['CB-2210', 'LOT: 2647A', 'QTY: 2', 'S/N: KX774223', 'IMEI: 490154203237518', 'S/N: KX774224', 'IMEI: 356938035643809'];
+  const label = [
+    'CB-2210',
+    'LOT: 2647A',
+    'QTY: 2',
+    'S/N: KX774223',
+    'IMEI: 490154203237518',
+    'S/N: KX774224',
+    'IMEI: 356938035643809',
+  ];
   expect((await take(onLine({ serialTracked: true }), ...label)).draft).toMatchObject({
     quantity: 2,
     serials: ['KX774223', 'KX774224'],
@@ -54,12 +66,18 @@ test("of a table, a pick takes its own item's row", async () => {
   expect(view.draft.lots).toEqual([{ lot: '2647A', expiry: null, quantity: 24 }]);
 });
 
-test.each(['CB-2218', 'P/N: K77120B'])('the label of %s is a wrong item, and none of it goes in', async (code) => {
-  const view = onLine();
-  const rows = await rowsOn(view, code, 'LOT: 9911B', 'QTY: 24');
-  expect(foreseen(view, rows).refusal).toMatchObject({ message: 'Wrong item', mismatch: { expected: 'CB-2210' } });
-  expect(accepted(view, rows).draft).toMatchObject({ quantity: 0, lots: [] });
-});
+test.each(['CB-2218', 'P/N: K77120B'])(
+  'the label of %s is a wrong item, and none of it goes in',
+  async (code) => {
+    const view = onLine();
+    const rows = await rowsOn(view, code, 'LOT: 9911B', 'QTY: 24');
+    expect(foreseen(view, rows).refusal).toMatchObject({
+      message: 'Wrong item',
+      mismatch: { expected: 'CB-2210' },
+    });
+    expect(accepted(view, rows).draft).toMatchObject({ quantity: 0, lots: [] });
+  },
+);
 
 test("another line's label goes to that line, and cannot be made this one's", async () => {
   const view = onLine();
@@ -67,6 +85,15 @@ test("another line's label goes to that line, and cannot be made this one's", as
   expect(rows.map((row) => isFixed(view, row))).toEqual([true, false]);
   expect(foreseen(view, rows).caution).toContain('This is ZZ-9001');
   expect(accepted(view, rows)).toMatchObject({ line: { sku: 'ZZ-9001' }, draft: { quantity: 6 } });
+});
+
+test('a SKU with a look-alike in the catalogue is a question, and one with a mere neighbour is none', async () => {
+  const rivalsAmong = async (...skus) => {
+    const view = viewOf([{ sku: 'BX-1050' }], { items: skus.map((sku) => makeItem(sku)) });
+    return rivalsOf(view, (await rowsOn(view, 'SKU: BX-1050', 'QTY: 2'))[0]);
+  };
+  expect(await rivalsAmong('BX-1050', 'BX-1O50')).toEqual(['BX-1050', 'BX-1O50']);
+  expect(await rivalsAmong('BX-1050', 'BX-1057')).toEqual([]);
 });
 
 test('a label that names no item says so, and verifies nothing', async () => {
@@ -78,9 +105,21 @@ test('a label that names no item says so, and verifies nothing', async () => {
 
 test('duplicate and surplus serials are flagged and left out', async () => {
   const view = await take(onLine({ serialTracked: true, expectedQty: 3 }), 'S/N: KX774222');
-  const rows = await rowsOn(view, 'PO451207', '1. KX774222', '2. KX774223', '3. KX774223', '4. KX774224', '10) KX774225');
+  const rows = await rowsOn(
+    view,
+    'PO451207',
+    '1. KX774222',
+    '2. KX774223',
+    '3. KX774223',
+    '4. KX774224',
+    '10) KX774225',
+  );
   expect(ticked(rows)).toEqual(['KX774223', 'KX774224']);
-  expect(flagged(view, rows)).toEqual(['KX774222: Already in this task', 'KX774223: Listed twice', 'KX774225: Over the 3 expected']);
+  expect(flagged(view, rows)).toEqual([
+    'KX774222: Already in this task',
+    'KX774223: Listed twice',
+    'KX774225: Over the 3 expected',
+  ]);
 });
 
 test('an expiry in two orders waits for the answer', async () => {

@@ -6,7 +6,7 @@ import { codeKey } from '../model/fields';
 import { LABEL_FIELDS, type Label, type LabelValue } from '../ocr/page/types';
 import { faultOf, labelInput, needsOrder, rowsOf, type LabelRow } from './label-rows';
 import { objectionTo, serialsWanted } from './line-capture';
-import { skuOf } from './read-context';
+import { rivalCodes, skuOf } from './read-context';
 
 export interface Flag {
   /** A difference from the list can be accepted. The others cannot. */
@@ -26,6 +26,11 @@ export function isFixed(view: LineView, { reading, text }: LabelRow): boolean {
     !!skuOf(view, text) &&
     !isLinesItem(view, text)
   );
+}
+
+/** A SKU that the picture cannot tell from another item's verifies nothing until the operator says which it is. */
+export function rivalsOf(view: LineView, { field, reading, text }: LabelRow): string[] {
+  return field === 'sku' && text === reading.text ? rivalCodes(view, field, reading) : [];
 }
 
 /** What speaks against each row, by its id, given the ticked rows above it. */

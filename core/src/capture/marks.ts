@@ -39,3 +39,8 @@ export function choicesFor(reading: Reading, text: string): string[] {
 export function unsureReading(text: string): Reading {
   return { text, confident: false, doubtful: [], alternatives: [], vouchedBy: null, nearMatch: null };
 }
+
+/** Text that the operator has picked by looking at the label. */
+export function checkedReading(text: string): Reading {
+  return { ...unsureReading(text), confident: true, vouchedBy: 'Checked' };
+}

@@ -1,9 +1,9 @@
 import { serialsOfItem } from '../loop/counted-once';
 import type { LineView } from '../loop/line-view';
-import { itemLookup, locationLookup } from '../ocr/catalogue';
+import { itemLookup, knownCode, locationLookup } from '../ocr/catalogue';
 import type { DateOrder } from '../ocr/page/dates';
 import type { LabelRequest } from '../ocr/page/types';
-import type { LineField, LineRequest } from '../ocr/types';
+import type { LineField, LineRequest, Reading } from '../ocr/types';
 
 /** The SKU of the one item that a code names. */
 export function skuOf({ index, task }: LineView, code: string): string | undefined {
@@ -35,4 +35,15 @@ export function labelRequest(view: LineView, dateOrder?: DateOrder): LabelReques
     serialTracked: view.serialTracked,
     dateOrder,
   };
+}
+
+/** The known codes that a doubtful read of one may just as well be, itself first. None where it has no rival. */
+export function rivalCodes(
+  view: LineView,
+  field: LineField,
+  { text, confident, alternatives }: Reading,
+): string[] {
+  const request = lineRequest(view, field);
+  const codes = [text, ...alternatives].filter((code) => knownCode(code, request));
+  return !confident && codes[0] === text && codes.length > 1 ? codes : [];
 }

@@ -32,9 +32,18 @@ export async function labelPicture(rows: (string | string[])[], { width = 640, s
 /** A page typed in a fixed-width face, photographed askew and from one side. */
 export async function paperPicture(lines: string[], skew: number) {
   const text = { ...FACE, text: `<span color="#222">${lines.join('\n')}</span>`, rgba: true, spacing: 30 };
-  const paper = await sharp({ text }).flatten({ background: PAPER }).extend({ top: 60, bottom: 60, left: 50, right: 50, background: PAPER }).png().toBuffer();
+  const paper = await sharp({ text })
+    .flatten({ background: PAPER })
+    .extend({ top: 60, bottom: 60, left: 50, right: 50, background: PAPER })
+    .png()
+    .toBuffer();
   const [cos, sin] = [Math.cos((skew * Math.PI) / 180), Math.sin((skew * Math.PI) / 180)];
-  return sharp(paper).ensureAlpha().affine([cos, 0.04 - sin, sin, cos], { background: '#0000' }).blur(0.6).png().toBuffer();
+  return sharp(paper)
+    .ensureAlpha()
+    .affine([cos, 0.04 - sin, sin, cos], { background: '#0000' })
+    .blur(0.6)
+    .png()
+    .toBuffer();
 }
 
 export const linePicture = (text: string) =>
@@ -64,7 +73,9 @@ export async function read(page: Page, camera: Camera, picture: Promise<Buffer>)
 }
 
 export async function accept(page: Page) {
-  await review(page).getByRole('button', { name: /^(Accept|Fill|Add to list)/ }).click();
+  await review(page)
+    .getByRole('button', { name: /^(Accept|Fill|Add to list)/ })
+    .click();
   await expect(review(page)).toBeHidden();
 }
 
@@ -79,7 +90,9 @@ export async function goOffline(page: Page) {
   await expect.poll(() => page.evaluate(keptFiles), { timeout: 60_000 }).toBe(files.length);
   await context.setOffline(true);
   // Offline mode alone does not reach a service worker's own requests.
-  await context.route('**/*', (route) => (route.request().serviceWorker() ? route.abort() : route.fallback()));
+  await context.route('**/*', (route) =>
+    route.request().serviceWorker() ? route.abort() : route.fallback(),
+  );
   await page.reload();
   return async () => {
     await context.unrouteAll();

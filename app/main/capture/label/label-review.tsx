@@ -1,11 +1,12 @@
-import { flagRows, foresee, isFixed } from '@warehouse/core/capture/label-review';
+import { flagRows, foresee, isFixed, rivalsOf } from '@warehouse/core/capture/label-review';
 import { labelInput, needsCheck, needsOrder, type LabelRow } from '@warehouse/core/capture/label-rows';
+import { checkedReading } from '@warehouse/core/capture/marks';
 import { useState, type ReactNode } from 'react';
 import { Section } from '@/components/ui/section';
 import type { ToneName } from '@/constants/colors';
 import { toneOf } from '../fields';
-import { DateQuestion } from '../review/date-question';
 import { PhotoView } from '../review/photo-view';
+import { CodeQuestion, DateQuestion } from '../review/questions';
 import { ReviewPanel } from '../review/review-panel';
 import { Tallies } from '../review/tallies';
 import { useAccept } from '../review/use-accept';
@@ -26,10 +27,12 @@ export function LabelReview(props: RowsReviewProps): ReactNode {
   const flags = flagRows(view, rows);
   const ticked = rows.filter((row) => row.ticked);
   const undated = ticked.find(needsOrder);
+  const unnamed = ticked.find((row) => rivalsOf(view, row).length > 0);
   const foreseen = foresee(view, rows, flags);
   const { accept, refusal } = useAccept(send, labelInput(rows, view.line.id), onAccepted);
   // Only a mismatch goes to the loop though it will be refused, since the line's history keeps those.
-  const isReady = ticked.length > 0 && !undated && (!foreseen.refusal || foreseen.refusal.mismatch);
+  const isReady =
+    ticked.length > 0 && !undated && !unnamed && (!foreseen.refusal || foreseen.refusal.mismatch);
   const open = rows.find(({ id }) => id === openId);
 
   const suggested = rows.filter(({ reading }) => reading.field);
@@ -76,6 +79,16 @@ export function LabelReview(props: RowsReviewProps): ReactNode {
       onAccept={isReady ? accept : undefined}
       onRetake={onRetake}
     >
+      {unnamed && (
+        <CodeQuestion
+          codes={rivalsOf(view, unnamed)}
+          quad={unnamed.reading.quad}
+          photo={photo}
+          onChoose={(text) =>
+            change([unnamed.id], { text, reading: { ...unnamed.reading, ...checkedReading(text) } })
+          }
+        />
+      )}
       {undated && <DateQuestion row={undated} photo={photo} onChoose={chooseOrder} />}
       {suggested.length > 0 && (
         <Section>{[...suggested].sort((a, b) => isSettled(a) - isSettled(b)).map(listed)}</Section>

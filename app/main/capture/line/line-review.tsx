@@ -1,6 +1,7 @@
 import { labelInput } from '@warehouse/core/capture/label-rows';
 import { lineInput, objectionTo, openFields, serialsWanted } from '@warehouse/core/capture/line-capture';
-import { unsureReading } from '@warehouse/core/capture/marks';
+import { checkedReading, unsureReading } from '@warehouse/core/capture/marks';
+import { rivalCodes } from '@warehouse/core/capture/read-context';
 import { withSerial } from '@warehouse/core/capture/serial-run';
 import type { LineView } from '@warehouse/core/loop/line-view';
 import type { LineField, LineReading } from '@warehouse/core/ocr/types';
@@ -10,6 +11,7 @@ import type { Photo } from '@/services/ocr/ocr-engine';
 import type { Send } from '../../execution/use-loop';
 import { FIELD_NAMES, fieldOptions } from '../fields';
 import { PhotoView } from '../review/photo-view';
+import { CodeQuestion } from '../review/questions';
 import { ReadingBadge } from '../review/reading-badge';
 import { ReviewPanel } from '../review/review-panel';
 import { useAccept } from '../review/use-accept';
@@ -66,7 +68,8 @@ export function LineReview({
     onAccepted(field);
   };
   const { accept, refusal } = useAccept(send, input, () => finish([]));
-  const settled = field in readings && text.trim() !== '';
+  const rivals = typed === undefined ? rivalCodes(view, field, reading) : [];
+  const settled = field in readings && text.trim() !== '' && rivals.length === 0;
   const objection = settled ? (refusal ?? objectionTo(view, input)) : undefined;
   const addToRun = objection ? undefined : () => finish(joined);
   const onAccept = settled ? (waiting.length > 0 ? addToRun : accept) : undefined;
@@ -90,8 +93,22 @@ export function LineReview({
       onAccept={onAccept}
       onRetake={onRetake}
     >
-      <PhotoView photo={photo} around={[reading.quad]} maxWidth={width} maxHeight={84} />
-      <ValueEditor reading={reading} text={text} onChange={setTyped} onSubmit={onAccept} />
+      {rivals.length > 0 ? (
+        <CodeQuestion
+          codes={rivals}
+          quad={reading.quad}
+          photo={photo}
+          onChoose={(code) => setReadings({ ...readings, [field]: { ...reading, ...checkedReading(code) } })}
+        />
+      ) : (
+        <PhotoView photo={photo} around={[reading.quad]} maxWidth={width} maxHeight={84} />
+      )}
+      <ValueEditor
+        reading={rivals.length > 0 ? { ...reading, alternatives: [], nearMatch: null } : reading}
+        text={text}
+        onChange={setTyped}
+        onSubmit={onAccept}
+      />
       <Segmented
         label="Field"
         options={fieldOptions(openFields(view))}

@@ -7,7 +7,7 @@ import { counted, firstFew } from '@warehouse/core/text/words';
 import { useState, type ReactNode } from 'react';
 import { Notice } from '@/components/ui/notice';
 import { Section } from '@/components/ui/section';
-import { DateQuestion } from '../review/date-question';
+import { DateQuestion } from '../review/questions';
 import { ReviewPanel } from '../review/review-panel';
 import { Tallies } from '../review/tallies';
 import { useAccept } from '../review/use-accept';

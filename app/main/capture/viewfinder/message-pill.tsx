@@ -1,5 +1,5 @@
 import type { Feedback } from '@warehouse/core/loop/outcome';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { ProgressBar } from '@/components/ui/progress-bar';
@@ -41,6 +41,17 @@ export function MessagePill({ prompt, feedback, progress }: Props): ReactNode {
   );
 }
 
+/** The answer to a scan that arrives while a review covers the camera. */
+export function ScanAnswer({ feedback, top }: { feedback: Feedback | undefined; top: number }): ReactNode {
+  const [earlier] = useState(feedback);
+  if (!feedback || feedback === earlier) return null;
+  return (
+    <View style={[styles.over, { top }]}>
+      <MessagePill prompt="" feedback={feedback} progress={null} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   pill: {
     alignSelf: 'center',
@@ -55,5 +66,6 @@ const styles = StyleSheet.create({
     backgroundColor: FIXED.scrim,
   },
   loading: { flexDirection: 'column', alignItems: 'stretch', gap: 4, paddingHorizontal: 24 },
+  over: { position: 'absolute', left: GUTTER, right: GUTTER, pointerEvents: 'none' },
   words: { flexShrink: 1 },
 });

@@ -12,7 +12,7 @@ import type { OverlayProps } from '../../execution/use-loop';
 import { ReviewBack } from '../review/review-panel';
 import { EngineFailure } from './engine-failure';
 import { Frame, frameSize, type Subject } from './frame';
-import { MessagePill } from './message-pill';
+import { MessagePill, ScanAnswer } from './message-pill';
 import { ShutterRow, type Waiting } from './shutter-row';
 import { Target } from './target';
 import { useEngine } from './use-engine';
@@ -76,9 +76,12 @@ export function Viewfinder<Result>(props: Props<Result>): ReactNode {
   function content(): ReactNode {
     if (reviewing) {
       return (
-        <ThemeContext value={colors}>
-          <ReviewBack value={reviewBack}>{reviewing}</ReviewBack>
-        </ThemeContext>
+        <>
+          <ThemeContext value={colors}>
+            <ReviewBack value={reviewBack}>{reviewing}</ReviewBack>
+          </ThemeContext>
+          <ScanAnswer feedback={props.feedback} top={insets.top + GUTTER} />
+        </>
       );
     }
     if (status === 'failed') return <EngineFailure onRetry={tryAgain} onClose={onClose} />;

@@ -11,13 +11,22 @@ test.each(['KX0742O3', 'SKX0742O3', 'KX0742O3,00A1B2C3D4E5', '1S80WK00F9USKX0742
   'the barcode %s makes the print sure, and settles its look-alikes',
   async (barcode) => {
     expect((await firstValue(['S/N: KXO74203'])).confident).toBe(false);
-    expect(await firstValue(['S/N: KXO74203'], bars(barcode))).toMatchObject({ text: 'KX0742O3', sure: true, confident: true, vouchedBy: 'Barcode' });
+    expect(await firstValue(['S/N: KXO74203'], bars(barcode))).toMatchObject({
+      text: 'KX0742O3',
+      sure: true,
+      confident: true,
+      vouchedBy: 'Barcode',
+    });
   },
 );
 
 test('a barcode that differs from the print beside it wins', async () => {
   expect(await firstValue(['LOT: 2647A'], onLine(1, '2641A'))).toMatchObject({ text: '2641A', sure: true });
-  expect(await firstValue(['LOT: 2647A'], onLine(1, '9911B'))).toMatchObject({ text: '9911B', confident: false, alternatives: ['2647A'] });
+  expect(await firstValue(['LOT: 2647A'], onLine(1, '9911B'))).toMatchObject({
+    text: '9911B',
+    confident: false,
+    alternatives: ['2647A'],
+  });
 });
 
 test("a barcode's first letter is an identifier only where the print says so", async () => {
@@ -26,7 +35,9 @@ test("a barcode's first letter is an identifier only where the print says so", a
 });
 
 test('a barcode does not choose between a lot and a batch', async () => {
-  expect(await itemsIn(rows('Lot 1: 54334265', 'Batch No.: 2013AB'), { barcodes: [bars('2013AB')] })).toEqual(['lot=2013AB?']);
+  expect(await itemsIn(rows('Lot 1: 54334265', 'Batch No.: 2013AB'), { barcodes: [bars('2013AB')] })).toEqual(
+    ['lot=2013AB?'],
+  );
 });
 
 test('a barcode answers the caption above it', async () => {
@@ -38,9 +49,9 @@ test('a barcode answers the caption above it', async () => {
 
 test('in a list, the barcode of a serial that was not read replaces no other', async () => {
   const barcodes = [onLine(1, 'KX774223'), onLine(12, 'KX774225')];
-  expect(await itemsIn(rows('S/N: KX774223', '', 'S/N: KX774224'), { barcodes, serialTracked: true })).toEqual([
-    'serial=KX774223 serial=KX774224 serial=KX774225?',
-  ]);
+  expect(
+    await itemsIn(rows('S/N: KX774223', '', 'S/N: KX774224'), { barcodes, serialTracked: true }),
+  ).toEqual(['serial=KX774223 serial=KX774224 serial=KX774225?']);
 });
 
 test.each([
@@ -50,9 +61,13 @@ test.each([
   [']C100000123455555555558', 'tracking=000123455555555558'],
   [']C142018974\x1d9200190394156605676708', 'tracking=9200190394156605676708'],
 ])('%j names its own fields', async (barcode, values) => {
-  expect(await itemsIn(rows('Keep dry'), { barcodes: [{ value: barcode, quad: null }], lookUp })).toEqual([values]);
+  expect(await itemsIn(rows('Keep dry'), { barcodes: [{ value: barcode, quad: null }], lookUp })).toEqual([
+    values,
+  ]);
 });
 
 test("an order's barcode is not the lot, however close it stands", async () => {
-  expect(await itemsIn(rows('PO: 451207', '', 'LOT: 264712'), { barcodes: [onLine(1, '451207')] })).toEqual(['lot=264712']);
+  expect(await itemsIn(rows('PO: 451207', '', 'LOT: 264712'), { barcodes: [onLine(1, '451207')] })).toEqual([
+    'lot=264712',
+  ]);
 });

@@ -8,7 +8,7 @@ import { evidenceOf } from '../slots';
 import type { PictureBarcode, Quad, ReadContext } from '../types';
 import { leadingIdentifier, meaningOf } from './identifiers';
 import { gapAcross, gapDown, type Level } from './level';
-import type { Entry, ValueEntry } from './phrases';
+import { HEADER_ROW, type Entry, type ValueEntry } from './phrases';
 import { likenessKey } from './shapes';
 import { isLabelField } from './types';
 import { valueSpans } from './value-spans';
@@ -63,9 +63,10 @@ function withoutRouting(text: string): string {
 function printedForms(text: string, { caption, topic }: Entry): { text: string; meaning?: Meaning }[] {
   return [...new Set([text, ...text.split(/[\p{Cc}\s,;|:="{}$&]+/u)])].filter(Boolean).flatMap((part) => {
     const own = caption?.identifier;
-      const found = own && part.startsWith(own) ? meaningOf(own) : leadingIdentifier(part);
-      // The K of KX7742 is no identifier of a serial, though it is one of an order.
-      const meaning = !isLabelField(topic) || found?.topic === topic || found?.identifier === own ? found : undefined;
+    const found = own && part.startsWith(own) ? meaningOf(own) : leadingIdentifier(part);
+    // The K of KX7742 is no identifier of a serial, though it is one of an order.
+    const meaning =
+      !isLabelField(topic) || found?.topic === topic || found?.identifier === own ? found : undefined;
     return [
       { text: part },
       ...(meaning ? [{ text: part.slice(meaning.identifier.length).trim(), meaning }] : []),
@@ -108,10 +109,15 @@ function tied(
   context: ReadContext,
 ): [Entry, Entry] | undefined {
   const hasPeers = (entry: Entry): boolean =>
-    entries.some((other) => other !== entry && other.topic === entry.topic && other.value?.text.length === entry.value?.text.length);
+    entries.some(
+      (other) =>
+        other !== entry &&
+        other.topic === entry.topic &&
+        other.value?.text.length === entry.value?.text.length,
+    );
   const ties = entries.flatMap((entry): { entry: Entry; tied: Entry; cost: number }[] => {
     const { value, topic } = entry;
-    if (entry.decoded || entry.row === -1) return [];
+    if (entry.decoded || entry.row === HEADER_ROW) return [];
     const [box, bars] = [level(entry.quad), quad && level(quad)];
     const away = bars ? Math.max(0, gapDown(box, bars), gapAcross(box, bars) / 2) / box.height : Infinity;
     return printedForms(text, entry).flatMap((form) => {
@@ -123,7 +129,12 @@ function tied(
         text.length - form.text.length <= 3;
       if (!value) {
         const isServed = entries.some((other) => other.value && other.caption === entry.caption);
-        const found = { ...unprinted(form.text, quad ?? entry.quad), caption: entry.caption, topic, unprinted: false };
+        const found = {
+          ...unprinted(form.text, quad ?? entry.quad),
+          caption: entry.caption,
+          topic,
+          unprinted: false,
+        };
         return answers && !isServed ? { entry, tied: found, cost: 1 + away - (form.meaning ? 0.1 : 0) } : [];
       }
       const [printed, coded] = [comparable(value.text, entry), comparable(form.text, entry)];
@@ -157,7 +168,10 @@ export function withBarcodes(
     const codes = named.filter(([identifier]) => meaningOf(identifier).topic === 'sku');
     const vague = codes.length > 0 && !codes.some(([, code]) => knownCode(code, context));
     for (const [identifier, content] of named)
-      added.push({ ...unprinted(content, quad ?? whole, { ...meaningOf(identifier), weight: WEIGHT.barcode }), vague });
+      added.push({
+        ...unprinted(content, quad ?? whole, { ...meaningOf(identifier), weight: WEIGHT.barcode }),
+        vague,
+      });
     const says = named.length > 0 ? named.map(([, content]) => content).join('\n') : text;
     const agreed = entries.map((entry) => entry.value && agreeing(entry as ValueEntry, says));
     entries = entries.map((entry, at) => agreed[at] ?? entry);

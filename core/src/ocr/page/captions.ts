@@ -53,7 +53,7 @@ function termAt(text: string, from: number, numberedBefore = false): Caption | u
     const { meaning, word } = term;
     const printed = text.slice(from, wordEnd);
     // "Lot1" and "SN2" are the first and the second of their kind.
-    const numberEnd = pastNumberWord(text, past(/^ ?[1-9](?= ?:)|^[1-9](?= \w{5})/, text, wordEnd));
+    const numberEnd = pastNumberWord(text, past(/^ ?[1-9](?= ?:)|^[1-9](?= \w*\d\w{4})/, text, wordEnd));
     const isDated = meaning.topic === 'expiry' || meaning.topic === 'other';
     const end = isDated ? pastWord(findDateWord, text, numberEnd) : numberEnd;
     const numbered = numberedBefore || end > wordEnd;
@@ -92,7 +92,9 @@ function wordsAt(text: string, start: number): Caption | undefined {
 /** Words and an identifier, in either order. Firms bend data identifiers, so clear words win over them. */
 function captionAt(text: string, start: number): Caption | undefined {
   const before = bracketedIdentifier(text, start);
-  const startsWord = /(^|[\s,;(|*]|[a-z.][/:])$/i.test(text.slice(Math.max(0, start - 2), start)) || /^\/[a-z ./]{2,12}:/i.test(text.slice(start - 1));
+  const startsWord =
+    /(^|[\s,;(|*]|[a-z.][/:])$/i.test(text.slice(Math.max(0, start - 2), start)) ||
+    /^\/[a-z ./]{2,12}:/i.test(text.slice(start - 1));
   const words =
     before || startsWord ? wordsAt(text, before ? past(/^ */, text, before.end) : start) : undefined;
   if (!words) return before && { ...before, start };

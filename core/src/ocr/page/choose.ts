@@ -43,9 +43,13 @@ function scoreOf(claims: Claim[]): number {
 }
 
 const isStated = (claims: Claim[]): boolean =>
-  claims.some(({ unprinted, weight, caption }) => !unprinted && weight >= WEIGHT.caption && caption?.identifier !== '15');
+  claims.some(
+    ({ unprinted, weight, caption }) =>
+      !unprinted && weight >= WEIGHT.caption && caption?.identifier !== '15',
+  );
 
-const isMisreadOf = (a: Claim, b: Claim): boolean => 3 * editDistance(valueKey(a), valueKey(b)) <= valueKey(a).length;
+const isMisreadOf = (a: Claim, b: Claim): boolean =>
+  3 * editDistance(valueKey(a), valueKey(b)) <= valueKey(a).length;
 
 /** Every serial, and the best value for each other field. A close rival makes it unsure. */
 export function choose(claims: readonly Claim[]): Choice[] {
@@ -77,7 +81,9 @@ export function choose(claims: readonly Claim[]): Choice[] {
       return [];
     // A barcode settles what the print says, but not which of two printed values is meant, as of a lot and a batch.
     // Nor does one overrule the print when it names an item that nobody knows.
-    const isRival = (group: Claim[]): boolean => scoreOf(best) - scoreOf(group) < 1 || ((isStated(best) || !!best[0].vague) && isStated(group) && !isMisreadOf(best[0], group[0]!));
+    const isRival = (group: Claim[]): boolean =>
+      scoreOf(best) - scoreOf(group) < 1 ||
+      ((isStated(best) || !!best[0].vague) && isStated(group) && !isMisreadOf(best[0], group[0]!));
     const isContested = field !== 'tracking' && field !== 'sku' && second && isRival(second);
     return { claims: best, sure: isSure(best) && !isContested };
   });

@@ -100,7 +100,8 @@ function checkedClaim(entry: ValueEntry): Claim[] {
     const isParcels = field === 'tracking' && entry.decoded && key.length >= 12 && !checkDigitOf(key, 'sku');
     if (format.distinctive || isParcels || (asRead && key.length >= 18))
       return claim(entry, field, WEIGHT.caption, value);
-    if (field === 'sku') return claim(entry, field, asRead && key.length > 8 ? WEIGHT.likely : WEIGHT.hint, value);
+    if (field === 'sku')
+      return claim(entry, field, asRead && key.length > 8 ? WEIGHT.likely : WEIGHT.hint, value);
     // FedEx prints its twelve digits in fours, which no product number is.
     return asRead && key.length >= 12
       ? claim(entry, field, /^(\d{4} ){2}/.test(value.text) ? WEIGHT.likely + 0.5 : WEIGHT.hint, value)
@@ -132,7 +133,8 @@ export function claimsOf(entry: ValueEntry, request: LabelRequest): Claim[] {
   const items =
     mayNameItem || (entry.row !== undefined && !entry.caption?.weight) ? itemClaims(entry, request) : [];
   // "Type" and "Product" announce all sorts of things, so what follows must look like a code.
-  const isLoose = topic === 'sku' && entry.caption!.weight! < WEIGHT.sure && !/^(?=.*\d).{4}/.test(value.text);
+  const isLoose =
+    topic === 'sku' && entry.caption!.weight! < WEIGHT.sure && !/^(?=.*\d).{4}/.test(value.text);
   if (isLoose && !knownCode(value.text, request)) return [];
   if (isLabelField(topic)) return items.length > 0 ? items : [captionedClaim(entry, topic, request)];
   if (topic && topic !== 'total') return items;
@@ -156,8 +158,11 @@ export function claimsOf(entry: ValueEntry, request: LabelRequest): Claim[] {
   const times = items.some(({ known }) => known) && /^\d+(?= ?[x×] )|(?<= [x×] ?)\d+$/.exec(value.text);
   const isBesideCode = times && value.text.length - times[0].length - items[0]!.value.text.length <= 3;
   if (times && (isBesideCode || times.index === 0))
-    counted.push(claim(entry, 'quantity', WEIGHT.sure, partOfCell(value, times.index, times.index + times[0].length)));
-  return [...(items.some(({ known }) => known) ? items : [...checkedClaim(entry), ...items].slice(0, 1)),
+    counted.push(
+      claim(entry, 'quantity', WEIGHT.sure, partOfCell(value, times.index, times.index + times[0].length)),
+    );
+  return [
+    ...(items.some(({ known }) => known) ? items : [...checkedClaim(entry), ...items].slice(0, 1)),
     ...counted,
   ];
 }

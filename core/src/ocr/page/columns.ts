@@ -29,7 +29,10 @@ export interface TableCell {
 const HEADINGS: readonly (readonly [RegExp, Partial<Meaning>])[] = [
   [/^(#|N[or°º]\.?)$/i, { topic: 'position' }],
   [/(\/|per|pro|je) ?(ctn|carton|karton|box|case|pack|pal)|^case pack/i, { topic: 'other' }],
-  [/^(ship|shp|shpd|sent|del|picked|packed|total (qty|quantity|pcs|units)|gesamtmenge)\W*$/i, { topic: 'quantity', weight: WEIGHT.preferred }],
+  [
+    /^(ship|shp|shpd|sent|del|picked|packed|total (qty|quantity|pcs|units)|gesamtmenge)\W*$/i,
+    { topic: 'quantity', weight: WEIGHT.preferred },
+  ],
   [/^ord\W*$/i, { topic: 'quantity', weight: WEIGHT.likely }],
 ];
 
@@ -41,8 +44,9 @@ function asHeading(caption: PrintedCaption): PrintedCaption {
 export function headingsIn({ caption, value, quad }: Entry): { caption: PrintedCaption; quad: Quad }[] {
   const { text } = caption ?? value!;
   const from = findCaptions(text)[0]?.end ?? 1;
-  const later = wordsOf(text).filter(({ word, start }) => start >= from && asHeading({ text: word }).topic === 'quantity');
-  const starts = [0, ...later.map(({ start }) => start)];
+  const later = wordsOf(text).filter(({ start }) => start >= from);
+  const first = later.findIndex(({ word }) => asHeading({ text: word }).topic === 'quantity');
+  const starts = [0, ...(first < 0 ? [] : later.slice(first)).map(({ start }) => start)];
   return starts.map((start, at) => {
     const words = text.slice(start, starts[at + 1]).trimEnd();
     return {
@@ -56,15 +60,18 @@ export function headingsIn({ caption, value, quad }: Entry): { caption: PrintedC
 function stacked(upper: PrintedCaption, lower: PrintedCaption): PrintedCaption {
   const text = `${upper.text} ${lower.text}`;
   const [whole, second] = findCaptions(text);
-  return asHeading({ ...(whole?.topic && !second ? whole : isLabelField(upper.topic) ? upper : lower), text });
+  return asHeading({
+    ...(whole?.topic && !second ? whole : isLabelField(upper.topic) ? upper : lower),
+    text,
+  });
 }
 
 /** The columns that the rows of a header name, from left to right. */
-export function columnsOf(header: readonly (readonly { entry: Entry }[])[], level: Level): Column[] {
+export function columnsOf(header: readonly (readonly Entry[])[], level: Level): Column[] {
   const columns: Column[] = [];
   for (const row of header) {
     const above = [...columns];
-    for (const { caption, quad } of row.flatMap(({ entry }) => headingsIn(entry))) {
+    for (const { caption, quad } of row.flatMap(headingsIn)) {
       const box = level(quad);
       const upper = above.find((column) => gapAcross(column.box, box) < -box.height / 2);
       if (upper) upper.caption = stacked(upper.caption, caption);

@@ -78,7 +78,7 @@ const TERSE_SPELLINGS: readonly Spelling[] = [
 const compiled = (spellings: readonly Spelling[]): (readonly [RegExp, Spelling[1]])[] =>
   spellings.map(([pattern, read]) => [
     // Part of an impossible date, such as the 02/2028 of 31/02/2028, is no date.
-    new RegExp(`(?<![A-Z\\d]|(?:^|[^A-Z\\d])(?:\\d\\d?|20\\d\\d)[-/.])${pattern}(?![A-Z\\d]|[-/.]\\d)`, 'g'),
+    new RegExp(`(?<![A-Z\\d]|(?:^|[^A-Z\\d])(?:\\d\\d?|20\\d\\d)[-/.])${pattern}(?![A-Z\\d]|[-/.:]\\d)`, 'g'),
     read,
   ]);
 const PLAIN = compiled(SPELLINGS);

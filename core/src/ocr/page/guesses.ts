@@ -56,7 +56,10 @@ function serialClaims(codes: ValueEntry[], captioned: Claim[], request: LabelReq
 function lotClaims(bare: ValueEntry[], hasExpiry: boolean): Claim[] {
   return bare.flatMap((entry) => {
     const { text } = entry.value;
-    const [found] = [...wordsOf(text, /(?<=\bL[O0]T)[A-Z]{0,3}\d[\w-]+/g), ...(hasExpiry ? wordsOf(text, /\bL\d[A-Z\d]{3,}/g) : [])];
+    const [found] = [
+      ...wordsOf(text, /(?<=\bL[O0]T)[A-Z]{0,3}\d[\w-]+/g),
+      ...(hasExpiry ? wordsOf(text, /\bL\d[A-Z\d]{3,}/g) : []),
+    ];
     return found ? claim(entry, 'lot', WEIGHT.hint, partOfCell(entry.value, found.start, found.end)) : [];
   });
 }
@@ -95,17 +98,22 @@ function trackingClaims(codes: ValueEntry[], isAddressed: boolean): Claim[] {
 /** Where a table's header is out of the picture, the one plain number after an item's code may be its quantity. */
 function rowQuantityClaims(bare: ValueEntry[], items: Claim[], level: Level): Claim[] {
   const numbers = bare.filter(({ value }) => /^\d{1,4}([.,]00)?$/.test(value.text));
-  return rowsOf([...items, ...numbers].map((entry) => ({ entry, box: level(entry.value.quad) }))).flatMap((row) => {
-    const at = row.findIndex(({ entry }) => 'field' in entry);
-    const [number, another] = at < 0 ? [] : row.slice(at + 1).filter(({ entry }) => !('field' in entry));
-    return number && !another ? claim(number.entry, 'quantity', WEIGHT.likely) : [];
-  });
+  return rowsOf([...items, ...numbers].map((entry) => ({ entry, box: level(entry.value.quad) }))).flatMap(
+    (row) => {
+      const at = row.findIndex(({ entry }) => 'field' in entry);
+      const [number, another] = at < 0 ? [] : row.slice(at + 1).filter(({ entry }) => !('field' in entry));
+      return number && !another ? claim(number.entry, 'quantity', WEIGHT.likely) : [];
+    },
+  );
 }
 
 /** What the values that have no caption may be, given all else that the page holds. */
 export function guessesFor(
   entries: readonly Entry[],
-  claims: readonly Claim[], level: Level, request: LabelRequest): Claim[] {
+  claims: readonly Claim[],
+  level: Level,
+  request: LabelRequest,
+): Claim[] {
   const clear = (field: LabelField): Claim[] =>
     claims.filter((each) => each.field === field && (each.known || each.weight >= WEIGHT.sure));
   const has = (field: LabelField): boolean => clear(field).length > 0;
@@ -125,7 +133,10 @@ export function guessesFor(
   const hasSerial = has('serial') || serials.some(({ weight }) => weight >= WEIGHT.sure);
   const isGoods = has('sku') || has('lot') || has('serial') || serials.length > 0;
   const usesDataIdentifiers = entries.some(({ caption }) => /[A-Z]/.test(caption?.identifier ?? ''));
-  const items = groupsOf(claims.filter(({ known }) => known), ({ known }) => known).map(([first]) => first!);
+  const items = groupsOf(
+    claims.filter(({ known }) => known),
+    ({ known }) => known,
+  ).map(([first]) => first!);
   const isAddressed = entries.some(({ topic }) => topic === 'address');
   return [
     ...serials,

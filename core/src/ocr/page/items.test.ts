@@ -62,6 +62,20 @@ const PAGES = {
              Charge: L5501     6,000 ST
     CB-2210  Kabel            24,000 ST
              Charge: 2647A    24,000 ST`,
+  'a note with a table of lots under each item': `
+    Item     Description               Qty
+    ZZ-9001  Total Grip bolt             6
+             Batch      Qty
+             L5501      6
+    CB-2210  Cable                      24
+             Batch      Qty
+             2647A      24`,
+  'a note whose captions stand apart from their values': `
+    Item     Description        Qty
+    ZZ-9001  Hex bolt             6
+             Lot:   L5501
+    CB-2210  Cable               24
+             Lot:   2647A`,
   'a list with no header': `
     6 x ZZ-9001 Lot L5501
     24 x CB-2210 Lot 2647A`,
@@ -87,7 +101,13 @@ const PAGES = {
     P/N: CB-2210`,
 };
 
-test.each(Object.keys(PAGES).flatMap((name) => [[name, 0, false], [name, -7, false], [name, 4, true]]))(
+test.each(
+  Object.keys(PAGES).flatMap((name) => [
+    [name, 0, false],
+    [name, -7, false],
+    [name, 4, true],
+  ]),
+)(
   'each item of %s keeps its own values, turned by %i degrees, in whole lines: %s',
   async (name, degrees, whole) => {
     expect(await itemsIn(turned(page(PAGES[name], { whole }), degrees), ON_LINE)).toEqual(BOTH);
@@ -138,10 +158,17 @@ test('with the header out of the picture, a row still suggests its own quantity'
 
 test('twelve rows stay apart on a page that is seen from one side', async () => {
   const numbers = Array.from({ length: 12 }, (_, index) => 11 + index);
-  const lines = numbers.map((n) => `    AB-10${n}   Widget                                  L77${n}     ${n}`);
-  const flat = page(['    SKU       Description                             Lot      Qty', ...lines].join('\n'));
+  const lines = numbers.map(
+    (n) => `    AB-10${n}   Widget                                  L77${n}     ${n}`,
+  );
+  const flat = page(
+    ['    SKU       Description                             Lot      Qty', ...lines].join('\n'),
+  );
   const tilt = ({ x, y }) => ({ x: x / (1 + x / 4000), y: 300 + (y - 300) / (1 + x / 4000) });
-  const seen = turned(flat.map((each) => ({ ...each, quad: mapQuad(each.quad, tilt) })), 6);
+  const seen = turned(
+    flat.map((each) => ({ ...each, quad: mapQuad(each.quad, tilt) })),
+    6,
+  );
   expect(await itemsIn(seen, { lookUp: among(...numbers.map((n) => `AB-10${n}`)) })).toEqual(
     numbers.map((n) => `lot=L77${n} quantity=${n} sku=AB-10${n}`),
   );
@@ -154,5 +181,7 @@ test("a code like the line's own is a SKU, though no catalogue has it", async ()
 });
 
 test("the maker's number beside a known SKU is no second item", async () => {
-  expect(await itemsIn(rows('Mfr P/N: GRM155R61', 'Cust P/N: CB-2210', 'LOT: 2647A', 'QTY: 24'), ON_LINE)).toEqual([BOTH[1]]);
+  expect(
+    await itemsIn(rows('Mfr P/N: GRM155R61', 'Cust P/N: CB-2210', 'LOT: 2647A', 'QTY: 24'), ON_LINE),
+  ).toEqual([BOTH[1]]);
 });

@@ -3,6 +3,7 @@ import { checkDigitOf } from '../formats';
 import { textOf, type Claim } from './claims';
 import { groupsOf } from './groups';
 import type { Box, Level } from './level';
+import { HEADER_ROW } from './phrases';
 import { likenessKey } from './shapes';
 import type { LabelRequest } from './types';
 import { WEIGHT } from './vocabulary';
@@ -89,9 +90,13 @@ function tableItems(rows: Claim[][], outside: Claim[]): Claim[][] {
     if (goesOn && families.length > 0) families.at(-1)!.push(row);
     else families.push([row]);
   }
-  const countIn = (row: Claim[]): number => parseInt(row.find(({ field }) => field === 'quantity')?.value.text ?? '');
+  const countIn = (row: Claim[]): number =>
+    parseInt(row.find(({ field }) => field === 'quantity')?.value.text ?? '');
   return families.flatMap(([head = [], ...lots]) => {
-    const isTotal = !head.some(({ field }) => field === 'lot') && lots.length > 0 && lots.reduce((left, row) => left - countIn(row), countIn(head)) === 0;
+    const isTotal =
+      !head.some(({ field }) => field === 'lot') &&
+      lots.length > 0 &&
+      lots.reduce((left, row) => left - countIn(row), countIn(head)) === 0;
     // Unless the lots add up to the item's quantity, a row's own code may just have been missed.
     const own = lots.map((row) => [...codesIn(head), ...row.map((claim) => ({ ...claim, stray: !isTotal }))]);
     return isTotal ? own : [head, ...own];
@@ -102,7 +107,7 @@ function tableItems(rows: Claim[][], outside: Claim[]): Claim[][] {
 export function itemsOf(claims: readonly Claim[], level: Level, request: LabelRequest): Claim[][] {
   const outside = claims.filter(({ row }) => row === undefined);
   const rows = groupsOf(
-    claims.filter(({ row = -1 }) => row >= 0).sort((a, b) => a.row! - b.row!),
+    claims.filter(({ row = HEADER_ROW }) => row !== HEADER_ROW).sort((a, b) => a.row! - b.row!),
     ({ row }) => row,
   );
   if (rows.length > 1) return tableItems(rows, outside);

@@ -35,7 +35,10 @@ function pairsFor(caption: Entry, entries: readonly Entry[]): Pair[] {
   // Values that are stamped onto a printed form often miss their captions' lines.
   for (const shift of isLabelField(caption.topic) ? [0.7, -0.7] : []) {
     const down = downFrom(directionOf(quad));
-    const moved = mapQuad(quad, ({ x, y }) => ({ x: x + shift * heightOf(quad) * down.x, y: y + shift * heightOf(quad) * down.y }));
+    const moved = mapQuad(quad, ({ x, y }) => ({
+      x: x + shift * heightOf(quad) * down.x,
+      y: y + shift * heightOf(quad) * down.y,
+    }));
     const value = rightOf({ quad: moved }, entries, 4);
     if (value && !beside) pairs.push({ caption, value, cost: NEAR - shift });
   }

@@ -14,6 +14,8 @@ export interface PrintedCaption extends Omit<Caption, 'start' | 'end'> {
   text: string;
 }
 
+export const HEADER_ROW = -1;
+
 /** A piece of a page: a caption, a value, or a value with the caption that announces it. */
 export interface Entry {
   quad: Quad;
@@ -27,7 +29,7 @@ export interface Entry {
   vague?: boolean;
   /** It is one of a list, in which a repeat is a duplicate and not a second print of one value. */
   listed?: boolean;
-  /** The row of a table that it belongs to, counted over the page. */
+  /** The row of a table that it belongs to, counted over the page, or `HEADER_ROW`. */
   row?: number;
   /** The value as a barcode gives it. */
   decoded?: string;

@@ -26,7 +26,8 @@ async function valuesOf(choices: Choice[], page: PageContext): Promise<LabelValu
       serials.length > 2 ? serials.filter((serial) => serial !== choice.claims[0]).map(textOf) : [];
     // A value that will not be ticked gets the operator's own look, so it is not worth a further one.
     const readsOf = choice.sure ? page.readsOf : async (value: Cell) => [value];
-    values.push(await valueOf(choice, { ...page, readsOf, otherSerials: [...(page.otherSerials ?? []), ...siblings] }),
+    values.push(
+      await valueOf(choice, { ...page, readsOf, otherSerials: [...(page.otherSerials ?? []), ...siblings] }),
     );
   }
   return values;
@@ -45,7 +46,7 @@ function listedText(entry: ValueEntry, claims: readonly Claim[]): string {
 function lineOf(entry: Entry, claims: readonly Claim[], entries: readonly Entry[]): string {
   const { caption, value } = entry;
   const text = value && listedText({ ...entry, value }, claims);
-  const ownsCaption = entries.find((other) => other.caption === caption) === entry && (entry.row ?? -1) < 0;
+  const ownsCaption = entries.find((other) => other.caption === caption) === entry && entry.row === undefined;
   return [(ownsCaption || !value) && caption?.text, text].filter(Boolean).join(' ');
 }
 
@@ -71,9 +72,15 @@ export async function readLabel(picture: OcrPicture, request: LabelRequest = {})
   const parcel = choose(
     claims.filter(({ field, weight }) => field === 'tracking' && (weight > WEIGHT.hint || !isGoods)),
   );
-  const blocks = itemsOf(claims.filter(({ field }) => field !== 'tracking'), level, request);
+  const blocks = itemsOf(
+    claims.filter(({ field }) => field !== 'tracking'),
+    level,
+    request,
+  );
   // Among several items, a barcode with no place could be any one's.
-  const goods = blocks.map((block) => choose(block.filter(({ quad }) => blocks.length === 1 || quad !== whole)));
+  const goods = blocks.map((block) =>
+    choose(block.filter(({ quad }) => blocks.length === 1 || quad !== whole)),
+  );
   const page: PageContext = {
     ...request,
     lines: cells.map(({ text }) => text),

@@ -40,8 +40,9 @@ export const isCountUnit = (word: string): boolean => COUNT_UNIT.test(word);
 
 /** Letters that stand for digits in a number, such as the O of 1O, become digits. They keep their places. */
 const withDigits = (text: string): string =>
-  text.replace(/(?<![A-Za-z\d])[\dOoIlSBZ][\dOoIlSBZ,.]*?(?=$|[^A-Za-z\d,.]|[xX]|[pP][cC]|[eE][aA]|[sS][tT])/g, (run) =>
-    /\d/.test(run) || (run === text && run.length <= 2) ? run.replace(/[a-z]/gi, '1') : run,
+  text.replace(
+    /(?<![A-Za-z\d])[\dOoIlSBZ][\dOoIlSBZ,.]*?(?=$|[^A-Za-z\d,.]|[xX]|[pP][cC]|[eE][aA]|[sS][tT])/g,
+    (run) => (/\d/.test(run) || (run === text && run.length <= 2) ? run.replace(/[a-z]/gi, '1') : run),
   );
 
 function amountSpan(pattern: RegExp, text: string): Span | undefined {

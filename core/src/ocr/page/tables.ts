@@ -1,121 +1,88 @@
 import { knownCode } from '../catalogue';
 import { countOf } from '../characters';
 import type { ReadContext } from '../types';
-import { cellsOf, columnsOf, headingsIn, type Column } from './columns';
-import { groupsOf } from './groups';
-import { gapDown, rowsOf, type Box, type Level } from './level';
-import { announced, type Entry, type ValueEntry } from './phrases';
+import { columnsOf, headingsIn, type Column } from './columns';
+import { gapDown, rowsOf, type Level } from './level';
+import { HEADER_ROW, type Entry } from './phrases';
 import { wordsOf } from './shapes';
+import { keepsCaption, readRow, type ReadRow } from './table-row';
 import { isLabelField } from './types';
-import { WEIGHT, type Topic } from './vocabulary';
+import type { Topic } from './vocabulary';
 
-type Row = { entry: Entry; box: Box }[];
+type Row = Entry[];
 
-/** What each entry of a printed row turns out to hold. */
-type ReadRow = Map<Entry, Entry[]>;
+interface Page {
+  level: Level;
+  context: ReadContext;
+}
 
 /** Text that is further under a row than this, in heights, is not a part of it. */
 const ROW_REACH = 2;
 
 const isWords = (row: Row): boolean =>
-  row.every(({ entry }) => !/(?<![a-z])\d(?![a-z]{2})/i.test(entry.value?.text ?? ''));
-const gapBetween = (a: Row, b: Row): number => gapDown(a[0]!.box, b[0]!.box) / b[0]!.box.height;
+  row.every(({ value }) => !/(?<![a-z])\d(?![a-z]{2})/i.test(value?.text ?? ''));
+const topicsOf = (row: Row): Topic[] => row.flatMap(headingsIn).flatMap(({ caption }) => caption.topic ?? []);
+const isHeader = (row: Row): boolean =>
+  isWords(row) && topicsOf(row).length >= 2 && topicsOf(row).some(isLabelField);
 
-function isHeader(row: Row): boolean {
-  const topics = row.flatMap(({ entry }) => headingsIn(entry)).flatMap(({ caption }) => caption.topic ?? []);
-  return isWords(row) && topics.length >= 2 && topics.some(isLabelField);
+const valuesOf = (...lines: ReadRow[]): Entry[] =>
+  lines.flatMap((line) => [...line.values()].flat()).filter(({ value }) => value);
+const has = (values: Entry[], wanted: Topic): boolean => values.some(({ topic }) => topic === wanted);
+const asHeader = (row: Row): ReadRow =>
+  new Map(row.map((entry) => [entry, [{ ...entry, row: HEADER_ROW, topic: 'other' }]]));
+
+function gapBetween(a: Row, b: Row, level: Level): number {
+  const box = level(b[0]!.quad);
+  return gapDown(level(a[0]!.quad), box) / box.height;
 }
 
-/** A row's own "Lot: 2647A" stands. A word in a description that happens to be a caption does not. */
-function keepsCaption({ caption, topic }: Entry): boolean {
-  return (
-    !!caption && (caption.text.endsWith(':') || (isLabelField(topic) && caption.weight! >= WEIGHT.caption))
-  );
-}
-
-function readRow(row: Row, columns: Column[], level: Level, context: ReadContext): ReadRow {
-  const read: ReadRow = new Map();
-  const loose = new Map<ValueEntry, Entry>();
-  for (const pieces of groupsOf(row.map(({ entry }) => entry), ({ cell }) => cell)) {
-    const isSplit = pieces.some(keepsCaption);
-    for (const entry of pieces) {
-      const isLoose = isSplit && entry.value && !keepsCaption(entry);
-      read.set(entry, isSplit && !isLoose ? [entry] : []);
-      if (isLoose) loose.set(entry as ValueEntry, entry);
-    }
-    if (!isSplit) loose.set({ ...pieces[0]!, value: pieces[0]!.cell! }, pieces[0]!);
-  }
-  for (const { entry, column, cell } of cellsOf([...loose.keys()], columns, level, context)) {
-    const { caption } = column;
-    const values = announced(cell, caption, context);
-    // A short number under "Item" is the row's own.
-    const isPosition =
-      caption.topic === 'sku' && /^\d{1,3}\W?$/.test(cell.text) && !knownCode(cell.text, context);
-    const plain: Entry = {
-      quad: cell.quad,
-      value: cell,
-      caption,
-      topic: isPosition ? 'position' : 'description',
-    };
-    if (values[0]) column.last = level(values[0].quad);
-    read
-      .get(loose.get(entry)!)!
-      .push(
-        ...(values[0] && !isPosition
-          ? values.map((value) => ({ ...plain, ...value, listed: true }))
-          : [plain]),
-      );
-  }
-  return read;
+function hasKnownCode(values: Entry[], context: ReadContext): boolean {
+  return values
+    .filter(({ topic }) => topic === 'sku' || topic === 'description')
+    .flatMap(({ value }) => wordsOf(value!.text, /[^\s()[\],]{4,}/g))
+    .some(({ word }) => knownCode(word, context));
 }
 
 /** The rows under a header, gathered by item: a row that starts one, then the lines that go on with it. */
-function recordsUnder(
-  header: Row,
-  rows: Row[],
-  read: (row: Row) => ReadRow,
-  context: ReadContext,
-): ReadRow[][] {
+function recordsUnder(header: Row, columns: Column[], rows: Row[], { level, context }: Page): ReadRow[][] {
   const records: ReadRow[][] = [];
-  const valuesOf = (lines: ReadRow[]): Entry[] =>
-    lines.flatMap((line) => [...line.values()].flat()).filter(({ value }) => value);
-  const has = (lines: ReadRow[], wanted: Topic): boolean =>
-    valuesOf(lines).some(({ topic }) => topic === wanted);
-  const hasKnown = (lines: ReadRow[]): boolean =>
-    valuesOf(lines).some(
-      ({ topic, value }) =>
-        (topic === 'sku' || topic === 'description') &&
-        wordsOf(value!.text, /[^\s()[\],]{4,}/g).some(({ word }) => knownCode(word, context)),
-    );
-
+  const namesItem = (values: Entry[]): boolean =>
+    values.some(({ topic, value }) => topic === 'sku' && /[\d-]/.test(value!.text)) ||
+    hasKnownCode(values, context);
   let previous = header;
-  for (const row of rows) {
-    if (isHeader(row)) break;
-    const line = [read(row)];
-    const current = records.at(-1) ?? [];
-    const namesItem = has(line, 'sku') || hasKnown(line);
-    const isTotal = row.some(
-      ({ entry }) => entry.topic === 'total' || /^total/i.test(entry.caption?.text ?? ''),
-    );
-    if (isTotal && !hasKnown(line)) break;
-    const fields = (['quantity', 'lot', 'serial'] as const).filter((topic) => has(line, topic));
-    const isNear = gapBetween(previous, row) < ROW_REACH * (records.length > 0 ? 1 : 2);
-    if (!isNear && !(namesItem && fields.length > 0)) continue;
+  // An item may have a small table of its own lots under it.
+  let lotColumns: Column[] | undefined;
 
+  for (const row of rows) {
+    if (isHeader(row)) {
+      if (records.length === 0 || topicsOf(row).some((topic) => topic === 'sku' || topic === 'description'))
+        break;
+      records.at(-1)!.push(asHeader(row));
+      [lotColumns, previous] = [columnsOf([row], level), row];
+      continue;
+    }
+    const asItem = readRow(row, columns, level, context);
+    const isInset =
+      lotColumns && level(row[0]!.quad).left > lotColumns[0]!.box.left - lotColumns[0]!.box.height;
+    if (!isInset || hasKnownCode(valuesOf(asItem), context)) lotColumns = undefined;
+    const line = lotColumns ? readRow(row, lotColumns, level, context) : asItem;
+
+    const [values, current] = [valuesOf(line), valuesOf(...(records.at(-1) ?? []))];
+    const isTotal = row.some(
+      ({ topic, caption }) => topic === 'total' || /^total/i.test(caption?.text ?? ''),
+    );
+    const fields = (['quantity', 'lot', 'serial', 'expiry'] as const).filter((topic) => has(values, topic));
+    const isNear = gapBetween(previous, row, level) < ROW_REACH * (records.length > 0 ? 1 : 2);
+    if ((isTotal || !isNear) && !(namesItem(values) && fields.length > 0)) continue;
+
+    // A code that stands alone under an item's row is that item's: its SKU, its barcode or the maker's number.
+    const standsAlone =
+      row.every(keepsCaption) ||
+      (values.length === 1 && !(hasKnownCode(values, context) && namesItem(current)));
     const repeats = fields.some((topic) => topic !== 'serial' && has(current, topic));
-    // A second code under an item's own, with nothing beside it, is that item's barcode or the maker's number.
-    const isNextItem =
-      namesItem &&
-      (has(current, 'sku') || hasKnown(current)) &&
-      (fields.length > 0 || hasKnown(line) || row.length > 1);
-    const isCaptioned = row.every(({ entry }) => keepsCaption(entry));
-    if (
-      repeats ||
-      (isNextItem && !isCaptioned) ||
-      (records.length === 0 && (namesItem || fields.length > 0 || has(line, 'expiry')))
-    )
-      records.push(line);
-    else current.push(...line);
+    const isFirst = records.length === 0 && (namesItem(values) || fields.length > 0);
+    if (isFirst || repeats || (namesItem(values) && !standsAlone)) records.push([line]);
+    else records.at(-1)?.push(line);
     previous = row;
   }
   return records;
@@ -123,43 +90,36 @@ function recordsUnder(
 
 /** Finds the tables of a page, and gives each value in them its column's caption and its item's row. */
 export function readTables(entries: readonly Entry[], level: Level, context: ReadContext): Entry[] {
-  const rows = rowsOf(entries.map((entry) => ({ entry, box: level(entry.quad) })));
+  const rows = rowsOf(entries.map((entry) => ({ entry, box: level(entry.quad) }))).map((row) =>
+    row.map(({ entry }) => entry),
+  );
+  const spansColumns = (values: Entry[]): boolean => new Set(values.map(({ caption }) => caption)).size > 1;
   const replaced: ReadRow = new Map();
   let count = 0;
-  for (let at = 0; at < rows.length; at++) {
-    const main = rows[at]!;
-    if (!isHeader(main)) continue;
-    const goesWith = (row: Row | undefined): row is Row =>
-      !!row &&
+  for (const [at, main] of rows.entries()) {
+    if (replaced.has(main[0]!) || !isHeader(main)) continue;
+    const isOfHeader = (row: Row): boolean =>
       isWords(row) &&
-      gapBetween(main, row) < 0.6 &&
-      row.every(({ entry }) => countOf(entry.value?.text ?? '', /\S+/g) < 3);
-    const header = [rows[at - 1], main, rows[at + 1]].filter((row) => row === main || goesWith(row)) as Row[];
-    if (header.at(-1) !== main) at++;
-    const columns = columnsOf(header, level);
-    const records = recordsUnder(
-      header.at(-1)!,
-      rows.slice(at + 1),
-      (row) => readRow(row, columns, level, context),
-      context,
-    );
+      gapBetween(main, row, level) < 0.6 &&
+      row.every(({ value }) => countOf(value?.text ?? '', /\S+/g) < 3);
+    const header = rows.slice(Math.max(0, at - 1), at + 2).filter((row) => row === main || isOfHeader(row));
+    const [last, columns] = [header.at(-1)!, columnsOf(header, level)];
+    const records = recordsUnder(last, columns, rows.slice(rows.indexOf(last) + 1), { level, context });
 
-    // Captions in boxes side by side look like a header too. Their values need help only where they ran together.
-    const isFull = (line: ReadRow): boolean =>
-      new Set([...line.values()].flat().map(({ caption }) => caption)).size >= 2 && [...line.values()].flat().some(({ listed }) => listed);
-    const isTable = records.filter(([first]) => isFull(first!)).length >= (columns.length > 3 ? 1 : 2);
-    if (!isTable) {
-      for (const [entry, parts] of records[0]?.[0] ?? [])
-        if (new Set(parts.map(({ caption }) => caption)).size > 1) replaced.set(entry, parts);
+    const full = records
+      .map(([first]) => valuesOf(first!))
+      .filter((values) => spansColumns(values) && values.some(({ listed }) => listed));
+    if (full.length < (columns.length > 3 ? 1 : 2)) {
+      // Captions in boxes side by side look like a header too. Their values need help only where they ran together.
+      for (const [entry, parts] of records[0]?.[0] ?? []) if (spansColumns(parts)) replaced.set(entry, parts);
       continue;
     }
-    for (const { entry } of header.flat()) replaced.set(entry, [{ ...entry, row: -1, topic: 'other' }]);
-    for (const record of records) {
+    for (const record of [[asHeader(header.flat())], ...records]) {
       const row = count++;
       for (const [entry, parts] of record.flatMap((line) => [...line]))
         replaced.set(
           entry,
-          parts.map((part) => (part.value ? { ...part, row } : part)),
+          parts.map((part) => (part.value ? { row, ...part } : part)),
         );
     }
   }

@@ -47,7 +47,9 @@ function countsOf(printed: string, { caption }: Claim, { lines }: PageContext): 
 }
 
 function fromBarcode({ disputed, value }: Claim, text: string): Reading {
-  return disputed ? { ...certain(text, null), confident: false, alternatives: [value.text] } : certain(text, 'Barcode');
+  return disputed
+    ? { ...certain(text, null), confident: false, alternatives: [value.text] }
+    : certain(text, 'Barcode');
 }
 
 async function quantityOf(claim: Claim, page: PageContext): Promise<Reading> {

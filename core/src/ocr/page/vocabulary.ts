@@ -82,14 +82,15 @@ export const CAPTIONS: readonly (readonly [Meaning, string])[] = [
   [
     { topic: 'quantity', weight: preferred },
     `shipped, delivered, supplied, despatched, dispatched, qty shipped, quantity shipped, ship qty, shipped qty,
-     qty ship, qty sent, qty delivered, quantity delivered, delivered qty, delivery qty, del qty, qty supplied`],
-  [{ topic: 'quantity', weight: preferred, continental: true },
-    `geliefert, liefermenge, menge geliefert, livre, livree, qte livree, quantite livree, entregado, servido, consegnato, geleverd`,
+     qty ship, qty sent, qty delivered, quantity delivered, delivered qty, delivery qty, del qty, qty supplied`,
   ],
   [
-    { topic: 'quantity', weight: caption },
-    `quantity, qty, qy, qnty, qnt, quant, case pack`],
-  [{ topic: 'quantity', weight: caption, continental: true },
+    { topic: 'quantity', weight: preferred, continental: true },
+    `geliefert, liefermenge, menge geliefert, livre, livree, qte livree, quantite livree, entregado, servido, consegnato, geleverd`,
+  ],
+  [{ topic: 'quantity', weight: caption }, `quantity, qty, qy, qnty, qnt, quant, case pack`],
+  [
+    { topic: 'quantity', weight: caption, continental: true },
     `qte, qta, qtd, qtde, quantite, quantita, quantidade, menge, fullmenge, anzahl,
      anz, stuckzahl, cantidad, cant, aantal, hoeveelheid, antal, antall`,
   ],

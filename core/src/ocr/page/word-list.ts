@@ -57,10 +57,7 @@ export function wordFinder<T>(terms: readonly (readonly [word: string, term: T])
       matches.unshift(...spelt.map((term) => ({ term, end, exact: true })));
       const endsWord = /^\p{L}{2}(?![\p{L}\d])/u.test(text.slice(end - 2, end + 1));
       // A short word after a whole term is another word, and no slip: "Qty/Box" is not "Qty B/O".
-      if (
-        matches.some((match) => match.exact && end - match.end <= 4 && SEPARATOR.test(text[match.end] ?? ''))
-      )
-        continue;
+      if (matches.some((match) => match.exact && /^\W+\w{1,3}$/.test(text.slice(match.end, end)))) continue;
       if (spelt.length > 0 || !endsWord || /\b\d+\b/.test(text.slice(from, end))) continue;
       const near = [key, ...withOneLetterLess(key)].flatMap((short) => misspelt.get(short) ?? []);
       if (near.length > 0) matches.unshift({ term: terms[Math.min(...near)]![1], end, exact: false });

@@ -21,7 +21,11 @@ export async function itemsIn(boxes, request) {
 
 /** A page typed in a fixed-width face. Two spaces end a box, unless the engine reads `whole` lines. */
 export function page(text, { whole = false } = {}) {
-  return text.split('\n').flatMap((line, row) =>
-    [...line.matchAll(whole ? /\S.*\S/g : /\S+( \S+)*/g)].map(({ 0: words, index }) => box(words, 12 * index, 100 + 30 * row)),
-  );
+  return text
+    .split('\n')
+    .flatMap((line, row) =>
+      [...line.matchAll(whole ? /\S.*\S/g : /\S+( \S+)*/g)].map(({ 0: words, index }) =>
+        box(words, 12 * index, 100 + 30 * row),
+      ),
+    );
 }
