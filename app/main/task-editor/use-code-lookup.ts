@@ -1,7 +1,6 @@
-import { barcodeIn, itemsNamed, locationsNamed } from '@warehouse/core/catalogue/named';
+import { barcodeIn, itemsNamed, locationsNamed, readCode } from '@warehouse/core/catalogue/named';
 import { codeKey } from '@warehouse/core/model/fields';
 import { CodeIndex } from '@warehouse/core/scan/code-index';
-import { readScan } from '@warehouse/core/scan/read-scan';
 import { useSignedIn } from '@/context/session-context';
 import { codeOf, readPage, type CatalogueRecord, type RecordKind } from '../catalogue/use-records';
 
@@ -13,15 +12,16 @@ export interface CodeLookup {
   codeFor(kind: RecordKind, text: string): Promise<string | null>;
 }
 
+function indexOf(records: CatalogueRecord[] = [], parent?: CodeIndex): CodeIndex {
+  const items = records.filter((record) => 'sku' in record);
+  return new CodeIndex({ items, locations: records.filter((record) => 'code' in record) }, parent);
+}
+
 export function useCodeLookup(client: string): CodeLookup {
   const { api, work } = useSignedIn();
 
-  const named: CodeLookup['named'] = (kind, text, fetched = []) => {
-    const records = {
-      items: fetched.filter((record) => 'sku' in record),
-      locations: fetched.filter((record) => 'code' in record),
-    };
-    const [index, reading] = [new CodeIndex(records, work.getCodes()), readScan(text)];
+  const find = (index: CodeIndex, kind: RecordKind, text: string): CatalogueRecord[] => {
+    const reading = readCode(text);
     const found: CatalogueRecord[] =
       kind === 'item' ? itemsNamed(index, reading, client) : locationsNamed(index, reading);
     // A line can always name a record by its own SKU or code, even where that is another's barcode.
@@ -29,16 +29,20 @@ export function useCodeLookup(client: string): CodeLookup {
     return own.length > 0 ? own : found;
   };
 
-  const codeFor: CodeLookup['codeFor'] = async (kind, text) => {
-    if (text.trim() === '') return '';
-    let found = named(kind, text);
-    if (found.length !== 1) {
-      // The device may not have the record yet. If the server cannot say either, it looks again on saving.
+  return {
+    client,
+    named: (kind, text, fetched) => find(indexOf(fetched, work.getCodes()), kind, text),
+    async codeFor(kind, text) {
+      if (text.trim() === '') return '';
+      // The device's copy can lag behind, so it counts only when the server does not give every match.
       const page = await readPage(api, kind, { q: text }).catch(() => undefined);
-      found = named(kind, text, page?.records);
-    }
-    if (found.length > 1) return null;
-    return found[0] ? codeOf(found[0]) : barcodeIn(text);
+      const found = find(
+        indexOf(page?.records, page?.next === null ? undefined : work.getCodes()),
+        kind,
+        text,
+      );
+      if (found.length > 1) return null;
+      return found[0] ? codeOf(found[0]) : barcodeIn(text);
+    },
   };
-  return { client, named, codeFor };
 }

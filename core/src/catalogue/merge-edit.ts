@@ -10,12 +10,12 @@ interface Merge<T> {
 
 type Fields = Map<string, unknown>;
 
+/** A list merges as a record does, with a field for each barcode. */
 function byBarcode(list: unknown): Fields {
   const entries = list as (string | Pack)[];
   return new Map(entries.map((entry) => [codeKey(typeof entry === 'string' ? entry : entry.barcode), entry]));
 }
 
-/** A list merges as a record does, with a field for each barcode. */
 function mergeFields(base: Fields, mine: Fields, theirs: Fields): Merge<Fields> {
   const merged = new Map(theirs);
   const conflicts: string[] = [];

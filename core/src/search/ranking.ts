@@ -1,6 +1,9 @@
 import { MAX_RESULTS } from '../wire/lookups';
 import { GRADES, type Grade } from './query';
 
+/** Past this many matching items or locations, only the exact ones are still picked out. */
+export const MANY_RECORDS = 500;
+
 export interface Hit {
   id: string;
   grade: Grade;

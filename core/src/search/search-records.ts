@@ -4,7 +4,7 @@ import type { Task, TaskDetail } from '../model/task';
 import { CodeIndex } from '../scan/code-index';
 import type { SearchResults } from '../wire/lookups';
 import { gradeOf, parseQuery, type Grade, type Query } from './query';
-import { bestRecords, bestTasks, type Source, type TaskHit } from './ranking';
+import { bestRecords, bestTasks, MANY_RECORDS, type Source, type TaskHit } from './ranking';
 import { itemText, lineText, locationText, searchText, taskText } from './search-text';
 
 /** What a device holds. */
@@ -29,7 +29,6 @@ function once<T extends object>(compute: (record: T) => string): (record: T) => 
 }
 
 const textOfItem = once<Item>(itemText);
-const keyOfItem = once<Item>(itemKey);
 const textOfLocation = once<Location>(locationText);
 const textOfTask = once<Task>(taskText);
 const textOfLine = once(lineText);
@@ -58,9 +57,22 @@ function taskHits(task: Task, detail: TaskDetail | undefined, query: Query, name
 }
 
 function pick<T extends { id: string }>(records: readonly T[], ids: string[]): T[] {
-  const wanted = new Map<string, T | undefined>(ids.map((id) => [id, undefined]));
-  for (const record of records) if (wanted.has(record.id)) wanted.set(record.id, record);
-  return [...wanted.values()] as T[];
+  return ids.map((id) => records.find((record) => record.id === id)!);
+}
+
+function closestItems(items: Item[], query: Query, named: Set<string>): Item[] {
+  const matches: { item: Item; id: string; grade: Grade; key: string }[] = [];
+  for (const item of items) {
+    const [{ id }, text] = [item, textOfItem(item)];
+    if (matches.length >= MANY_RECORDS && !named.has(id) && !text.includes(query.whole)) continue;
+    const grade = named.has(id) ? 'name' : gradeOf(text, query);
+    if (grade) matches.push({ item, id, grade, key: itemKey(item) });
+  }
+  matches.sort((a, b) => (a.key < b.key ? -1 : 1));
+  return pick(
+    matches.map(({ item }) => item),
+    bestRecords(matches),
+  );
 }
 
 /** The search that the server does, over records in memory. */
@@ -80,24 +92,11 @@ export function searchRecords(
   const namedItems = itemsNamed(index, query.reading);
   const named = new Set([...namedItems, ...locationsNamed(index, query.reading)].map(({ id }) => id));
 
-  const matches: { item: Item; id: string; grade: Grade; key: string }[] = [];
-  for (const item of [...items, ...own.items]) {
-    const grade = named.has(item.id) ? 'name' : gradeOf(textOfItem(item), query);
-    if (grade) matches.push({ item, id: item.id, grade, key: keyOfItem(item) });
-  }
-  matches.sort((a, b) => (a.key < b.key ? -1 : 1));
-
   const detailOf = new Map(details.map((detail) => [detail.id, detail]));
   const inTote = ({ tote }: Task): boolean => tote !== null && searchText([tote]).startsWith(query.whole);
   const filledAt = (task: Task): number => (inTote(task) ? Date.parse(task.workedAt ?? task.createdAt) : 0);
   const newestFirst = [...tasks].sort((a, b) => filledAt(b) - filledAt(a) || b.number - a.number);
   const hits = newestFirst.flatMap((task) => taskHits(task, detailOf.get(task.id), query, named));
 
-  return {
-    tasks: pick(tasks, bestTasks(hits)),
-    items: pick(
-      matches.map(({ item }) => item),
-      bestRecords(matches),
-    ),
-  };
+  return { tasks: pick(tasks, bestTasks(hits)), items: closestItems([...items, ...own.items], query, named) };
 }

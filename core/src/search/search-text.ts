@@ -19,11 +19,11 @@ const PLAIN_LETTERS: Record<string, string> = {
   '’': "'",
 };
 const SPECIAL_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
-const PLAIN_WORDS = /^[!-~]+( [!-~]+)*$/;
+/** Most text has none of this, and needs only its lower case. */
+const NEEDS_FOLDING = /[^\n -~]| {2}/;
 
 /** Text as someone types it on any keyboard: `Café` is `cafe`, and `İZMİR` is `izmir`. */
 export function fold(value: string): string {
-  if (PLAIN_WORDS.test(value)) return value.toLowerCase();
   return value
     .normalize('NFKD')
     .toLowerCase()
@@ -36,7 +36,9 @@ export function fold(value: string): string {
 
 /** The second break at the end lets the last character start a trigram in the database's index. */
 export function searchText(values: string[]): string {
-  return ['', ...new Set(values.map(fold).filter(Boolean)), '', ''].join('\n');
+  const lines = ['', ...values, '', ''];
+  const text = lines.join('\n');
+  return NEEDS_FOLDING.test(text) ? lines.map(fold).join('\n') : text.toLowerCase();
 }
 
 export function itemText(item: ItemInput): string {

@@ -111,3 +111,9 @@ test('an approved link is added once, also after it was removed, unless it clash
     packs: [{ barcode: 'B-50', units: 50 }],
   });
 });
+
+test('a new SKU that only resembles a known code is a new item', async ({ supervisor }) => {
+  await supervisor.post('/items', { sku: '12345', barcodes: [EAN] });
+  const lines = ['24012345', CASE].map((sku) => ({ sku, expectedQty: 1 }));
+  expect((await supervisor.post('/tasks', draft({ lines }))).lines).toMatchObject(lines);
+});

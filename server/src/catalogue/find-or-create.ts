@@ -1,5 +1,5 @@
+import { readCode } from '@warehouse/core/catalogue/named';
 import { codeKey } from '@warehouse/core/model/fields';
-import { readScan } from '@warehouse/core/scan/read-scan';
 import { invalid } from '@warehouse/core/wire/refusal';
 import { sql } from 'kysely';
 import type { Db } from '../database/tables';
@@ -23,7 +23,7 @@ export async function findNamed<Input extends object>(
   const records = await findByCodes(db, kind, workspaceId, codes, client);
   const scans = [...new Set(codes)]
     .filter((code) => !records.has(codeKey(code)))
-    .map((code) => ({ code, reading: readScan(code) }));
+    .map((code) => ({ code, reading: readCode(code) }));
   const scanned = scans.flatMap(({ reading }) => reading.codes);
   const find = kind.finderOf(await findAnyByCodes(db, kind, workspaceId, scanned), client);
   const named = new Map(scans.map(({ code, reading }) => [codeKey(code), find(reading)]));

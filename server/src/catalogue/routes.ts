@@ -114,7 +114,10 @@ export function catalogueRoutes(api: Api, engine: Engine): void {
   kindRoutes(api, engine, ITEMS);
   kindRoutes(api, engine, LOCATIONS);
   const { db } = engine;
-  api.addHook('onReady', () => refreshAllWorkspaces(db));
+  const resuming = refreshAllWorkspaces(db).catch((err: unknown) =>
+    api.log.error({ err }, 'edits did not reach their tasks'),
+  );
+  api.addHook('onClose', () => resuming);
 
   api.get(
     '/catalogue',

@@ -1,7 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Task, TaskStatus } from '@warehouse/core/model/task';
 import { sql, type Expression, type SqlBool } from 'kysely';
-import { chunks } from '../database/bulk';
 import { isAmong, isPostgres } from '../database/engine';
 import type { Db } from '../database/tables';
 import type { KindName } from './kind';
@@ -65,13 +64,11 @@ export async function* tasksUsing(
 export async function refreshLineCodes(trx: Db, taskIds: string[]): Promise<void> {
   for (const { kind, link, copy, source } of LINE_LINKS) {
     const current = sql<string>`(select ${sql.ref(source)} from ${sql.table(`${kind}s`)} where id = ${sql.ref(link)})`;
-    for (const ids of chunks(taskIds)) {
-      await trx
-        .updateTable('lines')
-        .set(copy, current)
-        .where('taskId', 'in', ids)
-        .where(copy, '<>', current)
-        .execute();
-    }
+    await trx
+      .updateTable('lines')
+      .set(copy, current)
+      .where(isAmong(trx, 'taskId', taskIds))
+      .where(copy, '<>', current)
+      .execute();
   }
 }

@@ -23,8 +23,6 @@ export interface Engine {
   db: Db;
   /** The matching rows, newest first. */
   findText(query: TextQuery): Promise<FoundText[]>;
-  /** The column of `lines` that rises with each new task and is the quickest to sort by. */
-  lineOrder?: 'rowid' | 'taskId';
   /** Writes a consistent copy to a file, while others go on writing. */
   backup(file: string): Promise<void>;
 }

@@ -3,6 +3,7 @@ import { promisify } from 'node:util';
 import { Kysely, PostgresDialect, sql, type Expression, type SqlBool } from 'kysely';
 import { findNewest, hasTrigram, holdsText, type Engine } from './engine';
 import { migrate } from './migrate';
+import { keepStatisticsFresh } from './postgres-statistics';
 import type { Tables } from './tables';
 
 async function dump(connectionString: string, file: string): Promise<void> {
@@ -16,7 +17,9 @@ async function dump(connectionString: string, file: string): Promise<void> {
     await promisify(execFile)('pg_dump', ['--format=custom', `--file=${file}`, `--dbname=${url}`], { env });
   } catch (error) {
     if ((error as NodeJS.ErrnoException).code !== 'ENOENT') throw error;
-    throw new Error("A backup of PostgreSQL needs pg_dump. Install PostgreSQL's client programs");
+    throw new Error("A backup of PostgreSQL needs pg_dump. Install PostgreSQL's client programs", {
+      cause: error,
+    });
   }
 }
 
@@ -41,6 +44,7 @@ export async function openPostgres(connectionString: string): Promise<Engine> {
     await db.destroy();
     throw error;
   }
+  keepStatisticsFresh(pool);
   return {
     db,
     findText: (query) => findNewest(db, query, query.terms.map(matches)),

@@ -1,6 +1,7 @@
 import type { Member } from '@warehouse/core/model/member';
 import type { Task } from '@warehouse/core/model/task';
 import { holdsAll } from '@warehouse/core/search/query';
+import { MANY_RECORDS } from '@warehouse/core/search/ranking';
 import { MAX_RESULTS } from '@warehouse/core/wire/lookups';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { KindName } from '../catalogue/kind';
@@ -13,8 +14,6 @@ import { canSee } from '../tasks/visibility';
 import type { CatalogueTexts } from './catalogue-texts';
 import type { TextEntry } from './text-list';
 
-/** Below this many records, their lines are looked up. With more, reading the newest lines is quicker. */
-const MANY_RECORDS = 500;
 /** How many of the newest lines are read before turning to lookups after all. */
 const NEWEST_LINES = 10_000;
 const FIRST_PAGE = 100;
@@ -50,6 +49,7 @@ function* filtersFor(
   const list = lists[kind];
   let records = first[kind];
   if (records.length === MANY_RECORDS) {
+    // So many are wanted that reading the newest lines is likely quicker than looking theirs up.
     yield { where: sql`true`, uses: (id) => holdsAll(list.get(id)?.text ?? '', terms) };
   }
   while (records.length === MANY_RECORDS) {
