@@ -13,7 +13,8 @@ export function lineKey(line: LineInput & Partial<Pick<TaskLine, 'plannedDestina
   return [line.sku, line.locationCode, destination ?? '', line.expectedLot ?? ''].map(codeKey).join('\0');
 }
 
-function hasWork({ confirmedQty, capturedText, conflicts }: TaskLine): boolean {
+/** A line that the list no longer has stays in its task only for this. */
+export function hasWork({ confirmedQty, capturedText, conflicts }: TaskLine): boolean {
   return confirmedQty > 0 || capturedText.length > 0 || conflicts.length > 0;
 }
 

@@ -2,6 +2,7 @@ import type { ConflictNote, TaskLine } from '@warehouse/core/model/line';
 import type { Actor } from '@warehouse/core/model/member';
 import type { Task } from '@warehouse/core/model/task';
 import type { Effect, LineSource } from '@warehouse/core/task/apply-operation';
+import { hasWork } from '@warehouse/core/task/replan-lines';
 import type { Operation, OperationOf } from '@warehouse/core/wire/operations';
 import { invalid, Refusal } from '@warehouse/core/wire/refusal';
 import { completionRefusal } from '../attention/refused-lines';
@@ -101,8 +102,10 @@ export function perform<Kind extends Operation>(
     work.tasks.set(task.id, revisedIfChanged(before, task));
     return null;
   }
+  const returning = lines.filter(({ id }) => work.lines.get(id)?.dropped);
+  if (operation.kind === 'confirm' && !returning.every(hasWork)) return null;
   const after = revised(task);
-  after.lineCount += lines.filter(({ id }) => work.lines.get(id)?.dropped).length;
+  after.lineCount += returning.length;
   work.tasks.set(task.id, after);
   for (const line of lines) keepLine(work, after, operation, actor, line);
   return conflict;

@@ -115,3 +115,15 @@ test('a pick that was completed offline beyond its changed list needs attention 
   await finish(supervisor, await supervisor.patch(`/tasks/${task.id}`, { status: 'in_progress' }));
   expect(await supervisor.get('/attention/count')).toEqual({ count: 0 });
 });
+
+test('a dropped line that was only skipped offline stays dropped', async ({
+  supervisor,
+  operator,
+  replan,
+}) => {
+  const task = await order(supervisor, 'AB');
+  const changed = await replan(task, { A: 5 });
+  const answer = await sync(operator, queuedConfirm(task.lines[1], { confirmedQty: 0, skipped: true }));
+  expect([refusals(answer), answer.updates[0].lines]).toEqual([[null], []]);
+  expect(await supervisor.get(`/tasks/${task.id}`)).toEqual(changed);
+});
