@@ -5,9 +5,14 @@ import { useKeepFresh } from './use-keep-fresh';
 
 export const TEAM_KEY = ['team'];
 
-export function useTeam(options: { refetchInterval?: number } = {}): UseQueryResult<Team> {
+export function useTeam({ refreshMs }: { refreshMs?: number } = {}): UseQueryResult<Team> {
   const { api } = useSignedIn();
-  const team = useQuery({ ...options, queryKey: TEAM_KEY, queryFn: () => api.getTeam() });
+  const team = useQuery({
+    queryKey: TEAM_KEY,
+    queryFn: () => api.getTeam(),
+    // With nothing to show, each new try would swap the failure for a skeleton and back.
+    refetchInterval: ({ state }) => state.data && refreshMs,
+  });
   useKeepFresh(team.refetch);
   return team;
 }

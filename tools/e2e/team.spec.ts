@@ -64,6 +64,9 @@ test('a member who joins appears, and can be made a supervisor or signed out', a
 test('shows that it is loading, then a failure, and tries again', async ({ page }) => {
   const held = [];
   await page.route('**/team', (route) => void held.push(route));
+  // The Task List has already read the team.
+  await page.reload();
+  await openTab(page, 'Manage');
   await button(page, /^Team/).click();
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await expectAccessible(page);

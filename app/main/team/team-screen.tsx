@@ -17,7 +17,7 @@ const REFRESH_MS = 4_000;
 
 export function TeamScreen(): ReactNode {
   const { member: me } = useSignedIn();
-  const team = useTeam({ refetchInterval: REFRESH_MS });
+  const team = useTeam({ refreshMs: REFRESH_MS });
   const [chosen, setChosen] = useState<Member | null>(null);
   const [done, setDone] = useState<string | null>(null);
 
