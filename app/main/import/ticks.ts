@@ -1,6 +1,6 @@
 import { offeredQty } from '@warehouse/core/import/reconcile/follow-up';
 import type { Approvals } from '@warehouse/core/wire/import';
-import type { OfferedLine, TaskPreview } from '@warehouse/core/wire/import-preview';
+import type { TaskPreview } from '@warehouse/core/wire/import-preview';
 
 /** A follow-up's quantities, by row. */
 export type AcceptedLines = ReadonlyMap<number, number | null>;

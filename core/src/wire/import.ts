@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, MAX_CODE_LENGTH, MAX_ROWS, quantitySchema } from '../model/fields';
+import { listOf } from '../model/lists';
 import { TASK_STATUSES, TASK_TYPES } from '../model/task';
 import { invalid } from './refusal';
 
@@ -75,7 +76,7 @@ export type DecimalMark = NonNullable<CellRules['decimalMark']>;
 export type DateOrder = NonNullable<CellRules['dateOrder']>;
 
 /** All the tasks that it can apply to, or those that start on these rows. */
-const allOrRows = z.union([z.boolean(), z.array(z.int32()).max(MAX_ROWS)]).optional();
+const allOrRows = z.union([z.boolean(), listOf(z.int32(), MAX_ROWS)]).optional();
 
 /** What may happen to tasks that are there already. Nothing here happens unless it is asked for. */
 export const approvalsSchema = z.object({
@@ -83,7 +84,7 @@ export const approvalsSchema = z.object({
   update: allOrRows,
   /** Follow up completed tasks with the suggested lines, or with the lines on these rows. */
   followUp: z
-    .union([z.boolean(), z.array(z.object({ row: z.int32(), qty: quantitySchema.nullish() })).max(MAX_ROWS)])
+    .union([z.boolean(), listOf(z.object({ row: z.int32(), qty: quantitySchema.nullish() }), MAX_ROWS)])
     .optional(),
   /** Make a new task where a cancelled one has the same lines. */
   restore: allOrRows,
@@ -92,10 +93,10 @@ export type Approvals = z.infer<typeof approvalsSchema>;
 
 /** `POST /import` */
 export const importRequestSchema = z.object({
-  rows: z
-    .array(importRowSchema, 'Send the rows as a list')
-    .min(1, 'There are no rows to import')
-    .max(MAX_ROWS, TOO_MANY_ROWS),
+  rows: listOf(importRowSchema, MAX_ROWS, TOO_MANY_ROWS).refine(
+    (rows) => rows.length > 0,
+    'There are no rows to import',
+  ),
   /** A call that repeats an id stores nothing more, and gets the first call's result. */
   operationId: idSchema.optional(),
   ...cellRulesSchema.shape,

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { MAX_ROWS } from '@warehouse/core/model/fields';
 import type { Member } from '@warehouse/core/model/member';
 import type { ImportResult } from '@warehouse/core/wire/import';
@@ -10,6 +9,7 @@ import { insertRows } from '../database/bulk';
 import { newId } from '../database/ids';
 import type { Db, Tables } from '../database/tables';
 import { writeWorkspace } from '../database/transactions';
+import { giveWay } from '../give-way';
 import type { Slice } from './slices';
 import { storeSlice } from './store-slice';
 import type { ImportRecord } from './tables';
@@ -113,7 +113,7 @@ export async function acceptImport(
   }
   for (const some of slicesOf(rows(), ({ work }) => work!.length, CHARACTERS_PER_WRITE)) {
     await writeWorkspace(db, workspaceId, (trx) => insertRows(trx, 'importSlices', some));
-    await setImmediate();
+    await giveWay();
   }
   for (;;) {
     const next = await writeWorkspace(db, workspaceId, async (trx) => {
@@ -135,7 +135,7 @@ export async function acceptImport(
 }
 
 export async function finishImport(db: Db, record: ImportRecord): Promise<void> {
-  do await setImmediate();
+  do await giveWay();
   while (await writeWorkspace(db, record.workspaceId, (trx) => storeNextSlice(trx, record.id)));
   await refreshTasks(db, record.workspaceId);
 }

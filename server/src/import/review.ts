@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { withOwnRows } from '@warehouse/core/import/own-rows';
 import { type ImportPlan, planImport, type PlannedTask } from '@warehouse/core/import/plan-import';
 import { planList } from '@warehouse/core/import/plan-list';
@@ -11,6 +10,7 @@ import { LOCATIONS } from '../catalogue/locations';
 import { slicesOf } from '../catalogue/slices';
 import { chunks } from '../database/bulk';
 import type { Db } from '../database/tables';
+import { giveWay } from '../give-way';
 import { checkRecords } from './check-records';
 import { findEarlierTasks, withLists } from './earlier-tasks';
 import type { FileReading } from './file/read-file';
@@ -64,7 +64,7 @@ async function reviewTasks(
           usedRows: (decision.create ?? decision.update)?.lines.flatMap(({ row }) => row ?? []) ?? [],
         });
       });
-      await setImmediate();
+      await giveWay();
     }
   }
   return reviewed;

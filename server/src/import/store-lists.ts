@@ -8,12 +8,10 @@ import { type NewPlan, replanTasks } from '../tasks/replan';
 import type { FileRow } from './tables';
 
 /** A task with more lines than this gets them over several transactions. */
-const LINES_PER_PART = 15_000;
+const LINES_PER_PART = 1_000;
 
 export interface ListPart extends NewPlan {
   lines: UpdatedLine[];
-  unwantedIds: string[];
-  isFirstList?: boolean;
 }
 
 /** Unwanted lines go last, so that a task is never without lines in between. */

@@ -1,9 +1,9 @@
-import { setImmediate } from 'node:timers/promises';
 import { Refusal } from '@warehouse/core/wire/refusal';
 import dayjs from 'dayjs';
 import { now } from '../clock';
 import { newId } from '../database/ids';
 import type { Db } from '../database/tables';
+import { giveWay } from '../give-way';
 
 const PART_BYTES = 1_000_000;
 
@@ -26,7 +26,7 @@ export async function saveUpload(db: Db, workspaceId: string, { name, bytes }: N
   for (let part = 0; part * PART_BYTES <= bytes.length; part++) {
     const content = bytes.toString('base64', part * PART_BYTES, (part + 1) * PART_BYTES);
     await db.insertInto('uploadParts').values({ id, part, workspaceId, name, createdAt, content }).execute();
-    await setImmediate();
+    await giveWay();
   }
   return id;
 }
@@ -44,7 +44,7 @@ export async function readUpload(db: Db, workspaceId: string, id: string): Promi
     parts.push(bytes);
     // Only the last part is short, and it is there even when it is empty.
     if (bytes.length < PART_BYTES) return { name: row.name, bytes: Buffer.concat(parts) };
-    await setImmediate();
+    await giveWay();
   }
 }
 
@@ -53,5 +53,5 @@ export async function deleteUpload(db: Db, upload: { id: string; workspaceId: st
     .deleteFrom('uploadParts')
     .where((eb) => eb.and(upload))
     .execute();
-  await setImmediate();
+  await giveWay();
 }

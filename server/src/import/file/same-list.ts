@@ -1,11 +1,11 @@
-import { setImmediate } from 'node:timers/promises';
 import type { PlannedTask } from '@warehouse/core/import/plan-import';
 import { cameFrom } from '@warehouse/core/import/reconcile/reconcile';
-import { codeKey, MAX_CODE_LENGTH } from '@warehouse/core/model/fields';
+import { MAX_CODE_LENGTH } from '@warehouse/core/model/fields';
 import type { Task } from '@warehouse/core/model/task';
 import { ITEMS } from '../../catalogue/items';
 import { findByCodes } from '../../catalogue/queries';
 import type { Db } from '../../database/tables';
+import { giveWay } from '../../give-way';
 import { toTask } from '../../tasks/rows';
 import { findEarlierTasks, withLists } from '../earlier-tasks';
 
@@ -47,7 +47,7 @@ async function findSameLines(db: Db, tasks: Task[], planned: PlannedTask): Promi
   for (const task of tasks) {
     const [earlier] = (await withLists(db, [[task]])).flat();
     if (cameFrom(earlier!, planned)) return task;
-    await setImmediate();
+    await giveWay();
   }
   return undefined;
 }
