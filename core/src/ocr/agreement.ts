@@ -1,16 +1,13 @@
 import { editDistance } from './align';
 import { keyOf } from './characters';
-import { centreOf, directionOf, dot, downFrom, heightOf, lengthOf, minus } from './geometry';
+import { axesOf, centreOf, heightOf, lengthOf, seenFrom } from './geometry';
 import type { Cell } from './look';
+import { spell, type Evidence } from './slots';
 import type { Quad } from './types';
 
 export function isSamePlace(a: Quad, b: Quad): boolean {
-  const offset = minus(centreOf(b), centreOf(a));
-  const along = directionOf(a);
-  return (
-    Math.abs(dot(offset, along)) < lengthOf(a) / 2 + heightOf(a) &&
-    Math.abs(dot(offset, downFrom(along))) < heightOf(a) / 2
-  );
+  const { x, y } = seenFrom(axesOf(a), centreOf(b));
+  return Math.abs(x) < lengthOf(a) / 2 + heightOf(a) && Math.abs(y) < heightOf(a) / 2;
 }
 
 /** The share of their characters in which two reads differ. */
@@ -25,6 +22,6 @@ export const isSameValue = (a: Cell, b: Cell): boolean =>
 export const isMuchTheSame = (a: Cell, b: Cell): boolean => differenceOf(a, b) < 0.34;
 
 /** True when there are several reads and no difference between them, so that another look would add little. */
-export function agree(reads: readonly Cell[]): boolean {
-  return reads.length > 1 && new Set(reads.map(({ text }) => keyOf(text))).size === 1;
+export function agree(reads: readonly Evidence[]): boolean {
+  return reads.length > 1 && new Set(reads.map((read) => keyOf(spell(read)))).size === 1;
 }

@@ -11,8 +11,7 @@ export const substanceOf = (text: string): number => countOf(text, /[a-z\d]/gi);
 
 /** Pairs of characters, with how often an engine that reads one is looking at the other. */
 const CONFUSIONS: readonly (readonly [string, number])[] = [
-  ['0O', 0.2],
-  ['1I', 0.05],
+  ['0O', 0.3],
   ['5S 8B', 0.015],
   ['2Z 6G 0D 0Q OQ OD 08 UV', 0.005],
   ['68 56 38 89 17 4A 7T IT IL 1L IJ MN HM MW EF CG VY -. -_', 0.001],
@@ -20,6 +19,8 @@ const CONFUSIONS: readonly (readonly [string, number])[] = [
 
 /** What else a character may be, with its odds. */
 export const LOOK_ALIKES: Record<string, Record<string, number>> = {
+  I: { '1': 0.15 },
+  '1': { I: 0.03 },
   l: { '1': 0.9, I: 0.9 },
   '|': { '1': 2, I: 2, '': 2 },
   '!': { '1': 2, I: 2, '': 1 },
@@ -37,11 +38,11 @@ for (const [pairs, odds] of CONFUSIONS) {
   }
 }
 
-const TWINS: Record<string, string> = { '0': 'O', O: '0', I: '1', '1': 'I' };
+export const TWINS: Record<string, string> = { '0': 'O', O: '0', I: '1', '1': 'I' };
 
 /** The text with one O or I swapped for 0 or 1, or the reverse. One typeface's letter is another's digit. */
-export function twinsOf(text: string, which = /[0O1I]/g): string[] {
-  return [...text.matchAll(which)].map(
+export function twinsOf(text: string): string[] {
+  return [...text.matchAll(/[0O1I]/g)].map(
     ({ 0: found, index }) => text.slice(0, index) + TWINS[found] + text.slice(index + 1),
   );
 }

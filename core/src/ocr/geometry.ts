@@ -37,6 +37,8 @@ export function directionOf([a, b, c, d]: Quad): Point {
   return { x: Math.cos(angle), y: Math.sin(angle) };
 }
 
+export const axesOf = (quad: Quad): Axes => ({ centre: centreOf(quad), direction: directionOf(quad) });
+
 export function mapQuad([a, b, c, d]: Quad, move: (point: Point) => Point): Quad {
   return [move(a), move(b), move(c), move(d)];
 }

@@ -7,7 +7,7 @@ import type { Field, ReadContext, Reading } from './types';
 import { weigh, type Weighing } from './weigh';
 
 /** The share of the weight that a confident reading holds. */
-const CONFIDENT = 0.95;
+const CONFIDENT = 0.92;
 /** Another reading with this share of the weight makes the places where it differs doubtful. */
 const DOUBT = 0.015;
 /** Another known code is offered only if the picture fits it at least this well, against the text as read. */
@@ -58,11 +58,10 @@ export function judge(reads: readonly Evidence[], field: Field, context: ReadCon
   const { cut } = reads[0]!;
   const neighbours = isListable(field) ? neighboursOf(chosen.key, context) : [];
   const known = knownRivals(weighing, neighbours, reads[0]!);
-  const twins = weighing.openTwins;
   const cutPlaces = [...(cut?.start ? [0] : []), ...(cut?.end ? [chosen.text.length - 1] : [])];
   const isAmbiguous = known.sure.length > 0 || cutPlaces.length > 0;
   const isSuspect = !chosen.listed && (neighbours.length > 0 || chosen.broken);
-  const confident = !isAmbiguous && !isSuspect && twins.length === 0 && chosen.weight >= CONFIDENT * total;
+  const confident = !isAmbiguous && !isSuspect && chosen.weight >= CONFIDENT * total;
 
   const above = (share: number): string[] =>
     rivals
@@ -71,16 +70,9 @@ export function judge(reads: readonly Evidence[], field: Field, context: ReadCon
       )
       .map(({ text }) => text);
   const likely = above(DOUBT);
-  const others = [
-    ...new Set([
-      ...likely,
-      ...known.offered,
-      ...above(1e-4),
-      ...twins.filter((twin) => !listedAs(twin, field, context)),
-    ]),
-  ];
+  const others = [...new Set([...likely, ...known.offered, ...above(1e-4)])];
   const badge = field === 'sku' ? 'Known item' : 'Known location';
-  const places = [...doubtfulPlaces(chosen.text, [...likely, ...known.sure, ...twins]), ...cutPlaces];
+  const places = [...doubtfulPlaces(chosen.text, [...likely, ...known.sure]), ...cutPlaces];
   return {
     text: chosen.text,
     confident,

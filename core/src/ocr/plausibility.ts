@@ -16,9 +16,10 @@ const RECENT_SERIALS = 30;
 /** A serial that strays from the others' shape in more places is of another series. */
 const MAX_STRAYS = 3;
 
-/** Many codes are all digits. In the others, letters and digits come in runs, with few other marks. */
+/** Many codes are a number, alone or after a few letters. In the others, letters and digits come in runs, with few other marks. */
 function naturalness(key: string): number {
-  if (/^\d+$/.test(key)) return 3;
+  if (/^\d+$/.test(key)) return 8;
+  if (/^[A-HJ-NP-Z]{1,4}-?\d{5,}$/.test(key)) return 3;
   return (
     0.8 ** countOf(key, /\d(?=[A-Z])|[A-Z](?=\d)/g) *
     0.75 ** countOf(key, /\d[OI]|[OI](?=\d)/g) *

@@ -33,6 +33,8 @@ export async function readsOf(
   field: Field,
   context: ReadContext,
 ): Promise<Cell[]> {
+  // No look shows what lies outside the frame.
+  if (value.measured && (value.cut?.start || value.cut?.end)) return [value];
   const { text, quad } = value.line ?? value;
   const height = heightOf(quad);
   const room = { width: lengthOf(quad) + 3 * height, height: 2.5 * height };

@@ -115,7 +115,7 @@ export function pool(reads: readonly Evidence[]): readonly Slot[] {
   });
   return columns.map((column) => {
     const mean = toSlot(column.flatMap((slot) => Object.entries(slot)));
-    const product = merge(column, reads.length ** -0.9);
+    const product = merge(column, reads.length ** (reads[0]!.measured ? -0.9 : -0.5));
     // A read that was outvoted still leaves a doubt.
     const outvoted = column
       .map(likeliest)

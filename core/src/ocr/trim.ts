@@ -1,7 +1,6 @@
 import { keyOf } from './characters';
 import { checkDigitOf } from './formats';
 import { partOf } from './geometry';
-import { judge } from './judge';
 import type { Cell } from './look';
 import { listedAs } from './plausibility';
 import { slice } from './slots';
@@ -53,9 +52,15 @@ function fedExNumberIn(text: string): Span | undefined {
 /** The code in a cell that may hold other print beside it, such as a shelf's check digits after its location. */
 export function codeIn(cell: Cell, field: Field, context: ReadContext): Cell {
   const { text } = cell;
-  if (!text.includes(' ') || judge([cell], field, context).vouchedBy) return cell;
-  const span =
-    longestRun(text, (words) => listedAs(words, field, context)) ??
-    (field === 'sku' ? productNumberIn(text) : field === 'tracking' ? fedExNumberIn(text) : undefined);
-  return span ? partOfCell(cell, ...span) : cell;
+  if (!text.includes(' ') || listedAs(text, field, context)) return cell;
+  const number =
+    field === 'sku' ? productNumberIn(text) : field === 'tracking' ? fedExNumberIn(text) : undefined;
+  if (number) return partOfCell(cell, ...number);
+  const known = longestRun(text, (words) => listedAs(words, field, context));
+  if (!known) return cell;
+  const part = partOfCell(cell, ...known);
+  // An engine can put a space inside a longer code, so one space before a few more characters is no clear end.
+  const start = !!part.cut?.start || /(^| )[A-Z\d./-]{1,3} $/.test(text.slice(0, known[0]));
+  const end = !!part.cut?.end || /^ [A-Z\d./-]{1,3}( |$)/.test(text.slice(known[1]));
+  return { ...part, cut: { start, end } };
 }

@@ -1,8 +1,18 @@
-import { hasStraySmallLetter, keyOf, shapeOf, twinsOf } from './characters';
+import { agree } from './agreement';
+import { hasStraySmallLetter, keyOf, shapeOf, TWINS } from './characters';
 import { likenessTo, listedAs, plausibilityOf, type Plausibility } from './plausibility';
 import { repairsOf } from './repairs';
-import { pool, ranked, spell, spellings, withoutSpaces, type Candidate, type Evidence } from './slots';
-import type { Field, ReadContext } from './types';
+import {
+  likeliest,
+  pool,
+  ranked,
+  spell,
+  spellings,
+  withoutSpaces,
+  type Candidate,
+  type Evidence,
+} from './slots';
+import type { Field, ReadContext, Slot } from './types';
 
 /** One text that a value may be. */
 export interface Option extends Candidate, Omit<Plausibility, 'odds'> {
@@ -20,21 +30,36 @@ export interface Weighing {
   rivals: Option[];
   /** The weight of all options, and of the texts that no read hinted at. */
   total: number;
-  /** The chosen text with an O or I for a digit, or the reverse, where nothing but the picture tells them apart. */
-  openTwins: string[];
 }
 
 /** How much likelier a known code is than an unknown one that looks like it. */
 const LISTED_ODDS = 30;
+const TOLD_APART = 0.02;
 
 /** The chance that the truth is a text that no read hinted at. */
-function unforeseen(reads: readonly Evidence[], likeliest: number): number {
-  if (reads[0]!.measured) return (0.004 + 0.1 * (1 - likeliest)) / reads.length;
+function unforeseen(reads: readonly Evidence[], fit: number): number {
+  if (reads[0]!.measured) return (0.004 + 0.1 * (1 - fit)) / reads.length;
   return reads.length === 1 ? 0.6 : 0.04 / reads.length;
 }
 
+/**
+ * Without probabilities, an O or an I is always in doubt. But when every look gives both twins in the same places,
+ * the engine sees a difference between them in this print. One O beside a run of zeros shows nothing of the kind.
+ */
+function withTwinsToldApart(slots: readonly Slot[], reads: readonly Evidence[]): readonly Slot[] {
+  const code = spell(reads[0]!);
+  if (reads[0]!.measured || !agree(reads) || /O00|0O0|00O/.test(code)) return slots;
+  return slots.map((slot) => {
+    const own = likeliest(slot);
+    const twin = TWINS[own];
+    if (!twin || !code.includes(twin)) return slot;
+    const doubt = slot[twin] ?? 0;
+    return { ...slot, [own]: slot[own]! + (1 - TOLD_APART) * doubt, [twin]: TOLD_APART * doubt };
+  });
+}
+
 function candidatesOf(reads: readonly Evidence[], field: Field): Candidate[] {
-  const texts = spellings(pool(reads.map(withoutSpaces)));
+  const texts = spellings(withTwinsToldApart(pool(reads.map(withoutSpaces)), reads));
   return ranked([...texts, ...texts.slice(0, 4).flatMap((text) => repairsOf(text, field))]);
 }
 
@@ -82,11 +107,9 @@ export function weigh(reads: readonly Evidence[], field: Field, context: ReadCon
     options[0]!.seen *
     (chosen.weight / chosen.seen) *
     (isBacked ? 0.1 : 1);
-  const twins = isBacked || !/[A-Z]/.test(chosen.key) ? [] : twinsOf(chosen.text, /[0O]|(?<=\d)I|I(?=\d)/g);
   return {
     chosen,
     rivals: options.filter((option) => option !== chosen && option.key).sort((a, b) => b.weight - a.weight),
     total: options.reduce((sum, { weight }) => sum + weight, unknown),
-    openTwins: twins.filter((twin) => likeness(keyOf(twin)) >= likeness(chosen.key)),
   };
 }

@@ -1,29 +1,10 @@
 import { centreOf, mapQuad } from '@warehouse/core/ocr/geometry';
 import type { PictureBarcode, Size } from '@warehouse/core/ocr/types';
-import {
-  scanFromURLAsync,
-  type BarcodeScanningResult,
-  type BarcodeType,
-  type CameraViewProps,
-} from 'expo-camera';
+import { scanFromURLAsync, type BarcodeScanningResult, type CameraViewProps } from 'expo-camera';
 import type { ImageRef } from 'expo-image-manipulator';
+import { BARCODE_TYPES } from '@/services/camera/barcode-types';
 import type { Aim } from '../ocr-engine';
 import { asFile } from './images';
-
-const BARCODE_TYPES: BarcodeType[] = [
-  'ean13',
-  'ean8',
-  'upc_a',
-  'upc_e',
-  'itf14',
-  'code128',
-  'code39',
-  'code93',
-  'codabar',
-  'qr',
-  'datamatrix',
-  'pdf417',
-];
 
 /** How a phone finds the barcodes of a photo. */
 export interface BarcodeSource {

@@ -67,6 +67,7 @@ export async function wholeNumber(
     const centre = pointOn(region, { x: (start + end) / 2, y: 0 });
     const row = await read({ ...region, centre, width, sag: region.sag * (width / region.width) ** 2 }, ROOM);
     if (productNumberIn(row.text)) return row;
+    if (digits < 10 && countOf(row.text, /\d/g) >= 10) return wholeNumber(row, barcodes, read);
   }
   return undefined;
 }

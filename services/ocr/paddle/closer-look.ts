@@ -42,7 +42,7 @@ function areaAround(lines: Region[], room: number, whole: Area, direction: Point
 
 /** Where to look again, and at what scale, if the lines that were found at `scale` are small or lie askew. */
 export function closerLook(regions: Region[], whole: Area, scale: number): [Area, number] | undefined {
-  const lines = regions.filter(({ width, height }) => width > 2 * height);
+  const lines = regions.filter(({ width, height }) => width > 3 * height);
   const small = lines
     .map(({ height }) => height)
     .filter((height) => height * scale < SMALL_TEXT)
@@ -61,9 +61,11 @@ export function closerLook(regions: Region[], whole: Area, scale: number): [Area
   return isAskew || closer > 1.2 * scale ? [area, closer] : undefined;
 }
 
-/** A closer look can miss large print, so the first look's regions stay where it found nothing. */
+/** A closer look can miss large print, or a part of a line, so the first look's regions stay where it did. */
 export function withMissed(closer: Region[], first: Region[]): Region[] {
-  const isFoundAgain = (region: Region): boolean =>
-    closer.some((other) => contains(region, other.centre) || contains(other, region.centre));
+  const isFoundAgain = (region: Region): boolean => {
+    const pieces = closer.filter((other) => contains(region, other.centre) || contains(other, region.centre));
+    return pieces.reduce((length, { width }) => length + width, 0) > 0.8 * region.width || pieces.length > 1;
+  };
   return [...closer, ...first.filter((region) => !isFoundAgain(region))];
 }

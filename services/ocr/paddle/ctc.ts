@@ -10,6 +10,9 @@ export function rowsOf({ width, height, data }: Plane): Float32Array[] {
   return Array.from({ length: height }, (_, row) => data.subarray(row * width, (row + 1) * width));
 }
 
+/** False for a frame that most likely holds nothing, or a space. */
+export const holdsCharacter = (frame: Float32Array): boolean => frame[0]! + frame[1]! < 0.5;
+
 function toSlot(frame: Float32Array, explained: readonly (number | undefined)[]): Slot {
   const slot: Record<string, number> = {};
   frame.forEach((probability, index) => {

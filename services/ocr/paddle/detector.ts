@@ -3,11 +3,13 @@ import { findBars, wipeBars } from '../pixels/bars';
 import { halve, quantiles } from '../pixels/plane';
 import { gridToPicture, type Grid, type Pyramid } from '../pixels/pyramid';
 import type { Ort } from './model-files';
-import { toTensor } from './onnx';
+import { openModel, toTensor } from './onnx';
 import { findRegions, type Area, type Region } from './regions';
 
 export interface Detection {
   regions: Region[];
+  /** Too low at this scale to be placed and read. Most are noise, and many of them are small print. */
+  specks: Region[];
   barcodes: Area[];
 }
 
@@ -16,11 +18,12 @@ export type Detector = (picture: Pyramid, area: Area, scale: number) => Promise<
 
 /** The model's sides are multiples of this. */
 const STRIDE = 32;
+const LEAST_HEIGHT = 6;
 
 // The `paddleocr` library's detector is not used. It fits boxes to whole cells and drops those under four
 // cells high, so it needs the picture at full size, where detection alone takes most of our time budget.
 export async function createDetector(ort: Ort, model: Uint8Array): Promise<Detector> {
-  const session = await ort.InferenceSession.create(model);
+  const session = await openModel(ort, model);
   return async (picture, area, scale) => {
     const side = (length: number): number => STRIDE * Math.max(1, Math.round((length * scale) / STRIDE));
     const gridAt = (zoom: number): Grid => {
@@ -39,11 +42,11 @@ export async function createDetector(ort: Ort, model: Uint8Array): Promise<Detec
     for (let i = 0; i < input.data.length; i++) input.data[i] = (input.data[i]! - (dark + light) / 2) * gain;
 
     const outputs = await session.run({ x: toTensor(ort, input) });
+    const map = { ...input, data: outputs[session.outputNames[0]!]!.data as Float32Array };
+    const found = findRegions(map, gridAt(1));
     return {
-      regions: findRegions(
-        { ...input, data: outputs[session.outputNames[0]!]!.data as Float32Array },
-        gridAt(1),
-      ),
+      regions: found.filter(({ height }) => height * scale >= LEAST_HEIGHT),
+      specks: found.filter(({ height }) => height * scale < LEAST_HEIGHT),
       barcodes: barcodes.map(({ centre, direction, width, height }) => ({
         centre: gridToPicture(fineGrid, centre),
         direction: pointOn({ centre: { x: 0, y: 0 }, direction: area.direction }, direction),

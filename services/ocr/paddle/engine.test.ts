@@ -1,4 +1,4 @@
-import { readLabel } from '@warehouse/core/ocr/read-label';
+import { readLabel } from '@warehouse/core/ocr/page/read-label';
 import { readLine } from '@warehouse/core/ocr/read-line';
 import bwipjs from 'bwip-js/node';
 import sharp from 'sharp';
@@ -34,8 +34,8 @@ test('an O among digits is marked, and at most one tap away', async () => {
 });
 
 test('a label on its side is read in order', async () => {
-  const lines = await readLabel(await printed('SKU: RT-4471\nLOT: 2647A\nQTY: 24', 270));
-  expect(lines.map(({ values: [{ field, text }] }) => [field, text])).toEqual([
+  const { items } = await readLabel(await printed('SKU: RT-4471\nLOT: 2647A\nQTY: 24', 270));
+  expect(items[0].map(({ field, text }) => [field, text])).toEqual([
     ['sku', 'RT-4471'],
     ['lot', '2647A'],
     ['quantity', '24'],

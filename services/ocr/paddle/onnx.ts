@@ -1,52 +1,50 @@
-import type { Tensor } from 'onnxruntime-web';
-import type { Ort } from './model-files';
+import { create, fromBinary, toBinary } from '@bufbuild/protobuf';
+import {
+  AttributeProto_AttributeType,
+  ModelProtoSchema,
+  TensorProto_DataType,
+  ValueInfoProtoSchema,
+  type ValueInfoProto,
+} from 'onnx-buf';
+import type { InferenceSession, Tensor } from 'onnxruntime-web';
 import type { Plane } from '../pixels/plane';
+import { foldArithmetic } from './fold';
+import type { Ort } from './model-files';
 
 export type Multiply = (a: Plane, b: Plane) => Promise<Plane>;
 
-// Just enough of onnx.proto. Every field here is under 128 bytes, so its length takes one byte.
-const integer = (id: number, value: number): number[] => (id < 16 ? [id << 3, value] : [id << 3, 1, value]);
-const message = (id: number, ...parts: number[][]): number[] => [
-  (id << 3) | 2,
-  parts.flat().length,
-  ...parts.flat(),
-];
-const text = (id: number, value: string): number[] => message(id, [...new TextEncoder().encode(value)]);
+/** A tensor of any shape. */
+const floats = (name: string): ValueInfoProto =>
+  create(ValueInfoProtoSchema, {
+    name,
+    type: { value: { case: 'tensorType', value: { elemType: TensorProto_DataType.FLOAT } } },
+  });
 
-/** Protocol buffers merge when they are joined, so a graph can be added to piece by piece. */
-const inGraph = (part: number[]): number[] => message(7, part);
-const FLOATS = message(2, message(1, integer(1, 1)));
-const input = (name: string): number[] => inGraph(message(11, text(1, name), FLOATS));
-const output = (name: string): number[] => inGraph(message(12, text(1, name), FLOATS));
-
-/** A copy of a model that also gives some of its inner tensors. */
-export function withOutputs(model: Uint8Array, names: string[]): Uint8Array {
-  const extra = names.flatMap(output);
-  const joined = new Uint8Array(model.length + extra.length);
-  joined.set(model);
-  joined.set(extra, model.length);
-  return joined;
-}
-
-/** Changes the height that a model of colour pictures declares for its input, in place. */
-export function setInputHeight(model: Uint8Array, declared: number, height: number): void {
-  const shape = (rows: number): number[] => [3, rows].flatMap((size) => message(1, integer(1, size)));
-  const old = shape(declared);
-  const at = model.findLastIndex((_, start) => old.every((byte, i) => model[start + i] === byte));
-  if (at < 0) throw new Error(`The model has no input that is ${declared} high`);
-  model.set(shape(height), at);
+/** Runs a PP-OCR model on pictures of any size. It also gives the inner tensors that are named. */
+export function openModel(ort: Ort, bytes: Uint8Array, inner: string[] = []): Promise<InferenceSession> {
+  const model = fromBinary(ModelProtoSchema, bytes);
+  const graph = model.graph!;
+  graph.input = graph.input.map(({ name }) => floats(name));
+  graph.output.push(...inner.map(floats));
+  foldArithmetic(graph);
+  return ort.InferenceSession.create(toBinary(ModelProtoSchema, model));
 }
 
 /** The runtime's matrix product, which is some ten times as fast as a loop in JavaScript. */
 export async function createMultiply(ort: Ort, transposed?: 'A' | 'B'): Promise<Multiply> {
   const attribute = transposed
-    ? message(5, text(1, `trans${transposed}`), integer(3, 1), integer(20, 2))
+    ? [{ name: `trans${transposed}`, type: AttributeProto_AttributeType.INT, i: 1n }]
     : [];
-  const node = message(1, text(1, 'a'), text(1, 'b'), text(2, 'product'), text(4, 'Gemm'), attribute);
-  const versions = [...integer(1, 7), ...message(8, integer(2, 13))];
-  const session = await ort.InferenceSession.create(
-    new Uint8Array([versions, inGraph(node), input('a'), input('b'), output('product')].flat()),
-  );
+  const model = create(ModelProtoSchema, {
+    irVersion: 7n,
+    opsetImport: [{ version: 13n }],
+    graph: {
+      node: [{ opType: 'Gemm', input: ['a', 'b'], output: ['product'], attribute }],
+      input: ['a', 'b'].map(floats),
+      output: [floats('product')],
+    },
+  });
+  const session = await ort.InferenceSession.create(toBinary(ModelProtoSchema, model));
   const matrix = ({ width, height, data }: Plane): Tensor => new ort.Tensor('float32', data, [height, width]);
   return async (a, b) => {
     const { dims, data } = (await session.run({ a: matrix(a), b: matrix(b) })).product!;

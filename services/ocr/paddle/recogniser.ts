@@ -1,9 +1,8 @@
 import type { Tensor } from 'onnxruntime-web';
 import { ALPHABET } from './ctc';
 import type { Ort } from './model-files';
-import { setInputHeight, toTensor, withOutputs } from './onnx';
+import { openModel, toTensor } from './onnx';
 import { drawPlane, emptyPlane, type Plane } from '../pixels/plane';
-import { STRIP_HEIGHT } from './strip';
 
 /** What PP-OCR makes of a strip. Each plane has one row a frame. */
 export interface Frames {
@@ -18,7 +17,6 @@ export type Recogniser = (strip: Plane) => Promise<Frames>;
 const PROBABILITIES = 'softmax_11.tmp_0';
 /** Inner tensors, from the strokes of a glyph to its place in the line. The early ones still tell O from 0. */
 const FEATURES = ['p2o.Add.127', 'p2o.Add.159', 'p2o.AveragePool.1', 'swish_17.tmp_0'];
-const DECLARED_HEIGHT = 48;
 
 /** The character that each of the model's outputs stands for. */
 export function classesOf(dictionary: Uint8Array): string[] {
@@ -50,9 +48,7 @@ export async function createRecogniser(
   model: Uint8Array,
   dictionary: Uint8Array,
 ): Promise<Recogniser> {
-  const adapted = withOutputs(model, FEATURES);
-  setInputHeight(adapted, DECLARED_HEIGHT, STRIP_HEIGHT);
-  const session = await ort.InferenceSession.create(adapted);
+  const session = await openModel(ort, model, FEATURES);
   const classes = classesOf(dictionary);
   // Full-width brackets and colons count as their ASCII twins.
   const plain = classes.map((character) => character.normalize('NFKC'));

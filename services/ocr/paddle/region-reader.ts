@@ -1,15 +1,15 @@
-import { partOf, quadAround } from '@warehouse/core/ocr/geometry';
 import type { Slot, TextBox } from '@warehouse/core/ocr/types';
-import { decodeFrames, rowsOf } from './ctc';
+import { decodeFrames, holdsCharacter, rowsOf } from './ctc';
 import { inputsOf, runHead, unpackLayers } from './head';
 import head from './head-weights.json';
 import type { ModelBytes, Ort } from './model-files';
 import { createMultiply } from './onnx';
 import type { Plane } from '../pixels/plane';
 import type { Pyramid } from '../pixels/pyramid';
+import { partsOf } from './parts';
 import { createRecogniser } from './recogniser';
 import type { Region } from './regions';
-import { cutStrip, FRAME_WIDTH, inkedSpans, stripLength } from './strip';
+import { cutStrip } from './strip';
 
 export interface ReadRegion {
   region: Region;
@@ -30,35 +30,9 @@ export type RegionReader = (picture: Pyramid, region: Region, stretch: number) =
 
 function meanPeak(probabilities: Plane): number {
   const peaks = rowsOf(probabilities)
-    .filter((frame) => frame[0]! + frame[1]! < 0.5)
+    .filter(holdsCharacter)
     .map((frame) => Math.max(...frame.subarray(2)));
   return peaks.reduce((sum, peak) => sum + peak, 0) / Math.max(1, peaks.length);
-}
-
-/** In heights of the region. One space of a monospaced face can be 0.9 wide. */
-const COLUMN_GAP = 1.05;
-
-function partsOf(region: Region, strip: Plane, { width, height, data }: Plane): TextBox[] {
-  const length = stripLength(region);
-  const columnsPerHeight = (strip.width * region.height) / length;
-  const spans = inkedSpans(strip, COLUMN_GAP * columnsPerHeight);
-  const quad = quadAround(region.centre, region.direction, region);
-  const shareAt = (column: number): number =>
-    Math.max(0, Math.min(1, 0.5 + ((column / strip.width - 0.5) * length) / region.width));
-  const frameBefore = (at: number): number =>
-    at === 0
-      ? 0
-      : at === spans.length
-        ? height
-        : Math.round((spans[at - 1]![1] + spans[at]![0]) / 2 / FRAME_WIDTH);
-  return spans.map(([from, to], at) => {
-    const [first, last] = [frameBefore(at), frameBefore(at + 1)];
-    const room = columnsPerHeight / 6;
-    return {
-      ...decodeFrames({ width, height: last - first, data: data.subarray(first * width, last * width) }),
-      quad: partOf(quad, shareAt(from - room), shareAt(to + room)),
-    };
-  });
 }
 
 export async function createRegionReader(ort: Ort, models: ModelBytes): Promise<RegionReader> {

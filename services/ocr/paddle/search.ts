@@ -10,7 +10,7 @@ import type { Read, ReadRegion } from './region-reader';
 import { covers, coversCrosswise, type Area, type Region } from './regions';
 
 /** Detection sees a picture through this many pixels, and a large one through up to twice as many. */
-const DETECTION_PIXELS = { line: 14_000, label: 70_000 };
+const DETECTION_PIXELS = { line: 14000, label: 70000 };
 /** Until it has found a code, it tries again at these times the scale: for very large print, then for small. */
 const ZOOMS = [0.6, 1.75];
 const MAX_REGIONS = { line: 4, label: 300 };
@@ -86,7 +86,7 @@ export async function search(
     const look = closerLook(regions, whole, zoom * scale);
     return look && (await detect(cropped, ...look)).regions;
   };
-  const closer = await lookCloser(first.regions);
+  const closer = await lookCloser([...first.regions, ...first.specks]);
   await addLines(withMissed(closer ?? [], first.regions));
   await addBarcodeRows();
   if (!closer && subject === 'label')

@@ -3,7 +3,7 @@ import type { Pyramid } from '../pixels/pyramid';
 import type { Region } from './regions';
 
 /** PP-OCR was trained on 48 rows. It reads as well from fewer, in less time, as long as there are more than 32. */
-export const STRIP_HEIGHT = 36;
+const STRIP_HEIGHT = 36;
 const MIDDLE = STRIP_HEIGHT / 2;
 /** A square as high as the region, in a strip's cells. The rows that do not fit are blank margin. */
 const SQUARE = { columns: 48, rows: 40 };
@@ -14,7 +14,7 @@ const COLUMNS_PER_STROKE = 11;
 const MIN_SQUEEZE = 0.45;
 const MAX_SQUEEZE = 0.95;
 /** In print of so few pixels the strokes run together, and their count says too little. */
-const COARSE_PRINT = { height: 18, squeeze: 0.85 };
+const COARSE_PRINT = { height: 15, squeeze: 0.8 };
 const MARGIN = 0.15;
 const MAX_WIDTH = 2400;
 
@@ -104,22 +104,4 @@ export function cutStrip(picture: Pyramid, region: Region, stretch: number): Pla
   const least = region.height < COARSE_PRINT.height ? COARSE_PRINT.squeeze : MIN_SQUEEZE;
   const width = stretch * Math.min(MAX_SQUEEZE * natural.width, Math.max(least * natural.width, wanted));
   return resizeAcross(natural, FRAME_WIDTH * Math.max(4, Math.round(width / FRAME_WIDTH)));
-}
-
-/** The stretches of a strip that blank gaps of at least `gap` columns part, from first column to last. */
-export function inkedSpans({ width, data }: Plane, gap: number): [from: number, to: number][] {
-  const spans: [number, number][] = [];
-  for (let x = 0; x < width; x++) {
-    let [dark, light] = [1, -1];
-    for (let y = MIDDLE - 12; y < MIDDLE + 12; y++) {
-      // An upright stroke is of one tone from top to bottom, and shows only against the column before it.
-      dark = Math.min(dark, data[y * width + x]!, data[y * width + Math.max(0, x - 1)]!);
-      light = Math.max(light, data[y * width + x]!, data[y * width + Math.max(0, x - 1)]!);
-    }
-    if (light - dark < 0.6) continue;
-    const last = spans.at(-1);
-    if (last && x - last[1] < gap) last[1] = x + 1;
-    else spans.push([x, x + 1]);
-  }
-  return spans;
 }

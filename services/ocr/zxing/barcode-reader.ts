@@ -1,4 +1,4 @@
-import { centreOf, directionOf, heightOf, lengthOf, mapQuad, seenFrom } from '@warehouse/core/ocr/geometry';
+import { axesOf, centreOf, heightOf, lengthOf, mapQuad, seenFrom } from '@warehouse/core/ocr/geometry';
 import type { PictureBarcode, Point, Quad, RgbaPixels } from '@warehouse/core/ocr/types';
 import { prepareZXingModule, readBarcodes, type ReaderOptions, type ReadResult } from 'zxing-wasm/reader';
 import type { Plane } from '../pixels/plane';
@@ -53,7 +53,7 @@ async function decodeBars(picture: Pyramid, grid: Grid): Promise<Placed[]> {
 }
 
 function overlap(a: Quad, b: Quad): boolean {
-  const { x, y } = seenFrom({ centre: centreOf(a), direction: directionOf(a) }, centreOf(b));
+  const { x, y } = seenFrom(axesOf(a), centreOf(b));
   return Math.abs(x) < lengthOf(a) / 2 && Math.abs(y) <= (heightOf(a) + heightOf(b)) / 2;
 }
 

@@ -1,0 +1,56 @@
+import { partOf, quadAround } from '@warehouse/core/ocr/geometry';
+import type { TextBox } from '@warehouse/core/ocr/types';
+import type { Plane } from '../pixels/plane';
+import { decodeFrames, holdsCharacter, rowsOf } from './ctc';
+import type { Region } from './regions';
+import { FRAME_WIDTH, stripLength } from './strip';
+
+/** These three are in heights of the region. One space of a monospaced face can be 0.9 wide. */
+const COLUMN_GAP = 1.05;
+const ROOM = 0.17;
+/** Ink that is further than this from the outermost character is something else, such as the label's edge. */
+const REACH = 0.6;
+
+/** The stretches of a strip that blank gaps of at least `gap` columns part, from first column to last. */
+function inkedSpans({ width, height, data }: Plane, gap: number): [from: number, to: number][] {
+  const spans: [number, number][] = [];
+  for (let x = 0; x < width; x++) {
+    let [dark, light] = [1, -1];
+    for (let y = height / 6; y < (5 * height) / 6; y++) {
+      // An upright stroke is of one tone from top to bottom, and shows only against the column before it.
+      dark = Math.min(dark, data[y * width + x]!, data[y * width + Math.max(0, x - 1)]!);
+      light = Math.max(light, data[y * width + x]!, data[y * width + Math.max(0, x - 1)]!);
+    }
+    if (light - dark < 0.6) continue;
+    const last = spans.at(-1);
+    if (last && x - last[1] < gap) last[1] = x + 1;
+    else spans.push([x, x + 1]);
+  }
+  return spans;
+}
+
+/** A line that was read from a strip, parted at its wide gaps. Each part's box fits its characters. */
+export function partsOf(region: Region, strip: Plane, { width, height, data }: Plane): TextBox[] {
+  const length = stripLength(region);
+  const unit = (strip.width * region.height) / length;
+  const spans = inkedSpans(strip, COLUMN_GAP * unit);
+  const quad = quadAround(region.centre, region.direction, region);
+  const shareAt = (column: number): number =>
+    Math.max(0, Math.min(1, 0.5 + ((column / strip.width - 0.5) * length) / region.width));
+  const borders = [
+    0,
+    ...spans.slice(1).map(([from], at) => Math.round((spans[at]![1] + from) / 2 / FRAME_WIDTH)),
+    height,
+  ];
+  return spans.flatMap(([from, to], at) => {
+    const [first, end] = [borders[at]!, borders[at + 1]!];
+    const frames = { width, height: end - first, data: data.subarray(first * width, end * width) };
+    const columns = rowsOf(frames).flatMap((frame, index) =>
+      holdsCharacter(frame) ? (first + index + 0.5) * FRAME_WIDTH : [],
+    );
+    if (columns.length === 0) return [];
+    const left = Math.max(from - ROOM * unit, columns[0]! - REACH * unit);
+    const right = Math.min(to + ROOM * unit, columns.at(-1)! + REACH * unit);
+    return { ...decodeFrames(frames), quad: partOf(quad, shareAt(left), shareAt(right)) };
+  });
+}
