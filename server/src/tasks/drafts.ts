@@ -3,29 +3,38 @@ import type { Member } from '@warehouse/core/model/member';
 import type { Task } from '@warehouse/core/model/task';
 import { invalid, Refusal } from '@warehouse/core/wire/refusal';
 import type { TaskInput, TaskSave } from '@warehouse/core/wire/tasks';
+import { findOrCreate } from '../catalogue/find-or-create';
 import { now } from '../clock';
-import { insertRows } from '../database/bulk';
+import { chunks, insertRows } from '../database/bulk';
 import type { Db } from '../database/tables';
+import { writeWorkspace } from '../database/transactions';
+import { giveWay } from '../give-way';
 import { findReceipt, receiptFor, replay } from '../operations/receipts';
 import { indexTasks } from '../search/indexing';
 import { createTasks, fieldsOf, listOf } from './create';
-import { insertLines } from './new-lines';
+import { codesOf, findRecords, insertLines } from './new-lines';
 import { patchTask } from './patch';
 import { readTask } from './queries';
 import { deleteTask, revised, updateTasks } from './store';
 
+const LINES_PER_SLICE = 400;
+
 /** The WMS knows a task by its type, client and reference. A cancelled task gives them up. */
-async function refuseTwin(trx: Db, workspaceId: string, input: TaskInput, ownId?: string): Promise<void> {
-  const namesakes = await trx
+async function hasTwin(db: Db, workspaceId: string, input: TaskInput, ownId?: string): Promise<boolean> {
+  const namesakes = await db
     .selectFrom('tasks')
     .select(['id', 'type', 'client', 'status'])
     .where('workspaceId', '=', workspaceId)
     .where('referenceKey', '=', codeKey(input.reference))
     .execute();
   const others = namesakes.filter(({ id, status }) => id !== ownId && status !== 'cancelled');
-  if (
-    others.some(({ type, client }) => type === input.type && codeKey(client) === codeKey(input.client ?? ''))
-  ) {
+  return others.some(
+    ({ type, client }) => type === input.type && codeKey(client) === codeKey(input.client ?? ''),
+  );
+}
+
+async function refuseTwin(trx: Db, workspaceId: string, input: TaskInput, ownId?: string): Promise<void> {
+  if (await hasTwin(trx, workspaceId, input, ownId)) {
     throw invalid('reference', `A task of this type already has the reference ${input.reference}`);
   }
 }
@@ -61,6 +70,29 @@ async function storeDraft(
 ): Promise<Task> {
   const id = await (known ? replaceDraft(trx, known, input) : createDraft(trx, member, input));
   return publish ? patchTask(trx, member, id, { status: 'open' }) : readTask(trx, member, id);
+}
+
+/**
+ * A draft is saved in one transaction, which would last too long if it also added thousands of items and locations.
+ * So a long draft that is going to be accepted gets them first, in short ones.
+ */
+export async function addRecordsAhead(
+  db: Db,
+  member: Member,
+  given: TaskInput,
+  taskId?: string,
+): Promise<void> {
+  if (given.lines.length <= LINES_PER_SLICE) return;
+  const { workspaceId } = member;
+  const known = taskId === undefined ? undefined : await readTask(db, member, taskId);
+  const task = { client: given.client ?? known?.client ?? '' };
+  if ((known && known.status !== 'draft') || (await hasTwin(db, workspaceId, { ...given, ...task }, taskId)))
+    return;
+  for (const lines of chunks(given.lines, LINES_PER_SLICE)) {
+    const codes = codesOf(lines.map((input) => ({ task, input })));
+    await writeWorkspace(db, workspaceId, (trx) => findRecords(trx, workspaceId, findOrCreate, codes));
+    await giveWay();
+  }
 }
 
 /** Creates a draft, or with `taskId` replaces one, and publishes it if that is asked for. */

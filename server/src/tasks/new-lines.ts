@@ -14,6 +14,11 @@ import type { Db } from '../database/tables';
 import { indexLines } from '../search/indexing';
 import { toLineRow } from './rows';
 
+interface Codes {
+  skus: { client: string; sku: string }[];
+  places: (string | null)[];
+}
+
 /** The records that some codes name. */
 export interface NamedRecords {
   item(client: string, code: string): Item | undefined;
@@ -39,7 +44,7 @@ export async function findRecords(
   trx: Db,
   workspaceId: string,
   find: RecordFinder,
-  { skus, places }: { skus: { client: string; sku: string }[]; places: (string | null)[] },
+  { skus, places }: Codes,
 ): Promise<NamedRecords> {
   const items = new Map<string, Map<string, Item>>();
   for (const [client, own] of groupBy(skus, (named) => named.client)) {
@@ -62,6 +67,13 @@ export interface ListedLine {
   input: LineInput;
 }
 
+export function codesOf(listed: { task: Pick<Task, 'client'>; input: LineInput }[]): Codes {
+  return {
+    skus: listed.map(({ task, input }) => ({ client: task.client, sku: input.sku })),
+    places: listed.flatMap(({ input }) => [input.locationCode, input.destinationCode]),
+  };
+}
+
 /** Stores lines from a list. A code takes the catalogue's spelling. */
 export async function insertLines(
   trx: Db,
@@ -69,10 +81,7 @@ export async function insertLines(
   listed: ListedLine[],
   find: RecordFinder = findOrCreate,
 ): Promise<TaskLine[]> {
-  const records = await findRecords(trx, workspaceId, find, {
-    skus: listed.map(({ task, input }) => ({ client: task.client, sku: input.sku })),
-    places: listed.flatMap(({ input }) => [input.locationCode, input.destinationCode]),
-  });
+  const records = await findRecords(trx, workspaceId, find, codesOf(listed));
   const updatedAt = now();
   const lines: TaskLine[] = [];
   const rows = listed.map(({ task, lineNo, input }) => {

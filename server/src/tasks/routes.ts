@@ -1,12 +1,12 @@
 import type { Member } from '@warehouse/core/model/member';
 import { taskDetailSchema, type Task, type TaskDetail } from '@warehouse/core/model/task';
-import { followUpsSchema, taskPatchSchema, taskSaveSchema } from '@warehouse/core/wire/tasks';
+import { followUpsSchema, taskPatchSchema, taskSaveSchema, type TaskSave } from '@warehouse/core/wire/tasks';
 import type { Engine } from '../database/engine';
 import type { Db } from '../database/tables';
 import { readSnapshot, writeWorkspace } from '../database/transactions';
 import { emptySchema, forMembers, forSupervisors, idParams, MAX_BODY_BYTES, type Api } from '../http/api';
 import { detailFor, readWhole } from './detail';
-import { deleteDraft, saveDraft } from './drafts';
+import { addRecordsAhead, deleteDraft, saveDraft } from './drafts';
 import { patchTask, takeLock } from './patch';
 import { findFollowUps, readTask } from './queries';
 import { recount } from './recount';
@@ -19,6 +19,11 @@ export function taskRoutes(api: Api, { db }: Engine): void {
       readWhole(trx, await change(trx)),
     );
     return detailFor(member, stored);
+  }
+
+  async function save(member: Member, draft: TaskSave, taskId?: string): Promise<TaskDetail> {
+    await addRecordsAhead(db, member, draft, taskId);
+    return changeTask(member, (trx) => saveDraft(trx, member, draft, taskId));
   }
 
   api.get(
@@ -58,7 +63,7 @@ export function taskRoutes(api: Api, { db }: Engine): void {
       bodyLimit: MAX_BODY_BYTES,
       schema: { summary: 'Create a draft, and perhaps publish it', body: taskSaveSchema, response },
     },
-    ({ member, body }) => changeTask(member, (trx) => saveDraft(trx, member, body)),
+    ({ member, body }) => save(member, body),
   );
 
   api.put(
@@ -73,7 +78,7 @@ export function taskRoutes(api: Api, { db }: Engine): void {
         response,
       },
     },
-    ({ member, params, body }) => changeTask(member, (trx) => saveDraft(trx, member, body, params.id)),
+    ({ member, params, body }) => save(member, body, params.id),
   );
 
   api.patch(

@@ -161,3 +161,12 @@ test('a task on hold cannot be worked, and of the operators only its holder sees
   await supervisor.patch(path, { onHold: false });
   expect((await confirm(other, task.lines[0])).status).toBe(200);
 });
+
+test('a long draft adds its items, and one that is refused adds none', async ({ supervisor }) => {
+  const long = (prefix) =>
+    draft({ client: 'North', lines: times(450, (n) => ({ sku: `${prefix}-${n}`, expectedQty: 1 })) });
+  const { items } = await supervisor.post('/tasks', long('KEPT'));
+  expect(items.filter(({ client }) => client === 'North')).toHaveLength(450);
+  expect((await supervisor.send('POST', '/tasks', long('TWIN'))).status).toBe(422);
+  expect((await supervisor.get('/items?q=TWIN')).items).toEqual([]);
+});
