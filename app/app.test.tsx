@@ -111,6 +111,7 @@ test("the camera reads GS1 data from Android's raw value, and counts a held code
   const items = [makeItem('SKU-1', { serialTracked: true, barcodes: ['4006381333931'] })];
   const server = await start(makeTask([{ expectedQty: 1, locationCode: '' }], { items }));
   await press('Open camera');
+  fireEvent(screen.getByTestId('camera'), 'cameraReady');
   const raw = '010400638133393110L7\x1d21S1';
   for (let sighting = 0; sighting < 3; sighting++) {
     await act(async () =>
