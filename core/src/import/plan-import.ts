@@ -14,8 +14,6 @@ import type { Steps } from './steps';
 
 export interface PlannedLine extends LineInput {
   row: number;
-  /** The file's row, whole. */
-  cells?: string[];
 }
 
 /** One order as a file has it. A field that is left out is one of which the file says nothing. */

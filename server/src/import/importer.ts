@@ -6,6 +6,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import pLimit, { type LimitFunction } from 'p-limit';
 import { newId } from '../database/ids';
 import type { Db } from '../database/tables';
+import { ownRowsOf } from './file-rows';
 import { readFile } from './file/read-file';
 import { acceptImport, findImport, findUnfinished, finishImport, readResult } from './journal';
 import { previewFile } from './preview';
@@ -55,6 +56,7 @@ export class Importer {
         member,
         { operationId, fileName: file.name || null },
         slicesFor(workspaceId, review, request, file),
+        ownRowsOf(workspaceId, file, review),
       );
     });
   }

@@ -10,6 +10,7 @@ import { newId } from '../database/ids';
 import type { Db, Tables } from '../database/tables';
 import { writeWorkspace } from '../database/transactions';
 import { giveWay } from '../give-way';
+import type { OwnRow } from './file-rows';
 import type { Slice } from './slices';
 import { storeSlice } from './store-slice';
 import type { ImportRecord } from './tables';
@@ -22,6 +23,8 @@ const KEPT_DAYS = 7;
 /** An import that is unfinished for this long keeps failing, and no longer holds later ones back. */
 const STUCK_MINUTES = 5;
 const CHARACTERS_PER_WRITE = 500_000;
+/** Writing a row at all takes as long as writing this many characters. */
+const ROW_OVERHEAD = 200;
 
 export function findImport(
   db: Db,
@@ -45,7 +48,7 @@ export function findUnfinished(db: Db, workspaceId?: string): Promise<ImportReco
   return (workspaceId ? unfinished.where('workspaceId', '=', workspaceId) : unfinished).execute();
 }
 
-/** Also drops the slices of imports that were never accepted. */
+/** Also drops what was written for imports that were never accepted, and the rows that no line took. */
 async function forgetOldImports(db: Db, workspaceId: string): Promise<void> {
   const limit = dayjs().subtract(KEPT_DAYS, 'day').toISOString();
   await db
@@ -53,11 +56,13 @@ async function forgetOldImports(db: Db, workspaceId: string): Promise<void> {
     .where('workspaceId', '=', workspaceId)
     .where('importedAt', '<', limit)
     .execute();
-  await db
-    .deleteFrom('importSlices')
-    .where('createdAt', '<', limit)
-    .where('importId', 'not in', db.selectFrom('imports').select('id'))
-    .execute();
+  for (const table of ['importSlices', 'waitingRows'] as const) {
+    await db
+      .deleteFrom(table)
+      .where('createdAt', '<', limit)
+      .where('importId', 'not in', db.selectFrom('imports').select('id'))
+      .execute();
+  }
 }
 
 function sliceRow({ id, importedAt }: ImportRecord, place: number, slice: Slice): Tables['importSlices'] {
@@ -75,7 +80,7 @@ async function storeNextSlice(trx: Db, id: string): Promise<boolean> {
     .select('work')
     .where((eb) => eb.and(key))
     .executeTakeFirstOrThrow();
-  const { outcome, later } = await storeSlice(trx, JSON.parse(record.member), JSON.parse(work!));
+  const { outcome, later } = await storeSlice(trx, JSON.parse(record.member), id, JSON.parse(work!));
   await trx
     .updateTable('importSlices')
     .set({ work: null, outcome: JSON.stringify(outcome) })
@@ -97,6 +102,7 @@ export async function acceptImport(
   member: Member,
   names: Pick<ImportRecord, 'operationId' | 'fileName'>,
   slices: Iterable<Slice>,
+  ownRows: Iterable<OwnRow> = [],
 ): Promise<ImportRecord> {
   const { workspaceId } = member;
   const record = {
@@ -113,6 +119,11 @@ export async function acceptImport(
   }
   for (const some of slicesOf(rows(), ({ work }) => work!.length, CHARACTERS_PER_WRITE)) {
     await writeWorkspace(db, workspaceId, (trx) => insertRows(trx, 'importSlices', some));
+    await giveWay();
+  }
+  for (const some of slicesOf(ownRows, ({ cells }) => cells.length + ROW_OVERHEAD, CHARACTERS_PER_WRITE)) {
+    const waiting = some.map((row) => ({ importId: record.id, createdAt: record.importedAt, ...row }));
+    await writeWorkspace(db, workspaceId, (trx) => insertRows(trx, 'waitingRows', waiting));
     await giveWay();
   }
   for (;;) {

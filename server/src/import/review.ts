@@ -1,4 +1,4 @@
-import { withOwnRows } from '@warehouse/core/import/own-rows';
+import { withDetails } from '@warehouse/core/import/details';
 import { type ImportPlan, planImport, type PlannedTask } from '@warehouse/core/import/plan-import';
 import { planList } from '@warehouse/core/import/plan-list';
 import { outcomeOf, previewOf } from '@warehouse/core/import/reconcile/describe';
@@ -91,7 +91,7 @@ export async function reviewRows(
   const tasks = await reviewTasks(
     db,
     workspaceId,
-    file ? withOwnRows(plan.tasks, file.table, file.mapping.shown) : plan.tasks,
+    file?.mapping.shown ? withDetails(plan.tasks, file.table, file.mapping.shown) : plan.tasks,
     approvals,
   );
   const used = new Set(tasks.flatMap(({ usedRows }) => usedRows));

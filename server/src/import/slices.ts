@@ -2,9 +2,8 @@ import type { ImportPlan, PlannedTask } from '@warehouse/core/import/plan-import
 import { MAX_ROWS } from '@warehouse/core/model/fields';
 import type { Approvals, ImportResult } from '@warehouse/core/wire/import';
 import { slicesOf } from '../catalogue/slices';
-import { now } from '../clock';
 import { byId } from '../database/bulk';
-import { digestOf } from './digest';
+import { layoutOf } from './file-rows';
 import type { FileReading } from './file/read-file';
 import type { Review } from './review';
 import type { SavedChoices } from './saved-choices';
@@ -13,14 +12,11 @@ import type { FileLayoutRow } from './tables';
 
 /** A slice stores about this many lines, codes and tasks. */
 const SLICE_WEIGHT = 800;
-/** This much of a file's own text takes as long to store as a line. */
-const CHARACTERS_PER_LINE = 1_000;
 
 /** A part of an import that is stored in one short transaction. */
 export interface Slice extends Omit<ImportPlan, 'errors'> {
   overwrite: boolean;
   approvals: Approvals;
-  layoutId?: string;
   /** More of a long list, whose task an earlier slice created or updated. */
   parts?: ListPart[];
   /** On the first slice: what belongs to the import as a whole. */
@@ -43,9 +39,7 @@ function* piecesOf({ locations, items, tasks }: Review): Generator<Piece> {
   }
   for (const { planned, storedLines, outcome } of tasks) {
     if (outcome) continue;
-    let weight = 1 + storedLines + planned.lines.length;
-    for (const { cells = [] } of planned.lines)
-      for (const cell of cells) weight += (cell.length + 3) / CHARACTERS_PER_LINE;
+    const weight = 1 + storedLines + planned.lines.length;
     yield { weight, addTo: (slice) => slice.tasks.push(planned) };
   }
 }
@@ -58,15 +52,6 @@ function approvalsFor(tasks: PlannedTask[], { update, followUp, restore }: Appro
     followUp: Array.isArray(followUp) ? followUp.filter(({ row }) => rows.has(row)) : followUp,
     restore: Array.isArray(restore) ? restore.filter((row) => rows.has(row)) : restore,
   };
-}
-
-function layoutOf(workspaceId: string, { table, mapping }: FileReading): FileLayoutRow {
-  const shape = {
-    headers: JSON.stringify(table.headers),
-    columns: JSON.stringify(mapping.columns),
-    separator: table.separator,
-  };
-  return { id: digestOf(workspaceId, JSON.stringify(shape)), workspaceId, ...shape, usedAt: now() };
 }
 
 /** Cuts an import into slices. There is always at least one. */
@@ -97,7 +82,6 @@ export function* slicesFor(
       tasks: [],
       overwrite,
       approvals,
-      layoutId: opening.layouts[0]?.id,
     };
     for (const piece of pieces) piece.addTo(slice);
     yield { ...slice, approvals: approvalsFor(slice.tasks, approvals) };

@@ -1,11 +1,11 @@
 import { type Decision, isUnfinished, type UpdatedLine } from '@warehouse/core/import/reconcile/reconcile';
 import type { Member } from '@warehouse/core/model/member';
-import { chunks, idsOf, insertRows, upsertRows } from '../database/bulk';
+import { chunks, idsOf, upsertRows } from '../database/bulk';
 import type { Db } from '../database/tables';
 import { createTasks } from '../tasks/create';
 import { findTasks } from '../tasks/queries';
 import { type NewPlan, replanTasks } from '../tasks/replan';
-import type { FileRow } from './tables';
+import { attachRows } from './file-rows';
 
 /** A task with more lines than this gets them over several transactions. */
 const LINES_PER_PART = 1_000;
@@ -23,17 +23,16 @@ function partsOf({ lines, unwantedIds, ...plan }: ListPart): ListPart[] {
   }));
 }
 
-function fileRowsOf(lists: { lines: UpdatedLine[] }[], lineIds: string[][], layoutId?: string): FileRow[] {
-  if (!layoutId) return [];
-  return lists.flatMap(({ lines }, list) =>
-    lines.flatMap(({ row, cells }, at) =>
-      row && cells ? { lineId: lineIds[list]![at]!, layoutId, rowNo: row, cells: JSON.stringify(cells) } : [],
+function lineIdsByRow(lists: { lines: UpdatedLine[] }[], lineIds: string[][]): Map<number, string> {
+  return new Map(
+    lists.flatMap(({ lines }, list) =>
+      lines.flatMap(({ row }, at) => (row ? [[row, lineIds[list]![at]!] as const] : [])),
     ),
   );
 }
 
 /** At most one part for each task. A task that has ended since its first part keeps the lines that it ended with. */
-export async function storeParts(trx: Db, member: Member, all: ListPart[], layoutId?: string): Promise<void> {
+export async function storeParts(trx: Db, member: Member, all: ListPart[], importId: string): Promise<void> {
   const tasks = await findTasks(
     trx,
     member.workspaceId,
@@ -42,11 +41,7 @@ export async function storeParts(trx: Db, member: Member, all: ListPart[], layou
   const unfinished = new Set(idsOf(tasks.filter(isUnfinished)));
   const parts = all.filter(({ task }) => unfinished.has(task.id));
   if (parts.length === 0) return;
-  const fileRows = fileRowsOf(parts, await replanTasks(trx, member, parts), layoutId);
-  for (const ids of chunks(fileRows.map(({ lineId }) => lineId))) {
-    await trx.deleteFrom('fileRows').where('lineId', 'in', ids).execute();
-  }
-  await insertRows(trx, 'fileRows', fileRows);
+  await attachRows(trx, importId, lineIdsByRow(parts, await replanTasks(trx, member, parts)));
 }
 
 /** Creates and updates tasks as decided. Gives the new tasks' ids, and the parts of long lists that are left to store. */
@@ -54,21 +49,14 @@ export async function storeLists(
   trx: Db,
   member: Member,
   decisions: Decision[],
-  layoutId?: string,
+  importId: string,
 ): Promise<{ taskIds: string[]; later: ListPart[] }> {
   const fresh = decisions.flatMap(({ planned, create }) => (create ? { ...planned, ...create } : []));
   const starts = fresh.map((task) => ({ ...task, lines: task.lines.slice(0, LINES_PER_PART) }));
   const created = await createTasks(trx, member, 'import', starts);
   const taskIds = idsOf(created);
-  await insertRows(
-    trx,
-    'fileRows',
-    fileRowsOf(
-      starts,
-      created.map(({ lineIds }) => lineIds),
-      layoutId,
-    ),
-  );
+  const lineIds = created.map((task) => task.lineIds);
+  await attachRows(trx, importId, lineIdsByRow(starts, lineIds));
   const rests = fresh.flatMap(({ lines }, at) =>
     partsOf({
       task: { id: taskIds[at]! },
@@ -85,7 +73,7 @@ export async function storeLists(
     trx,
     member,
     updates.map(([first]) => first!),
-    layoutId,
+    importId,
   );
 
   const followUps = [

@@ -54,10 +54,11 @@ async function setStatuses(trx: Db, member: Member, decisions: Decision[]): Prom
 export async function storeSlice(
   trx: Db,
   member: Member,
+  importId: string,
   slice: Slice,
 ): Promise<{ outcome: Partial<ImportResult>[]; later: Slice[] }> {
   const { workspaceId } = member;
-  const { opening, overwrite, layoutId } = slice;
+  const { opening, overwrite } = slice;
   await upsertRows(trx, 'fileLayouts', opening?.layouts ?? [], ['usedAt']);
   await upsertRows(trx, 'savedChoices', opening?.choices ?? [], ['choices']);
   const locations = await storeRecords(trx, LOCATIONS, workspaceId, slice.locations, overwrite);
@@ -66,8 +67,8 @@ export async function storeSlice(
   // Decided again under the workspace's lock, since operators went on working after the review.
   const earlier = await withLists(trx, await findEarlierTasks(trx, workspaceId, slice.tasks));
   const decisions = slice.tasks.map((planned, at) => decide(planned, earlier[at]!, slice.approvals));
-  const { taskIds, later } = await storeLists(trx, member, decisions, layoutId);
-  await storeParts(trx, member, slice.parts ?? [], layoutId);
+  const { taskIds, later } = await storeLists(trx, member, decisions, importId);
+  await storeParts(trx, member, slice.parts ?? [], importId);
   await setStatuses(trx, member, decisions);
 
   const errors = [...locations.errors, ...items.errors];
@@ -86,6 +87,6 @@ export async function storeSlice(
       unpositionedLocations: locations.added.filter((location) => !hasPosition(location)).length,
     },
   ];
-  const empty = { locations: [], items: [], tasks: [], approvals: {}, overwrite, layoutId };
+  const empty = { locations: [], items: [], tasks: [], approvals: {}, overwrite };
   return { outcome, later: later.map((part) => ({ ...empty, parts: [part] })) };
 }

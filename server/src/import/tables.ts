@@ -56,6 +56,8 @@ interface UploadPartRow {
 export interface ImportTables {
   imports: ImportRecord;
   importSlices: ImportSliceRow;
+  /** A file's rows whose lines are not stored yet. */
+  waitingRows: Omit<FileRow, 'lineId'> & { importId: string; createdAt: string };
   uploadParts: UploadPartRow;
   /** The choices for files with certain headers, or for workbooks with certain sheets. */
   savedChoices: { id: string; workspaceId: string; choices: string };

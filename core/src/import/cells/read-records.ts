@@ -63,7 +63,8 @@ export function readItem(row: ImportRow, client: string, mark: DecimalMark | und
 
   const item: ItemEntry = { sku, client };
   if (description) item.description = description;
-  if (barcodes.length > 0) item.barcodes = barcodes;
+  // A filtered list keeps room for 16 more entries and its copy does not, which counts in 100,000 rows.
+  if (barcodes.length > 0) item.barcodes = barcodes.slice();
   if (packs.length > 0) item.packs = packs;
   if (tracking) item.serialTracked = serialTracked;
   return item;

@@ -19,9 +19,9 @@ export interface Alphabet {
   sample: string;
 }
 
-/** A file's text, with `\n` between rows. A byte order mark, as Excel's Unicode files have, overrules `encoding`. */
+/** A byte order mark, as Excel's Unicode files have, overrules `encoding`. */
 export function decodeText(bytes: Uint8Array, encoding: Encoding = 'utf-8'): string {
-  return legacyHookDecode(bytes, encoding).replace(/\r\n?/g, '\n').replaceAll('\ufeff', '');
+  return legacyHookDecode(bytes, encoding);
 }
 
 /** The words in which each byte outside ASCII first occurs. They tell the alphabets apart as well as the whole file. */

@@ -9,7 +9,7 @@ export interface TableRow {
 }
 
 /** The text is parsed this many characters at a time, so no row can be longer. */
-const PART_LENGTH = 100_000;
+const PIECE_LENGTH = 100_000;
 const MAX_CELLS = 2_600_000;
 const NEEDS_CLEANING = /^['=\s]|\s$|[\u200b\u00a0\x1a０-９]/;
 
@@ -29,55 +29,79 @@ export function filledCells({ cells }: TableRow): string[] {
   return cells.filter(Boolean);
 }
 
-interface Part {
+interface Piece {
+  piece: string;
+  isLast: boolean;
+}
+
+/** The text in pieces, with `\n` at the end of every row. */
+export function* piecesOf(text: string): Generator<Piece> {
+  for (let start = 0, end; start < text.length; start = end) {
+    end = start + PIECE_LENGTH;
+    if (text[end] === '\n') end += 1;
+    yield {
+      piece: text.slice(start, end).replace(/\r\n?/g, '\n').replaceAll('\ufeff', ''),
+      isLast: end >= text.length,
+    };
+  }
+}
+
+interface Parsed {
   /** Those that are not empty. */
   rows: TableRow[];
-  /** Where the next part starts in the text. */
-  end: number;
   lastNumber: number;
+  /** The start of a row that ends in the next piece. */
+  rest: string;
   /** The first row whose quotation marks do not pair up. */
   misquoted?: number;
 }
 
-/** Up to `limit` whole rows from the part of the text that follows `previous`. */
-export function parsePart(text: string, delimiter: string, limit: number, previous?: Part): Part {
-  const start = previous?.end ?? 0;
-  const part: Part = { rows: [], end: start, lastNumber: previous?.lastNumber ?? 0 };
-  Papa.parse<string[]>(text.slice(start, start + PART_LENGTH), {
+/** Up to `limit` whole rows, from where `previous` left off. */
+export function parsePiece(
+  { piece, isLast }: Piece,
+  delimiter: string,
+  limit: number,
+  previous?: Parsed,
+): Parsed {
+  const text = (previous?.rest ?? '') + piece;
+  const parsed: Parsed = { rows: [], lastNumber: previous?.lastNumber ?? 0, rest: '' };
+  let end = 0;
+  Papa.parse<string[]>(text, {
     delimiter,
     newline: '\n',
     // The fast mode splits the whole text before it gives the first row.
     fastMode: false,
     step({ data, errors, meta }, parser) {
-      const mayBeCut = meta.cursor >= PART_LENGTH && start + PART_LENGTH < text.length;
-      if (mayBeCut || part.rows.length >= limit) return parser.abort();
-      part.end = start + meta.cursor;
-      part.lastNumber += 1;
-      if (errors.length > 0) part.misquoted ??= part.lastNumber;
-      const cells = data.map(cleanCell);
-      if (cells.some(Boolean)) part.rows.push({ number: part.lastNumber, cells });
+      const mayBeCut = !isLast && meta.cursor >= text.length;
+      if (mayBeCut || parsed.rows.length >= limit) return parser.abort();
+      end = meta.cursor;
+      parsed.lastNumber += 1;
+      if (errors.length > 0) parsed.misquoted ??= parsed.lastNumber;
+      const cells = data.map((cell) => cell && cleanCell(cell));
+      if (cells.some(Boolean)) parsed.rows.push({ number: parsed.lastNumber, cells });
     },
   });
-  return part;
+  return { ...parsed, rest: text.slice(end) };
 }
 
 /** The first `limit` rows that are not empty. */
 export function* parseRows(text: string, delimiter: string, limit: number): Steps<TableRow[]> {
   const rows: TableRow[] = [];
   let cellCount = 0;
-  let previous: Part | undefined;
-  while (rows.length < limit && (previous?.end ?? 0) < text.length) {
-    const part = parsePart(text, delimiter, limit - rows.length, previous);
-    if (part.misquoted) {
-      throw invalid('file', `Row ${part.misquoted} has a stray quotation mark ("). Correct it in the file`);
+  let parsed: Parsed | undefined;
+  for (const piece of piecesOf(text)) {
+    parsed = parsePiece(piece, delimiter, limit - rows.length, parsed);
+    if (parsed.misquoted) {
+      throw invalid('file', `Row ${parsed.misquoted} has a stray quotation mark ("). Correct it in the file`);
     }
-    if (part.end === (previous?.end ?? 0)) {
-      const cause = 'has a stray quotation mark ("), or is longer than 100,000 characters';
-      throw invalid('file', `Row ${part.lastNumber + 1} ${cause}. Correct it in the file`);
-    }
-    for (const row of part.rows) {
+    for (const row of parsed.rows) {
       rows.push(row);
       cellCount += row.cells.length;
+    }
+    if (rows.length >= limit) break;
+    if (parsed.rest.length > PIECE_LENGTH) {
+      const cause = 'has a stray quotation mark ("), or is longer than 100,000 characters';
+      throw invalid('file', `Row ${parsed.lastNumber + 1} ${cause}. Correct it in the file`);
     }
     if (cellCount > MAX_CELLS) {
       throw invalid(
@@ -85,7 +109,6 @@ export function* parseRows(text: string, delimiter: string, limit: number): Step
         'This file has over 2.5 million cells. Leave out the columns that are not needed',
       );
     }
-    previous = part;
     yield;
   }
   return rows;

@@ -89,10 +89,10 @@ describe('Windows text', () => {
   });
 });
 
-test('a long file is read whole, wherever its parts end', () => {
+test.each(['\n', '\r\n', '\r'])('a long file with %j is read whole, wherever its pieces end', (end) => {
   const notes = Array.from({ length: 9_000 }, (_, n) => `line one\n"${'x'.repeat(n % 53)}", two`);
   const { rows } = tableOf(
-    `sku,qty,note\n${notes.map((note, n) => `S${n},1,"${note.replaceAll('"', '""')}"`).join('\n')}`,
+    `sku,qty,note\n${notes.map((note, n) => `S${n},1,"${note.replaceAll('"', '""')}"`).join(end)}`,
   );
   expect(rows.map(({ cells }) => cells[2])).toEqual(notes);
   expect(rows.at(-1).number).toBe(9_001);

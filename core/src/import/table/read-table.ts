@@ -1,7 +1,7 @@
 import { invalid } from '../../wire/refusal';
 import { namedFields } from '../columns/headers';
 import type { Steps } from '../steps';
-import { filledCells, parsePart, parseRows, type TableRow } from './parse-rows';
+import { filledCells, parsePiece, parseRows, piecesOf, type TableRow } from './parse-rows';
 
 export interface Table {
   /** Empty for a column that has no name. */
@@ -30,7 +30,8 @@ function checkIsCsv(text: string): void {
 
 /** The table starts at the row that names most fields or, if none does, at the first row that is wide enough. */
 function findStart(text: string, separator: string) {
-  const { rows } = parsePart(text, separator, TOP_ROWS);
+  const [top] = piecesOf(text);
+  const rows = top ? parsePiece(top, separator, TOP_ROWS).rows : [];
   const counts = rows.map((row) => namedFields(row.cells));
   const most = Math.max(...counts);
   const named = most > 1 ? most : 0;

@@ -1,48 +1,41 @@
-import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
+import { execFile, type ExecFileException } from 'node:child_process';
+import { promisify } from 'node:util';
 import { invalid, Refusal } from '@warehouse/core/wire/refusal';
 import { paced } from '../paced';
+import { type Sheet, sheetsAsText, type Workbook } from './sheets-as-text';
 import { scanWorkbook, WORKBOOK_TOO_LARGE } from './workbook-limits';
-import { type Sheet, sheetsAsText, type Workbook } from './workbook-thread';
 
-const THREAD_HEAP_MB = 128;
-const THREAD_TIMEOUT_MS = 60_000;
-
-const THREAD = `
-  const { parentPort, workerData: { url, workbook } } = require('node:worker_threads');
-  (${sheetsAsText})(require('node:module').createRequire(url), workbook).then((sheets) => parentPort.postMessage(sheets));`;
+const READER_LIMITS = { timeout: 60_000, maxBuffer: 25_000_000 };
+const READER_MEMORY = ['--max-old-space-size=192', '--max-semi-space-size=4'];
 
 export function isWorkbook(bytes: Buffer): boolean {
   return bytes.toString('latin1', 0, 4) === 'PK\x03\x04';
 }
 
 /**
- * The reader takes a workbook in one unbroken run, and fills memory for one stray cell at the far end of a
- * sheet. In a thread it holds nobody up, its memory has a limit, and all of it is freed afterwards.
+ * The library reads a workbook in one unbroken run, and needs several times its unpacked size for that. In a
+ * process of its own it holds nobody up, cannot take the server down, and gives all its memory back.
  */
-async function readInThread(workbook: Workbook): Promise<Sheet[]> {
-  const thread = new Worker(THREAD, {
-    eval: true,
-    execArgv: [],
-    workerData: { url: import.meta.url, workbook },
-    resourceLimits: { maxOldGenerationSizeMb: THREAD_HEAP_MB, maxYoungGenerationSizeMb: 8 },
-  });
-  try {
-    const [sheets] = await once(thread, 'message', { signal: AbortSignal.timeout(THREAD_TIMEOUT_MS) });
-    return sheets;
-  } finally {
-    await thread.terminate();
-  }
+async function readApart({ bytes, hasErrorCells }: Workbook): Promise<Sheet[]> {
+  const script = `
+    const load = require('node:module').createRequire(${JSON.stringify(import.meta.url)});
+    require('node:stream/consumers').buffer(process.stdin)
+      .then((bytes) => (${sheetsAsText})(load, { bytes, hasErrorCells: ${hasErrorCells} }))
+      .then((sheets) => process.stdout.write(JSON.stringify(sheets)));`;
+  const reading = promisify(execFile)(process.execPath, [...READER_MEMORY, '--eval', script], READER_LIMITS);
+  // A reader that ends early breaks this pipe, and `reading` then says why.
+  reading.child.stdin!.on('error', () => undefined).end(bytes);
+  return JSON.parse((await reading).stdout);
 }
 
 export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
   try {
-    const { hasErrorCells } = await paced(scanWorkbook(bytes));
-    return await readInThread({ bytes, hasErrorCells });
+    return await readApart({ bytes, ...(await paced(scanWorkbook(bytes))) });
   } catch (cause) {
     if (cause instanceof Refusal) throw cause;
+    const { signal, code } = cause as ExecFileException;
     const message =
-      (cause as NodeJS.ErrnoException).code === 'ERR_WORKER_OUT_OF_MEMORY'
+      signal || code === 'ERR_CHILD_PROCESS_STDIO_MAXBUFFER'
         ? WORKBOOK_TOO_LARGE
         : 'This file cannot be read as an .xlsx workbook. Save it again as .xlsx or CSV';
     throw Object.assign(invalid('file', message), { cause });

@@ -9,6 +9,9 @@ export async function upgradeImport({ run, text }: Upgrade): Promise<void> {
     `create table "fileRows" (
       "lineId" ${text} primary key references lines (id) on delete cascade, "layoutId" ${text} not null,
       "rowNo" integer not null, cells ${text} not null)`,
+    `create table "waitingRows" (
+      "importId" ${text} not null, "rowNo" integer not null, "createdAt" ${text} not null,
+      "layoutId" ${text} not null, cells ${text} not null, primary key ("importId", "rowNo"))`,
     `create table "followUps" (
       id ${text} primary key references tasks (id) on delete cascade, taken ${text} not null)`,
     `create table "savedChoices" (id ${text} primary key, ${workspace}, choices ${text} not null)`,

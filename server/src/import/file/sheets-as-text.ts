@@ -10,7 +10,7 @@ export interface Sheet {
 }
 
 /**
- * A workbook's sheets that are not empty. This function's own text runs in a thread, so it can use only its
+ * A workbook's sheets that are not empty. This function's own text runs in another process, so it can use only its
  * arguments: no imports, and no named functions inside or outside it.
  */
 export async function sheetsAsText(
