@@ -24,9 +24,11 @@ export function useDecoder(
     camera: {
       barcodeScannerSettings: SETTINGS,
       onCameraReady: () => setStatus('watching'),
-      // Android's `data` loses GS1 separators.
-      onBarcodeScanned: ({ raw, data, bounds }) =>
-        onSighting({ value: raw || data, centre: centreOf(bounds) }),
+      onBarcodeScanned({ raw, data, bounds }) {
+        setStatus('watching');
+        // Android's `data` loses GS1 separators.
+        onSighting({ value: raw || data, centre: centreOf(bounds) });
+      },
     },
   };
 }

@@ -79,6 +79,14 @@ test('a shared code is a clash, but only within a client', () => {
   expect(find(index, ']C0a1')).toMatchObject({ kind: 'location', location: { code: 'A1' } });
 });
 
+test('one product number in two forms is a clash, unless it is written as a SKU', () => {
+  const tape = item('TAPE', { barcodes: ['036000291452'] });
+  const glue = item('GLUE', { barcodes: ['0036000291452'] });
+  expect(find(new CodeIndex({ items: [tape, glue] }), '036000291452').kind).toBe('clash');
+  const numbered = item('0036000291452');
+  expect(find(new CodeIndex({ items: [tape, numbered] }), numbered.sku).item).toBe(numbered);
+});
+
 test("a task's record hides the workspace's, and changes to the workspace show through", () => {
   const workspace = new CodeIndex({ items: [pen] });
   const task = new CodeIndex({ items: [{ ...pen, barcodes: ['NEW'] }] }, workspace);

@@ -46,10 +46,19 @@ function namingsOf(item: Item): Naming[] {
   return [...singles, ...item.packs].map((pack) => ({ ...pack, item }));
 }
 
-/** A code as it is written comes before the same product number in another form. */
-function preferWritten<T>(candidates: T[], code: string, codesOf: (candidate: T) => string[]): T[] {
-  const written = candidates.filter((candidate) => codesOf(candidate).map(codeKey).includes(codeKey(code)));
-  return written.length > 0 ? written : candidates;
+/**
+ * Cameras add or drop a product number's leading zero, so its written form cannot choose between two barcodes.
+ * It does choose a SKU or a location's code, since that record could otherwise never be verified.
+ */
+function preferWritten<T>(
+  candidates: T[],
+  code: string,
+  codesOf: (candidate: T) => string[],
+  nameOf: (candidate: T) => string,
+): T[] {
+  const isWritten = (other: string): boolean => codeKey(other) === codeKey(code);
+  if (!candidates.map(nameOf).some(isWritten)) return candidates;
+  return candidates.filter((candidate) => codesOf(candidate).some(isWritten));
 }
 
 /** True when the reading has a code besides its whole text, as a GS1 label has its (01). */
@@ -100,7 +109,7 @@ export class CodeIndex {
 
   findLocation({ codes }: ScanReading): Extract<CodeMatch, { kind: 'location' | 'clash' }> | null {
     for (const code of codes) {
-      const locations = preferWritten(this.locations.get(code), code, locationCodes);
+      const locations = preferWritten(this.locations.get(code), code, locationCodes, (found) => found.code);
       const [location] = locations;
       if (!location) continue;
       const shared = locations.some((other) => codeKey(other.code) !== codeKey(location.code));
@@ -157,7 +166,12 @@ export class CodeIndex {
     const namings = this.itemsWith(code, client)
       .flatMap(namingsOf)
       .filter(({ barcode }) => isSameCode(barcode, code));
-    return preferWritten(namings, code, ({ barcode }) => [barcode]);
+    return preferWritten(
+      namings,
+      code,
+      ({ barcode }) => [barcode],
+      ({ item }) => item.sku,
+    );
   }
 }
 
