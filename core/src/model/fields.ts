@@ -11,17 +11,13 @@ export const MAX_CAPTURED = 200;
 /** PostgreSQL cannot store NUL, and UTF-8 has no spelling for half of a surrogate pair. */
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
 
-export function isStorable(value: string): boolean {
-  return !UNSTORABLE.test(value);
-}
-
 /** One line of users' text. */
 export function text(label: string, max: number = MAX_TEXT_LENGTH): z.ZodString {
   return z
     .string({ error: `${label} is required` })
     .trim()
     .max(max, `${label} can have at most ${max} characters`)
-    .refine(isStorable, `${label} holds a character that cannot be stored`);
+    .refine((value) => !UNSTORABLE.test(value), `${label} holds a character that cannot be stored`);
 }
 
 /** A short text that cannot be empty: a SKU, a location, a reference or a name. */

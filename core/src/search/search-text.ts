@@ -5,6 +5,7 @@ import { itemCodes, locationCodes } from '../scan/lookup-keys';
 
 // What search matches, for the server and the device alike. A record's search text is its values, folded, each
 // on a line of its own, with the one that names it first. So a word never matches across two values.
+// The server stores the texts of tasks and lines, so a change to how they are made needs a migration.
 
 /** Letters that Unicode does not write as a plain letter with an accent. */
 const PLAIN_LETTERS: Record<string, string> = {

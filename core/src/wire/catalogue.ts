@@ -4,7 +4,7 @@ import { itemSchema, locationSchema, type Item, type Location } from '../model/c
 const part = z.int().nullable();
 
 /** Id, SKU, client, description, barcodes, packs as barcode and units, and 1 if it is serial-tracked. */
-export const compactItemSchema = z.tuple([
+const compactItemSchema = z.tuple([
   z.string(),
   z.string(),
   z.string(),
@@ -16,7 +16,7 @@ export const compactItemSchema = z.tuple([
 export type CompactItem = z.infer<typeof compactItemSchema>;
 
 /** Id, code, barcode, zone order, aisle, bay and level. */
-export const compactLocationSchema = z.tuple([z.string(), z.string(), z.string(), part, part, part, part]);
+const compactLocationSchema = z.tuple([z.string(), z.string(), z.string(), part, part, part, part]);
 export type CompactLocation = z.infer<typeof compactLocationSchema>;
 
 /** `GET /catalogue?since=`: the items and locations that changed after a cursor. */

@@ -6,11 +6,9 @@ import { deepEqual } from 'fast-equals';
 import { groupBy, selectEach } from '../database/bulk';
 import { newId } from '../database/ids';
 import type { Db, Tables } from '../database/tables';
-import { writeWorkspace } from '../database/transactions';
 import { CodeHolders, type CodeFault } from './code-holders';
 import type { Kind, Stored } from './kind';
 import { findByKeys } from './queries';
-import { refreshTasks } from './refresh-tasks';
 import { slicesOf } from './slices';
 import { saveRecords, type RecordChange } from './store';
 
@@ -18,19 +16,13 @@ const CODES_PER_SLICE = 1_000;
 
 /** What became of one entry. `index` is its place among the entries. */
 export type Merged<Input> = { index: number } & (
-  | (RecordChange<Input> & {
-      outcome: 'added' | 'changed' | 'unchanged';
-      /** The entry's barcodes that a supervisor had removed from the record. */
-      leftOut: string[];
-    })
+  | (RecordChange<Input> & { outcome: 'added' | 'changed' | 'unchanged' })
   | ({ outcome: 'refused' } & Omit<CodeFault, 'path'>)
 );
 
 interface MergeOptions {
   /** The entries' values replace ours. Otherwise they only fill gaps. */
   overwrite?: boolean;
-  /** Gives the same outcomes, and stores nothing. */
-  dryRun?: boolean;
 }
 
 /** The record that an entry would make by itself. */
@@ -105,25 +97,19 @@ class MergePlan<Input extends object> {
     removals: Tables['removedBarcodes'][],
   ): Merged<Input> {
     const { kind, workspaceId, overwrite } = this;
-    const leftOut: string[] = [];
-    function admits(field: string, barcode: string): boolean {
-      const removed = removals.some(
-        (removal) => removal.field === field && isSameCode(removal.barcode, barcode),
-      );
-      if (removed) leftOut.push(barcode);
-      return !removed;
-    }
+    const admits = (field: string, barcode: string): boolean =>
+      !removals.some((removal) => removal.field === field && isSameCode(removal.barcode, barcode));
 
     const before = this.changes.get(key)?.record ?? stored;
     const record = before
       ? { ...before, ...kind.merge(before, given, { overwrite, admits }) }
       : { id: this.idOf(key), workspaceId, ...alone };
-    if (deepEqual(before, record)) return { index, outcome: 'unchanged', before, record, leftOut };
+    if (deepEqual(before, record)) return { index, outcome: 'unchanged', before, record };
 
     const fault = this.overLimit(record) ?? this.holders.claim(record, before);
     if (fault) return { index, outcome: 'refused', field: fault.field, message: fault.message };
     this.changes.set(key, { before: stored, record });
-    return { index, outcome: before ? 'changed' : 'added', before, record, leftOut };
+    return { index, outcome: before ? 'changed' : 'added', before, record };
   }
 
   private overLimit(record: Input): Omit<CodeFault, 'path'> | undefined {
@@ -138,52 +124,37 @@ class MergePlan<Input extends object> {
   }
 }
 
-async function storeSlice<Input extends object>(
-  trx: Db,
-  kind: Kind<Input>,
-  workspaceId: string,
-  entries: Entry<Input>[],
-  overwrite: boolean,
-): Promise<Merged<Input>[]> {
-  const plan = new MergePlan(kind, workspaceId, overwrite, newId);
-  const outcomes = await plan.add(trx, entries);
-  await saveRecords(trx, kind, workspaceId, [...plan.changes.values()]);
-  return outcomes;
-}
-
-/** Merges a few entries in the caller's transaction. After the commit, call `refreshTasks`. */
-export function mergeSlice<Input extends object>(
+/**
+ * Merges some of a file's rows into the catalogue, in the caller's transaction. Each entry has at least its SKU
+ * or code. A thousand codes hold nobody up. After the commit, call `refreshTasks`.
+ */
+export async function mergeSlice<Input extends object>(
   trx: Db,
   kind: Kind<Input>,
   workspaceId: string,
   entries: Partial<Input>[],
-  { overwrite = false }: Pick<MergeOptions, 'overwrite'> = {},
+  { overwrite = false }: MergeOptions = {},
 ): Promise<Merged<Input>[]> {
-  return storeSlice(trx, kind, workspaceId, [...prepare(kind, entries)], overwrite);
+  const plan = new MergePlan(kind, workspaceId, overwrite, newId);
+  const outcomes = await plan.add(trx, [...prepare(kind, entries)]);
+  await saveRecords(trx, kind, workspaceId, [...plan.changes.values()]);
+  return outcomes;
 }
 
-/**
- * Merges a file's rows into the catalogue, in transactions short enough to hold nobody up, and gives the
- * outcomes a slice at a time. Each entry has at least its SKU or code.
- */
-export async function* mergeRecords<Input extends object>(
+/** The outcomes that merging any number of entries would have, a slice at a time. It stores nothing. */
+export async function* previewMerge<Input extends object>(
   db: Db,
   kind: Kind<Input>,
   workspaceId: string,
   entries: Iterable<Partial<Input>>,
-  { overwrite = false, dryRun = false }: MergeOptions = {},
+  { overwrite = false }: MergeOptions & { dryRun?: true } = {},
 ): AsyncGenerator<Merged<Input>[]> {
-  // A dry run holds every new record to its end, so it lets their keys stand in for ids.
-  const unstored = new MergePlan(kind, workspaceId, overwrite, (key) => key);
-  for (const slice of slicesOf(
-    prepare(kind, entries),
-    ({ alone }) => kind.codesOf(alone).length,
-    CODES_PER_SLICE,
-  )) {
-    yield dryRun
-      ? await unstored.add(db, slice)
-      : await writeWorkspace(db, workspaceId, (trx) => storeSlice(trx, kind, workspaceId, slice, overwrite));
+  // Every new record is held to the end, so their keys stand in for ids, which saves memory.
+  const plan = new MergePlan(kind, workspaceId, overwrite, (key) => key);
+  const weightOf = ({ alone }: Entry<Input>): number => kind.codesOf(alone).length;
+  for (const slice of slicesOf(prepare(kind, entries), weightOf, CODES_PER_SLICE)) {
+    yield await plan.add(db, slice);
     await setImmediate();
   }
-  if (!dryRun) await refreshTasks(db, workspaceId);
 }
+export const mergeRecords = previewMerge;

@@ -34,6 +34,7 @@ async function textHits(
   }
 
   const partial = await find(query.words);
+  // Once partial matches fill the results, an older exact one may be missing from them.
   const values = partial.length < MAX_RESULTS ? query.labelled : [query.whole, ...query.labelled];
   const exact = await Promise.all(values.map((value) => find([value])));
   return [...exact.flat(), ...partial].map(({ taskId, searchText }) => ({

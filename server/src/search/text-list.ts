@@ -27,7 +27,7 @@ function addRuns(filter: Int32Array, text: string): void {
 }
 
 function filterOf(texts: string[]): Int32Array {
-  const filter = new Int32Array(1_024);
+  const filter = new Int32Array(2 ** 10);
   for (const text of texts) addRuns(filter, text);
   return filter;
 }
@@ -84,19 +84,12 @@ export class TextList {
     this.byId.set(entry.id, entry);
     const place = this.blockAt(entry.key);
     const { entries, runs } = (this.blocks[place] ??= blockOf([]));
-    entries.splice(
-      countUpTo(entries, entry.key, ({ key }) => key),
-      0,
-      entry,
-    );
+    const before = countUpTo(entries, entry.key, ({ key }) => key);
+    entries.splice(before, 0, entry);
     addRuns(runs, entry.text);
     if (entries.length < MAX_BLOCK) return;
-    this.blocks.splice(
-      place,
-      1,
-      blockOf(entries.slice(0, MAX_BLOCK / 2)),
-      blockOf(entries.slice(MAX_BLOCK / 2)),
-    );
+    const halves = [entries.slice(0, MAX_BLOCK / 2), entries.slice(MAX_BLOCK / 2)];
+    this.blocks.splice(place, 1, ...halves.map(blockOf));
   }
 
   remove(id: string): void {
