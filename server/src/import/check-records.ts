@@ -4,7 +4,7 @@ import type { ItemInput, LocationInput } from '@warehouse/core/model/catalogue';
 import type { ImportError, ImportField } from '@warehouse/core/wire/import';
 import type { RecordChanges } from '@warehouse/core/wire/import-preview';
 import type { Kind } from '../catalogue/kind';
-import { type Merged, mergeRecords } from '../catalogue/merge';
+import { type Merged, previewMerge } from '../catalogue/merge';
 import { groupBy } from '../database/bulk';
 import type { Db } from '../database/tables';
 
@@ -47,7 +47,7 @@ export async function checkRecords<Input extends object, Entry extends Partial<I
   const accepted: { id: string; alike: OnRow<Entry>[] }[] = [];
   const ids = { added: new Set<string>(), changed: new Set<string>(), unchanged: new Set<string>() };
   const distinct = groups.map(([first]) => first!.entry);
-  for await (const slice of mergeRecords(db, kind, workspaceId, distinct, { dryRun: true })) {
+  for await (const slice of previewMerge(db, kind, workspaceId, distinct)) {
     for (const merged of slice) {
       const alike = groups[merged.index]!;
       if (merged.outcome === 'refused') {
@@ -82,7 +82,7 @@ export async function previewRecords<Input extends ItemInput | LocationInput>(
   const summary: RecordChanges = { added: 0, changed: 0, unchanged: 0, changes: [] };
   const outcomes = new Map<string, 'added' | 'changed' | 'unchanged'>();
   const given = entries.map(({ entry }) => entry);
-  for await (const slice of mergeRecords(db, kind, workspaceId, given, { overwrite, dryRun: true })) {
+  for await (const slice of previewMerge(db, kind, workspaceId, given, { overwrite })) {
     for (const merged of slice) {
       const { row } = entries[merged.index]!;
       if (merged.outcome === 'refused') {
