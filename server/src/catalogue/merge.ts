@@ -147,7 +147,7 @@ export async function* previewMerge<Input extends object>(
   kind: Kind<Input>,
   workspaceId: string,
   entries: Iterable<Partial<Input>>,
-  { overwrite = false }: MergeOptions & { dryRun?: true } = {},
+  { overwrite = false }: MergeOptions = {},
 ): AsyncGenerator<Merged<Input>[]> {
   // Every new record is held to the end, so their keys stand in for ids, which saves memory.
   const plan = new MergePlan(kind, workspaceId, overwrite, (key) => key);
@@ -157,4 +157,3 @@ export async function* previewMerge<Input extends object>(
     await setImmediate();
   }
 }
-export const mergeRecords = previewMerge;
