@@ -33,6 +33,9 @@ export function rivalsOf(view: LineView, { field, reading, text }: LabelRow): st
   return field === 'sku' && text === reading.text ? rivalCodes(view, field, reading) : [];
 }
 
+const isOpenQuestion = (view: LineView, row: LabelRow): boolean =>
+  needsOrder(row) || rivalsOf(view, row).length > 0;
+
 /** What speaks against each row, by its id, given the ticked rows above it. */
 export function flagRows(view: LineView, rows: readonly LabelRow[]): Map<number, Flag> {
   const serials = new Set<string>();
@@ -40,7 +43,7 @@ export function flagRows(view: LineView, rows: readonly LabelRow[]): Map<number,
 
   function flag(row: LabelRow): Flag | undefined {
     const { field, item, ticked, text } = row;
-    if (!field || needsOrder(row)) return undefined;
+    if (!field || isOpenQuestion(view, row)) return undefined;
     const serial = field === 'serial' && codeKey(text);
     if (serial && isSerialTaken(view, text)) return { kind: 'duplicate', message: 'Already in this task' };
     if (serial && serials.has(serial)) return { kind: 'duplicate', message: 'Listed twice' };
@@ -105,7 +108,7 @@ export function foresee(
   flags: Map<number, Flag>,
 ): { refusal?: Feedback; caution?: string } {
   const ticked = rows.filter((row) => row.ticked);
-  if (ticked.length === 0 || ticked.some(needsOrder)) return {};
+  if (ticked.length === 0 || ticked.some((row) => isOpenQuestion(view, row))) return {};
   const fault = ticked.find(({ id, field }) => field !== 'sku' && flags.get(id)?.kind === 'refused');
   if (fault) return { refusal: { kind: 'wrong', message: flags.get(fault.id)!.message } };
 

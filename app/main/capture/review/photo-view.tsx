@@ -36,10 +36,14 @@ function place({ centre, angle, width, height }: Region, scale: number): ViewSty
 export function PhotoView({ photo, around, maxWidth, maxHeight, alone, boxes = [] }: Props): ReactNode {
   const styles = useStyles();
   const text = regionAround(around);
-  const scale = Math.min((maxWidth - 2 * MARGIN.x) / text.width, (maxHeight - 2 * MARGIN.y) / text.height);
+  const scale = Math.min(
+    (maxWidth - 2 * MARGIN.x) / text.width,
+    (maxHeight - 2 * MARGIN.y) / text.height,
+    boxes.length > 0 ? (1.5 * maxWidth) / photo.width : Infinity,
+  );
   const margins = (2 * MARGIN.x) / scale;
   const wanted = {
-    width: alone ? text.width + margins : maxWidth / scale,
+    width: alone ? text.width + margins / 2 : maxWidth / scale,
     height: Math.min(maxHeight / scale, text.height + margins),
   };
   const region = grownInside(text, wanted, photo);

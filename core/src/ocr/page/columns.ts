@@ -121,9 +121,16 @@ function misfit(word: PlacedWord, columns: readonly Column[], at: number): numbe
     box.right < (columns[at + 1]?.box.left ?? Infinity);
   const isText =
     column.caption.topic === 'description' || (column.caption.topic === 'sku' && box.left > column.box.left);
+  // Only a box's ends are measured. The place of a word inside it is an estimate.
+  const isMeasured = word.word === word.entry.value.text;
+  const isElsewhere =
+    isMeasured && gap > 0 && columns.some((other) => gapAcross(box, other.box) < 0 && suits(word, other));
   const isItsCode = word.known && word.word.length > 3 && column.caption.topic === 'sku';
   return (
-    (isText && isBetween ? Math.min(away, 0.5) : away) + (suits(word, column) ? 0 : 1.5) - Number(isItsCode)
+    (isText && isBetween ? Math.min(away, 0.5) : away) +
+    (suits(word, column) ? 0 : 1.5) +
+    (isElsewhere ? 3 : 0) -
+    Number(isItsCode)
   );
 }
 

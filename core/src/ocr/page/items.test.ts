@@ -1,7 +1,8 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { mapQuad } from '../geometry';
 import { among, rows, turned } from '../test/pictures';
-import { itemsIn, page } from './test/labels';
+import { itemsIn, page, read } from './test/labels';
 
 const ON_LINE = { expected: ['CB-2210'], lookUp: among('CB-2210', 'ZZ-9001', 'HD-77', '67890') };
 const BOTH = ['lot=L5501 quantity=6 sku=ZZ-9001', 'lot=2647A quantity=24 sku=CB-2210'];
@@ -184,4 +185,52 @@ test("the maker's number beside a known SKU is no second item", async () => {
   expect(
     await itemsIn(rows('Mfr P/N: GRM155R61', 'Cust P/N: CB-2210', 'LOT: 2647A', 'QTY: 24'), ON_LINE),
   ).toEqual([BOTH[1]]);
+});
+
+test("in any order of columns, and whichever boxes are missed, no item is ticked with another's values", async () => {
+  const cellsOf = (n) => ({
+    Pos: String(n + 1),
+    'Item No.': `AB-${4411 + n}`,
+    Description: ['Hex bolt M8 x 40', 'Cable 2 m', 'Tape, pack of 6'][n % 3],
+    Batch: `${77_311 + 13 * n}`,
+    Expiry: `${n + 1}/2031`,
+    Qty: String(21 + n),
+    Price: `${n + 3}.00`,
+  });
+  const FIELDS = { lot: 'Batch', quantity: 'Qty' };
+  const all = Array.from({ length: 7 }, (_, n) => cellsOf(n));
+  const lookUp = among(...all.map((cells) => cells['Item No.']));
+  const headings = fc
+    .shuffledSubarray(Object.keys(all[0]), { minLength: 4 })
+    .filter((names) => names.includes('Item No.'));
+  const missed = fc.uniqueArray(fc.nat(55), { maxLength: 8 });
+  const property = fc.asyncProperty(
+    headings,
+    missed,
+    fc.integer({ min: -8, max: 8 }),
+    async (names, gaps, degrees) => {
+      const typed = (texts) =>
+        `  ${texts.map((text, at) => text.padEnd(names[at] === 'Description' ? 18 : 10)).join('')}`;
+      const boxes = page(
+        [names, ...all.map((cells) => names.map((name) => cells[name]))].map(typed).join('\n'),
+      );
+      const { items } = await read(
+        turned(
+          boxes.filter((_, at) => !gaps.includes(at)),
+          degrees,
+        ),
+        { lookUp },
+      );
+      for (const values of items) {
+        const n = all.findIndex((cells) => values.some(({ text }) => text === cells['Item No.']));
+        for (const { field, text } of n < 0
+          ? []
+          : values.filter(({ sure, field }) => sure && field !== 'sku')) {
+          if (field === 'expiry') expect(Number(text.slice(5, 7))).toBe(n + 1);
+          else expect(`${field} ${text}`).toBe(`${field} ${all[n][FIELDS[field]]}`);
+        }
+      }
+    },
+  );
+  await fc.assert(property, { seed: 7, numRuns: 40 });
 });

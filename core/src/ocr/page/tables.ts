@@ -2,7 +2,7 @@ import { knownCode } from '../catalogue';
 import { countOf } from '../characters';
 import type { ReadContext } from '../types';
 import { columnsOf, headingsIn, type Column } from './columns';
-import { gapDown, rowsOf, type Level } from './level';
+import { gapAcross, gapDown, rowsOf, type Level } from './level';
 import { HEADER_ROW, type Entry } from './phrases';
 import { wordsOf } from './shapes';
 import { keepsCaption, readRow, type ReadRow } from './table-row';
@@ -30,6 +30,13 @@ const valuesOf = (...lines: ReadRow[]): Entry[] =>
 const has = (values: Entry[], wanted: Topic): boolean => values.some(({ topic }) => topic === wanted);
 const asHeader = (row: Row): ReadRow =>
   new Map(row.map((entry) => [entry, [{ ...entry, row: HEADER_ROW, topic: 'other' }]]));
+
+/** A line that fills a column which the row above left empty may be the next item's, whose code was missed. */
+function asDoubtful(line: ReadRow): ReadRow {
+  const doubted = (part: Entry): Entry =>
+    part.listed && part.topic !== 'serial' ? { ...part, vague: true } : part;
+  return new Map([...line].map(([entry, parts]) => [entry, parts.map(doubted)]));
+}
 
 function gapBetween(a: Row, b: Row, level: Level): number {
   const box = level(b[0]!.quad);
@@ -82,10 +89,22 @@ function recordsUnder(header: Row, columns: Column[], rows: Row[], { level, cont
     const repeats = fields.some((topic) => topic !== 'serial' && has(current, topic));
     const isFirst = records.length === 0 && (namesItem(values) || fields.length > 0);
     if (isFirst || repeats || (namesItem(values) && !standsAlone)) records.push([line]);
-    else records.at(-1)?.push(line);
+    else records.at(-1)?.push(lotColumns || !namesItem(current) ? line : asDoubtful(line));
     previous = row;
   }
   return records;
+}
+
+/** The values that stand apart from the rest of their column. They may be of a column whose heading was missed. */
+function outOfLine(values: Entry[], columns: Column[], level: Level): Entry[] {
+  return columns.flatMap(({ caption, box: heading }) => {
+    const own = values.filter((value) => value.caption === caption && value.topic === caption.topic);
+    const boxes = own.map(({ quad }) => level(quad));
+    const [nearest = heading] = [...boxes].sort((a, b) => gapAcross(a, heading) - gapAcross(b, heading));
+    const inLine = [heading, nearest];
+    for (const box of boxes) if (inLine.some((other) => gapAcross(box, other) < box.height)) inLine.push(box);
+    return own.filter((_, at) => !inLine.includes(boxes[at]!));
+  });
 }
 
 /** Finds the tables of a page, and gives each value in them its column's caption and its item's row. */
@@ -114,12 +133,15 @@ export function readTables(entries: readonly Entry[], level: Level, context: Rea
       for (const [entry, parts] of records[0]?.[0] ?? []) if (spansColumns(parts)) replaced.set(entry, parts);
       continue;
     }
+    const strays = outOfLine(valuesOf(...records.flat()), columns, level);
     for (const record of [[asHeader(header.flat())], ...records]) {
       const row = count++;
       for (const [entry, parts] of record.flatMap((line) => [...line]))
         replaced.set(
           entry,
-          parts.map((part) => (part.value ? { row, ...part } : part)),
+          parts.map((part) =>
+            part.value ? { row, ...part, vague: part.vague || strays.includes(part) } : part,
+          ),
         );
     }
   }

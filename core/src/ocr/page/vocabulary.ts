@@ -97,14 +97,13 @@ export const CAPTIONS: readonly (readonly [Meaning, string])[] = [
   [{ topic: 'quantity', weight: sure, ofPacks: true }, 'count'],
   [
     { topic: 'quantity', weight: sure },
-    `pcs, pieces, units, stuck, stk, unidades, uds, pezzi, stuks, q:, total qty, total quantity, pack of, box of,
-     case of, carton of`,
+    `pcs, pieces, units, stuck, stk, unidades, uds, pezzi, stuks, q:, total qty, total quantity, case of, carton of`,
   ],
   [
     { topic: 'quantity', weight: likely },
     `ordered, order qty, qty ordered, qty ord, ord qty, ordered qty, quantity ordered, order quantity, bestellt,
      bestellmenge, menge bestellt, commandee, qte cdee, qte commandee, quantite commandee, ordinato, besteld, contents, contains,
-     inhalt, contenu, inhoud`,
+     inhalt, contenu, inhoud, pack of, box of`,
   ],
   [{ topic: 'location', weight: caption }, 'location, loc, bin'],
   [
