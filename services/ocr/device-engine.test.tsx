@@ -1,5 +1,10 @@
 import TextRecognition from '@react-native-ml-kit/text-recognition';
+import { readLabel } from '@warehouse/core/ocr/page/read-label';
+import { readLine } from '@warehouse/core/ocr/read-line';
+import { scanFromURLAsync } from 'expo-camera';
+import { encode } from 'jpeg-js';
 import { engine } from './device-engine';
+import { liveBarcodes, stillBarcodes } from './ml-kit/barcodes';
 import { openPicture } from './ml-kit/picture';
 
 /** Stands in for the phone: its cache folder, and the native objects that are not yet released. */
@@ -9,6 +14,16 @@ function mockHold(fields) {
   const object = { ...fields, release: () => mockPhone.held.delete(object) };
   mockPhone.held.add(object);
   return object;
+}
+
+/** A chequered picture, or a blank one while the camera sees nothing. */
+function mockJpeg({ width, height }) {
+  const isInk = (i) => mockPhone.seesPrint && (((i % width) >> 3) + Math.floor(i / width / 8)) % 2;
+  return encode({
+    width,
+    height,
+    data: new Uint8Array(4 * width * height).map((_, i) => (isInk(i >> 2) ? 0 : 255)),
+  }).data;
 }
 
 function mockImage(width, height, steps = []) {
@@ -27,9 +42,14 @@ function mockImage(width, height, steps = []) {
 }
 
 jest.mock('@react-native-ml-kit/text-recognition', () => ({ recognize: jest.fn() }));
+jest.mock('expo-camera', () => ({ scanFromURLAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
-  File: jest.fn((uri) => ({ exists: mockPhone.files.has(uri), delete: () => mockPhone.files.delete(uri) })),
+  File: jest.fn((uri) => ({
+    exists: mockPhone.files.has(uri),
+    bytes: async () => mockJpeg(mockPhone.files.get(uri)),
+    delete: () => mockPhone.files.delete(uri),
+  })),
   Directory: jest.fn((...parts) => {
     const inside = [...mockPhone.files.keys()].filter((uri) => uri.startsWith(`${parts.join('/')}/`));
     return { exists: inside.length > 0, delete: () => inside.forEach((uri) => mockPhone.files.delete(uri)) };
@@ -149,8 +169,8 @@ describe.each(PLATFORMS)('with results as on $name', ({ pixel, noCorners, recogn
     });
     const photo = await engine.shoot(cameraWith(mockImage(3000, 4000)), AIM);
     const reading = { text: '1Z999AA10123456784', vouchedBy: 'UPS check digit' };
-    expect(await photo.readLine({ field: 'tracking' })).toMatchObject(reading);
-    expect(await photo.readLabel({})).toMatchObject([{ values: [{ ...reading, field: 'tracking' }] }]);
+    expect(await readLine(photo, { field: 'tracking' })).toMatchObject(reading);
+    expect(await readLabel(photo)).toMatchObject({ tracking: reading });
     photo.release();
     expect([...mockPhone.files, ...mockPhone.held]).toEqual([]);
   });
@@ -158,8 +178,8 @@ describe.each(PLATFORMS)('with results as on $name', ({ pixel, noCorners, recogn
   test('an empty result is nothing readable', async () => {
     TextRecognition.recognize.mockResolvedValue(result());
     const photo = await engine.shoot(cameraWith(mockImage(3000, 4000)), AIM);
-    expect(await photo.readLine({ field: 'serial' })).toBeNull();
-    expect(await photo.readLabel({})).toEqual([]);
+    expect(await readLine(photo, { field: 'serial' })).toBeNull();
+    expect(await readLabel(photo)).toBeNull();
   });
 });
 
@@ -189,7 +209,7 @@ test.each(['rendering', 'saving', 'recognition'])('nothing is left behind when %
   TextRecognition.recognize.mockRejectedValue(new Error('recognition failed'));
   const photo = await engine.shoot(cameraWith(mockImage(3000, 4000)), AIM);
   mockPhone.failing = stage;
-  await expect(photo.readLine({ field: 'serial' })).rejects.toThrow(`${stage} failed`);
+  await expect(readLine(photo, { field: 'serial' })).rejects.toThrow(`${stage} failed`);
   photo.release();
   expect([...mockPhone.files, ...mockPhone.held]).toEqual([]);
 });
@@ -198,4 +218,54 @@ test('loading deletes a picture that a killed app left, and no other file', asyn
   mockPhone.files.set('file:///cache/ImageManipulator/old.jpg').set('file:///cache/results.csv');
   await engine.load(() => {});
   expect([...mockPhone.files.keys()]).toEqual(['file:///cache/results.csv']);
+});
+
+test('with no shutter, only a steady picture of print is kept, and pictures are taken one at a time', async () => {
+  let [taken, busy] = [0, false];
+  const camera = {
+    async takePictureAsync() {
+      if (busy) throw new Error('Camera is not ready yet');
+      busy = true;
+      await new Promise((done) => setTimeout(done, 150));
+      busy = false;
+      mockPhone.seesPrint = ++taken > 2;
+      return mockImage(3000, 4000);
+    },
+  };
+  const [photo, pressed] = await Promise.all([engine.watch(camera, AIM).next(), engine.shoot(camera, AIM)]);
+  expect(taken).toBe(4);
+  expect([...mockPhone.files, ...mockPhone.held]).toEqual([pressed.source, photo.source]);
+}, 20_000);
+
+describe('barcodes', () => {
+  const photo = () => mockImage(1600, 400);
+  const cornerPoints = cornersOf({ left: 100, top: 380, width: 160, height: 20 });
+
+  test('Android decodes the photo, keeping separators, and does without a decoder', async () => {
+    scanFromURLAsync.mockResolvedValue([{ data: '10L721S1', raw: '10L7\x1d21S1', cornerPoints }]);
+    expect(await stillBarcodes.atShutter(AIM)(photo())).toEqual([
+      { value: '10L7\x1d21S1', quad: cornerPoints },
+    ]);
+    scanFromURLAsync.mockRejectedValue(new Error('MLKit is not available'));
+    expect(await stillBarcodes.atShutter(AIM)(photo())).toEqual([]);
+    expect([...mockPhone.files]).toEqual([]);
+  });
+
+  test('iOS takes only what its scanner saw inside the frame at the shutter', async () => {
+    const now = jest.spyOn(Date, 'now').mockReturnValue(0);
+    const { cameraProps, atShutter } = liveBarcodes();
+    const see = cameraProps.onBarcodeScanned;
+    see({ data: 'the carton before', cornerPoints });
+    now.mockReturnValue(1000);
+    see({ data: 'KX774223', cornerPoints });
+    see({ data: 'KX774223', cornerPoints });
+    see({ data: 'outside', cornerPoints: cornersOf({ left: 100, top: 500, width: 160, height: 20 }) });
+    see({ data: 'with no position' });
+    const readBarcodes = atShutter(AIM);
+    see({ data: 'the carton after', cornerPoints });
+    now.mockRestore();
+    expect(await readBarcodes(photo())).toEqual([
+      { value: 'KX774223', quad: cornersOf({ left: 400, top: 100, width: 800, height: 100 }) },
+    ]);
+  });
 });

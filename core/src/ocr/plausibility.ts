@@ -18,7 +18,7 @@ const MAX_STRAYS = 3;
 
 /** Many codes are a number, alone or after a few letters. In the others, letters and digits come in runs, with few other marks. */
 function naturalness(key: string): number {
-  if (/^\d+$/.test(key)) return 8;
+  if (/^\d+$/.test(key)) return 5;
   if (/^[A-HJ-NP-Z]{1,4}-?\d{5,}$/.test(key)) return 3;
   return (
     0.8 ** countOf(key, /\d(?=[A-Z])|[A-Z](?=\d)/g) *

@@ -4,11 +4,11 @@ import { dot, pointOn, seenFrom } from '@warehouse/core/ocr/geometry';
 import { productNumberIn } from '@warehouse/core/ocr/trim';
 import type { Point } from '@warehouse/core/ocr/types';
 import type { Read, ReadRegion } from './region-reader';
-import type { Area } from './regions';
+import type { Area } from './areas';
 
 /** How far past the bars a row's outer digits may stand, in heights of the row. */
 const REACHES = [1, 0.55];
-const ROOM = 1.3;
+const ROOM = 1.15;
 
 function isAlong(barcode: Area, line: Area): boolean {
   const { x, y } = seenFrom(barcode, line.centre);

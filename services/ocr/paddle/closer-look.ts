@@ -1,6 +1,6 @@
 import { boundsOf, dot, pointOn, quadAround, seenFrom } from '@warehouse/core/ocr/geometry';
 import type { Point, Rect } from '@warehouse/core/ocr/types';
-import { contains, type Area, type Region } from './regions';
+import { contains, type Area, type Region } from './areas';
 
 /** The detector starts to miss lines that are lower than this in its input, and finds nearly all that are as high as the second. */
 const SMALL_TEXT = 10;

@@ -4,7 +4,8 @@ import { halve, quantiles } from '../pixels/plane';
 import { gridToPicture, type Grid, type Pyramid } from '../pixels/pyramid';
 import type { Ort } from './model-files';
 import { openModel, toTensor } from './onnx';
-import { findRegions, type Area, type Region } from './regions';
+import type { Area, Region } from './areas';
+import { findRegions } from './regions';
 
 export interface Detection {
   regions: Region[];

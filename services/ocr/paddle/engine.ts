@@ -12,7 +12,7 @@ import { createPyramid } from '../pixels/pyramid';
 import { createDetector } from './detector';
 import type { ModelBytes, Ort } from './model-files';
 import { createRegionReader, type Read, type ReadRegion } from './region-reader';
-import type { Region } from './regions';
+import type { Region } from './areas';
 import { search } from './search';
 
 export interface PaddleEngine {

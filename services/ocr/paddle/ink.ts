@@ -1,8 +1,8 @@
-import { boundsOf, dot, pointOn, seenFrom } from '@warehouse/core/ocr/geometry';
+import { boundsOf, pointOn } from '@warehouse/core/ocr/geometry';
 import type { Rect } from '@warehouse/core/ocr/types';
 import { drawPlane, isLightOnDark, patchesOf, quantiles, type Plane } from '../pixels/plane';
 import type { Pyramid } from '../pixels/pyramid';
-import { covers, type Region } from './regions';
+import { joined, type Region } from './areas';
 
 /** The surroundings of a region are studied at this many cells to its height, and twice as high. */
 const CELLS = 22;
@@ -87,20 +87,6 @@ function fitOne(picture: Pyramid, region: Region): Region {
     width: (end - start) * step,
     height: Math.max(LINE_HEIGHT * size * step, 0.7 * region.height),
   };
-}
-
-/** The two as one, if they are overlapping parts of a line. */
-function joined(line: Region, other: Region): Region | undefined {
-  if (covers(line, other)) return line;
-  const { x, y } = seenFrom(line, other.centre);
-  const inLine =
-    Math.abs(dot(line.direction, other.direction)) > 0.99 &&
-    Math.abs(y) < 0.25 * line.height &&
-    Math.abs(Math.log(other.height / line.height)) < 0.4;
-  if (!inLine || Math.abs(x) > (line.width + other.width - line.height) / 2) return undefined;
-  const start = Math.min(-line.width / 2, x - other.width / 2);
-  const end = Math.max(line.width / 2, x + other.width / 2);
-  return { ...line, centre: pointOn(line, { x: (start + end) / 2, y: y / 4 }), width: end - start };
 }
 
 /** Fits the detector's rough regions to the characters that are really there, so that no end of a code is cut off. */

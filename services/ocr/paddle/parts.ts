@@ -2,7 +2,7 @@ import { partOf, quadAround } from '@warehouse/core/ocr/geometry';
 import type { TextBox } from '@warehouse/core/ocr/types';
 import type { Plane } from '../pixels/plane';
 import { decodeFrames, holdsCharacter, rowsOf } from './ctc';
-import type { Region } from './regions';
+import type { Region } from './areas';
 import { FRAME_WIDTH, stripLength } from './strip';
 
 /** These three are in heights of the region. One space of a monospaced face can be 0.9 wide. */

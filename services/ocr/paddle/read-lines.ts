@@ -1,7 +1,7 @@
 import { dot } from '@warehouse/core/ocr/geometry';
 import type { Point, Slot } from '@warehouse/core/ocr/types';
 import type { Read, ReadRegion } from './region-reader';
-import type { Region } from './regions';
+import type { Region } from './areas';
 
 const MORE_ROOM = 1.3;
 const LEGIBLE = 0.6;
@@ -24,7 +24,9 @@ export async function readUpright(
   read: Read,
 ): Promise<ReadRegion[]> {
   const lines: ReadRegion[] = [];
-  for (const region of regions) {
+  // The largest print that is a few characters long shows it most surely.
+  const prominence = ({ width, height }: Region): number => Math.min(height, width / 4);
+  for (const region of [...regions].sort((a, b) => prominence(b) - prominence(a))) {
     const guide = [...earlier, ...lines].find(
       (line) =>
         line.text.length >= 5 &&

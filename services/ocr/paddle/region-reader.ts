@@ -8,7 +8,7 @@ import type { Plane } from '../pixels/plane';
 import type { Pyramid } from '../pixels/pyramid';
 import { partsOf } from './parts';
 import { createRecogniser } from './recogniser';
-import type { Region } from './regions';
+import type { Region } from './areas';
 import { cutStrip } from './strip';
 
 export interface ReadRegion {

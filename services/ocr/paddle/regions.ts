@@ -1,16 +1,8 @@
-import { distance, dot, seenFrom, type Axes } from '@warehouse/core/ocr/geometry';
-import type { Point, Size } from '@warehouse/core/ocr/types';
+import { distance, dot, seenFrom } from '@warehouse/core/ocr/geometry';
+import type { Point } from '@warehouse/core/ocr/types';
 import { patchesOf, type Plane } from '../pixels/plane';
 import { gridToPicture, type Grid } from '../pixels/pyramid';
-
-/** A rectangle at any angle, in the pixels of the picture. */
-export interface Area extends Axes, Size {}
-
-/** One line of text. Until it is read, either end may be its start. */
-export interface Region extends Area {
-  /** How far the ends hang below the middle, as on a can. */
-  sag: number;
-}
+import type { Region } from './areas';
 
 interface Cell extends Point {
   /** Its area times the probability that it is text. */
@@ -26,30 +18,6 @@ const TEXT_PROBABILITY = 0.2;
 const MIN_PEAK = 0.55;
 const GROWTH = 1.8;
 const MAX_GAP = 4;
-
-export function contains(area: Area, point: Point): boolean {
-  const { x, y } = seenFrom(area, point);
-  return Math.abs(x) < area.width / 2 && Math.abs(y) < area.height / 2;
-}
-
-/** True when `other` is the same line, or a part of it. */
-export function covers(line: Region, other: Region): boolean {
-  const { x, y } = seenFrom(line, other.centre);
-  return (
-    Math.abs(x) + Math.max(0, other.width / 2 - line.height) < line.width / 2 &&
-    Math.abs(y) < Math.min(line.height, other.height) / 2.5 &&
-    line.height < 2.5 * other.height
-  );
-}
-
-/** True when `other` is a piece of the line that was read crosswise, such as a colon on its side. */
-export function coversCrosswise(line: Region, other: Region): boolean {
-  return (
-    Math.abs(dot(line.direction, other.direction)) < 0.5 &&
-    other.width < Math.min(line.width, line.height) &&
-    contains(line, other.centre)
-  );
-}
 
 function textPatches(map: Plane, grid: Grid): Cell[][] {
   const probability = ({ x, y }: Point): number => map.data[y * map.width + x]!;

@@ -7,14 +7,15 @@ import type { Detector } from './detector';
 import { fitToInk } from './ink';
 import { readUpright, withEnoughRoom } from './read-lines';
 import type { Read, ReadRegion } from './region-reader';
-import { covers, coversCrosswise, type Area, type Region } from './regions';
+import { covers, coversCrosswise, joined, type Area, type Region } from './areas';
 
-/** Detection sees a picture through this many pixels, and a large one through up to twice as many. */
-const DETECTION_PIXELS = { line: 14000, label: 70000 };
+/** The first look sees a picture through a sixth of its pixels, within these bounds. */
+const DETECTION_PIXELS = { line: [14_000, 20_000], label: [52_000, 280_000] } as const;
 /** Until it has found a code, it tries again at these times the scale: for very large print, then for small. */
 const ZOOMS = [0.6, 1.75];
 const MAX_REGIONS = { line: 4, label: 300 };
 const MAX_BARCODES = 8;
+const CLARITY = { good: 0.88, poor: 0.79 };
 
 const holdsCode = (lines: ReadRegion[]): boolean =>
   lines.some(({ text }) => countOf(text, /\d/g) >= 6 || /(?=[A-Z-]*\d)[A-Z\d-]{6}/.test(text));
@@ -41,6 +42,14 @@ function withoutPieces(lines: ReadRegion[]): ReadRegion[] {
   );
 }
 
+/** A poor line among good ones is small print, and still of use. With no good one, the picture was shaken. */
+function withoutSmears(lines: ReadRegion[]): ReadRegion[] {
+  const isSharp = lines.some(({ text, clarity }) => text.length >= 5 && clarity >= CLARITY.good);
+  return isSharp
+    ? lines
+    : lines.filter(({ clarity }) => clarity >= (lines.length > 1 ? CLARITY.good : CLARITY.poor));
+}
+
 /** Finds and reads the lines of a view. Each step runs only if the cheaper ones before it left something to find. */
 export async function search(
   detect: Detector,
@@ -55,9 +64,10 @@ export async function search(
 
   /** True if it added a number. */
   async function addLines(regions: Region[]): Promise<boolean> {
-    const unread = fitToInk(cropped, regions).filter(
-      (region) => !lines.some((line) => covers(line.region, region)),
-    );
+    // Where a region goes on from a line that was read, they are read again as one.
+    const unread = fitToInk(cropped, regions)
+      .filter((region) => !lines.some((line) => covers(line.region, region)))
+      .map((region) => lines.reduce((all, line) => joined(all, line.region) ?? all, region));
     const fresh = await readUpright(unread.slice(0, MAX_REGIONS[subject]), whole.direction, lines, read);
     for (const line of fresh) {
       if (lines.some(({ region }) => covers(region, line.region))) continue;
@@ -72,14 +82,14 @@ export async function search(
   async function addBarcodeRows(): Promise<void> {
     for (const barcode of barcodes) {
       for (const band of unreadBands(barcode, lines, whole.direction)) {
-        const { regions } = await detect(cropped, band, scaleFor(DETECTION_PIXELS.line, band));
+        const { regions } = await detect(cropped, band, scaleFor(DETECTION_PIXELS.line[0], band));
         if (await addLines(regions.filter(({ width, height }) => width > 1.5 * height))) break;
       }
     }
   }
 
-  const least = DETECTION_PIXELS[subject];
-  const scale = scaleFor(Math.min(2 * least, Math.max(least, (crop.width * crop.height) / 8)), whole);
+  const [least, most] = DETECTION_PIXELS[subject];
+  const scale = scaleFor(Math.min(most, Math.max(least, (crop.width * crop.height) / 6)), whole);
   const first = await detect(cropped, whole, scale);
   const barcodes = first.barcodes.slice(0, MAX_BARCODES);
   const lookCloser = async (regions: Region[], zoom = 1): Promise<Region[] | undefined> => {
@@ -96,5 +106,5 @@ export async function search(
     const { regions } = await detect(cropped, whole, zoom * scale);
     await addLines(withMissed((zoom > 1 && (await lookCloser(regions, zoom))) || [], regions));
   }
-  return lines;
+  return withoutSmears(lines);
 }

@@ -1,6 +1,6 @@
 import { drawPlane, emptyPlane, isLightOnDark, quantiles, type Plane } from '../pixels/plane';
 import type { Pyramid } from '../pixels/pyramid';
-import type { Region } from './regions';
+import type { Region } from './areas';
 
 /** PP-OCR was trained on 48 rows. It reads as well from fewer, in less time, as long as there are more than 32. */
 const STRIP_HEIGHT = 36;
