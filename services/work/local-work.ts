@@ -161,6 +161,12 @@ export class LocalWork {
     return [...taskIds].flatMap((taskId) => this.view(taskId) ?? []);
   }
 
+  /** The latest that the server has said of a task, be it a header or the whole task. */
+  newestCopy(taskId: string): Task | undefined {
+    const [header, whole] = [this.index.get(taskId), this.cache.get(taskId)];
+    return header && header.revision >= (whole?.revision ?? -Infinity) ? header : whole;
+  }
+
   /** Every known task, with waiting operations applied. */
   headers(): Task[] {
     return this.index.all().map((task) => (this.hasWaiting(task.id) && this.view(task.id)) || task);

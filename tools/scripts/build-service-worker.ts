@@ -16,7 +16,8 @@ async function describeRelease(webDir: string): Promise<Release> {
   const { manifestEntries = [], warnings } = await getManifest({
     globDirectory: webDir,
     globPatterns: ['**/*'],
-    globIgnores: ['**/*.{br,gz,map}', 'metadata.json', SERVICE_WORKER_FILE],
+    // Only Print labels draws barcodes, and it needs a connection anyway.
+    globIgnores: ['**/*.{br,gz,map}', '**/bwip-js-*', 'metadata.json', SERVICE_WORKER_FILE],
     maximumFileSizeToCacheInBytes: Number.MAX_SAFE_INTEGER,
   });
   if (warnings.length > 0) throw new Error(warnings.join('\n'));

@@ -1,6 +1,5 @@
 import { isRestored } from '@warehouse/core/wire/pull';
 import type { ApiClient } from '@/services/api/api-client';
-import { NO_RUN } from '../cache/task-index';
 import type { LocalWork } from '../local-work';
 import { handOverLost } from '../queue/lost-tasks';
 import { idOf } from '../queue/queue';
@@ -8,7 +7,7 @@ import type { QueuedOperation } from '../store/records';
 import { firstBatch, sendBatch } from './batch';
 import { noteSeen, seenCursors } from './history';
 import type { Restore } from './restore';
-import { forgetTask } from './task-answers';
+import { acceptUpdates } from './task-answers';
 
 const FAILURES_BEFORE_TASK_BY_TASK = 3;
 
@@ -53,18 +52,13 @@ export class Push {
   private async send(batch: QueuedOperation[]): Promise<void> {
     const { local } = this;
     const checked = seenCursors(local);
-    const headers = new Map(batch.map(({ operation: { taskId } }) => [taskId, local.index.get(taskId)]));
+    const headers = new Map(batch.map(({ operation: { taskId } }) => [taskId, local.newestCopy(taskId)]));
     const { answered, updates, cursor, serverTime } = await sendBatch(local, this.api, batch, checked);
     const before = local.views(updates.map(({ task }) => task.id));
 
     if (answered.length > 0) await local.sent.add(answered, serverTime);
     const cursorFitted = await noteSeen(local, checked, cursor);
-    for (const { task } of updates) local.index.note(task, NO_RUN);
-    await Promise.all(updates.map((update) => local.cache.update(update)));
-    // The answer leaves out the tasks that the member can no longer see. The pull may know better by now.
-    for (const { task } of updates) headers.delete(task.id);
-    for (const [taskId, header] of headers)
-      if (local.index.get(taskId) === header) await forgetTask(local, taskId);
+    await acceptUpdates(local, updates, headers);
     for (const queued of answered) if (queued.refusal !== null) await local.queue.setAside(queued);
     await local.queue.remove(answered.filter(({ refusal }) => refusal === null).map(idOf));
 

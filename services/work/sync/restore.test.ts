@@ -90,6 +90,16 @@ test('a device that only watched gets the restored tasks, also at a revision tha
   expect(work.getTask('task-1')).toEqual(server.task('task-1'));
 });
 
+test('a confirmation shows on a task whose download, ahead of every cursor, a restore undid', async () => {
+  const { server, work } = await createDevice();
+  const restore = server.backUp();
+  work.accept(server.put(server.task('task')));
+  restore();
+  await confirm(work, 'task', 'line-1', 2);
+  await vi.waitFor(() => expect(work.getStatus().waiting).toBe(0));
+  expect(statuses(work.getTask('task'))[0]).toBe('done');
+});
+
 test('the log keeps 7 days', async () => {
   vi.useFakeTimers({ toFake: ['Date'] });
   const { server, work } = await createDevice();

@@ -86,7 +86,7 @@ export class TaskDownloads {
     const { local } = this;
     const { index, cache } = local;
     const [run, header, hadWaiting] = [index.run, index.get(taskId), local.hasWaiting(taskId)];
-    const knownRevision = Math.max(header?.revision ?? 0, cache.get(taskId)?.revision ?? 0);
+    const knownRevision = local.newestCopy(taskId)?.revision ?? 0;
     const wasGone = index.isGone(taskId);
     this.triedAt.set(taskId, this.now());
     try {
