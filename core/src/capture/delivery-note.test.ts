@@ -51,6 +51,13 @@ test("an item's lots add up, and fill its lines in turn", async () => {
   );
 });
 
+test('a row with no SKU of its own is not ticked for the item above it', async () => {
+  const view = receipt(['CB-2210', 30], ['ZZ-9001', 6]);
+  expect(marks(await rowsOn(view, ...NOTE.slice(0, 3), '         2648A             6'))[2]).toBe(
+    'No SKU on this row',
+  );
+});
+
 test('serials under a row go to its line', async () => {
   const view = receipt(['HD-7700', 2], ['ZZ-9001', 6]);
   const rows = await rowsOn(

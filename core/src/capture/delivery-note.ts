@@ -89,6 +89,9 @@ function flagOf(view: LineView, row: NoteRow, rows: readonly NoteRow[]): Flag | 
   const objection = objectionTo(view, fillInput(view, siblings));
   if (objection) return refused(objection.message);
 
+  const borrowsCode = rows.find(({ sku }) => sku.reading.quad === row.sku.reading.quad) !== row;
+  if (borrowsCode && !lot.reading.sure && row.sku.text === row.sku.reading.text)
+    return { kind: 'difference', message: 'No SKU on this row' };
   const [, rival] = rivalsOf(view, row.sku);
   if (rival) return { kind: 'difference', message: `It may be ${rival}` };
   const listed = lines.flatMap(({ expectedLot }) => expectedLot ?? []);

@@ -1,1 +1,0 @@
-export { readLabel } from './page/read-label';
