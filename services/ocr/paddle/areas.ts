@@ -47,3 +47,14 @@ export function joined(line: Region, other: Region): Region | undefined {
   const end = Math.max(line.width / 2, x + other.width / 2);
   return { ...line, centre: pointOn(line, { x: (start + end) / 2, y: y / 4 }), width: end - start };
 }
+
+/** One region for each line, longest first. */
+export function withPartsJoined(regions: Region[]): Region[] {
+  const lines: Region[] = [];
+  for (const region of [...regions].sort((a, b) => b.width - a.width)) {
+    const index = lines.findIndex((line) => joined(line, region));
+    if (index < 0) lines.push(region);
+    else lines[index] = joined(lines[index]!, region)!;
+  }
+  return lines;
+}

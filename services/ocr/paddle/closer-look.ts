@@ -1,9 +1,9 @@
 import { boundsOf, dot, pointOn, quadAround, seenFrom } from '@warehouse/core/ocr/geometry';
 import type { Point, Rect } from '@warehouse/core/ocr/types';
-import { contains, type Area, type Region } from './areas';
+import { contains, withPartsJoined, type Area, type Region } from './areas';
 
 /** The detector starts to miss lines that are lower than this in its input, and finds nearly all that are as high as the second. */
-const SMALL_TEXT = 10;
+const SMALL_TEXT = 9;
 const CLEAR_TEXT = 16;
 /** So many small lines make it likely that others were missed. */
 const SEVERAL = 3;
@@ -67,5 +67,5 @@ export function withMissed(closer: Region[], first: Region[]): Region[] {
     const pieces = closer.filter((other) => contains(region, other.centre) || contains(other, region.centre));
     return pieces.reduce((length, { width }) => length + width, 0) > 0.8 * region.width || pieces.length > 1;
   };
-  return [...closer, ...first.filter((region) => !isFoundAgain(region))];
+  return withPartsJoined([...closer, ...first.filter((region) => !isFoundAgain(region))]);
 }

@@ -2,6 +2,7 @@ import { pointOn } from '@warehouse/core/ocr/geometry';
 import { findBars, wipeBars } from '../pixels/bars';
 import { halve, quantiles } from '../pixels/plane';
 import { gridToPicture, type Grid, type Pyramid } from '../pixels/pyramid';
+import { fitToInk } from './ink';
 import type { Ort } from './model-files';
 import { openModel, toTensor } from './onnx';
 import type { Area, Region } from './areas';
@@ -46,7 +47,11 @@ export async function createDetector(ort: Ort, model: Uint8Array): Promise<Detec
     const map = { ...input, data: outputs[session.outputNames[0]!]!.data as Float32Array };
     const found = findRegions(map, gridAt(1));
     return {
-      regions: found.filter(({ height }) => height * scale >= LEAST_HEIGHT),
+      regions: fitToInk(
+        picture,
+        found.filter(({ height }) => height * scale >= LEAST_HEIGHT),
+        scale,
+      ),
       specks: found.filter(({ height }) => height * scale < LEAST_HEIGHT),
       barcodes: barcodes.map(({ centre, direction, width, height }) => ({
         centre: gridToPicture(fineGrid, centre),

@@ -2,15 +2,19 @@ import { boundsOf, pointOn } from '@warehouse/core/ocr/geometry';
 import type { Rect } from '@warehouse/core/ocr/types';
 import { drawPlane, isLightOnDark, patchesOf, quantiles, type Plane } from '../pixels/plane';
 import type { Pyramid } from '../pixels/pyramid';
-import { joined, type Region } from './areas';
+import { withPartsJoined, type Region } from './areas';
 
 /** The surroundings of a region are studied at this many cells to its height, and twice as high. */
 const CELLS = 22;
+/** The rows at which characters are looked for. The detector can place small print a quarter of a region off. */
+const ROWS = [0, -4, 4].map((offset) => CELLS + offset);
 /** How far past each end to look, in heights. */
 const REACH = 7;
 /** The height of a region, and the room at each end, in heights of its characters. */
 const LINE_HEIGHT = 1.5;
 const END_ROOM = 0.25;
+/** The detector draws small print up to this much too high, in pixels of its input. */
+const SWELLING = 8;
 
 /** Positive where there is ink. */
 function inkAround(picture: Pyramid, { centre, direction, width, height }: Region): Plane {
@@ -47,21 +51,21 @@ function follow(ink: Plane, glyphs: Rect[], edge: number, way: 1 | -1, size: num
   return edge;
 }
 
-function fitOne(picture: Pyramid, region: Region): Region {
+function fitOne(picture: Pyramid, region: Region, scale: number): Region {
   const ink = inkAround(picture, region);
   const from = REACH * CELLS;
   const to = ink.width - from;
-  const marks = patchesOf(ink, 0)
+  const shapes = patchesOf(ink, 0)
     .filter((patch) => patch.length > 5 && patch.length < 4000)
     .map(boundsOf)
     .map((mark) => ({ ...mark, width: mark.width + 1, height: mark.height + 1 }))
-    .filter(
-      ({ y, height }) =>
-        y > 0 && y < CELLS && y + height > CELLS && y + height < ink.height && height > 0.3 * CELLS,
-    );
-  const own = marks.filter(({ x, width }) => x + width > from && x < to);
-  if (own.reduce((sum, mark) => sum + mark.width, 0) < 0.3 * (to - from - CELLS / 2) || own.length === 0)
-    return region;
+    .filter(({ y, height }) => y > 0 && y + height < ink.height && height > 0.3 * CELLS);
+  const ownOf = (some: Rect[]): Rect[] => some.filter(({ x, width }) => x + width > from && x < to);
+  const marks = ROWS.map((row) => shapes.filter(({ y, height }) => y < row && y + height > row)).find(
+    (some) => ownOf(some).reduce((sum, mark) => sum + mark.width, 0) > Math.max(0, 0.3 * (to - from - CELLS)),
+  );
+  if (!marks) return region;
+  const own = ownOf(marks);
 
   const [top] = quantiles(
     Float32Array.from(own, (mark) => mark.y),
@@ -85,17 +89,14 @@ function fitOne(picture: Pyramid, region: Region): Region {
     ...region,
     centre: pointOn(region, { x: along, y: across }),
     width: (end - start) * step,
-    height: Math.max(LINE_HEIGHT * size * step, 0.7 * region.height),
+    height: Math.max(
+      LINE_HEIGHT * size * step,
+      0.7 * Math.max(region.height / 2, region.height - SWELLING / scale),
+    ),
   };
 }
 
-/** Fits the detector's rough regions to the characters that are really there, so that no end of a code is cut off. */
-export function fitToInk(picture: Pyramid, regions: Region[]): Region[] {
-  const lines: Region[] = [];
-  for (const region of regions.map((rough) => fitOne(picture, rough)).sort((a, b) => b.width - a.width)) {
-    const index = lines.findIndex((line) => joined(line, region));
-    if (index < 0) lines.push(region);
-    else lines[index] = joined(lines[index]!, region)!;
-  }
-  return lines;
+/** Fits the rough regions that were found at `scale` to the characters that are there, so that no end of a code is cut off. */
+export function fitToInk(picture: Pyramid, regions: Region[], scale: number): Region[] {
+  return withPartsJoined(regions.map((region) => fitOne(picture, region, scale)));
 }

@@ -3,31 +3,13 @@ import type { TextBox } from '@warehouse/core/ocr/types';
 import type { Plane } from '../pixels/plane';
 import { decodeFrames, holdsCharacter, rowsOf } from './ctc';
 import type { Region } from './areas';
-import { FRAME_WIDTH, stripLength } from './strip';
+import { FRAME_WIDTH, inkedSpans, stripLength } from './strip';
 
 /** These three are in heights of the region. One space of a monospaced face can be 0.9 wide. */
 const COLUMN_GAP = 1.05;
 const ROOM = 0.17;
 /** Ink that is further than this from the outermost character is something else, such as the label's edge. */
 const REACH = 0.6;
-
-/** The stretches of a strip that blank gaps of at least `gap` columns part, from first column to last. */
-function inkedSpans({ width, height, data }: Plane, gap: number): [from: number, to: number][] {
-  const spans: [number, number][] = [];
-  for (let x = 0; x < width; x++) {
-    let [dark, light] = [1, -1];
-    for (let y = height / 6; y < (5 * height) / 6; y++) {
-      // An upright stroke is of one tone from top to bottom, and shows only against the column before it.
-      dark = Math.min(dark, data[y * width + x]!, data[y * width + Math.max(0, x - 1)]!);
-      light = Math.max(light, data[y * width + x]!, data[y * width + Math.max(0, x - 1)]!);
-    }
-    if (light - dark < 0.6) continue;
-    const last = spans.at(-1);
-    if (last && x - last[1] < gap) last[1] = x + 1;
-    else spans.push([x, x + 1]);
-  }
-  return spans;
-}
 
 /** A line that was read from a strip, parted at its wide gaps. Each part's box fits its characters. */
 export function partsOf(region: Region, strip: Plane, { width, height, data }: Plane): TextBox[] {

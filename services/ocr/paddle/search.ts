@@ -4,7 +4,6 @@ import type { Pyramid } from '../pixels/pyramid';
 import { unreadBands, wholeNumber } from './barcode-rows';
 import { closerLook, withMissed } from './closer-look';
 import type { Detector } from './detector';
-import { fitToInk } from './ink';
 import { readUpright, withEnoughRoom } from './read-lines';
 import type { Read, ReadRegion } from './region-reader';
 import { covers, coversCrosswise, joined, type Area, type Region } from './areas';
@@ -65,7 +64,7 @@ export async function search(
   /** True if it added a number. */
   async function addLines(regions: Region[]): Promise<boolean> {
     // Where a region goes on from a line that was read, they are read again as one.
-    const unread = fitToInk(cropped, regions)
+    const unread = regions
       .filter((region) => !lines.some((line) => covers(line.region, region)))
       .map((region) => lines.reduce((all, line) => joined(all, line.region) ?? all, region));
     const fresh = await readUpright(unread.slice(0, MAX_REGIONS[subject]), whole.direction, lines, read);

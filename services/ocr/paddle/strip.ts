@@ -1,6 +1,7 @@
 import { drawPlane, emptyPlane, isLightOnDark, quantiles, type Plane } from '../pixels/plane';
 import type { Pyramid } from '../pixels/pyramid';
 import type { Region } from './areas';
+import { wipeRules } from './rules';
 
 /** PP-OCR was trained on 48 rows. It reads as well from fewer, in less time, as long as there are more than 32. */
 const STRIP_HEIGHT = 36;
@@ -13,9 +14,11 @@ export const FRAME_WIDTH = 8;
 const COLUMNS_PER_STROKE = 11;
 const MIN_SQUEEZE = 0.45;
 const MAX_SQUEEZE = 0.95;
-/** In print of so few pixels the strokes run together, and their count says too little. */
-const COARSE_PRINT = { height: 15, squeeze: 0.8 };
+/** In print of few pixels the strokes run together and count for too few. Print this low is not squeezed at all. */
+const COARSE_HEIGHT = 13;
 const MARGIN = 0.15;
+/** The cells around a strip that show whether a stroke is a table's rule. */
+const BORDER = 8;
 const MAX_WIDTH = 2400;
 
 /** The length of the picture that a region's strip shows. */
@@ -26,14 +29,16 @@ function straighten(picture: Pyramid, region: Region): Plane {
   const { centre, direction, height, sag } = region;
   const length = stripLength(region);
   const columns = Math.min(MAX_WIDTH, Math.round((SQUARE.columns * length) / height));
-  return picture({
-    width: columns,
-    height: STRIP_HEIGHT,
+  const wider = picture({
+    width: columns + 2 * BORDER,
+    height: STRIP_HEIGHT + 2 * BORDER,
     centre,
     direction,
     step: { x: length / columns, y: height / SQUARE.rows },
     sag,
   });
+  wipeRules(wider);
+  return drawPlane(columns, STRIP_HEIGHT, (x, y) => wider.data[(y + BORDER) * wider.width + x + BORDER]!);
 }
 
 /** Each new column is the mean of those that it covers. */
@@ -97,11 +102,32 @@ function countStrokes({ width, data }: Plane): number {
   return turns / 2 / rows.length;
 }
 
+/** The stretches of a strip that blank gaps of at least `gap` columns part, from first column to last. */
+export function inkedSpans({ width, height, data }: Plane, gap: number): [from: number, to: number][] {
+  const spans: [number, number][] = [];
+  for (let x = 0; x < width; x++) {
+    let [dark, light] = [1, -1];
+    for (let y = height / 6; y < (5 * height) / 6; y++) {
+      // An upright stroke is of one tone from top to bottom, and shows only against the column before it.
+      dark = Math.min(dark, data[y * width + x]!, data[y * width + Math.max(0, x - 1)]!);
+      light = Math.max(light, data[y * width + x]!, data[y * width + Math.max(0, x - 1)]!);
+    }
+    if (light - dark < 0.6) continue;
+    const last = spans.at(-1);
+    if (last && x - last[1] < gap) last[1] = x + 1;
+    else spans.push([x, x + 1]);
+  }
+  return spans;
+}
+
 /** The recogniser's input for a region: straight, evenly lit, and as narrow as still reads well, times `stretch`. */
 export function cutStrip(picture: Pyramid, region: Region, stretch: number): Plane {
   const natural = evenOut(straighten(picture, region));
-  const wanted = (countStrokes(natural) + 1.5) * COLUMNS_PER_STROKE;
-  const least = region.height < COARSE_PRINT.height ? COARSE_PRINT.squeeze : MIN_SQUEEZE;
+  // Wide gaps are squeezed like the rest, and must not take the characters' room.
+  const spans = inkedSpans(natural, SQUARE.columns);
+  const gaps = spans.slice(1).reduce((sum, [from], at) => sum + from - spans[at]![1], 0);
+  const wanted = ((countStrokes(natural) + 1.5) * COLUMNS_PER_STROKE) / (1 - gaps / natural.width);
+  const least = Math.max(MIN_SQUEEZE, COARSE_HEIGHT / region.height);
   const width = stretch * Math.min(MAX_SQUEEZE * natural.width, Math.max(least * natural.width, wanted));
   return resizeAcross(natural, FRAME_WIDTH * Math.max(4, Math.round(width / FRAME_WIDTH)));
 }
