@@ -121,7 +121,7 @@ export const taskUpdateSchema = z.object({
   /** The records that the batch brought into the task, by an added line or another destination. */
   items: z.array(itemSchema).default([]),
   locations: z.array(locationSchema).default([]),
-  /** A cached copy at this revision is up to date with the update. Any other has to be fetched again. */
+  /** A cached copy at this revision is up to date with the update. Any other has to be fetched again, so 0 means all. */
   baseRevision: z.int(),
 });
 export type TaskUpdate = z.infer<typeof taskUpdateSchema>;

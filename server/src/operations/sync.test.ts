@@ -165,3 +165,18 @@ test('the API document describes each kind of operation, with its limits', async
     /"serials".*"maxItems":5000.*"confirm".*"addLine".*"link".*"tote"/,
   );
 });
+
+test('an answer that would hold over 100,000 serials has the task fetched again', async ({
+  supervisor,
+  operator,
+}) => {
+  const task = await importTask(supervisor, ...times(21, () => ({ qty: '5000' })));
+  const operations = task.lines.map((line, index) =>
+    queuedConfirm(line, { serials: times(5_000, (n) => `${index}-${n}`) }),
+  );
+  const { updates } = await sync(operator, ...operations);
+  expect([updates[0].task.finishedCount, updates[0].lines.length, updates[0].baseRevision]).toEqual([
+    21, 20, 0,
+  ]);
+  expect((await operator.get(`/tasks/${task.id}`)).lines[20].serials).toEqual(operations[20].serials);
+});
