@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { MAX_BARCODES } from '@warehouse/core/model/catalogue';
 import { isSameCode } from '@warehouse/core/scan/lookup-keys';
 import { codesNotIn } from '@warehouse/core/catalogue/codes';
@@ -6,6 +5,7 @@ import { deepEqual } from 'fast-equals';
 import { groupBy, selectEach } from '../database/bulk';
 import { newId } from '../database/ids';
 import type { Db, Tables } from '../database/tables';
+import { giveWay } from '../give-way';
 import { CodeHolders, type CodeFault } from './code-holders';
 import type { Kind, Stored } from './kind';
 import { findByKeys } from './queries';
@@ -154,6 +154,6 @@ export async function* previewMerge<Input extends object>(
   const weightOf = ({ alone }: Entry<Input>): number => kind.codesOf(alone).length;
   for (const slice of slicesOf(prepare(kind, entries), weightOf, CODES_PER_SLICE)) {
     yield await plan.add(db, slice);
-    await setImmediate();
+    await giveWay();
   }
 }

@@ -1,6 +1,6 @@
-import { setImmediate } from 'node:timers/promises';
 import type { Db } from '../database/tables';
 import { writeWorkspace } from '../database/transactions';
+import { giveWay } from '../give-way';
 import { touchTasks, UNFINISHED } from '../tasks/store';
 import type { KindName } from './kind';
 import { slicesOf } from './slices';
@@ -30,7 +30,7 @@ async function refreshUsers(db: Db, workspaceId: string, kind: KindName, recordI
         await refreshLineCodes(trx, ids);
         await touchTasks(trx, workspaceId, ids);
       });
-      await setImmediate();
+      await giveWay();
     }
   }
 }
@@ -62,7 +62,7 @@ export async function refreshTasks(db: Db, workspaceId: string): Promise<void> {
         .where('changeSeq', '<=', last.changeSeq)
         .execute(),
     );
-    await setImmediate();
+    await giveWay();
   }
 }
 

@@ -1,8 +1,8 @@
-import { setImmediate } from 'node:timers/promises';
 import type { Task, TaskStatus } from '@warehouse/core/model/task';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { isAmong, isPostgres } from '../database/engine';
 import type { Db } from '../database/tables';
+import { giveWay } from '../give-way';
 import type { KindName } from './kind';
 
 /** The columns by which a line uses a record, each with the line's own copy of the record's code. */
@@ -32,8 +32,8 @@ export async function* newestLines(
   for (let following = lines; ; size = Math.min(2 * size, LARGEST_PAGE)) {
     const rows = await following.limit(size).execute();
     yield rows;
-    await setImmediate();
     if (rows.length < size) return;
+    await giveWay();
     following = lines.where(order, '<', rows.at(-1)!.place);
   }
 }

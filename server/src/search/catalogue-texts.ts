@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { searchText } from '@warehouse/core/search/search-text';
 import { isRestored } from '@warehouse/core/wire/pull';
 import pLimit from 'p-limit';
@@ -8,6 +7,7 @@ import type { Kind, KindName, Stored } from '../catalogue/kind';
 import { LOCATIONS } from '../catalogue/locations';
 import type { FormerCodeRow } from '../catalogue/tables';
 import type { Db } from '../database/tables';
+import { giveWay } from '../give-way';
 import { TextList } from './text-list';
 
 const KEPT_UNUSED_MS = 12 * 3_600_000;
@@ -38,7 +38,7 @@ export class CatalogueTexts {
           ...page.formerCodes.map((former) => ({ ...former, text: searchText([former.code]) })),
         );
         this.cursor = page.cursor;
-        if (page.hasMore) await setImmediate();
+        if (page.hasMore) await giveWay();
         else this.latestChange = latestChange;
       }
     });

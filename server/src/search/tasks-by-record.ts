@@ -9,6 +9,7 @@ import { LINE_LINKS, newestLines, type LineLink } from '../catalogue/usage';
 import { idsOf } from '../database/bulk';
 import { isAmong } from '../database/engine';
 import type { Db } from '../database/tables';
+import { giveWay } from '../give-way';
 import { findTasks } from '../tasks/queries';
 import { canSee } from '../tasks/visibility';
 import type { CatalogueTexts } from './catalogue-texts';
@@ -97,6 +98,7 @@ async function collect(
         if (found.length >= MAX_RESULTS) return found;
       }
     }
+    await giveWay();
   }
   await readSome();
   return found;
