@@ -21,6 +21,19 @@ test('a cursor gives each change once, a page at a time', async ({ supervisor, o
   ]);
 });
 
+test('a device that is far behind is sent no tasks', async ({ supervisor }) => {
+  await supervisor.post('/import', { rows: times(5, (n) => row({ reference: `SO-${n}` })) });
+  expect(await supervisor.get('/tasks?since=0&atMost=4')).toMatchObject({
+    tasks: [],
+    hasMore: true,
+    cursor: '0',
+  });
+  expect(await supervisor.get('/tasks?since=0&atMost=5')).toMatchObject({
+    tasks: { length: 5 },
+    hasMore: false,
+  });
+});
+
 test('a deleted draft is reported to supervisors, and a published one to operators', async ({
   supervisor,
   operator,

@@ -8,7 +8,7 @@ import { canSee, seesDrafts, taskFor } from '../tasks/visibility';
 import { cursorAt, readCursor } from './cursors';
 
 const MAX_CHANGES = 500;
-const NO_CHANGES = { tasks: [], deletedIds: [], hasMore: false, catalogueChanged: false };
+const NO_CHANGES = { tasks: [], deletedIds: [], catalogueChanged: false };
 
 async function deletedBetween(db: Db, member: Member, since: number, until: number): Promise<string[]> {
   if (!seesDrafts(member)) return [];
@@ -22,16 +22,37 @@ async function deletedBetween(db: Db, member: Member, since: number, until: numb
   return rows.map(({ id }) => id);
 }
 
+async function changedMoreThan(db: Db, workspaceId: string, since: number, count: number): Promise<boolean> {
+  const beyond = await db
+    .selectFrom('tasks')
+    .select('changeSeq')
+    .where('workspaceId', '=', workspaceId)
+    .where('changeSeq', '>', since)
+    .orderBy('changeSeq')
+    .limit(1)
+    .offset(count)
+    .executeTakeFirst();
+  return beyond !== undefined;
+}
+
+interface ChangesQuery {
+  since: string;
+  seen: string[];
+  atMost?: number;
+}
+
 /** Reads up to the latest change only. A task that changes meanwhile moves past it, into the next answer. */
-export async function readChanges(
-  db: Db,
-  member: Member,
-  cursor: string,
-  seen: string[],
-): Promise<TaskChanges> {
+export async function readChanges(db: Db, member: Member, query: ChangesQuery): Promise<TaskChanges> {
+  const { since: cursor, seen, atMost } = query;
   const { workspaceId } = member;
   const { since, latest } = await readCursor(db, workspaceId, cursor, seen);
-  if (since === latest) return { ...NO_CHANGES, cursor, member, serverTime: now() };
+  if (
+    since === latest ||
+    (atMost !== undefined &&
+      latest - since > atMost &&
+      (await changedMoreThan(db, workspaceId, since, atMost)))
+  )
+    return { ...NO_CHANGES, hasMore: since < latest, cursor, member, serverTime: now() };
 
   const rows = await db
     .selectFrom('tasks')

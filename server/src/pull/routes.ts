@@ -8,6 +8,13 @@ import { knowsMember, readChanges } from './queries';
 const changesQuery = z.object({
   since: cursorSchema.default('0'),
   seen: z.preprocess((text) => (typeof text === 'string' ? text.split(',') : text), seenSchema).default([]),
+  atMost: z.coerce
+    .number()
+    .int()
+    .min(0)
+    .max(1_000_000)
+    .optional()
+    .describe('When more tasks than this changed, give none, with hasMore and the same cursor'),
 });
 
 export function pullRoutes(api: Api, { db }: Engine): void {
@@ -21,7 +28,7 @@ export function pullRoutes(api: Api, { db }: Engine): void {
         response: { 200: taskChangesSchema },
       },
     },
-    ({ member, query }) => readChanges(db, member, query.since, query.seen),
+    ({ member, query }) => readChanges(db, member, query),
   );
 
   api.get(

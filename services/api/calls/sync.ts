@@ -3,6 +3,9 @@ import { batchResultSchema, type BatchResult, type Operation } from '@warehouse/
 import { knownMemberSchema, taskChangesSchema, type TaskChanges } from '@warehouse/core/wire/pull';
 import { json, nothing, type Call } from '../http-transport';
 
+/** When more tasks than this have changed, as in an import, reading the top of the list again costs less. */
+const MAX_PULLED = 150;
+
 /** `seen` has the cursors of earlier answers. The server refuses the call if a restore has undone one. */
 export interface SyncCalls {
   getChanges(since: string, seen?: string[]): Promise<TaskChanges>;
@@ -15,7 +18,9 @@ export interface SyncCalls {
 export function syncCalls(call: Call): SyncCalls {
   return {
     getChanges: (since, seen) =>
-      call('GET', '/tasks', json(taskChangesSchema), { query: { since, seen: seen?.join() } }),
+      call('GET', '/tasks', json(taskChangesSchema), {
+        query: { since, seen: seen?.join(), atMost: MAX_PULLED },
+      }),
     sync: (operations, seen) =>
       call('POST', '/sync', json(batchResultSchema), { body: { operations, seen } }),
     knowsMember: async (uid) =>

@@ -24,7 +24,7 @@ interface Run {
 }
 
 /**
- * Pulls the changes to task headers by the server's cursor. At each start, and whenever it is more than a page
+ * Pulls the changes to task headers by the server's cursor. At each start, and whenever it is far
  * behind, the device begins a new run from the top of the list, so it never reads through old changes.
  */
 export class Pull {

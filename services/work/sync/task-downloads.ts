@@ -9,7 +9,7 @@ import type { Restore } from './restore';
 import { acceptTask, forgetTask } from './task-answers';
 
 const AT_ONCE = 4;
-/** How often someone else's progress is fetched for a task that is not on screen. */
+/** How often a task that the member does not need is fetched for another's progress, or after a new run. */
 const BACKGROUND_MS = 60_000;
 
 /** Fetches whole tasks: those in use, the member's own, and cached ones that changed. */
@@ -64,15 +64,17 @@ export class TaskDownloads {
     if (!cached || !latest) return true;
     // The answer to the waiting operations brings the copy up to date, without fetching it whole.
     if (this.local.hasWaiting(taskId)) return false;
-    if (!index.isCurrent(taskId)) return true;
-    return !deepEqual(headerOf(cached), latest) && !this.canWait(cached, latest);
+    const isUpToDate = index.isCurrent(taskId) && deepEqual(headerOf(cached), latest);
+    return !isUpToDate && !this.canWait(cached, latest);
   }
 
   private canWait(cached: Task, latest: Task): boolean {
     if (cached.revision === OUTDATED) return false;
     const heldBySame = latest.assigneeUid !== null && latest.assigneeUid === cached.assigneeUid;
+    const hasLittleNews =
+      latest.revision === cached.revision || (heldBySame && latest.status === cached.status);
     const recent = Math.abs(this.now() - (this.triedAt.get(cached.id) ?? 0)) < BACKGROUND_MS;
-    return heldBySame && latest.status === cached.status && recent && !this.local.isNeeded(latest);
+    return hasLittleNews && recent && !this.local.isNeeded(latest);
   }
 
   private fetch(taskId: string): Promise<void> {
