@@ -2,8 +2,12 @@ import { boundsOf, dot, pointOn, quadAround, seenFrom } from '@warehouse/core/oc
 import type { Point, Rect } from '@warehouse/core/ocr/types';
 import { contains, withPartsJoined, type Area, type Region } from './areas';
 
-/** The detector starts to miss lines that are lower than this in its input, and finds nearly all that are as high as the second. */
-const SMALL_TEXT = 9;
+/**
+ * Heights of a line in the detector's input. It misses many lines below the first, and runs some together below the
+ * second. Only a large picture has the pixels to gain from a closer look at those.
+ */
+const SMALL_TEXT = { always: 9, inLargePicture: 12 };
+const LARGE_PICTURE = 600_000;
 const CLEAR_TEXT = 16;
 /** So many small lines make it likely that others were missed. */
 const SEVERAL = 3;
@@ -43,9 +47,10 @@ function areaAround(lines: Region[], room: number, whole: Area, direction: Point
 /** Where to look again, and at what scale, if the lines that were found at `scale` are small or lie askew. */
 export function closerLook(regions: Region[], whole: Area, scale: number): [Area, number] | undefined {
   const lines = regions.filter(({ width, height }) => width > 3 * height);
+  const limit = SMALL_TEXT[whole.width * whole.height > LARGE_PICTURE ? 'inLargePicture' : 'always'];
   const small = lines
     .map(({ height }) => height)
-    .filter((height) => height * scale < SMALL_TEXT)
+    .filter((height) => height * scale < limit)
     .sort((a, b) => a - b);
   const isSmall = small.length >= SEVERAL || 2 * small.length > lines.length;
   const direction = commonDirection(lines);
