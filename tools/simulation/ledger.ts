@@ -28,6 +28,8 @@ export interface Entry {
 export class Ledger {
   readonly entries: Entry[] = [];
   readonly dismissed = new Set<string>();
+  /** The tasks whose state or holder the supervisor has changed. */
+  readonly supervised = new Set<string>();
   /** The server's refusal of each operation that it has, or null. */
   private verdicts = new Map<string, string | null>();
   private backedUp = new Map<string, string | null>();

@@ -94,6 +94,9 @@ export function checkCorrections({ ledger }: World, lines: TaskLine[]): void {
       entry.device === last?.device && entry.uid === last.uid && !entry.isHalfCount && !entry.undone;
     if (last?.device.tabs !== 1 || !arrived.every((entry) => isPlain(entry) && !ledger.refusalOf(entry)))
       continue;
+    // A device hides work that it expects to be refused. If the task comes back, a line may have been entered twice.
+    const enteredAfresh = arrived.filter(({ arrival }) => arrival?.operation.baseOperationId === null);
+    if (enteredAfresh.length > 1 && ledger.supervised.has(line.taskId)) continue;
     assert.ok(line.capturedText.includes(last.mark), 'A correction lost to the value that it corrected');
     assert.deepEqual(line.conflicts, [], 'A device is in conflict with itself');
   }

@@ -5,8 +5,8 @@ import { decode } from '@/services/storage/versioned';
 import { SESSION_KEY } from './app';
 import { expected, ROWS, type World } from './world';
 
-function patch({ desk, random, taskIds }: World, change: TaskPatch): Promise<unknown> {
-  return desk.patchTask(random.pick(taskIds)!, change);
+async function patch({ desk, random, taskIds, ledger }: World, change: TaskPatch): Promise<void> {
+  ledger.supervised.add((await desk.patchTask(random.pick(taskIds)!, change)).id);
 }
 
 /** The WMS sends a pick again with other quantities, perhaps without a line, or sends a new one. */
