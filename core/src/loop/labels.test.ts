@@ -111,11 +111,14 @@ test('two items can share a lot, but a lot that is scanned twice does not spread
   expect(count(GTIN, '(10)L7', '(10)L7', OTHER_GTIN)).toEqual([1]);
 });
 
-test("a wrong item's lot never goes to the right item", () => {
-  const wrong = ']C10100036000291452';
-  expect(count('(10)BAD', wrong, EAN)).toEqual([1]);
-  expect(count(EAN, wrong, '(10)BAD', EAN)).toEqual([2]);
-});
+test.each([']C10100036000291452', '036000291452'])(
+  'the lot of wrong item %s never goes to the right item',
+  (wrong) => {
+    expect(count(wrong, '(10)NEW', take('add line'))).toEqual([1, lot('NEW', 1)]);
+    expect(count('(10)BAD', wrong, EAN)).toEqual([1]);
+    expect(count(EAN, wrong, '(10)BAD', EAN)).toEqual([2]);
+  },
+);
 
 test('a lot between a plain barcode and a GS1 barcode that lacks one asks whose it is', () => {
   const lotsAfter = (choice) => {

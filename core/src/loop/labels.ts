@@ -50,6 +50,13 @@ export function join(main: ScanReading, part: ScanReading): ScanReading | null {
   return joined && !deepEqual(labelValues(joined), labelValues(main)) ? joined : null;
 }
 
+/** An unknown plain code with a lot added to it must stay an unknown item, and not pass for just that lot. */
+function keepingItem(view: LineView, joined: ScanReading, part: ScanReading): ScanReading {
+  return isPart(view, joined)
+    ? { ...joined, codes: [joined.text], text: `${joined.text} ${part.text}` }
+    : joined;
+}
+
 /** Takes back what the open label has counted. Its scans stay in the line's history, and a lot in hand stays. */
 export function undoLabel(view: LineView): LineView {
   const { walk, state } = view;
@@ -91,14 +98,22 @@ function addPart(view: LineView, open: OpenLabel, part: ScanReading): Untimed | 
   if (open.loose && (continues || !hasItem)) {
     loose = { ...open.loose, part: { ...open.loose.part, ...labelValues(part) } };
   }
-  return { reading, before: {}, loose, onlyFor: countedOn ? countedOn.sku : open.onlyFor };
+  return {
+    reading: hasItem ? keepingItem(view, reading, part) : reading,
+    before: {},
+    loose,
+    onlyFor: countedOn ? countedOn.sku : open.onlyFor,
+  };
 }
 
 function addItem(view: LineView, open: OpenLabel, main: ScanReading): Untimed | null {
   if (!isPart(view, open.reading) || open.loose) return null;
-  const isOther = open.onlyFor !== undefined && codeKey(open.onlyFor) !== codeKey(skuOf(view, main) ?? '');
+  const sku = skuOf(view, main);
+  // On these steps an unknown code is a serial or a tote, and no item.
+  if (!sku && (view.step === 'serial' || view.step === 'tote')) return null;
+  const isOther = open.onlyFor !== undefined && codeKey(open.onlyFor) !== codeKey(sku ?? '');
   const reading = !isOther && addUp(main, open.reading);
-  return reading ? { reading, before: {}, partFirst: true } : null;
+  return reading ? { reading: keepingItem(view, reading, open.reading), before: {}, partFirst: true } : null;
 }
 
 /**

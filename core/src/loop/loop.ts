@@ -6,7 +6,7 @@ import type { LineView } from './line-view';
 import { acknowledge } from './list-changes';
 import { confirmReadyLines, discardCount, turnTo } from './moves/confirming';
 import { untieTote } from './moves/totes';
-import { ask, refuse, withDraft, withState, type Outcome, type Result } from './outcome';
+import { ask, refuse, say, withDraft, withState, type Outcome, type Result } from './outcome';
 import { takeReadings } from './take-readings';
 import { scanOf, takeScan } from './take-scan';
 import { transition } from './transitions';
@@ -23,7 +23,13 @@ function reply(asked: LineView, input: Reply): Result {
   const { question, waiting } = asked.state;
   const view = withState(asked, { question: null });
   if (input.type === 'takeOffer') return takeOffer(view, input.offer);
-  if (input.type === 'decline' || !question || !waiting) return { view: withState(view, { label: null }) };
+  if (input.type === 'decline' || !question || !waiting) {
+    const closed = withState(view, { label: null });
+    // Where only the reading was in doubt, the item has already counted.
+    return question && question.kind !== 'reading'
+      ? say(closed, 'note', 'That was not counted')
+      : { view: closed };
+  }
   return answer(view, question, input.value, (answered) => take(answered, waiting));
 }
 

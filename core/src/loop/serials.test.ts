@@ -89,3 +89,9 @@ test('a serial that only has the shape of GS1 data is never cut short unasked', 
   expect(serials('1123010521A56')).toEqual([]);
   expect(serials('1123010521A56', answer(1))).toEqual(['1123010521A56']);
 });
+
+test("another product's serial is refused, in one barcode or in two", () => {
+  expect(serials('(01)00036000291452(21)X1')).toEqual([]);
+  expect(serials('(01)00036000291452', '(21)X1')).toEqual([]);
+  expect(serials('SN1', '(00)340123450000000017', 'SN2')).toEqual(['SN1', 'SN2']);
+});

@@ -8,7 +8,7 @@ import { undoLabel, withBarcode } from './labels';
 import type { LineView } from './line-view';
 import { nextToLoad } from './moves/totes';
 import { nextLine } from './other-lines';
-import { ask, withState, type Result, type Scan } from './outcome';
+import { ask, isTaken, withState, type Result, type Scan } from './outcome';
 import { transition } from './transitions';
 
 /** Parses a code once. Where the operator has already said how to read the same code, that holds. */
@@ -47,7 +47,7 @@ export function takeScan(shown: LineView, { value, mode, reading }: Scan): Resul
   const followsLabel = view.state.label !== null && !labelled.state.label!.loose;
   const result = transition(withState(labelled, { waiting: whole }), event, { ...detail, followsLabel });
   // An unknown code that was taken is a tote or a serial, and opens no label.
-  const opensNone = event === 'scans an unknown code' && result.feedback?.kind !== 'wrong';
+  const opensNone = event === 'scans an unknown code' && isTaken(result);
   return opensNone ? { ...result, view: withState(result.view, { label: null }) } : result;
 }
 

@@ -21,7 +21,7 @@ export function tapEditFirst(view: LineView): Result {
 }
 
 /** A line is added where the operator stands, so a task with locations needs one verified first. */
-export function canAddLine(view: LineView): boolean {
+function canAddLine(view: LineView): boolean {
   const placed = placeOf(view) !== '' || linesAt(view.walk, '').length > 0;
   return placed && (view.task.type === 'receiving' || view.task.type === 'count');
 }

@@ -7,7 +7,7 @@ import { isMarked, lotMarkOf, markLot } from '../tally';
 import { describeValues, sentence } from '../wording';
 import { enterLot } from './by-hand';
 import { countGoods, remembered } from './counting';
-import { wrongCode } from './mismatches';
+import { offerToAddOrLink, wrongCode } from './mismatches';
 
 /** A code that the workspace knows as a location, an item or a pack is never a serial. */
 export function refuseKnownCode(view: LineView, serial: string): Result | null {
@@ -47,6 +47,8 @@ export function takeAsSerial(view: LineView, scan: Scan): Result {
   const { reading, mode } = scan;
   // Read text names its field, so a misread SKU never becomes a serial.
   if (mode.startsWith('ocr')) return wrongCode(view, scan);
+  // A code with a serial field of its own, beside an item number that nobody knows, is another product's.
+  if (reading.serial !== undefined) return offerToAddOrLink(view, scan);
   if (view.state.notSerials.includes(scan.value)) return ask(view, { kind: 'serial', values: [scan.value] });
   const lookalike = mode !== 'manual' && looksLike(reading);
   // One number in ten passes as a product barcode by chance, so one that continues the line's serials is believed.
@@ -61,7 +63,7 @@ export function notASerial(view: LineView, { reading }: Scan): Result {
 }
 
 /** Whether this line, or another for the same item here, still expects units. */
-export function wantsMore(view: LineView): boolean {
+function wantsMore(view: LineView): boolean {
   const { state, task, line } = view;
   return linesWithinReach(view, task.client, line.sku).some(
     (other) => isOpen(state, other) && countedOn(state, other) < (other.expectedQty ?? Infinity),
