@@ -1,4 +1,4 @@
-import { setImmediate } from 'node:timers/promises';
+import { giveWay } from '../give-way';
 import type { Db } from './tables';
 import { writeWorkspace } from './transactions';
 
@@ -28,7 +28,7 @@ export function groupCommits<Job, Result>(
   async function drain(workspaceId: string, queue: Waiting<Job, Result>[]): Promise<void> {
     queues.set(workspaceId, queue);
     while (queue.length > 0) {
-      await setImmediate();
+      await giveWay();
       let group: Waiting<Job, Result>[] | undefined;
       await writeWorkspace(db, workspaceId, (trx) => {
         // Chosen only now, so that it includes the jobs that arrived while the lock was being taken.
