@@ -78,7 +78,7 @@ const comparable = (text: string, { topic }: Entry): string =>
   topic === 'quantity' ? likenessKey(text.replace(/[.,]0{1,2}$/, '')).replace(/^0+/, '') : likenessKey(text);
 
 /** The entry with the barcode's own characters, if the barcode says the same. */
-function agreeing(entry: ValueEntry, text: string): Entry | undefined {
+function agreeing(entry: ValueEntry, text: string, neighbours: readonly string[]): Entry | undefined {
   const printed = comparable(entry.value.text, entry);
   if (printed.length < (isLabelField(entry.topic) ? 1 : 3)) return undefined;
   const form = printedForms(text, entry).find((each) => comparable(each.text, entry) === printed);
@@ -90,14 +90,16 @@ function agreeing(entry: ValueEntry, text: string): Entry | undefined {
       ...(meaning && { topic: meaning.topic, caption: { ...meaning, text: '' } }),
     };
   }
-  // Makers run several values together in one barcode. That confirms the characters, but not where a value ends.
-  const characters = text.replace(/[^A-Za-z\d]/g, '');
-  const at = likenessKey(text).indexOf(printed);
-  const isPart = at >= 0 && printed.length >= 6 && characters.length >= printed.length + 4;
-  const isWhole = !entry.vague && !entry.value.cut?.start && !entry.value.cut?.end;
-  if (!isPart) return undefined;
-  const part = characters.slice(at, at + printed.length);
-  return isWhole && keyOf(entry.value.text).length === part.length ? { decoded: part, ...entry } : entry;
+  // Makers run several values together in one barcode. Where one of them ends shows only by the print of its neighbour.
+  const key = likenessKey(text);
+  const at = key.indexOf(printed);
+  if (at < 0 || printed.length < 6 || key.length < printed.length + 4) return undefined;
+  const [before, after] = [key.slice(0, at), key.slice(at + printed.length)];
+  const isBounded =
+    (!before || neighbours.some((other) => before.endsWith(other))) &&
+    (!after || neighbours.some((other) => after.startsWith(other)));
+  const decoded = text.replace(/[^A-Za-z\d]/g, '').slice(at, at + printed.length);
+  return isBounded && keyOf(entry.value.text).length === decoded.length ? { decoded, ...entry } : entry;
 }
 
 /** A barcode that no print agrees with: it corrects print that is nearly the same, or answers the caption beside it. */
@@ -160,6 +162,9 @@ export function withBarcodes(
   context: ReadContext,
 ): Entry[] {
   let entries = [...print];
+  const codesInPrint = print
+    .map(({ value }) => likenessKey(value?.text ?? ''))
+    .filter(({ length }) => length > 3);
   const added: Entry[] = [];
   const unmatched: PictureBarcode[] = [];
   for (const { value, quad } of new Map(barcodes.map((barcode) => [barcode.value, barcode])).values()) {
@@ -173,7 +178,7 @@ export function withBarcodes(
         vague,
       });
     const says = named.length > 0 ? named.map(([, content]) => content).join('\n') : text;
-    const agreed = entries.map((entry) => entry.value && agreeing(entry as ValueEntry, says));
+    const agreed = entries.map((entry) => entry.value && agreeing(entry as ValueEntry, says, codesInPrint));
     entries = entries.map((entry, at) => agreed[at] ?? entry);
     if (named.length === 0 && !agreed.some(Boolean)) unmatched.push({ value: text, quad });
   }

@@ -68,7 +68,15 @@ export function choose(claims: readonly Claim[]): Choice[] {
       (field === 'tracking' ||
         group.some(({ unprinted }) => !unprinted) ||
         (namesKnownItem && (group[0]!.weight === WEIGHT.barcode || field === 'sku')));
-    if (field === 'serial') return values.map((group) => ({ claims: group, sure: isSure(group) }));
+    // A label often prints its serial twice, and one of the two may be read short.
+    const isFragment = ([first]: Choice['claims']): boolean =>
+      !first.listed &&
+      !first.decoded &&
+      rivals.some(
+        (other) => valueKey(other) !== valueKey(first) && valueKey(other).includes(valueKey(first)),
+      );
+    if (field === 'serial')
+      return values.map((group) => ({ claims: group, sure: isSure(group) && !isFragment(group) }));
 
     const [best, second] = values.sort((a, b) => scoreOf(b) - scoreOf(a)) as [Choice['claims'], ...Claim[][]];
     // "Ref" on a parcel is the sender's reference, and a short number passes a check digit by chance.

@@ -129,7 +129,7 @@ export function claimsOf(entry: ValueEntry, request: LabelRequest): Claim[] {
     !topic ||
     topic === 'description' ||
     topic === 'serial' ||
-    (topic === 'other' && /^(order|bestell)/i.test(entry.caption?.text ?? ''));
+    (topic === 'other' && /^(order|bestell|\(\d*[PS]\))/i.test(entry.caption?.text ?? ''));
   const items =
     mayNameItem || (entry.row !== undefined && !entry.caption?.weight) ? itemClaims(entry, request) : [];
   // "Type" and "Product" announce all sorts of things, so what follows must look like a code.

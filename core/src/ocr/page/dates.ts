@@ -141,5 +141,5 @@ export function dateOrderOf(lines: readonly string[]): DateOrder | undefined {
 
 /** American wording makes month first the likelier order. It settles nothing. */
 export function soundsAmerican(lines: readonly string[]): boolean {
-  return lines.some((line) => /\b(BEST BY|IF USED BY|SELL BY|EXPIRATION|USA)\b|\d ?(LBS?|OZ)\b/i.test(line));
+  return lines.some((line) => /\b(BEST BY|USED BY|SELL BY|EXPIRATION|USA)\b|\d ?(LBS?|OZ)\b/i.test(line));
 }

@@ -115,6 +115,15 @@ test.each(
   },
 );
 
+test('two captions side by side on a label head no table', async () => {
+  const label = page(`
+    Part No.       Qty
+    CB-2210        24
+    AX-4400 16GB   Black
+    Lot: 2647A`);
+  expect(await itemsIn(label, ON_LINE)).toEqual([BOTH[1]]);
+});
+
 test('a table needs no columns that line up', async () => {
   expect(await itemsIn(rows('SKU LOT QTY', 'ZZ-9001 L5501 6', 'CB-2210 2647A 24'), ON_LINE)).toEqual(BOTH);
 });

@@ -23,11 +23,13 @@ const isWords = (row: Row): boolean =>
   row.every(({ value }) => !/(?<![a-z])\d(?![a-z]{2})/i.test(value?.text ?? ''));
 const topicsOf = (row: Row): Topic[] => row.flatMap(headingsIn).flatMap(({ caption }) => caption.topic ?? []);
 const isHeader = (row: Row): boolean =>
-  isWords(row) && topicsOf(row).length >= 2 && topicsOf(row).some(isLabelField);
+  isWords(row) && new Set(topicsOf(row)).size >= 2 && topicsOf(row).some(isLabelField);
 
 const valuesOf = (...lines: ReadRow[]): Entry[] =>
   lines.flatMap((line) => [...line.values()].flat()).filter(({ value }) => value);
 const has = (values: Entry[], wanted: Topic): boolean => values.some(({ topic }) => topic === wanted);
+const isPlainValue = ({ listed, vague, topic }: Entry): boolean =>
+  !!listed && !vague && isLabelField(topic) && topic !== 'sku';
 const asHeader = (row: Row): ReadRow =>
   new Map(row.map((entry) => [entry, [{ ...entry, row: HEADER_ROW, topic: 'other' }]]));
 
@@ -120,15 +122,20 @@ export function readTables(entries: readonly Entry[], level: Level, context: Rea
     const isOfHeader = (row: Row): boolean =>
       isWords(row) &&
       gapBetween(main, row, level) < 0.6 &&
-      row.every(({ value }) => countOf(value?.text ?? '', /\S+/g) < 3);
+      (topicsOf(row).length > 1 || row.every(({ value }) => countOf(value?.text ?? '', /\S+/g) < 3));
     const header = rows.slice(Math.max(0, at - 1), at + 2).filter((row) => row === main || isOfHeader(row));
     const [last, columns] = [header.at(-1)!, columnsOf(header, level)];
     const records = recordsUnder(last, columns, rows.slice(rows.indexOf(last) + 1), { level, context });
 
     const full = records
       .map(([first]) => valuesOf(first!))
-      .filter((values) => spansColumns(values) && values.some(({ listed }) => listed));
-    if (full.length < (columns.length > 3 ? 1 : 2)) {
+      .filter(
+        (values) => spansColumns(values) && (values.some(isPlainValue) || hasKnownCode(values, context)),
+      );
+    const listsGoods =
+      columns.length > 3 &&
+      columns.some(({ caption }) => caption.topic === 'description' || caption.topic === 'position');
+    if (full.length < (listsGoods ? 1 : 2)) {
       // Captions in boxes side by side look like a header too. Their values need help only where they ran together.
       for (const [entry, parts] of records[0]?.[0] ?? []) if (spansColumns(parts)) replaced.set(entry, parts);
       continue;

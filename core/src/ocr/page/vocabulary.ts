@@ -136,7 +136,7 @@ export const CAPTIONS: readonly (readonly [Meaning, string])[] = [
      factura, ordine, fattura, rev, revision, version, ver:, fw:, hw:, mac, mac address, imei 2, meid, eid, iccid, ssid,
      pin:, password, fcc id, ic:, lic#, reg#, net, gross, tare, weight, wt, wgt, net wt, gross wt, net weight,
      gross weight, net contents, nw:, gw:, netto, brutto, gewicht, poids, peso, size, volume, dimensions, price,
-     unit price, amount, mrp, vat, tax, discount, preis, einzelpreis, gesamtpreis, betrag, prix, montant, precio, importe,
+     unit price, amount, mrp, vat, tax, service tax, discount, preis, einzelpreis, gesamtpreis, betrag, prix, montant, precio, importe,
      prezzo, importo, prijs, bedrag, unit, uom, einheit, unite, eenheid, backorder, backordered, back order, bo:,
      qty backordered, qty bo, outstanding, remaining, balance, offen, reste, carton, cartons, ctn#, box#, cn:, tel,
      telephone, phone, fax, iban, hs code, hsn, coo, origin, made in, msl, page, seite, replaces, compatible with,
