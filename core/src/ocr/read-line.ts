@@ -18,7 +18,7 @@ function captionMerit({ topic }: Entry, field: LineField): number {
 }
 
 const isWord = (text: string): boolean =>
-  !/[\d-]|[^AEIOUY\W]{4}/i.test(text) && 4 * countOf(text, /[AEIOUY]/gi) >= substanceOf(text);
+  !/[\d-]|[^AEIOU\W]{4}/i.test(text) && 4 * countOf(text, /[AEIOUY]/gi) >= substanceOf(text);
 
 /** Looser than `looksLikeCode`, since the operator aimed at it, and an engine may put a space anywhere. */
 const mayBeCode = (text: string): boolean =>

@@ -41,7 +41,9 @@ export async function createDetector(ort: Ort, model: Uint8Array): Promise<Detec
 
     const [dark, light] = quantiles(input.data, 0.01, 0.99);
     const gain = 4 / Math.max(light - dark, 60);
-    for (let i = 0; i < input.data.length; i++) input.data[i] = (input.data[i]! - (dark + light) / 2) * gain;
+    // On a nearly blank page all the ink is darker than `dark`, and the model is blind to values far past its range.
+    for (let i = 0; i < input.data.length; i++)
+      input.data[i] = Math.max(-2.5, Math.min(2.5, (input.data[i]! - (dark + light) / 2) * gain));
 
     const outputs = await session.run({ x: toTensor(ort, input) });
     const map = { ...input, data: outputs[session.outputNames[0]!]!.data as Float32Array };

@@ -11,7 +11,8 @@ import { covers, coversCrosswise, joined, type Area, type Region } from './areas
 /** The first look sees a picture through a sixth of its pixels, within these bounds. */
 const DETECTION_PIXELS = { line: [14_000, 20_000], label: [52_000, 280_000] } as const;
 /** Until it has found a code, it tries again at these times the scale: for very large print, then for small. */
-const ZOOMS = [0.6, 1.75];
+const ZOOM_OUT = 0.55;
+const ZOOM_IN = 1.75;
 const MAX_REGIONS = { line: 4, label: 300 };
 const MAX_BARCODES = 8;
 const CLARITY = { good: 0.88, poor: 0.79 };
@@ -88,7 +89,8 @@ export async function search(
   }
 
   const [least, most] = DETECTION_PIXELS[subject];
-  const scale = scaleFor(Math.min(most, Math.max(least, (crop.width * crop.height) / 6)), whole);
+  const pixels = Math.min(most, Math.max(least, (crop.width * crop.height) / 6));
+  const scale = scaleFor(pixels, whole);
   const first = await detect(cropped, whole, scale);
   const barcodes = first.barcodes.slice(0, MAX_BARCODES);
   const lookCloser = async (regions: Region[], zoom = 1): Promise<Region[] | undefined> => {
@@ -100,10 +102,12 @@ export async function search(
   await addBarcodeRows();
   if (!closer && subject === 'label')
     await addLines((await lookCloser(lines.map(({ region }) => region))) ?? []);
-  for (const zoom of closer ? ZOOMS.slice(0, 1) : ZOOMS) {
-    if (subject === 'line' ? lines.length > 0 : holdsCode(lines)) break;
-    const { regions } = await detect(cropped, whole, zoom * scale);
-    await addLines(withMissed((zoom > 1 && (await lookCloser(regions, zoom))) || [], regions));
+
+  const hasFound = (): boolean => (subject === 'line' ? lines.length > 0 : holdsCode(lines));
+  if (!hasFound()) await addLines((await detect(cropped, whole, ZOOM_OUT * scale)).regions);
+  if (!hasFound() && !closer) {
+    const { regions } = await detect(cropped, whole, ZOOM_IN * scale);
+    await addLines(withMissed((await lookCloser(regions, ZOOM_IN)) ?? [], regions));
   }
   return withoutSmears(lines);
 }
