@@ -40,6 +40,12 @@ function Subject({ task, member }: AttentionEntry): ReactNode {
 }
 
 function Stock({ line }: { line: AttentionLine }): ReactNode {
+  const { locationCode, destinationCode, halfCounted } = line;
+  const facts = [
+    locationCode && `${destinationCode ? 'from' : 'at'} ${locationCode}`,
+    destinationCode && `to ${destinationCode}`,
+    halfCounted && 'half counted',
+  ];
   return (
     <View style={[styles.fill, styles.stock]}>
       <Text variant="code">
@@ -48,7 +54,7 @@ function Stock({ line }: { line: AttentionLine }): ReactNode {
           {line.sku || 'unknown item'}
         </Text>
         <Text variant="small" ink="quiet">
-          {line.locationCode && `  at ${line.locationCode}`}
+          {` ${facts.filter(Boolean).join(', ')}`}
         </Text>
       </Text>
       <EnteredValues entered={line} />

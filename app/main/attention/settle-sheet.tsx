@@ -1,4 +1,5 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
+import { isFinished, type TaskLine } from '@warehouse/core/model/line';
 import type { TaskDetail } from '@warehouse/core/model/task';
 import { counted, firstFew } from '@warehouse/core/text/words';
 import type { Settlement } from '@warehouse/core/wire/attention';
@@ -13,15 +14,23 @@ export interface Choice {
   action: Settlement['action'];
 }
 
+function nameLines(lines: TaskLine[]): string {
+  return firstFew(
+    lines.map(({ confirmedQty, sku, scannedByName }) => `${confirmedQty} × ${sku} by ${scannedByName}`),
+  );
+}
+
 function describeApplying(entries: Group, task: TaskDetail | undefined): string {
-  const lineIds = new Set(entries.flatMap(({ lines }) => lines.map(({ lineId }) => lineId)));
-  const standing = (task?.lines ?? [])
-    .filter(({ id, operationId }) => lineIds.has(id) && operationId !== null)
-    .map(({ confirmedQty, sku, scannedByName }) => `${confirmedQty} × ${sku} by ${scannedByName}`);
-  const replaced = firstFew(standing);
+  const refused = new Map(entries.flatMap(({ lines }) => lines.map((line) => [line.lineId, line])));
+  const standing = (task?.lines ?? []).filter(
+    ({ id, operationId }) => refused.has(id) && operationId !== null,
+  );
+  const kept = standing.filter((line) => isFinished(line) && refused.get(line.id)?.halfCounted);
+  const replaced = standing.filter((line) => !kept.includes(line));
   return [
     `The work goes on the task in the name of ${entries[0].member?.displayName}.`,
-    replaced && `It replaces ${replaced}, and is not added to it.`,
+    replaced.length > 0 && `It replaces ${nameLines(replaced)}, and is not added to it.`,
+    kept.length > 0 && `A half count is only noted beside ${nameLines(kept)}.`,
     task?.status === 'cancelled' && 'The task stays cancelled, so this stock is not exported.',
     task?.exportedAt && 'The task has been exported, so its next export corrects that file.',
   ]

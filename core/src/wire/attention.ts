@@ -6,8 +6,15 @@ import { MAX_BATCH } from './operations';
 
 /** Stock that an entry is about. */
 export const attentionLineSchema = taskLineSchema
-  .pick({ sku: true, locationCode: true, exceptionReason: true, serials: true, lots: true })
-  .extend({ lineId: idSchema, quantity: z.int() });
+  .pick({
+    sku: true,
+    locationCode: true,
+    destinationCode: true,
+    exceptionReason: true,
+    serials: true,
+    lots: true,
+  })
+  .extend({ lineId: idSchema, quantity: z.int(), halfCounted: z.boolean() });
 export type AttentionLine = z.infer<typeof attentionLineSchema>;
 
 export const attentionEntrySchema = z.object({

@@ -92,7 +92,7 @@ export async function applyRefused(trx: Db, supervisor: Member, entry: Attention
   const sent: Confirm = JSON.parse(body);
   const taskId = await findTaskId(trx, workspaceId, sent);
   const { lineId, addition } = await findLine(trx, member.uid, { ...sent, taskId });
-  const confirm = { ...sent, taskId, lineId };
+  const confirm = { ...sent, taskId, lineId, baseOperationId: null, baseUpdatedAt: null };
   const work = await loadWorkset(trx, workspaceId, addition ? [addition, confirm] : [confirm]);
   if (addition) perform(work, recordWork, addition, member, now());
 
@@ -107,6 +107,7 @@ export async function applyRefused(trx: Db, supervisor: Member, entry: Attention
     });
   }
   perform(work, recordWork, confirm, member, now());
-  work.tasks.set(taskId, afterCorrection(work.tasks.get(taskId)!, supervisor));
+  const stands = work.lines.get(lineId)?.line.operationId === confirm.operationId;
+  if (stands) work.tasks.set(taskId, afterCorrection(work.tasks.get(taskId)!, supervisor));
   await saveWorkset(trx, workspaceId, work);
 }

@@ -159,6 +159,24 @@ test('applying work to an exported task clears its export mark', async ({ superv
   });
 });
 
+test('a half count from a lost lock goes on an untouched line, and only beside a finished one', async ({
+  supervisor,
+  operator,
+  other,
+}) => {
+  const cells = { type: 'putaway', location: 'DOCK', destination: 'A1-B1' };
+  const task = await importTask(supervisor, cells, { ...cells, sku: 'NUT' });
+  await confirm(other, task.lines[0]);
+  await sync(operator, ...task.lines.map((line) => queuedConfirm(line, { confirmedQty: 2, skipped: true })));
+  const entry = { lines: [{ quantity: 2, halfCounted: true, destinationCode: 'A1-B1' }] };
+  expect(await entriesOf(supervisor)).toMatchObject([entry, entry]);
+  await settleAll(supervisor, 'apply');
+  expect((await read(supervisor, task)).lines).toMatchObject([
+    { status: 'done', confirmedQty: 5, conflicts: [{ confirmedQty: 2 }] },
+    { status: 'skipped', confirmedQty: 2 },
+  ]);
+});
+
 test('cancelling lists what had been picked, and nothing for an untouched task or a count', async ({
   supervisor,
   operator,

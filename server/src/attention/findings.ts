@@ -2,7 +2,7 @@ import { codeKey } from '@warehouse/core/model/fields';
 import type { ConflictNote, Lot, TaskLine } from '@warehouse/core/model/line';
 import type { Actor } from '@warehouse/core/model/member';
 import type { Link, Task } from '@warehouse/core/model/task';
-import { mergeLots, unitsInLots } from '@warehouse/core/task/lots';
+import { unitsInLots } from '@warehouse/core/task/lots';
 import { counted } from '@warehouse/core/text/words';
 import type { Confirmation } from '@warehouse/core/wire/operations';
 import type { Refusal } from '@warehouse/core/wire/refusal';
@@ -66,12 +66,7 @@ export class Findings {
       task: task ?? (seen && { ...seen, id: null }),
       member,
       operationId,
-      lines: [
-        attentionLine(
-          { id: lineId, sku, locationCode },
-          { ...confirmation, lots: mergeLots(confirmation.lots) },
-        ),
-      ],
+      lines: [attentionLine(line ?? { id: lineId, sku, locationCode, destinationCode: null }, confirmation)],
       refused: { ...where, standingId: line?.operationId ?? null },
     });
   }

@@ -1,5 +1,7 @@
 import type { TaskLine } from '@warehouse/core/model/line';
+import { mergeLots } from '@warehouse/core/task/lots';
 import type { AttentionEntry, AttentionLine, AttentionPage } from '@warehouse/core/wire/attention';
+import type { LineEntry } from '@warehouse/core/wire/operations';
 import type { SelectQueryBuilder } from 'kysely';
 import { now } from '../clock';
 import { chunks, insertRows } from '../database/bulk';
@@ -18,11 +20,20 @@ export interface NewEntry
 }
 
 export function attentionLine(
-  { id, sku, locationCode }: Pick<TaskLine, 'id' | 'sku' | 'locationCode'>,
-  entered: Pick<TaskLine, 'confirmedQty'> & Partial<Pick<TaskLine, 'exceptionReason' | 'serials' | 'lots'>>,
+  line: Pick<TaskLine, 'id' | 'sku' | 'locationCode' | 'destinationCode'>,
+  entered: Pick<LineEntry, 'confirmedQty'> & Partial<LineEntry>,
 ): AttentionLine {
-  const { confirmedQty: quantity, exceptionReason = null, serials = [], lots = [] } = entered;
-  return { lineId: id, sku, locationCode, quantity, exceptionReason, serials, lots };
+  return {
+    lineId: line.id,
+    sku: line.sku,
+    locationCode: line.locationCode,
+    destinationCode: entered.destinationCode ?? line.destinationCode,
+    quantity: entered.confirmedQty,
+    halfCounted: entered.skipped ?? false,
+    exceptionReason: entered.exceptionReason ?? null,
+    serials: entered.serials ?? [],
+    lots: mergeLots(entered.lots ?? []),
+  };
 }
 
 function toRow(workspaceId: string, given: NewEntry): AttentionRow {

@@ -25,7 +25,7 @@ async function movedBeforeCancelling(trx: Db, cancelled: Task[]): Promise<NewEnt
     (ids) => {
       const worked = trx
         .selectFrom('lines')
-        .select(['id', 'taskId', 'sku', 'locationCode', 'confirmedQty'])
+        .select(['id', 'taskId', 'sku', 'locationCode', 'destinationCode', 'confirmedQty'])
         .select(sql<number>`row_number() over (partition by "taskId" order by "lineNo")`.as('place'))
         .where('taskId', 'in', ids)
         .where('confirmedQty', '>', 0);
