@@ -38,14 +38,10 @@ for (const [pairs, odds] of CONFUSIONS) {
   }
 }
 
+/** One typeface's O or I is another's 0 or 1. */
 export const TWINS: Record<string, string> = { '0': 'O', O: '0', I: '1', '1': 'I' };
 
-/** The text with one O or I swapped for 0 or 1, or the reverse. One typeface's letter is another's digit. */
-export function twinsOf(text: string): string[] {
-  return [...text.matchAll(/[0O1I]/g)].map(
-    ({ 0: found, index }) => text.slice(0, index) + TWINS[found] + text.slice(index + 1),
-  );
-}
+export const withDigitTwins = (text: string): string => text.replace(/O/gi, '0').replace(/I/g, '1');
 
 /** A small l, i or o with no other small letter beside it is more often a misread 1, I or 0. */
 export const hasStraySmallLetter = (text: string): boolean =>

@@ -1,6 +1,6 @@
 import { alignTexts } from './align';
 import { nearMatchOf, neighboursOf } from './catalogue';
-import { keyOf, twinsOf } from './characters';
+import { keyOf, withDigitTwins } from './characters';
 import { isListable, listedAs } from './plausibility';
 import type { Evidence } from './slots';
 import type { Field, ReadContext, Reading } from './types';
@@ -31,24 +31,28 @@ const skeletonOf = (code: string): string =>
     .replace(/[^A-Z\d]/g, '')
     .replace(/(.)\1+/g, '$1');
 
-/** The other known codes that the print may really be. A code that clearly differs is not one, however close. */
-function knownRivals(
-  { chosen, rivals }: Weighing,
-  neighbours: string[],
-  { cut }: Evidence,
-): { sure: string[]; offered: string[] } {
+interface KnownRivals {
+  /** No picture of this frame rules them out: they differ only in twins, or past its edge. */
+  hidden: string[];
+  /** Those, and the ones that this picture resembles. A code that clearly differs is not one, however close. */
+  offered: string[];
+}
+
+/** The other known codes that the print may really be. */
+function knownRivals({ chosen, rivals }: Weighing, neighbours: string[], { cut }: Evidence): KnownRivals {
   const { key } = chosen;
-  const twins = twinsOf(key);
   const isHidden = (other: string): boolean =>
-    twins.includes(other) ||
+    withDigitTwins(other) === withDigitTwins(key) ||
     (!!cut?.end && other.startsWith(key.slice(0, -1))) ||
     (!!cut?.start && other.endsWith(key.slice(1)));
-  const sure = neighbours.filter((code) => isHidden(keyOf(code)));
+  const hidden = [...neighbours, ...rivals.flatMap(({ listed }) => listed ?? [])].filter((code) =>
+    isHidden(keyOf(code)),
+  );
   const alike = rivals
     .filter(({ listed, seen }) => listed && seen > RESEMBLANCE * chosen.seen)
     .map(({ text }) => text);
   const slips = chosen.listed ? [] : neighbours.filter((code) => skeletonOf(code) === skeletonOf(key));
-  return { sure, offered: [...new Set([...alike, ...sure, ...slips])] };
+  return { sure, offered: [...new Set([...alike, ...hidden, ...slips])] };
 }
 
 /** Weighs what one or more reads of a value saw against what its field is likely to hold. */
@@ -59,7 +63,7 @@ export function judge(reads: readonly Evidence[], field: Field, context: ReadCon
   const neighbours = isListable(field) ? neighboursOf(chosen.key, context) : [];
   const known = knownRivals(weighing, neighbours, reads[0]!);
   const cutPlaces = [...(cut?.start ? [0] : []), ...(cut?.end ? [chosen.text.length - 1] : [])];
-  const isAmbiguous = known.sure.length > 0 || cutPlaces.length > 0;
+  const isAmbiguous = known.hidden.length > 0 || cutPlaces.length > 0;
   const isSuspect = !chosen.listed && (neighbours.length > 0 || chosen.broken);
   const confident = !isAmbiguous && !isSuspect && chosen.weight >= CONFIDENT * total;
 
@@ -72,7 +76,7 @@ export function judge(reads: readonly Evidence[], field: Field, context: ReadCon
   const likely = above(DOUBT);
   const others = [...new Set([...likely, ...known.offered, ...above(1e-4)])];
   const badge = field === 'sku' ? 'Known item' : 'Known location';
-  const places = [...doubtfulPlaces(chosen.text, [...likely, ...known.sure]), ...cutPlaces];
+  const places = [...doubtfulPlaces(chosen.text, [...likely, ...known.hidden]), ...cutPlaces];
   return {
     text: chosen.text,
     confident,

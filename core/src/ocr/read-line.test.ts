@@ -80,6 +80,10 @@ describe('captions', () => {
     expect((await read('A1-B3 4', 'location', { lookUp: among('A1-B3', 'A1-B34') })).text).toBe('A1-B34');
   });
 
+  test('one of two codes in a row is not taken for the whole', async () => {
+    expect((await readLine(surely('1Z869R6T 327547169'), { field: 'serial' })).confident).toBe(false);
+  });
+
   test('a stray space does not cut a code short', async () => {
     expect((await read('2B4T-V8 M6XR86', 'serial')).text).toBe('2B4T-V8M6XR86');
   });
@@ -213,6 +217,8 @@ describe('known codes', () => {
       const reading = await readLine(printed('BX-1050'), request);
       expect(reading).toMatchObject({ ...unverified, doubtful: [4] });
       expect(reading.alternatives[0]).toBe('BX-1O50');
+      const lookUp = among('BX-1050', 'BX-1O5O');
+      expect(await readLine(printed('BX-1050'), { ...request, lookUp })).toMatchObject(unverified);
     });
 
     test('a code that runs up to the frame is not verified', async () => {

@@ -38,6 +38,14 @@ function offerOf(entry: Entry, request: LineRequest): Cell | undefined {
     : undefined;
 }
 
+/** Two codes in a row may be one with a stray space in it, so neither is surely whole. */
+function withOpenEnds(cell: Cell): Cell {
+  const { line = cell, offset = 0, text, cut } = cell;
+  const start = !!cut?.start || /\d[A-Z\d]* $/.test(line.text.slice(0, offset));
+  const end = !!cut?.end || /^ [A-Z\d]*\d/.test(line.text.slice(offset + text.length));
+  return { ...cell, cut: { start, end } };
+}
+
 /** The value that the operator most likely meant, of all that the frame caught. */
 function aimedAt(cells: readonly Cell[], frame: Rect, request: LineRequest): Cell | undefined {
   const { field } = request;
@@ -54,7 +62,7 @@ function aimedAt(cells: readonly Cell[], frame: Rect, request: LineRequest): Cel
   return entriesOf(cells, request)
     .flatMap((entry) => {
       const value = offerOf(entry, request);
-      return value ? { value, merit: merit(entry, value) } : [];
+      return value ? { value: entry.caption ? value : withOpenEnds(value), merit: merit(entry, value) } : [];
     })
     .sort((a, b) => b.merit - a.merit)[0]?.value;
 }

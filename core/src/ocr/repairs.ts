@@ -1,5 +1,5 @@
 import { gtinForms } from '../scan/gtin';
-import { countOf } from './characters';
+import { countOf, withDigitTwins } from './characters';
 import { checkDigitOf } from './formats';
 import type { Candidate } from './slots';
 import type { Field } from './types';
@@ -62,11 +62,7 @@ export function repairsOf({ text, weight }: Candidate, field: Field): Candidate[
   const moulds = [...numeric, ...(field === 'tracking' ? MOULDS : [])].filter(
     ({ length }) => length === text.length,
   );
-  const swapped = [
-    text.replace(/O/gi, '0'),
-    text.replace(/I/g, '1'),
-    text.replace(/O/gi, '0').replace(/I/g, '1'),
-  ];
+  const swapped = [text.replace(/O/gi, '0'), text.replace(/I/g, '1'), withDigitTwins(text)];
   const weighted = (texts: string[], odds: number): Candidate[] =>
     [...new Set(texts)]
       .filter((other) => other !== text)

@@ -6,7 +6,7 @@ import { boundsOf, centreOf, directionOf, heightOf, lengthOf, quadAround } from 
 import { judge } from './judge';
 import { furtherViews, look, type Cell } from './look';
 import { partOfCell } from './trim';
-import type { Field, OcrPicture, ReadContext, Reading, View } from './types';
+import type { Field, OcrPicture, ReadContext, View } from './types';
 
 /** The part of a line that was read again which stands where `value` stood in the first read of that line. */
 function counterpart(value: Cell, line: string, again: Cell): Cell {
@@ -51,14 +51,4 @@ export async function readsOf(
     if (again) reads.push(again);
   }
   return reads;
-}
-
-export async function settle(
-  picture: OcrPicture,
-  view: View,
-  value: Cell,
-  field: Field,
-  context: ReadContext,
-): Promise<Reading> {
-  return judge(await readsOf(picture, view, value, field, context), field, context);
 }

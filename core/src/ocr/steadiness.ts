@@ -12,7 +12,7 @@ export interface Thumbnail extends Size {
 const THUMBNAIL_PIXELS = 20_000;
 const MIN_CONTRAST = 24;
 /** A sharp edge rises by this share of the contrast from one pixel to the next. */
-const SHARP_EDGE = 0.24;
+const SHARP_EDGE = 0.27;
 /** How far a hand that holds still may drift between two glimpses, as a share of the frame's long side. */
 const MAX_DRIFT = 0.03;
 /** Pictures are compared in squares of about one character, so that one other digit shows. */
