@@ -52,7 +52,7 @@ function knownRivals({ chosen, rivals }: Weighing, neighbours: string[], { cut }
     .filter(({ listed, seen }) => listed && seen > RESEMBLANCE * chosen.seen)
     .map(({ text }) => text);
   const slips = chosen.listed ? [] : neighbours.filter((code) => skeletonOf(code) === skeletonOf(key));
-  return { sure, offered: [...new Set([...alike, ...hidden, ...slips])] };
+  return { hidden, offered: [...new Set([...alike, ...hidden, ...slips])] };
 }
 
 /** Weighs what one or more reads of a value saw against what its field is likely to hold. */
