@@ -126,7 +126,7 @@ function captionAt(text: string, start: number): Caption | undefined {
 
 function unknownCaptionAt(text: string, start: number): Caption | undefined {
   if (start > 0 && !/[\s)]/.test(text[start - 1]!)) return undefined;
-  const end = past(/^\p{L}[\p{L}.-]+(?= ?:)|^\p{L}[\p{L}-]{2,} (No\.|Nr\.|Number\b)/iu, text, start);
+  const end = past(/^\p{L}[\p{L}.-]+(?= ?:|#)|^\p{L}[\p{L}-]{2,} (No\.|Nr\.|Number\b)/iu, text, start);
   return end > start ? { start, end } : undefined;
 }
 

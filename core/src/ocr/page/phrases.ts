@@ -92,7 +92,9 @@ function phrasesOf(cell: Cell, captions: Caption[], context: ReadContext): Entry
     if (first) return [{ ...first, quad: [quad[0], first.quad[1], first.quad[2], quad[3]] }, ...others];
     // A few more words are part of the caption, as in "Quantity per box". More of them make a sentence.
     const rest = text.slice(end, to);
+    const isInitials = /^\w\w \p{L}{3}/u.test(text.slice(start, to)) && caption.text.length === 2;
     if (
+      isInitials ||
       /\d/.test(rest) ||
       wordsOf(rest).length + (at === 0 && rest ? wordsOf(text.slice(0, start)).length : 0) > 3
     )

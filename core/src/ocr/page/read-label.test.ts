@@ -85,6 +85,10 @@ test.each(['QTY: 2.5', 'QTY: -3', 'QTY: 5.000', 'QTY: 250000'])(
   },
 );
 
+test.each(['QTY: 00 PCS', '000 pcs'])('%s has lost a digit, and is marked', async (text) => {
+  expect((await read(rows(text))).items[0][0]).toMatchObject({ field: 'quantity', confident: false });
+});
+
 test("a label's prices show what the point in 5.000 is", async () => {
   const [[quantity]] = (await read(rows('Menge: 5.000', 'Preis 12,50 EUR'))).items;
   expect(quantity).toMatchObject({ text: '5000', confident: true });

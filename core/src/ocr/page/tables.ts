@@ -127,10 +127,17 @@ export function readTables(entries: readonly Entry[], level: Level, context: Rea
     const [last, columns] = [header.at(-1)!, columnsOf(header, level)];
     const records = recordsUnder(last, columns, rows.slice(rows.indexOf(last) + 1), { level, context });
 
+    // With no column for the item, only lots or serials can make the rows of a table.
+    const hasItems = columns.some(
+      ({ caption: { topic } }) => topic === 'sku' || topic === 'description' || topic === 'position',
+    );
     const full = records
       .map(([first]) => valuesOf(first!))
       .filter(
-        (values) => spansColumns(values) && (values.some(isPlainValue) || hasKnownCode(values, context)),
+        (values) =>
+          spansColumns(values) &&
+          (values.some((value) => isPlainValue(value) && (hasItems || value.topic !== 'quantity')) ||
+            hasKnownCode(values, context)),
       );
     const listsGoods =
       columns.length > 3 &&

@@ -64,7 +64,10 @@ async function quantityOf(claim: Claim, page: PageContext): Promise<Reading> {
   if (counts.some(({ length }) => length === 0)) return { ...certain(value.text, null), confident: false };
 
   const text = String(counts.reduce((product, [count]) => product * count!, 1));
-  const confident = factors.every((factor) => factor.confident) && counts.every(({ length }) => length === 1);
+  // A print that starts with 0 may have lost its first digit.
+  const isWhole = !!decoded || isGs1(claim.caption?.identifier) || !/^0\d/.test(factors[0]!.text);
+  const confident =
+    isWhole && factors.every((factor) => factor.confident) && counts.every(({ length }) => length === 1);
   const [only, another] = factors as [Reading, ...Reading[]];
   if (another) return { ...certain(text, null), confident };
   const others = [only.text, ...only.alternatives]

@@ -140,7 +140,7 @@ export const CAPTIONS: readonly (readonly [Meaning, string])[] = [
      prezzo, importo, prijs, bedrag, unit, uom, einheit, unite, eenheid, backorder, backordered, back order, bo:,
      qty backordered, qty bo, outstanding, remaining, balance, offen, reste, carton, cartons, ctn#, box#, cn:, tel,
      telephone, phone, fax, iban, hs code, hsn, coo, origin, made in, msl, page, seite, replaces, compatible with,
-     for use with, fits, quality, change, charger, series`,
+     for use with, fits, quality, change, charger, series, express`,
   ],
 ];
 
