@@ -4,7 +4,7 @@ import { idSchema, MAX_CODE_LENGTH, text } from '../model/fields';
 import { TASK_STATUSES, TASK_TYPES } from '../model/task';
 import { approvalsSchema, cellRulesSchema, importErrorSchema, importRowSchema } from './import';
 
-export const FILE_KINDS = ['tasks', 'items', 'locations'] as const;
+const FILE_KINDS = ['tasks', 'items', 'locations'] as const;
 export type FileKind = (typeof FILE_KINDS)[number];
 
 export const MAX_SHOWN_COLUMNS = 10;

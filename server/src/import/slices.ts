@@ -11,7 +11,7 @@ import type { ListPart } from './store-lists';
 import type { FileLayoutRow } from './tables';
 
 /** A slice stores about this many lines, codes and tasks. */
-const SLICE_WEIGHT = 800;
+const SLICE_WEIGHT = 1_200;
 
 /** A part of an import that is stored in one short transaction. */
 export interface Slice extends Omit<ImportPlan, 'errors'> {

@@ -10,7 +10,7 @@ export interface Table {
   separator: string;
 }
 
-export const MAX_COLUMNS = 500;
+const MAX_COLUMNS = 500;
 const SEPARATORS = [',', ';', '\t', '|'];
 /** The header is looked for in this many rows. */
 const TOP_ROWS = 50;
