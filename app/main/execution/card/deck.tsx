@@ -29,15 +29,17 @@ function Neighbours(): ReactNode {
   );
 }
 
-/** Holds the card, which swipes to its neighbours. One card serves every line, and slides in for each. */
+/** Holds the card, which swipes to its neighbours. One card serves every line. */
 export function Deck({ children }: PropsWithChildren): ReactNode {
   const styles = useStyles();
   const store = useLoopStore();
   const shift = useSharedValue(0);
   useEffect(
     () =>
-      store.subscribe(({ view }, { view: before }) => {
+      store.subscribe(({ view, feedback }, { view: before }) => {
         if (!view || !before || view.line.id === before.line.id) return;
+        // The lock that falls after a confirmation already shows the change, and its location is read sooner at rest.
+        if (view.step === 'location' && feedback?.kind === 'finished') return;
         const from = positionOf(view) < positionOf(before) ? -TURN_DISTANCE : TURN_DISTANCE;
         shift.set(withSequence(withTiming(from, { duration: 0 }), withTiming(0, SETTLE)));
       }),
