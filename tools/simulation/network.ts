@@ -72,7 +72,8 @@ export class Network {
     const { timesCut } = this;
     this.inFlight.push(() => {
       if (fate === 'answerLost' || timesCut !== this.timesCut) request.fail();
-      else if (fate === 'cutShort') request.answer(answerOf(200, JSON_TYPE, '{"results":[{"operat'));
+      else if (fate === 'cutShort')
+        request.answer(answerOf(answer!.status, JSON_TYPE, '{"results":[{"operat'));
       else if (fate === 'serverError' || !answer)
         request.answer(answerOf(500, JSON_TYPE, '{"message":"Failed"}'));
       else request.answer(answer);
