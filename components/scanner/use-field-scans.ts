@@ -14,9 +14,10 @@ export function useFieldScans(props: TextInputProps, onScan?: (value: string) =>
   const { suffix: expectedSuffix } = useSettings().settings;
   const [watch] = useState(() => new ScanInField({ batchesKeys: Platform.OS !== 'web' }));
   const { value } = props;
+  // After every render, since a scan may put back the very value that the field already had.
   useLayoutEffect(() => {
     if (value !== undefined) watch.holds(value);
-  }, [watch, value]);
+  });
 
   // A busy screen handles a key late, but a browser says when it was pressed.
   const pressedAt = useRef<number>(undefined);

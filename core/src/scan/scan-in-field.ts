@@ -50,8 +50,7 @@ export class ScanInField {
 
   /** Keys have changed the field's text. Gives the suffix, if they ended with one. */
   change(text: string, now: number): Suffix | undefined {
-    // A browser gives one key at a time, and does not report that a click has ended the selection.
-    const keys = this.batchesKeys && this.allSelected ? text : insertion(this.text, text);
+    const keys = this.allSelected ? text : insertion(this.text, text);
     const pasted = keys.length > 1 && !this.batchesKeys && !suffixOf(keys);
     if (!keys || pasted || this.hasPaused(now)) this.changes = [];
     if (keys && !pasted) this.changes.push({ textBefore: this.text, keys, at: now });
