@@ -1,6 +1,6 @@
 import { ScanInField } from '@warehouse/core/scan/scan-in-field';
 import type { Suffix } from '@warehouse/core/scan/wedge';
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useReducer, useRef, useState } from 'react';
 import { Platform, type TextInputProps } from 'react-native';
 import { useSettings } from '@/context/settings-context';
 import { scanListener } from './scan-routing';
@@ -14,10 +14,11 @@ export function useFieldScans(props: TextInputProps, onScan?: (value: string) =>
   const { suffix: expectedSuffix } = useSettings().settings;
   const [watch] = useState(() => new ScanInField({ batchesKeys: Platform.OS !== 'web' }));
   const { value } = props;
-  // After every render, since a scan may put back the very value that the field already had.
+  // A scan may put back the very value that the field already had, so it is read again after each one.
+  const [scans, countScan] = useReducer((count: number) => count + 1, 0);
   useLayoutEffect(() => {
     if (value !== undefined) watch.holds(value);
-  });
+  }, [watch, value, scans]);
 
   // A busy screen handles a key late, but a browser says when it was pressed.
   const pressedAt = useRef<number>(undefined);
@@ -34,6 +35,7 @@ export function useFieldScans(props: TextInputProps, onScan?: (value: string) =>
     const scan = (onScan || listener) && watch.end(suffix, now);
     if (!scan) return watch.justEnded(now);
     props.onChangeText?.(scan.textBefore);
+    countScan();
     if (onScan) onScan(scan.value);
     else listener?.onEntry(scan.value, suffix);
     return true;
