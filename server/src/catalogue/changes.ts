@@ -2,9 +2,9 @@ import type { Item, Location } from '@warehouse/core/model/catalogue';
 import { sql } from 'kysely';
 import type { Db, Tables } from '../database/tables';
 import { cursorAt, readCursor } from '../pull/cursors';
+import { slicesOf } from '../slices';
 import { ITEMS } from './items';
 import { LOCATIONS } from './locations';
-import { slicesOf } from './slices';
 import type { FormerCodeRow } from './tables';
 
 const CHANGE_TABLES = ['items', 'locations', 'formerCodes'] as const;

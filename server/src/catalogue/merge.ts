@@ -6,10 +6,10 @@ import { groupBy, selectEach } from '../database/bulk';
 import { newId } from '../database/ids';
 import type { Db, Tables } from '../database/tables';
 import { giveWay } from '../give-way';
+import { slicesOf } from '../slices';
 import { CodeHolders, type CodeFault } from './code-holders';
 import type { Kind, Stored } from './kind';
 import { findByKeys } from './queries';
-import { slicesOf } from './slices';
 import { saveRecords, type RecordChange } from './store';
 
 const CODES_PER_SLICE = 1_000;

@@ -1,9 +1,9 @@
 import type { Db } from '../database/tables';
 import { writeWorkspace } from '../database/transactions';
 import { giveWay } from '../give-way';
+import { slicesOf } from '../slices';
 import { touchTasks, UNFINISHED } from '../tasks/store';
 import type { KindName } from './kind';
-import { slicesOf } from './slices';
 import { refreshLineCodes, tasksUsing } from './usage';
 
 const EDITS_AT_ONCE = 250;

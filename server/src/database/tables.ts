@@ -1,4 +1,4 @@
-import type { Generated, Kysely } from 'kysely';
+import type { Kysely } from 'kysely';
 import type { AccountTables } from '../accounts/tables';
 import type { AttentionTables } from '../attention/tables';
 import type { CatalogueTables } from '../catalogue/tables';
@@ -11,14 +11,6 @@ import type { TaskTables } from '../tasks/tables';
 import type { WalkTables } from '../walks/tables';
 
 // Both databases hold the same types: times are ISO text in UTC, flags are 0 or 1, and lists are JSON text.
-
-/** A record that search can find. `seq` rises with each new row and keys the text index. */
-export interface Searchable {
-  seq: Generated<number>;
-  id: string;
-  workspaceId: string;
-  searchText: string;
-}
 
 interface WorkspaceRow {
   id: string;

@@ -6,6 +6,7 @@ import { chunks, idsOf } from '../database/bulk';
 import type { Db } from '../database/tables';
 import { giveWay } from '../give-way';
 import { missing } from '../http/errors';
+import { slicesOf } from '../slices';
 import { findTasks } from '../tasks/queries';
 
 const TASKS_A_QUERY = 1_000;
@@ -14,17 +15,7 @@ export type CompletedTask = Omit<ExportTask, 'hasCapturedText'> & Pick<Task, 're
 
 /** Runs of tasks that have about `lineCount` lines together. */
 export function runsOfLines(tasks: readonly CompletedTask[], lineCount: number): CompletedTask[][] {
-  const runs: CompletedTask[][] = [];
-  let room = 0;
-  for (const task of tasks) {
-    if (task.lineCount > room || runs.length === 0) {
-      runs.push([]);
-      room = lineCount;
-    }
-    runs.at(-1)!.push(task);
-    room -= task.lineCount;
-  }
-  return runs;
+  return [...slicesOf(tasks, (task) => task.lineCount, lineCount)];
 }
 
 async function findCompleted(db: Db, workspaceId: string, choice: ExportChoice): Promise<CompletedTask[]> {

@@ -7,10 +7,10 @@ import type { Approvals, CellRules, ExistingTask, ImportRow } from '@warehouse/c
 import type { TaskPreview } from '@warehouse/core/wire/import-preview';
 import { ITEMS } from '../catalogue/items';
 import { LOCATIONS } from '../catalogue/locations';
-import { slicesOf } from '../catalogue/slices';
 import { chunks } from '../database/bulk';
 import type { Db } from '../database/tables';
 import { giveWay } from '../give-way';
+import { slicesOf } from '../slices';
 import { checkRecords } from './check-records';
 import { findEarlierTasks, withLists } from './earlier-tasks';
 import type { FileReading } from './file/read-file';
