@@ -9,6 +9,11 @@ export function listOf<Entry extends z.ZodType>(
   return z.preprocess(
     (given: z.input<Entry>[]) =>
       Array.isArray(given) && given.length > max ? given.slice(0, max + 1) : given,
-    z.array(entry, { error: ({ path }) => `Send the ${String(path?.at(-1))} as a list` }).max(max, message),
+    z
+      .array(entry, {
+        error: ({ code, path }) =>
+          code === 'invalid_type' ? `Send the ${String(path?.at(-1))} as a list` : undefined,
+      })
+      .max(max, message),
   ) as z.ZodType<z.output<Entry>[], z.input<Entry>[]>;
 }
