@@ -1,7 +1,7 @@
 import { alignTexts } from './align';
 import { nearMatchOf, neighboursOf } from './catalogue';
 import { keyOf, withDigitTwins } from './characters';
-import { isListable, listedAs } from './plausibility';
+import { isListable } from './plausibility';
 import type { Evidence } from './slots';
 import type { Field, ReadContext, Reading } from './types';
 import { weigh, type Weighing } from './weigh';
