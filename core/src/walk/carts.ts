@@ -7,7 +7,7 @@ const LONG_ORDER_BONUS = 0.3;
 const NEARBY = 12;
 const NEARBY_SHARE = 0.85;
 /** The order that leaves in exchange rarely saves more than this, so a worse move is given up early. */
-const HOPED_SAVING = 10;
+const HOPED_SAVING = 3;
 
 /** Orders shared out among as few carts as can hold them. An order is its place in the list of stops. */
 export class Carts {

@@ -22,8 +22,8 @@ export interface WalkOptions {
 const MAX_STOPS_AN_ORDER = 24;
 const MAX_STOPS_IN_PLAN = 600;
 const ROUNDS = 50;
-const MAX_STOPS_A_ROUND = 3_500;
-const SWAPS_AN_ORDER_A_ROUND = 30;
+const MAX_STOPS_A_ROUND = 5_000;
+const SWAPS_AN_ORDER_A_ROUND = 50;
 
 /** Evenly spaced stops keep the shape of a long order's walk. */
 function thinned(stops: Stops): Stops {

@@ -23,11 +23,12 @@ const UNDER_WAY = sql`tasks."listRank" <= ${LIST_RANK.open} and tasks.status <> 
 
 /** Picks with a line left at a bin where that item was reported as not found. */
 function leadsToEmptyBin(dayStart: string): Condition {
-  return sql`tasks.type = 'picking' and exists (
+  // With `exists`, PostgreSQL would read every line that it has, and not only those of the open picks.
+  return sql`tasks.type = 'picking' and 1 = (
     select 1 from lines as ahead where ahead."taskId" = tasks.id and ahead.status in ('pending', 'skipped') and (
       select max("updatedAt") from lines
       where "locationId" = ahead."locationId" and "itemId" = ahead."itemId" and lower("exceptionReason") like 'not found%'
-    ) >= ${dayStart})`;
+    ) >= ${dayStart} limit 1)`;
 }
 
 function inGroup(group: TaskGroup, dayStart: string): Condition {
