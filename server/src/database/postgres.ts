@@ -36,6 +36,8 @@ export async function openPostgres(connectionString: string): Promise<Engine> {
   // A lost connection fails its query and is replaced. With no listener it would also end the process.
   const ignore = (): void => {};
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  // PostgreSQL compiles a query whose cost it guesses to be high, which takes longer than any of ours runs.
+  pool.on('connect', (client) => void client.query('set jit = off').catch(ignore));
 
   const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
   try {
