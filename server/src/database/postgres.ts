@@ -32,12 +32,16 @@ export async function openPostgres(connectionString: string): Promise<Engine> {
   const { default: pg } = await import('pg');
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    connectionTimeoutMillis: 10_000,
+    // PostgreSQL compiles a query whose cost it guesses to be high, which takes longer than any of ours runs.
+    onConnect: (client) => client.query('set jit = off'),
+  });
   // A lost connection fails its query and is replaced. With no listener it would also end the process.
   const ignore = (): void => {};
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
-  // PostgreSQL compiles a query whose cost it guesses to be high, which takes longer than any of ours runs.
-  pool.on('connect', (client) => void client.query('set jit = off').catch(ignore));
 
   const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
   try {
