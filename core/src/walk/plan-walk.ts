@@ -22,8 +22,10 @@ export interface WalkOptions {
 const MAX_STOPS_AN_ORDER = 24;
 const MAX_STOPS_IN_PLAN = 600;
 const ROUNDS = 50;
-const MAX_STOPS_A_ROUND = 5_000;
+const MAX_STOPS_A_ROUND = 4_500;
 const SWAPS_AN_ORDER_A_ROUND = 50;
+/** Reading a long backlog takes time of its own, and offers close companions anyway, so less is spent on it. */
+const LEAST_EFFORT = 0.3;
 
 /** Evenly spaced stops keep the shape of a long order's walk. */
 function thinned(stops: Stops): Stops {
@@ -33,7 +35,7 @@ function thinned(stops: Stops): Stops {
 }
 
 /** The first order, and as many of those whose walks are most like its own as there is time to plan. */
-function shortlist(floor: Floor, orders: readonly Stops[], size: number): number[] {
+function shortlist(floor: Floor, orders: readonly Stops[], size: number, maxStops: number): number[] {
   const alone = new Route(floor);
   const first = new Route(floor);
   first.add(orders[0]!);
@@ -42,7 +44,7 @@ function shortlist(floor: Floor, orders: readonly Stops[], size: number): number
   let stopCount = 0;
   return [0, ...others].filter((order, index) => {
     stopCount += orders[order]!.length || 1;
-    return stopCount <= MAX_STOPS_IN_PLAN || index < 3 * size;
+    return stopCount <= maxStops || index < 3 * size;
   });
 }
 
@@ -57,7 +59,8 @@ export async function planWalk(orders: readonly WaitingOrder[], options: WalkOpt
   const floor = new Floor(orders.flatMap(({ places }) => places));
   const stops = orders.map(({ places }) => thinned(floor.stopsOf(places)));
   await pause?.();
-  const planned = shortlist(floor, stops, size);
+  const effort = Math.max(LEAST_EFFORT, Math.min(1, MAX_STOPS_IN_PLAN / stops.flat().length));
+  const planned = shortlist(floor, stops, size, MAX_STOPS_IN_PLAN * Math.sqrt(effort));
   // Spare slots would make a short walk while other orders wait outside the plan.
   if (planned.length < orders.length) planned.length -= planned.length % size;
   const plannedStops = planned.map((order) => stops[order]!);
@@ -66,7 +69,10 @@ export async function planWalk(orders: readonly WaitingOrder[], options: WalkOpt
   const generator = xoroshiro128plus(seed);
   const random = (): number => uniformFloat32(generator);
   const stopsAnOrder = Math.max(1, plannedStops.flat().length / planned.length);
-  const swaps = Math.min(MAX_STOPS_A_ROUND / stopsAnOrder, SWAPS_AN_ORDER_A_ROUND * planned.length);
+  const swaps = Math.min(
+    (effort * MAX_STOPS_A_ROUND) / stopsAnOrder,
+    SWAPS_AN_ORDER_A_ROUND * planned.length,
+  );
   for (let round = ROUNDS - 1; round >= 0; round--) {
     await pause?.();
     // Early rounds accept somewhat longer walks, to get out of groupings that no single swap improves.

@@ -63,14 +63,20 @@ export async function readExceptions(
   dayStart: string,
   after: string = '~',
 ): Promise<ExceptionPage> {
-  const lines = await exceptionsSince(db, workspaceId, dayStart)
+  const page = exceptionsSince(db, workspaceId, dayStart)
+    .select('id')
+    .where(sql`"updatedAt" || id`, '<', after)
+    .orderBy('updatedAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(PAGE_SIZE + 1);
+  const lines = await db
+    .selectFrom('lines')
     .innerJoin('tasks', 'tasks.id', 'taskId')
-    .where(sql`"updatedAt" || lines.id`, '<', after)
+    .where('lines.id', 'in', page)
     .select(['lines.id', 'taskId', 'sku', 'locationCode', 'expectedQty', 'confirmedQty', 'lines.status'])
     .select(['exceptionReason', 'scannedByName', 'updatedAt', 'type', 'reference', 'client'])
     .orderBy('updatedAt', 'desc')
     .orderBy('lines.id', 'desc')
-    .limit(PAGE_SIZE + 1)
     .execute();
   const last = lines.splice(PAGE_SIZE).length > 0 ? lines.at(-1) : undefined;
   return { lines, next: last ? last.updatedAt + last.id : null };
