@@ -1,5 +1,5 @@
 import { counted, firstFew } from '@warehouse/core/text/words';
-import { importResultSchema, type ImportResult } from '@warehouse/core/wire/import';
+import { checkFileSize, importResultSchema, type ImportResult } from '@warehouse/core/wire/import';
 import { MAX_TEXT_LENGTH } from '@warehouse/core/model/fields';
 import { Refusal } from '@warehouse/core/wire/refusal';
 import type { CallServer } from './server-link';
@@ -30,13 +30,15 @@ export async function importFile(
   followUp: boolean,
 ): Promise<string> {
   const query = new URLSearchParams({ name, operationId, update: 'true', followUp: String(followUp) });
-  const reason = await call(`/import?${query}`, bytes).then(
-    async (answer) => leftUndone(importResultSchema.parse(await answer.json())),
-    (error: unknown) => {
-      if (error instanceof Refusal && FILE_AT_FAULT.includes(error.status)) return error.message;
-      throw error;
-    },
-  );
+  let reason: string;
+  try {
+    // The server hangs up on a file that is too large, which would look like a failure that may pass.
+    checkFileSize(bytes.length);
+    reason = leftUndone(importResultSchema.parse(await (await call(`/import?${query}`, bytes)).json()));
+  } catch (error) {
+    if (!(error instanceof Refusal && FILE_AT_FAULT.includes(error.status))) throw error;
+    reason = error.message;
+  }
   if (reason) await call('/attention/files', { operationId, name, reason: reason.slice(0, MAX_TEXT_LENGTH) });
   return reason;
 }
