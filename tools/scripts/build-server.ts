@@ -6,8 +6,8 @@ import { dependencies } from '@/package.json';
 const ROOT = join(__dirname, '../..');
 export const BUILT_SERVER = join(ROOT, 'dist/server/cli.mjs');
 
-/** Bundles the server and core, and gives the command's path. Only `dependencies` stay outside it. */
-export async function buildServer(): Promise<string> {
+/** Bundles the server and core. Only `dependencies` stay outside it. */
+export async function buildServer(): Promise<void> {
   const outdir = dirname(BUILT_SERVER);
   await rm(outdir, { recursive: true, force: true });
   await build({
@@ -25,5 +25,4 @@ export async function buildServer(): Promise<string> {
     banner: { js: '#!/usr/bin/env node' },
     logLevel: 'warning',
   });
-  return BUILT_SERVER;
 }
