@@ -1,8 +1,9 @@
+import { byId } from '@warehouse/core/model/by-id';
 import type { Task } from '@warehouse/core/model/task';
 import { toPutBack } from '@warehouse/core/task/changed-list';
 import { describeMoved } from '@warehouse/core/task/moved';
 import { sql } from 'kysely';
-import { byId, groupBy, idsOf, selectEach } from '../database/bulk';
+import { groupBy, idsOf, selectEach } from '../database/bulk';
 import type { Db } from '../database/tables';
 import { findMoved } from '../tasks/queries';
 import { toLine } from '../tasks/rows';

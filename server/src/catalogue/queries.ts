@@ -1,8 +1,8 @@
+import { byId } from '@warehouse/core/model/by-id';
 import { naturalKey } from '@warehouse/core/model/catalogue';
 import { codeKey } from '@warehouse/core/model/fields';
 import { lookupKeys } from '@warehouse/core/scan/lookup-keys';
 import { sql } from 'kysely';
-import { byId } from '../database/bulk';
 import { isAmong } from '../database/engine';
 import type { Db } from '../database/tables';
 import { missing } from '../http/errors';

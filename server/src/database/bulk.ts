@@ -55,10 +55,6 @@ export function groupBy<T>(rows: readonly T[], keyOf: (row: T) => string): Map<s
   return groups;
 }
 
-export function byId<T extends { id: string }>(records: readonly T[]): Map<string, T> {
-  return new Map(records.map((record) => [record.id, record]));
-}
-
 export function idsOf(records: readonly { id: string }[]): string[] {
   return records.map(({ id }) => id);
 }

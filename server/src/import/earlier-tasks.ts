@@ -1,9 +1,10 @@
+import { byId } from '@warehouse/core/model/by-id';
 import { taskKey, type PlannedTask } from '@warehouse/core/import/plan-import';
 import type { EarlierTask } from '@warehouse/core/import/reconcile/follow-up';
 import { listedLines } from '@warehouse/core/import/reconcile/lines';
 import { codeKey } from '@warehouse/core/model/fields';
 import type { Task } from '@warehouse/core/model/task';
-import { byId, groupBy, idsOf, selectEach } from '../database/bulk';
+import { groupBy, idsOf, selectEach } from '../database/bulk';
 import type { Db } from '../database/tables';
 import { toTask } from '../tasks/rows';
 

@@ -1,7 +1,7 @@
+import { byId } from '@warehouse/core/model/by-id';
 import type { ImportPlan, PlannedTask } from '@warehouse/core/import/plan-import';
 import { MAX_ROWS } from '@warehouse/core/model/fields';
 import type { Approvals, ImportResult } from '@warehouse/core/wire/import';
-import { byId } from '../database/bulk';
 import { slicesOf } from '../slices';
 import { layoutOf } from './file-rows';
 import type { FileReading } from './file/read-file';

@@ -1,5 +1,6 @@
+import { byId } from '@warehouse/core/model/by-id';
 import type { TaskLine } from '@warehouse/core/model/line';
-import { byId, groupBy } from '../database/bulk';
+import { groupBy } from '../database/bulk';
 import type { Db } from '../database/tables';
 import { insertion, update, type Write } from '../database/together';
 import { asDropped, findFormerLines } from '../tasks/former-lines';

@@ -1,7 +1,8 @@
+import { byId } from '@warehouse/core/model/by-id';
 import type { Member } from '@warehouse/core/model/member';
 import type { Task } from '@warehouse/core/model/task';
 import type { TaskUpdate } from '@warehouse/core/wire/operations';
-import { byId, groupBy } from '../database/bulk';
+import { groupBy } from '../database/bulk';
 import { canSee, lineFor, taskFor } from '../tasks/visibility';
 import { lineIdsOf, type ReceivedOperation } from './received';
 import type { Workset } from './workset';

@@ -1,9 +1,10 @@
+import { byId } from '@warehouse/core/model/by-id';
 import type { Actor } from '@warehouse/core/model/member';
 import type { Task } from '@warehouse/core/model/task';
 import { Findings } from '../attention/findings';
 import { findRefusedLines } from '../attention/refused-lines';
 import { reportUnwantedStock } from '../attention/unwanted-stock';
-import { byId, idsOf } from '../database/bulk';
+import { idsOf } from '../database/bulk';
 import { isAmong } from '../database/engine';
 import type { Db } from '../database/tables';
 import { insertion, selectTogether } from '../database/together';

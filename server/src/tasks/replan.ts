@@ -1,10 +1,11 @@
+import { byId } from '@warehouse/core/model/by-id';
 import type { TaskLine } from '@warehouse/core/model/line';
 import type { Member } from '@warehouse/core/model/member';
 import type { Task } from '@warehouse/core/model/task';
 import { withProgress } from '@warehouse/core/task/progress';
 import { replanLines, type Replanned, type WantedLine } from '@warehouse/core/task/replan-lines';
 import { now } from '../clock';
-import { byId, chunks, groupBy, idsOf, insertRows, selectEach, updateRows } from '../database/bulk';
+import { chunks, groupBy, idsOf, insertRows, selectEach, updateRows } from '../database/bulk';
 import type { Db } from '../database/tables';
 import { indexLines, indexTasks } from '../search/indexing';
 import { asDropped, findDroppedLines, findLastLineNos, keepFormerLines } from './former-lines';

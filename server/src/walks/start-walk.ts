@@ -1,10 +1,11 @@
 import { setImmediate } from 'node:timers/promises';
+import { byId } from '@warehouse/core/model/by-id';
 import type { Member } from '@warehouse/core/model/member';
 import { claimRefusal, claimTask } from '@warehouse/core/task/task-state';
 import { planWalk } from '@warehouse/core/walk/plan-walk';
 import type { WalkRequest } from '@warehouse/core/wire/walks';
 import { now } from '../clock';
-import { byId, idsOf, insertRows } from '../database/bulk';
+import { idsOf, insertRows } from '../database/bulk';
 import type { Db } from '../database/tables';
 import { writeWorkspace } from '../database/transactions';
 import { signedOut } from '../http/errors';

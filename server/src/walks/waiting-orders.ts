@@ -1,9 +1,10 @@
+import { byId } from '@warehouse/core/model/by-id';
 import type { Member } from '@warehouse/core/model/member';
 import type { WaitingOrder } from '@warehouse/core/walk/plan-walk';
 import { sql } from 'kysely';
 import { LOCATIONS } from '../catalogue/locations';
 import { findByIds } from '../catalogue/queries';
-import { byId, groupBy, idsOf, selectEach } from '../database/bulk';
+import { groupBy, idsOf, selectEach } from '../database/bulk';
 import type { Db } from '../database/tables';
 import { giveWay } from '../give-way';
 

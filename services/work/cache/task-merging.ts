@@ -1,3 +1,4 @@
+import { byId } from '@warehouse/core/model/by-id';
 import type { Actor } from '@warehouse/core/model/member';
 import type { Task, TaskDetail } from '@warehouse/core/model/task';
 import { applyOperation } from '@warehouse/core/task/apply-operation';
@@ -12,10 +13,6 @@ export const OUTDATED = -1;
 
 export function headerOf({ lines, items, locations, ...header }: TaskDetail): Task {
   return header;
-}
-
-function byId<T extends { id: string }>(records: readonly T[]): Map<string, T> {
-  return new Map(records.map((record) => [record.id, record]));
 }
 
 function reuse<T>(before: T | undefined, after: T): T {
